@@ -1,0 +1,76 @@
+import {assetOf, splitPair} from './assets.js';
+import {formatAmount, formatFiat} from './format.js';
+import {Decimal} from './money.js';
+
+export const QUOTE_LIFETIME_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
+export const PRICE_STALE_AFTER_MS = 30_000;
+
+export const MIN_ORDER_TOTAL = '10.00';
+export const MAX_ORDER_TOTAL = '1000000.00';
+export const MIN_DEPOSIT = '1.00';
+/** Bounds one deposit, and one buy by e-wallet. */
+export const MAX_PROVIDER_PAYMENT = '50000.00';
+export const DAILY_CARD_CAP_EUR = '5000.00';
+
+export const PAYMENT_WINDOW_MS = 5 * 60_000;
+export const PAYMENT_PRICE_TOLERANCE = '0.03';
+export const MAX_ORDERS_AWAITING_PAYMENT = 5;
+
+export const INSUFFICIENT_BALANCE = {
+  code: 'insufficient_balance',
+  message: 'Insufficient balance',
+};
+
+/** Why a priced trade cannot be placed, as `{code, message}`; undefined if it can. */
+export function orderProblem({pair, payMethod, amount, total}) {
+  const {asset, currency} = splitPair(pair);
+  const {name, minOrder, tradable} = assetOf(asset);
+  if (!tradable) {
+    return {
+      code: 'not_tradable',
+      message: `${name} can be held, but not bought or sold.`,
+    };
+  }
+  if (Decimal(total).lt(MIN_ORDER_TOTAL)) {
+    return belowMinimum('order', formatFiat(MIN_ORDER_TOTAL, currency));
+  }
+  if (Decimal(amount).lt(minOrder)) {
+    return belowMinimum('order', formatAmount(minOrder, asset));
+  }
+  const byWallet = payMethod === 'skrill' || payMethod === 'neteller';
+  const largest = byWallet ? MAX_PROVIDER_PAYMENT : MAX_ORDER_TOTAL;
+  if (Decimal(total).gt(largest)) {
+    return aboveMaximum(
+      byWallet ? 'e-wallet order' : 'order',
+      formatFiat(largest, currency),
+    );
+  }
+}
+
+/** What a trade takes from the user's balances; undefined if it is paid from outside. */
+export function fundsNeeded({pair, side, payMethod, amount, total}) {
+  const {asset, currency} = splitPair(pair);
+  if (side === 'sell') return {asset, amount};
+  if (payMethod === 'balance') return {asset: currency, amount: total};
+}
+
+/** Why a deposit by card or e-wallet cannot be made; undefined if it can. */
+export function depositProblem({asset, amount}) {
+  if (Decimal(amount).lt(MIN_DEPOSIT)) {
+    return belowMinimum('deposit', formatFiat(MIN_DEPOSIT, asset));
+  }
+  if (Decimal(amount).gt(MAX_PROVIDER_PAYMENT)) {
+    return aboveMaximum('deposit', formatFiat(MAX_PROVIDER_PAYMENT, asset));
+  }
+}
+
+const belowMinimum = (subject, limit) => ({
+  code: 'below_minimum',
+  message: `The minimum ${subject} is ${limit}`,
+});
+
+const aboveMaximum = (subject, limit) => ({
+  code: 'above_maximum',
+  message: `The largest ${subject} is ${limit}`,
+});

@@ -1,0 +1,99 @@
+import {ALL_SYMBOLS, FIAT, decimalsOf} from './assets.js';
+import {Decimal, MAX_WHOLE_DIGITS, PRICE_DECIMALS} from './money.js';
+
+const LONGEST_TEXT = 80;
+const NOT_A_NUMBER = 'Enter a number, such as 12.50';
+
+const UNIT = `[€£]|${ALL_SYMBOLS.join('|')}`;
+const UNIT_AT_EITHER_END = new RegExp(`^(?:${UNIT})|(?:${UNIT})$`, 'gi');
+
+/** Each way that Europe writes a number: a grouping mark with a decimal mark. */
+const NOTATIONS = [
+  [',', '.'],
+  ['.', ','],
+  [' ', '.,'],
+  ["'", '.,'],
+].map(
+  ([group, point]) =>
+    new RegExp(
+      `^([1-9]\\d{0,2}(?:[${group}]\\d{3})+|\\d*)(?:[${point}](\\d*))?$`,
+    ),
+);
+
+/**
+ * Reads a number as people type or paste it, into `{value}` (a plain decimal
+ * string) or `{error}`. `unit` is the symbol that may stand beside it.
+ * `decimalMark` settles "1.234" where the source is known, as on our own keypad.
+ */
+export function parseDecimal(text, {unit, decimals, decimalMark, allowZero}) {
+  if (text.length > LONGEST_TEXT) return {error: 'That number is too long'};
+  const tidy = text.replace(/\s+/g, ' ').replace(/’/g, "'").trim();
+  const otherUnit = tidy
+    .match(UNIT_AT_EITHER_END)
+    ?.find(
+      mark => unit && ![unit, FIAT[unit]?.sign].includes(mark.toUpperCase()),
+    );
+  if (otherUnit) return {error: `Enter this in ${unit}, not ${otherUnit}`};
+
+  const bare = tidy.replace(UNIT_AT_EITHER_END, '').trim();
+  if (bare === '') return {error: 'Enter an amount'};
+  const readings = readingsOf(bare);
+  if (readings.length === 0) return {error: NOT_A_NUMBER};
+  if (readings.length === 1) return checked(readings[0], decimals, allowZero);
+
+  const [fractional, whole] = readings.sort((a, b) => a.comparedTo(b));
+  if (!decimalMark) {
+    return {
+      error: `${bare} could mean ${whole} or ${fractional}. ${howToSay(bare, whole, fractional, decimals)}`,
+    };
+  }
+  return checked(
+    bare.includes(decimalMark) ? fractional : whole,
+    decimals,
+    allowZero,
+  );
+}
+
+/**
+ * An amount of `asset`. The app prints decimal points, so in a coin, where three
+ * decimals are ordinary, "1.234" reads as printed. In cash it is ambiguous.
+ */
+export function parseAmount(text, asset, {decimalMark} = {}) {
+  const printedByUs = !FIAT[asset] && text.includes('.') ? '.' : undefined;
+  return parseDecimal(text, {
+    unit: asset,
+    decimals: decimalsOf(asset),
+    decimalMark: decimalMark ?? printedByUs,
+  });
+}
+
+/** A price in `currency`. */
+export const parsePrice = (text, currency, {decimalMark} = {}) =>
+  parseDecimal(text, {unit: currency, decimals: PRICE_DECIMALS, decimalMark});
+
+function readingsOf(bare) {
+  if (!/\d/.test(bare)) return [];
+  const readings = NOTATIONS.map(notation => notation.exec(bare))
+    .filter(Boolean)
+    .map(([, whole, fraction]) =>
+      Decimal(`0${whole.replace(/\D/g, '')}.${fraction || 0}`).toFixed(),
+    );
+  return [...new Set(readings)].map(reading => Decimal(reading));
+}
+
+function howToSay(bare, whole, fractional, decimals) {
+  if (fractional.decimalPlaces() > decimals) {
+    return `Type ${whole}, or use at most ${decimals} decimals.`;
+  }
+  const unambiguous = bare.endsWith('0') ? fractional.toFixed(2) : `${bare}0`;
+  return `Type ${whole} or ${unambiguous}.`;
+}
+
+function checked(number, decimals, allowZero) {
+  if (number.isZero() && !allowZero) return {error: 'Enter more than zero'};
+  if (number.e >= MAX_WHOLE_DIGITS) return {error: 'That number is too large'};
+  if (number.decimalPlaces() > decimals) {
+    return {error: `Use at most ${decimals} decimals`};
+  }
+  return {value: number.toFixed()};
+}

@@ -1,0 +1,52 @@
+import {splitPair} from './assets.js';
+import {Decimal, roundDown, roundFiat} from './money.js';
+
+export const TRADING_FEE_RATE = '0.005';
+export const PAYMENT_FEE_RATE = '0.025';
+
+export const SIDES = ['buy', 'sell'];
+export const PROVIDER_METHODS = ['card', 'skrill', 'neteller'];
+export const PAY_METHODS = ['balance', ...PROVIDER_METHODS];
+
+export const METHOD_NAMES = {
+  balance: 'Balance',
+  card: 'Card',
+  skrill: 'Skrill',
+  neteller: 'Neteller',
+  crypto: 'Crypto',
+};
+
+const paysProvider = (side, payMethod) =>
+  side === 'buy' && PROVIDER_METHODS.includes(payMethod);
+
+export const feeRate = (side, payMethod) =>
+  Decimal(TRADING_FEE_RATE)
+    .plus(paysProvider(side, payMethod) ? PAYMENT_FEE_RATE : 0)
+    .toFixed();
+
+/**
+ * Prices a trade from either `amount` (crypto) or `fiatAmount`, which is what
+ * leaves or reaches the user's cash. `value` is the trade before fees, and the
+ * lines always add up: a buy's `total` is `value + fee`, a sell's `value − fee`,
+ * and `fee` is `tradingFee + paymentFee`.
+ */
+export function priceTrade({pair, side, price, payMethod, amount, fiatAmount}) {
+  const {asset} = splitPair(pair);
+  const rate = feeRate(side, payMethod);
+  const factor =
+    side === 'buy' ? Decimal(1).plus(rate) : Decimal(1).minus(rate);
+  const priceWithFee = factor.times(price);
+  const traded = roundDown(
+    amount ?? Decimal(fiatAmount).div(priceWithFee),
+    asset,
+  );
+  const exactValue = Decimal(traded).times(price);
+  const value = roundFiat(exactValue);
+  const total = roundFiat(priceWithFee.times(traded));
+  const fee = roundFiat(Decimal(total).minus(value).abs());
+  const tradingFee = paysProvider(side, payMethod)
+    ? roundFiat(Decimal.min(exactValue.times(TRADING_FEE_RATE), fee))
+    : fee;
+  const paymentFee = roundFiat(Decimal(fee).minus(tradingFee));
+  return {amount: traded, price, value, fee, tradingFee, paymentFee, total};
+}
