@@ -1,0 +1,77 @@
+import {parseAddress, parseMemo} from './addresses.js';
+import {assetOf, isFiat} from './assets.js';
+import {formatAmount} from './format.js';
+import {Decimal, roundAmount} from './money.js';
+
+export const PAYOUT_METHODS = ['skrill', 'neteller'];
+
+export const withdrawalFee = asset =>
+  roundAmount(isFiat(asset) ? 0 : assetOf(asset).withdrawFee, asset);
+
+/** The amount leaves the balance; this much of it reaches the recipient. */
+export const netWithdrawal = (amount, asset) =>
+  roundAmount(Decimal(amount).minus(withdrawalFee(asset)), asset);
+
+/** What to withdraw so that the recipient gets `net`. */
+export const grossWithdrawal = (net, asset) =>
+  roundAmount(Decimal(net).plus(withdrawalFee(asset)), asset);
+
+/** Why an amount cannot be withdrawn, as `{code, message}`; undefined if it can. */
+export function withdrawalAmountProblem(amount, asset) {
+  const fee = withdrawalFee(asset);
+  if (Decimal(amount).lte(fee)) {
+    return {
+      code: 'below_minimum',
+      message: `Enter more than the fee of ${formatAmount(fee, asset)}`,
+    };
+  }
+}
+
+/**
+ * Reads where coins are to go into `{address, account, memo}`, or into
+ * `{problem: {code, message, field}}`.
+ */
+export function readDestination({asset, address: pasted, memo: typed}) {
+  const {error, address, account, memo: embedded} = parseAddress(pasted, asset);
+  if (error) return refused('invalid_address', 'address', error);
+  const {problem, memo} = readMemo({asset, typed, embedded});
+  return problem ? {problem} : {address, account, memo};
+}
+
+/** Reads the memo that was `typed` beside an address that may have one `embedded`. */
+export function readMemo({asset, typed, embedded}) {
+  const isBlank = !typed?.trim();
+  if (!assetOf(asset).needsMemo) {
+    return isBlank
+      ? {memo: null}
+      : refused('invalid_memo', 'memo', `${asset} is sent without a memo`);
+  }
+  if (isBlank) {
+    return embedded
+      ? {memo: embedded}
+      : refused('memo_required', 'memo', `A memo is required to send ${asset}`);
+  }
+  const {error, memo} = parseMemo(typed, asset);
+  if (error) return refused('invalid_memo', 'memo', error);
+  if (embedded && embedded !== memo) {
+    const message = `This address has its own tag, ${embedded}. Use that, or leave this empty`;
+    return refused('invalid_memo', 'memo', message);
+  }
+  return {memo};
+}
+
+const refused = (code, field, message) => ({problem: {code, message, field}});
+
+/** The text that a device's biometric key signs, to approve one withdrawal once. */
+export const approvalText = (
+  challenge,
+  {asset, amount, address, memo, method},
+) =>
+  JSON.stringify([
+    'withdrawal',
+    challenge,
+    asset,
+    roundAmount(amount, asset),
+    address ?? method,
+    memo ?? null,
+  ]);
