@@ -1,0 +1,54 @@
+import path from 'node:path';
+import react from '@vitejs/plugin-react';
+import {defineConfig} from 'vite';
+import {compression} from 'vite-plugin-compression2';
+import {fonts} from './web/plugins/fonts.mjs';
+import {reactNativeSource} from './web/plugins/reactNativeSource.mjs';
+import {ICON_PACKAGE} from './web/plugins/usedIcons.mjs';
+
+const BASE = '/app/';
+const root = path.join(import.meta.dirname, 'web');
+const extensions = ['.web.mjs', '.web.js', '.mjs', '.js', '.json'];
+
+export default defineConfig(({mode}) => {
+  const define = {
+    __DEV__: String(mode === 'development'),
+    global: 'globalThis',
+  };
+  return {
+    root,
+    base: BASE,
+    define,
+    plugins: [
+      reactNativeSource(),
+      react(),
+      fonts(BASE),
+      compression({algorithms: ['br', 'gz']}),
+    ],
+    resolve: {
+      extensions,
+      alias: [
+        {find: /^react-native$/, replacement: 'react-native-web'},
+        // The static entry leaves the font to the page, which loads a subset of it.
+        {
+          find: new RegExp(`^${ICON_PACKAGE}$`),
+          replacement: `${ICON_PACKAGE}/static`,
+        },
+      ],
+    },
+    build: {
+      outDir: path.resolve(process.env.WEB_DIR ?? path.join(root, 'dist')),
+      emptyOutDir: true,
+      reportCompressedSize: false,
+      chunkSizeWarningLimit: 1500,
+    },
+    optimizeDeps: {
+      rolldownOptions: {
+        resolve: {extensions},
+        transform: {define},
+        moduleTypes: {'.js': 'jsx'},
+        plugins: [reactNativeSource()],
+      },
+    },
+  };
+});
