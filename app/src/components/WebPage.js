@@ -1,0 +1,21 @@
+import {WebView} from 'react-native-webview';
+import {SERVER_URL} from '../../env';
+
+/** A hosted page inside the app. `shouldLoad` sees each address first, and may refuse it. */
+export default function WebPage({
+  url,
+  title,
+  shouldLoad = () => true,
+  onError,
+}) {
+  return (
+    <WebView
+      accessibilityLabel={title}
+      source={{uri: url.startsWith('/') ? SERVER_URL + url : url}}
+      startInLoadingState
+      nestedScrollEnabled
+      onShouldStartLoadWithRequest={request => shouldLoad(request.url)}
+      onError={onError}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+// Browsers offer only a coarse buzz, which is worse than none.
+export const haptic = () => {};
