@@ -1,4 +1,2 @@
-export * from './constants';
-
 // The server that sent the page also answers its calls.
 export const SERVER_URL = '';

@@ -1,0 +1,34 @@
+import {cleanup, render, screen, waitFor} from '@testing-library/react-native';
+import App from '../../src/App';
+import {USER_RECORD, writeRecord} from '../../src/utils/storage/records';
+import {saveTokens} from '../../src/utils/storage/tokens';
+
+export {phone} from './phone';
+
+/** This file's own server: see testing/launchServer.js. */
+export const server = global.testServer;
+
+/** Launches the app with whatever the phone has stored, and waits for its first screen. */
+export async function openApp() {
+  cleanup();
+  render(<App />);
+  // The first launch of a run also compiles the screen.
+  await waitFor(
+    () => expect(screen.queryAllByRole('button')).not.toHaveLength(0),
+    {timeout: 90_000},
+  );
+}
+
+export {openApp as reopenApp};
+
+/** Launches the app as an account from `server.createUser`, or as a new one made with these options. */
+export async function openSignedIn(accountOrOptions = {}) {
+  const account = accountOrOptions.user
+    ? accountOrOptions
+    : await server.createUser(accountOrOptions);
+  cleanup();
+  await saveTokens(account);
+  await writeRecord(USER_RECORD, {session: {user: account.user}});
+  await openApp();
+  return account;
+}
