@@ -1,0 +1,44 @@
+// What the commands share. Output is JSON, so that scripts can read it and
+// customers' text cannot drive a terminal.
+import {ALL_SYMBOLS} from '@exchange/core/assets';
+import {Argument, Option} from 'commander';
+import {callOps} from './client.js';
+
+export const print = result => console.log(JSON.stringify(result, null, 2));
+
+/** A path whose values stay inside their own segments: path`/ops/kyc/${id}`. */
+export const path = (strings, ...values) =>
+  String.raw(strings, ...values.map(encodeURIComponent));
+
+export const send = async (...request) => print(await callOps(...request));
+
+/** Prints every page of a list, as one array. */
+export async function list(route, filters) {
+  const items = [];
+  let cursor;
+  do {
+    const query = new URLSearchParams({...filters, ...(cursor && {cursor})});
+    const page = await callOps('GET', `${route}?${query}`);
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  print(items);
+}
+
+/** Prints a report, and fails unless it is `ok`, so that a scheduler can watch it. */
+export async function check(route) {
+  const report = await callOps('GET', route);
+  print(report);
+  if (!report.ok) process.exitCode = 1;
+}
+
+export const statusOption = statuses =>
+  new Option('--status <status>', 'which ones to list')
+    .choices(statuses)
+    .default(statuses[0]);
+
+export function assetArgument(symbols = ALL_SYMBOLS) {
+  const argument = new Argument('<asset>', 'its symbol').choices(symbols);
+  const choose = argument.parseArg;
+  return argument.argParser(text => choose(text.toUpperCase()));
+}

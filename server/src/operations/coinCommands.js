@@ -1,0 +1,131 @@
+import {readFile} from 'node:fs/promises';
+import {CRYPTO_SYMBOLS, decimalsOf} from '@exchange/core/assets';
+import {parseDecimal} from '@exchange/core/parseAmount';
+import {Option} from 'commander';
+import {
+  assetArgument,
+  check,
+  list,
+  path,
+  print,
+  send,
+  statusOption,
+} from './actions.js';
+import {readAddressFile} from './addressFile.js';
+import {callOps} from './client.js';
+
+const ADDRESSES_PER_REQUEST = 100;
+
+export function addCoinCommands(ops) {
+  addAddressCommands(ops.command('addresses').description('the deposit pool'));
+  addTransferCommand(ops);
+  addWithdrawalCommands(
+    ops.command('withdrawals').description('release or reject withdrawals'),
+  );
+  addReserveCommands(
+    ops.command('reserves').description('what is held against what is owed'),
+  );
+}
+
+/** Chain explorers print decimal points, so "1.234" reads as printed. */
+function amountOf(text, asset, {allowZero} = {}) {
+  const {value, error} = parseDecimal(text, {
+    unit: asset,
+    decimals: decimalsOf(asset),
+    decimalMark: text.includes('.') ? '.' : undefined,
+    allowZero,
+  });
+  if (error)
+    throw new Error(`"${text}" is not an amount of ${asset}: ${error}`);
+  return value;
+}
+
+function addAddressCommands(addresses) {
+  addresses
+    .command('list')
+    .description('count the used and unused addresses of each asset')
+    .action(() => list('/ops/addresses'));
+  addresses
+    .command('load')
+    .description('add addresses that were made offline')
+    .addArgument(assetArgument(CRYPTO_SYMBOLS))
+    .argument('<file>', 'one address a line, or CSV with an "address" column')
+    .action(async (asset, file) => {
+      const waiting = readAddressFile(await readFile(file), asset);
+      const total = {added: 0, alreadyKnown: 0};
+      while (waiting.length > 0) {
+        const {added, alreadyKnown} = await callOps('POST', '/ops/addresses', {
+          asset,
+          addresses: waiting.splice(0, ADDRESSES_PER_REQUEST),
+        });
+        total.added += added;
+        total.alreadyKnown += alreadyKnown;
+      }
+      print(total);
+    });
+}
+
+function addTransferCommand(ops) {
+  ops
+    .command('transfer')
+    .description('report coins sent to a deposit address; safe to repeat')
+    .addArgument(assetArgument(CRYPTO_SYMBOLS))
+    .argument('<amount>')
+    .requiredOption('--address <address>', 'the deposit address')
+    .option('--memo <memo>', 'its memo or tag, for XRP and EOS')
+    .requiredOption('--tx-hash <hash>', 'the transaction')
+    .option('--output <index>', 'its place in the transaction', Number, 0)
+    .addOption(
+      new Option('--status <status>', 'only "confirmed" credits it')
+        .choices(['pending', 'confirmed', 'dropped'])
+        .default('pending'),
+    )
+    .action((asset, amount, options) =>
+      send('POST', '/ops/transfers', {
+        asset,
+        amount: amountOf(amount, asset),
+        ...options,
+      }),
+    );
+}
+
+function addWithdrawalCommands(withdrawals) {
+  withdrawals
+    .command('list')
+    .description('list withdrawals; the recipient is owed `net`')
+    .addOption(statusOption(['processing', 'sent', 'rejected']))
+    .action(filters => list('/ops/withdrawals', filters));
+  withdrawals
+    .command('release <id>')
+    .description('record coins as sent, or pay cash out to the e-wallet')
+    .option('--tx-hash <hash>', 'the transaction that sends the coins')
+    .action((id, body) =>
+      send('POST', path`/ops/withdrawals/${id}/release`, body),
+    );
+  withdrawals
+    .command('reject <id> <reason>')
+    .description('return the whole amount; the customer sees the reason')
+    .action((id, reason) =>
+      send('POST', path`/ops/withdrawals/${id}/reject`, {reason}),
+    );
+}
+
+function addReserveCommands(reserves) {
+  reserves
+    .command('report')
+    .description('fails on a shortfall, or with less than 95% held offline')
+    .action(() => check('/ops/reserves'));
+  reserves
+    .command('record')
+    .description('record a count of the coins held')
+    .addArgument(assetArgument(CRYPTO_SYMBOLS))
+    .requiredOption('--cold <amount>', 'held offline')
+    .requiredOption('--hot <amount>', 'held online')
+    .action((asset, {cold, hot}) =>
+      send('POST', '/ops/reserves', {
+        asset,
+        cold: amountOf(cold, asset, {allowZero: true}),
+        hot: amountOf(hot, asset, {allowZero: true}),
+      }),
+    );
+}

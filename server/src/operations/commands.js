@@ -1,0 +1,18 @@
+import {Command} from 'commander';
+import {check} from './actions.js';
+import {addCoinCommands} from './coinCommands.js';
+import {addCustomerCommands} from './customerCommands.js';
+
+/** `crypto-exchange ops`: every staff route, as a command. */
+export function opsCommand() {
+  const ops = new Command('ops').description(
+    'staff work on the running server at EXCHANGE_URL, with OPS_TOKEN',
+  );
+  addCustomerCommands(ops);
+  addCoinCommands(ops);
+  ops
+    .command('audit')
+    .description('check the books; fails if they do not balance')
+    .action(() => check('/ops/audit'));
+  return ops;
+}

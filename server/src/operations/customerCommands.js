@@ -1,0 +1,77 @@
+import {writeFile} from 'node:fs/promises';
+import {Argument} from 'commander';
+import {list, path, print, send, statusOption} from './actions.js';
+import {callOps} from './client.js';
+
+export function addCustomerCommands(ops) {
+  addVerificationCommands(
+    ops.command('verifications').description('decide unclear identity checks'),
+  );
+  addTicketCommands(ops.command('tickets').description('answer customers'));
+  for (const [name, frozen, description] of [
+    [
+      'freeze',
+      true,
+      'stop a customer from trading, depositing and withdrawing',
+    ],
+    ['unfreeze', false, 'lift a freeze'],
+  ]) {
+    ops
+      .command(`${name} <user-id>`)
+      .description(description)
+      .action(id => send('POST', path`/ops/users/${id}/freeze`, {frozen}));
+  }
+}
+
+function addVerificationCommands(verifications) {
+  const decide = (id, decision) =>
+    send('POST', path`/ops/kyc/${id}/decision`, decision);
+
+  verifications
+    .command('list')
+    .description('list submissions')
+    .addOption(statusOption(['pending', 'verified', 'rejected']))
+    .action(filters => list('/ops/kyc', filters));
+  verifications
+    .command('show <id>')
+    .description('show one submission')
+    .action(id => send('GET', path`/ops/kyc/${id}`));
+  verifications
+    .command('photo <id>')
+    .description('save one of its photos')
+    .addArgument(
+      new Argument('<photo>').choices(['document', 'documentBack', 'selfie']),
+    )
+    .argument('<file>', 'a new JPEG file, which only you can read')
+    .action(async (id, photo, file) => {
+      const jpeg = await callOps('GET', path`/ops/kyc/${id}/photos/${photo}`);
+      await writeFile(file, jpeg, {flag: 'wx', mode: 0o600});
+      print({saved: file});
+    });
+  verifications
+    .command('approve <id>')
+    .description('verify the customer')
+    .action(id => decide(id, {status: 'verified'}));
+  verifications
+    .command('reject <id> <reason>')
+    .description('reject it; the customer sees the reason')
+    .action((id, reason) => decide(id, {status: 'rejected', reason}));
+}
+
+function addTicketCommands(tickets) {
+  tickets
+    .command('list')
+    .description('list tickets with their replies')
+    .addOption(statusOption(['open', 'answered', 'closed']))
+    .action(filters => list('/ops/tickets', filters));
+  tickets
+    .command('reply <id> <text>')
+    .description('answer in the app and by e-mail')
+    .action((id, body) =>
+      send('POST', path`/ops/tickets/${id}/replies`, {body}),
+    );
+  tickets
+    .command('close <id>')
+    .description('close a ticket')
+    .action(id => send('POST', path`/ops/tickets/${id}/close`));
+}
