@@ -1,5 +1,6 @@
 // Replaces what needs a phone. Everything else, the server included, is real.
 import './network';
+import './photos';
 import './system';
 
 jest.mock('../../../env', () => ({SERVER_URL: global.testServer.url}));

@@ -1,0 +1,3 @@
+<resources>
+    <color name="launch">#172B5C</color>
+</resources>

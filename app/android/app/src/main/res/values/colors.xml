@@ -1,0 +1,4 @@
+<resources>
+    <color name="brand">#3165D4</color>
+    <color name="launch">@color/brand</color>
+</resources>
