@@ -64,3 +64,16 @@ export const formatRate = rate => `${Decimal(rate).times(100).toFixed()}%`;
 /** The end of an id, short enough to read out to support: "7F3K-2291". */
 export const formatReference = id =>
   `${id.slice(-8, -4)}-${id.slice(-4)}`.toUpperCase();
+
+const VOLUME_UNITS = [
+  [9, 'B'],
+  [6, 'M'],
+  [0, ''],
+];
+
+/** A day's volume at a glance: "1,284.60 BTC", "61.25M DOGE". */
+export function formatVolume(value, asset) {
+  const volume = Decimal(value);
+  const [power, unit] = VOLUME_UNITS.find(([e]) => Math.max(volume.e, 0) >= e);
+  return `${digitsOf(volume.shiftedBy(-power), 2)}${unit} ${asset}`;
+}

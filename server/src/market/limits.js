@@ -1,0 +1,2 @@
+export const MAX_TICKS_A_REQUEST = 1000;
+export const MAX_IMPORTED_CANDLES = 2000;
