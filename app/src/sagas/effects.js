@@ -1,0 +1,23 @@
+import {eventChannel} from 'redux-saga';
+import {cancelled, putResolve, takeEvery} from 'redux-saga/effects';
+import {ApiError} from '../utils/api';
+
+/** Runs `saga` for each event of a source whose `subscribe` returns its undoing. */
+export function* onEach(subscribe, saga) {
+  const events = eventChannel(emit => subscribe(value => emit({value})));
+  try {
+    yield takeEvery(events, ({value}) => saga(value));
+    yield new Promise(() => {});
+  } finally {
+    if (yield cancelled()) events.close();
+  }
+}
+
+/** Runs a thunk whose failed call is made good by the next reconnection. */
+export function* attempt(thunk) {
+  try {
+    yield putResolve(thunk);
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+  }
+}

@@ -1,0 +1,39 @@
+import {configureStore} from '@reduxjs/toolkit';
+import createSagaMiddleware from 'redux-saga';
+import {api} from './api';
+import {connectionSlice} from './connection';
+import {favouritesSlice} from './favourites';
+import {marketSlice} from './market';
+import {portfolioSlice} from './portfolio';
+import {preferencesSlice} from './preferences';
+import {savedRequestsSlice} from './savedRequests';
+import {sessionSlice} from './session';
+import {tradeSlice} from './trade';
+
+export const slices = [
+  connectionSlice,
+  favouritesSlice,
+  marketSlice,
+  portfolioSlice,
+  preferencesSlice,
+  savedRequestsSlice,
+  sessionSlice,
+  tradeSlice,
+];
+
+/** The store, with `runSaga` to start long-lived work on it. */
+export function createStore() {
+  const sagas = createSagaMiddleware();
+  const store = configureStore({
+    reducer: Object.fromEntries(
+      [api, ...slices].map(slice => [slice.reducerPath, slice.reducer]),
+    ),
+    // The development checks would walk the whole state on every price tick.
+    middleware: defaults =>
+      defaults({immutableCheck: false, serializableCheck: false}).concat(
+        api.middleware,
+        sagas,
+      ),
+  });
+  return {...store, runSaga: sagas.run};
+}

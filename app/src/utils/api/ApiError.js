@@ -1,0 +1,43 @@
+const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
+
+/** A failed call. `message` is fit to show; `status` is absent if no reply came. */
+export class ApiError extends Error {
+  constructor({status, code, message, field}) {
+    super(message);
+    this.name = 'ApiError';
+    Object.assign(this, {status, code, field});
+  }
+
+  static fromAxios({response, code}) {
+    if (response) {
+      return new ApiError({
+        code: 'server_error',
+        message: 'Something went wrong on our side. Try again.',
+        ...response.data?.error,
+        status: response.status,
+      });
+    }
+    if (TIMEOUT_CODES.includes(code)) {
+      return new ApiError({
+        code: 'timeout',
+        message: 'The server took too long to answer. Try again.',
+      });
+    }
+    return new ApiError({
+      code: 'network',
+      message: 'We could not reach the server. Check your connection.',
+    });
+  }
+
+  static signedOut() {
+    return new ApiError({code: 'signed_out', message: 'You are signed out.'});
+  }
+}
+
+/** The same facts as a plain object, which the store can hold. */
+export const plainError = ({status, code, message, field}) => ({
+  status,
+  code,
+  message,
+  field,
+});

@@ -1,0 +1,18 @@
+import {REQUEST_TIMEOUT_MS} from '@exchange/core/limits';
+import axios from 'axios';
+import {SERVER_URL} from '../../../env';
+import {ApiError} from './ApiError';
+
+/** One call, with no sign-in: resolves with the body or throws an ApiError. */
+export async function send(config) {
+  try {
+    const response = await axios.request({
+      baseURL: SERVER_URL,
+      timeout: REQUEST_TIMEOUT_MS,
+      ...config,
+    });
+    return response.data;
+  } catch (error) {
+    throw ApiError.fromAxios(error);
+  }
+}

@@ -1,0 +1,24 @@
+import {createNavigationContainerRef} from '@react-navigation/native';
+
+export const TAB_NAMES = ['Home', 'Markets', 'History', 'Alerts', 'Account'];
+
+export const navigationRef = createNavigationContainerRef();
+
+/** Opens any screen from anywhere. Going to a tab closes what lies over it. */
+export function goTo(name, params) {
+  if (TAB_NAMES.includes(name)) {
+    navigationRef.navigate('Tabs', {screen: name, params}, {pop: true});
+  } else {
+    navigationRef.navigate(name, params, {pop: true});
+  }
+}
+
+/** Goes back, or to the first screen if this one was opened by its address. */
+export function goBack() {
+  if (navigationRef.canGoBack()) {
+    navigationRef.goBack();
+  } else {
+    const [name] = navigationRef.getRootState().routeNames;
+    navigationRef.resetRoot({routes: [{name}]});
+  }
+}
