@@ -1,0 +1,147 @@
+import {assetOf} from '@exchange/core/assets';
+import {useState} from 'react';
+import {View} from 'react-native';
+import {makeStyles, size, space} from '../styles';
+import {AssetIcon} from './AssetIcon';
+import {FieldFrame} from './Field';
+import {Icon} from './Icon';
+import {Row} from './layout';
+import {ListRow} from './rows';
+import {SearchField} from './SearchField';
+import {Sheet} from './Sheet';
+import {Empty} from './states';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+export const assetOptions = symbols =>
+  symbols.map(symbol => ({
+    value: symbol,
+    label: assetOf(symbol).name,
+    detail: symbol,
+    left: <AssetIcon asset={symbol} />,
+  }));
+
+const matches = ({label, value, keywords}, search) =>
+  [label, value, keywords]
+    .join(' ')
+    .toLowerCase()
+    .includes(search.trim().toLowerCase());
+
+/** A sheet with a list to choose from. Choosing closes it. */
+export const Picker = ({visible = true, ...props}) =>
+  visible ? <OpenPicker {...props} /> : null;
+
+function OpenPicker({
+  title,
+  options,
+  value,
+  onSelect,
+  onClose,
+  searchable,
+  children,
+}) {
+  const [search, setSearch] = useState('');
+  const shown = options.filter(option => matches(option, search));
+
+  function choose(option) {
+    onSelect(option.value);
+    onClose();
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose} tall={searchable}>
+      {children}
+      {searchable && (
+        <SearchField
+          value={search}
+          onChangeText={setSearch}
+          onSubmitEditing={() => shown.length > 0 && choose(shown[0])}
+        />
+      )}
+      <View role="radiogroup" aria-label={title}>
+        {shown.map(option => (
+          <ListRow
+            key={option.value}
+            role="radio"
+            aria-checked={option.value === value}
+            left={option.left}
+            title={option.label}
+            detail={option.detail}
+            onPress={() => choose(option)}
+            right={
+              <Row>
+                {typeof option.right === 'string' ? (
+                  <Text>{option.right}</Text>
+                ) : (
+                  option.right
+                )}
+                <View style={{width: size.icon}}>
+                  {option.value === value && <Icon name="check" color="link" />}
+                </View>
+              </Row>
+            }
+          />
+        ))}
+      </View>
+      {shown.length === 0 && (
+        <Empty
+          icon="magnify"
+          title="Nothing matches"
+          detail="Try another spelling."
+        />
+      )}
+    </Sheet>
+  );
+}
+
+export function PickerField({
+  label,
+  options,
+  value,
+  onChange,
+  error,
+  hint,
+  searchable,
+  placeholder = 'Choose',
+}) {
+  const styles = useStyles();
+  const [isOpen, setOpen] = useState(false);
+  const chosen = options.find(option => option.value === value);
+  const shown = chosen?.label ?? placeholder;
+  return (
+    <>
+      <FieldFrame label={label} error={error} hint={hint}>
+        <Touchable
+          label={`${label}: ${shown}`}
+          onPress={() => setOpen(true)}
+          style={styles.choice}>
+          {chosen?.left}
+          <Text color={chosen ? 'text' : 'muted'} style={styles.words}>
+            {shown}
+          </Text>
+          <Icon name="chevron-down" color="muted" />
+        </Touchable>
+      </FieldFrame>
+      <Picker
+        {...{options, value, searchable}}
+        visible={isOpen}
+        title={label}
+        onSelect={onChange}
+        onClose={() => setOpen(false)}
+      />
+    </>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  choice: {
+    flex: 1,
+    minHeight: size.button - 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    paddingLeft: space.m,
+    paddingRight: space.s,
+  },
+  words: {flex: 1},
+}));

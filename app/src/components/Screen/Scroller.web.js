@@ -1,0 +1,10 @@
+import {ScrollView} from 'react-native';
+
+/** Browsers have their own reload, and make room for the keyboard themselves. */
+export const Scroller = ({style, contentContainerStyle, children}) => (
+  <ScrollView tabIndex={0} {...{style, contentContainerStyle}}>
+    {children}
+  </ScrollView>
+);
+
+export {View as AboveKeyboard} from 'react-native';

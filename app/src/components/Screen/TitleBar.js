@@ -1,0 +1,72 @@
+import {useRoute} from '@react-navigation/native';
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {selectIsSandbox} from '../../store/connection';
+import {selectIsSignedIn} from '../../store/session';
+import {makeStyles, radius, size, space, useIsWide} from '../../styles';
+import {TAB_NAMES, goBack} from '../../utils/navigation';
+import {Row} from '../layout';
+import {Text} from '../Text';
+import {Bell, Eye, HeaderButton} from './HeaderButtons';
+
+const FIRST_SCREENS = ['Welcome', ...TAB_NAMES];
+
+export function TitleBar({title, logo, actions, bell, eye}) {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const isSandbox = useSelector(selectIsSandbox);
+  // On a wide screen the eye and the bell are above the side column.
+  const hasUserButtons = useSelector(selectIsSignedIn) && !isWide;
+  const canGoBack = !FIRST_SCREENS.includes(useRoute().name);
+  return (
+    <Row gap={0} style={isWide ? styles.wideBar : styles.bar}>
+      {canGoBack && (
+        <HeaderButton
+          icon="arrow-left"
+          label="Back"
+          onPress={goBack}
+          style={styles.back}
+        />
+      )}
+      <Row wrap style={styles.titles}>
+        {logo}
+        <Text
+          heading
+          level={1}
+          variant={isWide ? 'headline' : 'title'}
+          color={isWide ? 'text' : 'onBar'}
+          style={styles.title}>
+          {title}
+        </Text>
+        {isSandbox && (
+          <View style={[styles.badge, isWide && styles.wideBadge]}>
+            <Text variant="caption" color={isWide ? 'warning' : 'barWarning'}>
+              Sandbox
+            </Text>
+          </View>
+        )}
+      </Row>
+      {actions}
+      {eye && hasUserButtons && <Eye />}
+      {bell && hasUserButtons && <Bell />}
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+  bar: {minHeight: size.header, paddingLeft: space.l, paddingRight: space.s},
+  wideBar: {minHeight: size.wideHeader},
+  back: {marginLeft: -space.m},
+  titles: {flex: 1, rowGap: 0},
+  title: {flexShrink: 1},
+  badge: {
+    paddingHorizontal: space.s,
+    paddingVertical: 3,
+    borderRadius: radius.pill,
+    backgroundColor: colors.barPill,
+  },
+  wideBadge: {
+    backgroundColor: colors.warningTint,
+    boxShadow: `0 0 0 1px ${colors.badge}`,
+  },
+}));

@@ -1,0 +1,95 @@
+import {View} from 'react-native';
+import {makeStyles, radius, size, space} from '../styles';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+export function Segmented({options, value, onChange, label, style}) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+      {options.map(option => {
+        const isChosen = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isChosen}
+            label={option.label}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}>
+            <View style={[styles.face, isChosen && styles.thumb]}>
+              <Text
+                weight={isChosen ? 'bold' : 'semibold'}
+                color={isChosen ? 'link' : 'muted'}
+                align="center">
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+/** Tabs for the blue header. */
+export function HeaderTabs({options, value, onChange, label}) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" aria-label={label} style={styles.tabs}>
+      {options.map(option => {
+        const isChosen = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isChosen}
+            label={option.label}
+            onPress={() => onChange(option.value)}
+            style={styles.tab}>
+            <Text
+              weight={isChosen ? 'bold' : 'semibold'}
+              color={isChosen ? 'onBar' : 'onBarMuted'}>
+              {option.label}
+            </Text>
+            <View style={[styles.underline, isChosen && styles.lit]} />
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+  track: {
+    flexDirection: 'row',
+    borderRadius: radius.pill,
+    backgroundColor: colors.well,
+  },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: size.target,
+    padding: 3,
+    borderRadius: radius.pill,
+  },
+  face: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.m,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.well,
+  },
+  thumb: {backgroundColor: colors.thumb, borderColor: colors.hairline},
+  tabs: {flexDirection: 'row', flexWrap: 'wrap', marginBottom: -space.xs},
+  tab: {
+    flexGrow: 1,
+    minHeight: size.target,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 6,
+  },
+  underline: {width: 56, height: 3, borderRadius: radius.pill},
+  lit: {backgroundColor: colors.onBar},
+}));

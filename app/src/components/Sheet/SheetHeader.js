@@ -1,0 +1,47 @@
+import {View} from 'react-native';
+import {makeStyles, size, space} from '../../styles';
+import {IconButton} from '../Button';
+import {Text} from '../Text';
+
+export function SheetHeader({title, onBack, onClose, locked, alignLeft}) {
+  const styles = useStyles();
+  const back = onBack && (
+    <IconButton
+      kind="well"
+      icon="arrow-left"
+      label="Back"
+      disabled={locked}
+      onPress={() => onBack()}
+    />
+  );
+  return (
+    <View style={styles.header}>
+      {back || <View style={alignLeft ? styles.indent : styles.spacer} />}
+      <Text
+        variant="section"
+        heading
+        align={alignLeft ? 'left' : 'center'}
+        style={styles.title}>
+        {title}
+      </Text>
+      <IconButton
+        kind="well"
+        icon="close"
+        label="Close"
+        disabled={locked}
+        onPress={() => onClose()}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.m,
+  },
+  spacer: {width: size.target},
+  indent: {width: space.xs},
+  title: {flex: 1},
+}));

@@ -1,0 +1,33 @@
+import {makeStyles, radius, size, space} from '../../styles';
+
+/** A sheet stops below the header, so the Sandbox badge stays in view. */
+export const TOP_GAP = size.header;
+
+export const useSheetStyles = makeStyles(({colors}) => ({
+  surface: {
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    borderRadius: radius.pill,
+    backgroundColor: colors.outline,
+    opacity: 0.5,
+  },
+  fill: {flex: 1},
+  body: {
+    flexGrow: 1,
+    gap: space.m,
+    paddingHorizontal: space.l,
+    paddingBottom: space.s,
+  },
+  footer: {
+    gap: space.s,
+    paddingHorizontal: space.l,
+    paddingTop: space.xs,
+    paddingBottom: space.l,
+  },
+}));

@@ -1,0 +1,22 @@
+// The parts that any screen may use. Those of one subject are imported by file.
+export {AssetCard, AssetIcon} from './AssetIcon';
+export {Button, IconButton} from './Button';
+export {Chip, Chips} from './Chips';
+export {CopyButton} from './CopyButton';
+export {Field} from './Field';
+export {AmountField, FormField} from './FormField';
+export {Icon, IconDisc} from './Icon';
+export {ChangePill, StatusLabel, Tag, statusName} from './labels';
+export {Card, Divider, Row, Section, Stack} from './layout';
+export {Logo} from './Logo';
+export {Notice} from './Notice';
+export {Picker, PickerField, assetOptions} from './Picker';
+export {ChoiceCard, ListRow, SwitchRow, ValueRow} from './rows';
+export {Screen} from './Screen';
+export {HeaderButton} from './Screen/HeaderButtons';
+export {SearchField} from './SearchField';
+export {HeaderTabs, Segmented} from './Segmented';
+export {Sheet} from './Sheet';
+export {Empty, ErrorState, Loading} from './states';
+export {Text} from './Text';
+export {Touchable} from './Touchable';

@@ -1,0 +1,124 @@
+import {View} from 'react-native';
+import {Switch} from 'react-native-paper';
+import {makeStyles, radius, size, space, useTheme} from '../styles';
+import {CopyButton} from './CopyButton';
+import {Icon} from './Icon';
+import {Row} from './layout';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+/** Draws a string as text, and anything else as it is. */
+const textOr = (content, props) =>
+  typeof content === 'string' ? <Text {...props}>{content}</Text> : content;
+
+export function ListRow({
+  left,
+  title,
+  detail,
+  right,
+  chevron,
+  onPress,
+  label,
+  style,
+  ...props
+}) {
+  const styles = useStyles();
+  const content = (
+    <>
+      {left}
+      <View style={styles.words}>
+        {textOr(title, {weight: 'semibold'})}
+        {textOr(detail, {variant: 'small', color: 'muted'})}
+      </View>
+      {textOr(right, {weight: 'semibold', align: 'right'})}
+      {chevron && <Icon name="chevron-right" color="muted" />}
+    </>
+  );
+  if (!onPress) return <View style={[styles.row, style]}>{content}</View>;
+  return (
+    <Touchable
+      label={label}
+      onPress={onPress}
+      style={[styles.row, style]}
+      {...props}>
+      {content}
+    </Touchable>
+  );
+}
+
+/** An outlined row that shows a choice, with a way to change it. */
+export function ChoiceCard({action = 'Change', ...props}) {
+  const right = props.onPress && (
+    <Row gap={0}>
+      <Text variant="label" color="link">
+        {action}
+      </Text>
+      <Icon name="chevron-right" size={20} color="link" />
+    </Row>
+  );
+  return <ListRow right={right} style={useStyles().choice} {...props} />;
+}
+
+export function SwitchRow({title, detail, value, onChange, disabled}) {
+  const {colors} = useTheme();
+  const control = (
+    <Switch
+      aria-label={title}
+      value={value}
+      onValueChange={onChange}
+      disabled={disabled}
+      color={colors.primary}
+    />
+  );
+  return <ListRow title={title} detail={detail} right={control} />;
+}
+
+/** A label and its figure. The figure moves below rather than lose a digit. */
+export function ValueRow({label, value, strong, color, copy}) {
+  const styles = useStyles();
+  return (
+    <Row justify="space-between" wrap style={styles.value}>
+      <Text
+        variant={strong ? 'section' : 'body'}
+        color={strong ? 'text' : 'muted'}>
+        {label}
+      </Text>
+      <Row gap={0} style={styles.figure}>
+        {textOr(value, {
+          variant: strong ? 'title' : 'body',
+          weight: strong ? 'bold' : 'semibold',
+          align: 'right',
+          color,
+          style: styles.shrinks,
+        })}
+        {copy && (
+          <CopyButton
+            kind="plain"
+            value={copy === true ? value : copy}
+            label={`Copy ${label.toLowerCase()}`}
+          />
+        )}
+      </Row>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+  row: {
+    minHeight: size.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingVertical: space.s,
+  },
+  words: {flex: 1},
+  choice: {
+    paddingHorizontal: space.m,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: radius.field,
+  },
+  value: {minHeight: 32, rowGap: 0, alignContent: 'center'},
+  figure: {marginLeft: 'auto', flexShrink: 1, maxWidth: '100%'},
+  shrinks: {flexShrink: 1, minWidth: 0},
+}));

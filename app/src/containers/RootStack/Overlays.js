@@ -1,0 +1,44 @@
+import {Suspense, lazy} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {Button, Notice, Sheet} from '../../components';
+import {refusalShown, selectRefusal} from '../../store/session';
+import {selectIsTradeOpen} from '../../store/trade';
+import {useIsWide} from '../../styles';
+import {goTo} from '../../utils/navigation';
+import Banners from '../Banners';
+
+const Trade = lazy(() => import('../Trade'));
+
+function Refusal() {
+  const dispatch = useDispatch();
+  const reason = useSelector(selectRefusal);
+  const close = () => dispatch(refusalShown(null));
+
+  function contactSupport() {
+    close();
+    goTo('Support');
+  }
+
+  return (
+    <Sheet
+      visible={reason !== null}
+      title="Account on hold"
+      onClose={close}
+      footer={<Button label="Contact support" onPress={contactSupport} />}>
+      <Notice tone="error">{reason}</Notice>
+    </Sheet>
+  );
+}
+
+/** What can appear over any screen of a signed-in user. */
+export function Overlays() {
+  const isWide = useIsWide();
+  const isTrading = useSelector(selectIsTradeOpen);
+  return (
+    <>
+      <Suspense>{isTrading && !isWide && <Trade />}</Suspense>
+      <Refusal />
+      <Banners />
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import {lazy, useState} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSelector} from 'react-redux';
+import {Row, SearchField} from '../../components';
+import {Bell, Eye} from '../../components/Screen/HeaderButtons';
+import {selectIsTradeOpen} from '../../store/trade';
+import {makeStyles, radius, size, space} from '../../styles';
+import {Boundary} from './Boundary';
+
+const MarketPanel = lazy(() => import('../Markets/MarketPanel'));
+const Trade = lazy(() => import('../Trade'));
+
+/** The right of a wide screen: the market list, which makes room for a trade. */
+export function SideColumn() {
+  const styles = useStyles();
+  const {top} = useSafeAreaInsets();
+  const isTrading = useSelector(selectIsTradeOpen);
+  const [search, setSearch] = useState('');
+  return (
+    <View
+      role="complementary"
+      aria-label="Trade and prices"
+      style={[styles.column, {paddingTop: top}]}>
+      <Row gap={space.xs} style={styles.header}>
+        <SearchField
+          onBar
+          value={search}
+          onChangeText={setSearch}
+          placeholder="Search markets"
+          style={styles.search}
+        />
+        <Eye />
+        <Bell />
+      </Row>
+      {isTrading && (
+        <View style={[styles.card, styles.trade]}>
+          <Boundary>
+            <Trade docked />
+          </Boundary>
+        </View>
+      )}
+      <View style={[styles.card, styles.markets]}>
+        <Boundary>
+          <MarketPanel
+            search={search}
+            favouritesOnly={isTrading && search === ''}
+          />
+        </Boundary>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+  column: {width: size.sideColumn, paddingBottom: space.xl},
+  header: {minHeight: size.wideHeader},
+  search: {flex: 1, marginRight: space.s},
+  card: {
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  trade: {flexShrink: 1, minHeight: 320, marginBottom: space.l},
+  markets: {flex: 1, minHeight: 104},
+}));

@@ -1,0 +1,23 @@
+import {getPathFromState, getStateFromPath} from '@react-navigation/native';
+import {LINK_SCHEME} from '../../../env';
+import {PUBLIC, SIGNED_IN, SIGNED_OUT, TABS} from './routes';
+
+const BASE = '/app';
+
+const pathsOf = routes =>
+  Object.fromEntries(
+    Object.entries(routes).map(([name, {path}]) => [name, path]),
+  );
+
+export const linking = {
+  prefixes: [`${LINK_SCHEME}://`],
+  config: {
+    screens: {
+      Tabs: {screens: pathsOf(TABS)},
+      ...pathsOf({...SIGNED_OUT, ...SIGNED_IN, ...PUBLIC}),
+    },
+  },
+  getStateFromPath: (path, config) =>
+    getStateFromPath(path.replace(/^\/?app(?=[/?]|$)/, ''), config),
+  getPathFromState: (state, config) => BASE + getPathFromState(state, config),
+};

@@ -1,0 +1,46 @@
+// Every screen: its address on the web, its title, and its code, loaded on demand.
+import {lazy} from 'react';
+
+const route = (path, title, load) => ({path, title, component: lazy(load)});
+
+// prettier-ignore
+export const TABS = {
+  Home: route('home', 'Home', () => import('../Home')),
+  Markets: route('markets', 'Markets', () => import('../Markets')),
+  History: route('history', 'History', () => import('../History')),
+  Alerts: route('alerts', 'Alerts', () => import('../Alerts')),
+  Account: route('account', 'Account', () => import('../Account')),
+};
+
+// prettier-ignore
+export const SIGNED_OUT = {
+  Welcome: route('', 'Welcome', () => import('../Welcome')),
+  SignUp: route('sign-up', 'Sign up', () => import('../SignUp')),
+  SignIn: route('sign-in', 'Sign in', () => import('../SignIn')),
+  ForgotPassword: route('forgot-password', 'Forgot password', () => import('../ForgotPassword')),
+};
+
+// prettier-ignore
+export const SIGNED_IN = {
+  Holding: route('holdings/:asset', 'Holding', () => import('../Holding')),
+  HistoryDetail: route('history/:kind/:id', 'Details', () => import('../HistoryDetail')),
+  Statement: route('statement', 'Statement', () => import('../Statement')),
+  SmallBalances: route('small-balances', 'Small balances', () => import('../SmallBalances')),
+  Deposit: route('deposit', 'Deposit', () => import('../Deposit')),
+  Withdraw: route('withdraw', 'Withdraw', () => import('../Withdraw')),
+  PaymentReturn: route('payment/:kind/:id', 'Payment', () => import('../PaymentReturn')),
+  Inbox: route('inbox', 'Notifications', () => import('../Inbox')),
+  Support: route('support', 'Support', () => import('../Support')),
+  Settings: route('settings', 'Settings', () => import('../Settings')),
+  Verification: route('verification', 'Verification', () => import('../Verification')),
+  DeleteAccount: route('delete-account', 'Delete account', () => import('../DeleteAccount')),
+};
+
+/** Open to everyone. Signing in or out closes them, unless they `stayOpen`. */
+// prettier-ignore
+export const PUBLIC = {
+  AssetDetail: route('markets/:pair', 'Price', () => import('../AssetDetail')),
+  ResetPassword: route('reset-password', 'Reset password', () => import('../ResetPassword')),
+  Outbox: route('outbox', 'Sandbox mail', () => import('../Outbox')),
+  ConfirmEmail: {...route('confirm-email', 'Confirm e-mail', () => import('../ConfirmEmail')), stayOpen: true},
+};

@@ -1,0 +1,106 @@
+import {UK_RISK_WARNING} from '@exchange/core/accounts';
+import {TRADABLE_ASSETS, pairOf} from '@exchange/core/assets';
+import {useState} from 'react';
+import {View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {Button, Logo, Notice, Row, Screen, Stack, Text} from '../../components';
+import {LiveMarker} from '../../components/LiveMarker';
+import {MarketRow} from '../../components/MarketRow';
+import {selectIsOffline, selectIsSandbox} from '../../store/connection';
+import {trySandbox} from '../../store/session';
+import {makeStyles, space} from '../../styles';
+import {goTo} from '../../utils/navigation';
+
+const PAIRS = TRADABLE_ASSETS.map(({symbol}) => pairOf(symbol, 'EUR'));
+
+const showPair = pair => goTo('AssetDetail', {pair});
+
+function SandboxOffer() {
+  const dispatch = useDispatch();
+  const isOffline = useSelector(selectIsOffline);
+  const [{isOpening, error}, setAttempt] = useState({});
+
+  function open() {
+    setAttempt({isOpening: true});
+    dispatch(trySandbox()).catch(failure => setAttempt({error: failure}));
+  }
+
+  return (
+    <>
+      <Button
+        kind="hero"
+        label="Try the sandbox"
+        onPress={open}
+        loading={isOpening}
+        disabled={isOffline}
+      />
+      <Text variant="small" color="onBarMuted" align="center">
+        A verified account with play money. All prices here are simulated.
+      </Text>
+      {error && <Notice tone="error">{error.message}</Notice>}
+    </>
+  );
+}
+
+export default function Welcome() {
+  const styles = useStyles();
+  const isSandbox = useSelector(selectIsSandbox);
+
+  const hero = (
+    <Stack gap={space.s} style={styles.hero}>
+      <Text variant="total" color="onBar" style={styles.headline}>
+        Buy, sell and hold crypto in one place
+      </Text>
+      <Text color="onBarMuted" style={styles.pitch}>
+        Twelve assets at live prices. Pay by card, Skrill or Neteller, in euros
+        or pounds.
+      </Text>
+      {isSandbox && <SandboxOffer />}
+    </Stack>
+  );
+
+  const footer = (
+    <Row>
+      <Button
+        grow
+        kind="tinted"
+        label="Sign in"
+        onPress={() => goTo('SignIn')}
+      />
+      <Button grow label="Sign up" onPress={() => goTo('SignUp')} />
+    </Row>
+  );
+
+  return (
+    <Screen
+      title="Exchange"
+      logo={<Logo size={30} />}
+      hero={hero}
+      footer={footer}>
+      <Text variant="small" color="muted">
+        {UK_RISK_WARNING}
+      </Text>
+      <View>
+        <Row wrap>
+          <Text variant="section" heading>
+            Markets
+          </Text>
+          <LiveMarker />
+          <Text variant="small" color="muted" style={styles.legend}>
+            Last price · 24h
+          </Text>
+        </Row>
+        {PAIRS.map(pair => (
+          <MarketRow key={pair} pair={pair} onPress={showPair} />
+        ))}
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  hero: {paddingTop: space.m},
+  headline: {maxWidth: 340},
+  pitch: {marginBottom: space.xs},
+  legend: {marginLeft: 'auto'},
+}));
