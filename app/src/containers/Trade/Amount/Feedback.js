@@ -1,0 +1,63 @@
+import {formatAmount, formatFiat, formatPrice} from '@exchange/core/format';
+import {MIN_ORDER_TOTAL} from '@exchange/core/limits';
+import {View} from 'react-native';
+import {Icon, Row, Text} from '../../../components';
+import {useMask} from '../../../hooks/useMask';
+import {makeStyles, size, space} from '../../../styles';
+
+export const unitPrice = ({asset, currency, price}) =>
+  price
+    ? `1 ${asset} = ${formatPrice(price, currency)}`
+    : 'Waiting for a price';
+
+function estimateLine({side, unit, asset, currency, priced}) {
+  if (!priced)
+    return side === 'buy'
+      ? 'How much would you like to buy?'
+      : 'How much would you like to sell?';
+  const other =
+    unit === 'fiat'
+      ? formatAmount(priced.amount, asset)
+      : formatFiat(priced.total, currency);
+  const isReceived = (side === 'buy') === (unit === 'fiat');
+  return `About ${other} ${isReceived ? 'after' : 'including'} fees`;
+}
+
+/** Under the figure: what it comes to, or else why it cannot be confirmed. */
+export function Feedback({form, complaint}) {
+  const styles = useStyles();
+  const mask = useMask();
+  const {side, asset, currency, available} = form;
+  const context =
+    side === 'sell' && available !== undefined
+      ? `You have ${mask(formatAmount(available, asset))} available to sell`
+      : `${unitPrice(form)} · minimum ${formatFiat(MIN_ORDER_TOTAL, currency)}`;
+  return (
+    <View style={styles.feedback}>
+      {complaint ? (
+        <Row role="alert" gap={space.xs} justify="center">
+          <Icon name="alert-circle" size={size.smallIcon} color="loss" />
+          <Text
+            weight="semibold"
+            color="loss"
+            align="center"
+            style={styles.complaint}>
+            {complaint}
+          </Text>
+        </Row>
+      ) : (
+        <Text color="muted" align="center">
+          {estimateLine(form)}
+        </Text>
+      )}
+      <Text variant="small" color="muted" align="center">
+        {context}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  feedback: {gap: space.xs},
+  complaint: {flexShrink: 1},
+}));

@@ -1,0 +1,65 @@
+import {View} from 'react-native';
+import {Icon, Text, Touchable} from '../../../components';
+import {makeStyles, radius, size} from '../../../styles';
+import {haptic} from '../../../utils/device/haptics';
+import {DELETE_KEY} from '../amountText';
+
+const ROWS = [
+  ['1', '2', '3'],
+  ['4', '5', '6'],
+  ['7', '8', '9'],
+  ['.', '0', DELETE_KEY],
+];
+const LABELS = {'.': 'Decimal point', [DELETE_KEY]: 'Delete'};
+
+export function NumberPad({onKey, onClear}) {
+  const styles = useStyles();
+
+  function press(key) {
+    haptic('tap');
+    onKey(key);
+  }
+
+  return (
+    <View role="group" aria-label="Number pad" style={styles.pad}>
+      {ROWS.map(keys => (
+        <View key={keys[0]} style={styles.row}>
+          {keys.map(key => (
+            <Touchable
+              key={key}
+              label={LABELS[key] ?? key}
+              // A keyboard types straight into the field.
+              tabIndex={-1}
+              onPress={() => press(key)}
+              onLongPress={key === DELETE_KEY ? onClear : undefined}
+              style={({pressed}) => [styles.key, pressed && styles.pressed]}>
+              {key === DELETE_KEY ? (
+                <Icon name="backspace-outline" />
+              ) : (
+                <Text
+                  variant="key"
+                  selectable={false}
+                  maxFontSizeMultiplier={1.3}>
+                  {key}
+                </Text>
+              )}
+            </Touchable>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+  pad: {flexGrow: 2, maxHeight: size.padKey * ROWS.length},
+  row: {flexGrow: 1, flexDirection: 'row'},
+  key: {
+    flex: 1,
+    minHeight: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.field,
+  },
+  pressed: {backgroundColor: colors.hairline},
+}));

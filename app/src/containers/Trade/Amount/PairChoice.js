@@ -1,0 +1,89 @@
+import {CURRENCIES, TRADABLE_ASSETS, pairOf} from '@exchange/core/assets';
+import {formatAmount, formatPrice} from '@exchange/core/format';
+import {Decimal} from '@exchange/core/money';
+import {useState} from 'react';
+import {useSelector} from 'react-redux';
+import {
+  AssetIcon,
+  Icon,
+  Picker,
+  Segmented,
+  Text,
+  Touchable,
+  assetOptions,
+} from '../../../components';
+import {useMask} from '../../../hooks/useMask';
+import {selectTicker} from '../../../store/market';
+import {makeStyles, radius, size, space} from '../../../styles';
+import {selectAvailable} from '../useDraft';
+
+const ASSET_OPTIONS = assetOptions(TRADABLE_ASSETS.map(({symbol}) => symbol));
+const CURRENCY_OPTIONS = CURRENCIES.map(value => ({value, label: value}));
+
+function Price({asset, currency}) {
+  const price = useSelector(
+    state => selectTicker(state, pairOf(asset, currency))?.last,
+  );
+  return <Text weight="semibold">{price && formatPrice(price, currency)}</Text>;
+}
+
+function Held({asset}) {
+  const mask = useMask();
+  const held = useSelector(state => selectAvailable(state, asset)) ?? '0';
+  return (
+    <Text variant="small" color="muted">
+      {Decimal(held).isZero()
+        ? asset
+        : `${mask(formatAmount(held, asset))} available`}
+    </Text>
+  );
+}
+
+export function PairChoice({asset, currency, onChange}) {
+  const styles = useStyles();
+  const [isOpen, setOpen] = useState(false);
+  const options = ASSET_OPTIONS.map(option => ({
+    ...option,
+    detail: <Held asset={option.value} />,
+    right: <Price asset={option.value} currency={currency} />,
+  }));
+  return (
+    <>
+      <Touchable
+        label={`${asset} / ${currency}, change`}
+        onPress={() => setOpen(true)}
+        style={styles.pill}>
+        <AssetIcon asset={asset} size={30} />
+        <Text weight="semibold">{`${asset} / ${currency}`}</Text>
+        <Icon name="chevron-down" size={20} />
+      </Touchable>
+      <Picker
+        visible={isOpen}
+        searchable
+        title="Choose an asset"
+        options={options}
+        value={asset}
+        onSelect={symbol => onChange({asset: symbol})}
+        onClose={() => setOpen(false)}>
+        <Segmented
+          label="Currency"
+          options={CURRENCY_OPTIONS}
+          value={currency}
+          onChange={symbol => onChange({currency: symbol})}
+        />
+      </Picker>
+    </>
+  );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+  pill: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: space.s,
+    borderRadius: radius.pill,
+    backgroundColor: colors.well,
+  },
+}));

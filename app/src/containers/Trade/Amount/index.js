@@ -1,0 +1,108 @@
+import {formatRate} from '@exchange/core/format';
+import {TRADING_FEE_RATE} from '@exchange/core/pricing';
+import {useEffect, useRef} from 'react';
+import {View} from 'react-native';
+import {useDispatch} from 'react-redux';
+import {
+  AssetIcon,
+  Button,
+  ChoiceCard,
+  Row,
+  Segmented,
+} from '../../../components';
+import {requestQuote} from '../../../store/trade';
+import {makeStyles, space} from '../../../styles';
+import {afterKey} from '../amountText';
+import {unitSymbol} from '../estimate';
+import {PayMethod, cashName} from '../PayMethod';
+import {StepLayout} from '../StepLayout';
+import {useDraft} from '../useDraft';
+import {AmountEntry} from './AmountEntry';
+import {Feedback, unitPrice} from './Feedback';
+import {NumberPad} from './NumberPad';
+import {PairChoice} from './PairChoice';
+import {QuickAmounts} from './QuickAmounts';
+
+const SIDES = [
+  {value: 'buy', label: 'Buy'},
+  {value: 'sell', label: 'Sell'},
+];
+
+export function Amount({trade: {draft, asking, error}, docked}) {
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const input = useRef(null);
+  const form = useDraft(draft);
+  const {side, asset, currency, unit, text, body, problem, obstacle, change} =
+    form;
+  const canConfirm = Boolean(body) && !problem && !obstacle;
+  // Every amount starts out too small, which is no mistake yet.
+  const isWrong = Boolean(problem) && problem.code !== 'below_minimum';
+
+  useEffect(() => input.current.focus(), [side, asset, unit, draft.pinned]);
+
+  const type = typed => change({text: typed, pinned: null});
+  const confirm = () => canConfirm && dispatch(requestQuote(body));
+
+  function pressKey(key) {
+    type(afterKey(text, key, unitSymbol(form)));
+    input.current.focus();
+  }
+
+  const footer = (
+    <Button
+      label={error && !error.status ? 'Retry' : 'Confirm amount'}
+      onPress={confirm}
+      disabled={!canConfirm}
+      loading={asking !== null}
+    />
+  );
+
+  return (
+    <StepLayout footer={footer}>
+      <Row justify="space-between" wrap>
+        <Segmented
+          label="Buy or sell"
+          options={SIDES}
+          value={side}
+          onChange={chosen => change({side: chosen})}
+          style={styles.sides}
+        />
+        <PairChoice {...{asset, currency}} onChange={change} />
+      </Row>
+      <View style={styles.amount}>
+        <AmountEntry
+          {...{form, isWrong}}
+          hasPad={!docked}
+          inputRef={input}
+          onChangeText={type}
+          onSubmit={confirm}
+        />
+        <Feedback
+          form={form}
+          complaint={obstacle ?? problem?.message ?? error?.message}
+        />
+      </View>
+      <QuickAmounts form={form} />
+      {side === 'buy' ? (
+        <PayMethod
+          form={form}
+          value={form.payMethod}
+          onChange={form.chooseMethod}
+        />
+      ) : (
+        <ChoiceCard
+          left={<AssetIcon asset={currency} />}
+          title={`Paid into your ${cashName(currency)}`}
+          detail={`${formatRate(TRADING_FEE_RATE)} fee · ${unitPrice(form)}`}
+        />
+      )}
+      {!docked && <NumberPad onKey={pressKey} onClear={() => type('')} />}
+    </StepLayout>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  sides: {flexGrow: 1, maxWidth: 160},
+  amount: {flexGrow: 1, justifyContent: 'center', marginVertical: -space.xs},
+}));

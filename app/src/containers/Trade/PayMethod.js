@@ -1,0 +1,68 @@
+import {FIAT} from '@exchange/core/assets';
+import {formatFiat, formatRate} from '@exchange/core/format';
+import {METHOD_NAMES, PAY_METHODS, feeRate} from '@exchange/core/pricing';
+import {useState} from 'react';
+import {AssetIcon, ChoiceCard, IconDisc, Picker} from '../../components';
+import {useMask} from '../../hooks/useMask';
+
+const CASH_NAMES = {EUR: 'euro', GBP: 'pound'};
+
+export const cashName = currency => `${CASH_NAMES[currency]} balance`;
+
+/** How a purchase is paid, to follow "Pay" or "Paid". */
+export function methodPhrase(method, currency) {
+  if (method === 'balance') return `from your ${cashName(currency)}`;
+  return method === 'card' ? 'by card' : `with ${METHOD_NAMES[method]}`;
+}
+
+const iconOf = (method, currency) =>
+  method === 'balance' ? (
+    <AssetIcon asset={FIAT[currency].symbol} />
+  ) : (
+    <IconDisc
+      name={method === 'card' ? 'credit-card-outline' : 'wallet-outline'}
+    />
+  );
+
+/** The way a purchase is paid, with each other way's fee and limit a tap away. */
+export function PayMethod({form, value, detail, onChange}) {
+  const {currency, available, cardLeft} = form;
+  const mask = useMask();
+  const [isChoosing, setChoosing] = useState(false);
+
+  function termsOf(method) {
+    const room = {
+      balance:
+        available && `${mask(formatFiat(available, currency))} available`,
+      card: cardLeft && `${formatFiat(cardLeft, currency)} left today`,
+    };
+    const fee = `${formatRate(feeRate('buy', method))} fee`;
+    return room[method] ? `${fee} · ${room[method]}` : fee;
+  }
+
+  const options = PAY_METHODS.map(method => ({
+    value: method,
+    label: METHOD_NAMES[method],
+    detail: termsOf(method),
+    left: iconOf(method, currency),
+  }));
+
+  return (
+    <>
+      <ChoiceCard
+        left={iconOf(value, currency)}
+        title={`Pay ${methodPhrase(value, currency)}`}
+        detail={detail ?? termsOf(value)}
+        onPress={onChange && (() => setChoosing(true))}
+      />
+      <Picker
+        visible={isChoosing}
+        title="Payment method"
+        options={options}
+        value={value}
+        onSelect={onChange}
+        onClose={() => setChoosing(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,19 @@
+import {Card, Divider, ValueRow} from '../../components';
+import {makeStyles, space} from '../../styles';
+
+/** Lines of figures over their total. */
+export function Receipt({label, total, children}) {
+  const styles = useStyles();
+  return (
+    <Card style={styles.receipt}>
+      {children}
+      <Divider style={styles.rule} />
+      <ValueRow strong label={label} value={total} />
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  receipt: {paddingVertical: space.s},
+  rule: {marginVertical: 6},
+}));

@@ -1,0 +1,82 @@
+import {assetOf, splitPair} from '@exchange/core/assets';
+import {View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {Sheet} from '../../components';
+import {SheetHeader} from '../../components/Sheet/SheetHeader';
+import {
+  amountReopened,
+  selectSavedOrder,
+  selectTrade,
+  tradeClosed,
+} from '../../store/trade';
+import {makeStyles, space} from '../../styles';
+import {Amount} from './Amount';
+import {Quote} from './Quote';
+import {Result} from './Result';
+import {Steps} from './Steps';
+
+const VIEWS = {amount: Amount, quote: Quote, result: Result};
+
+function titleOf({draft, order}) {
+  const subject = order ? {...splitPair(order.pair), side: order.side} : draft;
+  if (!subject) return 'Your order';
+  return `${subject.side === 'buy' ? 'Buy' : 'Sell'} ${assetOf(subject.asset).name}`;
+}
+
+const selectIsPlacing = state =>
+  selectTrade(state).step === 'quote' &&
+  Boolean(selectSavedOrder(state)?.isSending);
+
+/**
+ * It reads the store itself: a sheet draws its children a moment after its
+ * owner, and a field that lags behind the typing loses digits.
+ */
+function CurrentStep({docked}) {
+  const trade = useSelector(selectTrade);
+  const isPlacing = useSelector(selectIsPlacing);
+  const Step = VIEWS[trade.step];
+  if (!Step) return null;
+  return (
+    <>
+      <Steps step={trade.step} />
+      <Step {...{trade, docked, isPlacing}} />
+    </>
+  );
+}
+
+/** Buying and selling: a sheet, or `docked` in the side column of a wide screen. */
+export default function Trade({docked = false}) {
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const title = useSelector(state => titleOf(selectTrade(state)));
+  const canGoBack = useSelector(state => selectTrade(state).step === 'quote');
+  const frame = {
+    title,
+    locked: useSelector(selectIsPlacing),
+    onClose: () => dispatch(tradeClosed()),
+    onBack: canGoBack ? () => dispatch(amountReopened()) : undefined,
+  };
+
+  if (docked) {
+    return (
+      <View role="region" aria-label={title} style={styles.panel}>
+        <SheetHeader alignLeft {...frame} />
+        <CurrentStep docked />
+      </View>
+    );
+  }
+  return (
+    <Sheet scroll={false} {...frame}>
+      <CurrentStep />
+    </Sheet>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  panel: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingTop: space.s,
+    paddingBottom: space.xs,
+  },
+}));

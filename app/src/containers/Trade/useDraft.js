@@ -1,0 +1,76 @@
+import {assetOf, pairOf} from '@exchange/core/assets';
+import {MIN_ORDER_TOTAL} from '@exchange/core/limits';
+import {Decimal} from '@exchange/core/money';
+import {useDispatch, useSelector} from 'react-redux';
+import {selectIsOffline} from '../../store/connection';
+import {selectIsEnabled, selectIsStale, selectTicker} from '../../store/market';
+import {useCardAllowanceQuery} from '../../store/payments';
+import {selectBalance, selectHasPortfolio} from '../../store/portfolio';
+import {preferencesChanged, selectPreferences} from '../../store/preferences';
+import {draftChanged} from '../../store/trade';
+import {estimate, shownText} from './estimate';
+
+/** Undefined until the portfolio is known. */
+export const selectAvailable = (state, symbol) =>
+  selectHasPortfolio(state)
+    ? (selectBalance(state, symbol)?.available ?? '0')
+    : undefined;
+
+/** The method chosen now, else the last one used. An empty balance is never offered. */
+function selectPayMethod(state, {side, currency, payMethod}) {
+  if (side === 'sell') return 'balance';
+  if (payMethod) return payMethod;
+  const last = selectPreferences(state).payMethod ?? 'balance';
+  const isShort = Decimal(
+    selectAvailable(state, currency) ?? MIN_ORDER_TOTAL,
+  ).lt(MIN_ORDER_TOTAL);
+  return last === 'balance' && isShort ? 'card' : last;
+}
+
+/** Why no amount at all could be quoted now. */
+function selectObstacle(state, {asset, currency}) {
+  if (selectIsOffline(state)) return 'You are offline';
+  if (!selectIsEnabled(state, asset))
+    return `Trading in ${assetOf(asset).name} is paused`;
+  if (selectIsStale(state, pairOf(asset, currency)))
+    return 'Prices unavailable';
+}
+
+/** The draft with all that follows from it at this moment's price and balances. */
+export function useDraft(draft) {
+  const dispatch = useDispatch();
+  const {side, asset, currency} = draft;
+  const payMethod = useSelector(state => selectPayMethod(state, draft));
+  const obstacle = useSelector(state => selectObstacle(state, draft));
+  const price = useSelector(
+    state => selectTicker(state, pairOf(asset, currency))?.last,
+  );
+  const available = useSelector(state =>
+    selectAvailable(state, side === 'buy' ? currency : asset),
+  );
+  const {data: allowance} = useCardAllowanceQuery(undefined, {
+    skip: side === 'sell',
+  });
+
+  const facts = {
+    payMethod,
+    price,
+    available,
+    cardLeft: allowance?.remaining[currency],
+  };
+  const outcome = estimate(draft, facts);
+  const change = changes => dispatch(draftChanged(changes));
+
+  return {
+    ...draft,
+    ...facts,
+    ...outcome,
+    obstacle,
+    text: shownText(draft, outcome.priced),
+    change,
+    chooseMethod(method) {
+      change({payMethod: method});
+      dispatch(preferencesChanged({payMethod: method}));
+    },
+  };
+}
