@@ -21,11 +21,11 @@ const project = platform => ({
   roots: ['<rootDir>/test'],
   resolver: '<rootDir>/test/support/resolver.js',
   testEnvironment: '<rootDir>/test/support/environment.mjs',
-  setupFiles: [
-    'react-native-gesture-handler/jestSetup',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: [
     '<rootDir>/test/support/native/index.js',
+    '<rootDir>/test/support/eachTest.js',
   ],
-  setupFilesAfterEnv: ['<rootDir>/test/support/eachTest.js'],
   moduleNameMapper: {
     'material-design-icons$':
       '@react-native-vector-icons/material-design-icons/static',

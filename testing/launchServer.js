@@ -104,5 +104,8 @@ export async function prepareDataTemplate() {
   const server = await launchServer({DATA_DIR: folder});
   await server.stop();
   process.env.TEST_DATA_TEMPLATE = folder;
-  return () => removeFolder(folder);
+  return () => {
+    delete process.env.TEST_DATA_TEMPLATE;
+    return removeFolder(folder);
+  };
 }

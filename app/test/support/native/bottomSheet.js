@@ -19,6 +19,7 @@ export function BottomSheetModal({ref, children, onDismiss}) {
 
 export const BottomSheetModalProvider = ({children}) => children;
 export const BottomSheetBackdrop = () => null;
+export const useBottomSheetInternal = () => null;
 export {
   ScrollView as BottomSheetScrollView,
   TextInput as BottomSheetTextInput,

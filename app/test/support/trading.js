@@ -1,0 +1,51 @@
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import {server} from '.';
+
+export const holdPrices = prices =>
+  server.api.post('/sandbox/market', {
+    mode: 'held',
+    prices: {
+      'BTC-EUR': '60000',
+      'ETH-EUR': '3000',
+      'ADA-EUR': '0.5',
+      ...prices,
+    },
+  });
+
+/** The first control of this name, once it can be pressed. */
+export const ready = (name, role = 'button') =>
+  waitFor(() => screen.getAllByRole(role, {name, disabled: false})[0]);
+
+export const tap = async (name, role) =>
+  fireEvent.press(await ready(name, role));
+
+export const amountField = () => screen.findByLabelText(/^Amount in/);
+
+export const typeAmount = async text =>
+  userEvent.type(await amountField(), text, {skipBlur: true});
+
+export const pasteAmount = async text =>
+  fireEvent.changeText(await amountField(), text);
+
+export async function chooseMethod(name) {
+  await tap(/^Pay .*Change/);
+  await tap(new RegExp(`^.?${name}`), 'radio');
+}
+
+export async function confirmBoth() {
+  await tap('Confirm amount');
+  await tap(/^Confirm (buy|sell)/);
+}
+
+export const ordersOf = async account =>
+  (await account.api.get('/orders')).items;
+
+export async function balanceOf(account, symbol) {
+  const {balances} = await account.api.get('/portfolio');
+  return balances.find(({asset}) => asset === symbol)?.available;
+}
