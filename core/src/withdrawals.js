@@ -5,6 +5,12 @@ import {Decimal, roundAmount} from './money.js';
 
 export const PAYOUT_METHODS = ['skrill', 'neteller'];
 
+export const NO_PAYOUT_WALLET = {
+  code: 'no_payout_wallet',
+  message:
+    'Cash goes back to a Skrill or Neteller wallet that you have paid from. Deposit from yours once to link it.',
+};
+
 export const withdrawalFee = asset =>
   roundAmount(isFiat(asset) ? 0 : assetOf(asset).withdrawFee, asset);
 

@@ -1,5 +1,7 @@
 import {Command} from 'commander';
+import {addPriceCommands} from '../market/commands.js';
 import {check} from './actions.js';
+import {callOps} from './client.js';
 import {addCoinCommands} from './coinCommands.js';
 import {addCustomerCommands} from './customerCommands.js';
 
@@ -10,6 +12,7 @@ export function opsCommand() {
   );
   addCustomerCommands(ops);
   addCoinCommands(ops);
+  addPriceCommands(ops, callOps);
   ops
     .command('audit')
     .description('check the books; fails if they do not balance')

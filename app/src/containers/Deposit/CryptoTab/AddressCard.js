@@ -1,0 +1,105 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import {Card, CopyButton, Divider, IconButton, Text} from '../../../components';
+import {makeStyles, radius, space, useTheme} from '../../../styles';
+
+const CODE_SIZE = 176;
+
+/** The address and its memo. Each has a button that puts it in the one QR code. */
+export function AddressCard({address, memo}) {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const [shown, setShown] = useState('address');
+  const showsMemo = shown === 'memo';
+  const caption = memo
+    ? 'Scan for the address, then add the memo'
+    : 'Scan for the address';
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.scan}>
+        <View
+          role="img"
+          aria-label={`QR code of the ${shown}`}
+          style={styles.code}>
+          <QRCode
+            value={showsMemo ? memo : address}
+            size={CODE_SIZE}
+            color={colors.black}
+            backgroundColor={colors.white}
+          />
+        </View>
+        <Text variant="small" color="muted" align="center">
+          {showsMemo ? 'Scan for the memo' : caption}
+        </Text>
+      </View>
+      <Line
+        name="address"
+        title="DEPOSIT ADDRESS"
+        value={address}
+        shown={shown}
+        onShow={setShown}
+      />
+      {memo && (
+        <Line
+          name="memo"
+          title="MEMO / TAG · REQUIRED"
+          value={memo}
+          shown={shown}
+          onShow={setShown}
+        />
+      )}
+    </Card>
+  );
+}
+
+function Line({name, title, value, shown, onShow}) {
+  const styles = useStyles();
+  return (
+    <>
+      <Divider />
+      <View style={styles.line}>
+        <View style={styles.words}>
+          <Text variant="caption" color="muted" style={styles.title}>
+            {title}
+          </Text>
+          <Text
+            selectable
+            variant={name === 'memo' ? 'title' : 'body'}
+            weight={name === 'memo' ? 'bold' : 'semibold'}>
+            {value}
+          </Text>
+        </View>
+        <IconButton
+          icon="qrcode"
+          label={`Show the ${name} as a QR code`}
+          kind={shown === name ? 'primary' : 'tinted'}
+          onPress={() => onShow(name)}
+        />
+        <CopyButton value={value} label={`Copy the ${name}`} />
+      </View>
+    </>
+  );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+  card: {padding: 0, gap: 0},
+  scan: {alignItems: 'center', padding: space.m, gap: space.xs},
+  // Scanners need a white margin, in the dark theme too.
+  code: {
+    padding: space.m,
+    borderRadius: radius.field,
+    backgroundColor: colors.white,
+  },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    paddingVertical: space.m,
+    paddingLeft: space.l,
+    paddingRight: space.m,
+  },
+  words: {flex: 1, gap: space.xxs},
+  title: {letterSpacing: 0.5},
+}));

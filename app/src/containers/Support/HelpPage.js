@@ -1,0 +1,30 @@
+import {Linking} from 'react-native';
+import {ErrorState, Loading} from '../../components';
+import WebPage from '../../components/WebPage';
+import {useSupportContactQuery} from '../../store/support';
+import {useTheme} from '../../styles';
+
+/** A web view cannot write mail, so the mail app gets that link. Some phones have none. */
+function shouldLoad(url) {
+  if (!url.startsWith('mailto:')) return true;
+  Linking.openURL(url).catch(() => {});
+  return false;
+}
+
+export function HelpPage() {
+  const {dark} = useTheme();
+  // Asking first shows our own error, with Retry, when the server is out of reach.
+  const {data, error, isFetching, refetch} = useSupportContactQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
+  if (error && !isFetching)
+    return <ErrorState error={error} onRetry={refetch} />;
+  if (!data || error) return <Loading />;
+  return (
+    <WebPage
+      title="Help page"
+      url={`${data.helpPath}?scheme=${dark ? 'dark' : 'light'}`}
+      shouldLoad={shouldLoad}
+    />
+  );
+}

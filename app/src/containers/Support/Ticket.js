@@ -1,0 +1,96 @@
+import {formatReference} from '@exchange/core/format';
+import {messageProblem} from '@exchange/core/support';
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {View} from 'react-native';
+import {
+  Button,
+  Card,
+  FormField,
+  Notice,
+  Row,
+  Stack,
+  StatusLabel,
+  Text,
+} from '../../components';
+import {useReplyToTicketMutation} from '../../store/support';
+import {makeStyles, radius, space} from '../../styles';
+import {formatDateTime} from '../../utils/dates';
+
+export function Ticket({
+  ticket: {id, subject, body, status, createdAt, replies},
+}) {
+  const styles = useStyles();
+  const [isReplying, setIsReplying] = useState(false);
+  return (
+    <Card>
+      <Stack gap={space.s}>
+        <Row justify="space-between">
+          <Text variant="small" color="muted">
+            {`Ticket ${formatReference(id)}`}
+          </Text>
+          <StatusLabel status={status} />
+        </Row>
+        <Text weight="semibold">{subject}</Text>
+        {[{id, body, createdAt}, ...replies].map(message => (
+          <View
+            key={message.id}
+            style={[styles.message, message.fromStaff && styles.answer]}>
+            <Text variant="caption" color="muted">
+              {`${message.fromStaff ? 'Support' : 'You'} · ${formatDateTime(message.createdAt)}`}
+            </Text>
+            <Text selectable>{message.body}</Text>
+          </View>
+        ))}
+        {isReplying ? (
+          <ReplyForm id={id} onSent={() => setIsReplying(false)} />
+        ) : (
+          status !== 'closed' && (
+            <Button
+              kind="text"
+              label="Reply"
+              onPress={() => setIsReplying(true)}
+            />
+          )
+        )}
+      </Stack>
+    </Card>
+  );
+}
+
+function ReplyForm({id, onSent}) {
+  const {control, handleSubmit} = useForm({defaultValues: {body: ''}});
+  const [reply, {error, isLoading}] = useReplyToTicketMutation();
+  const submit = handleSubmit(async ({body}) => {
+    if ((await reply({id, body})).data) onSent();
+  });
+  return (
+    <>
+      <FormField
+        autoFocus
+        multiline
+        control={control}
+        name="body"
+        label="Your reply"
+        problem={messageProblem}
+      />
+      {error && <Notice tone="error">{error.message}</Notice>}
+      <Button
+        kind="tinted"
+        label="Send reply"
+        loading={isLoading}
+        onPress={submit}
+      />
+    </>
+  );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+  message: {
+    gap: space.xxs,
+    padding: space.m,
+    borderRadius: radius.field,
+    backgroundColor: colors.well,
+  },
+  answer: {backgroundColor: colors.tint},
+}));

@@ -1,0 +1,41 @@
+import {Button, HeaderTabs, Screen} from '../../components';
+import {HelpPage} from './HelpPage';
+import {Messages} from './Messages';
+import {useTicketForm} from './TicketForm';
+
+const TABS = [
+  {value: 'help', label: 'Help'},
+  {value: 'messages', label: 'Messages'},
+];
+
+export default function Support({navigation, route}) {
+  const tab = route.params?.tab === 'messages' ? 'messages' : 'help';
+  const showTab = value => navigation.setParams({tab: value});
+  // Held here, so that a look at the help page loses nothing typed.
+  const form = useTicketForm();
+  const showsMessages = tab === 'messages';
+  return (
+    <Screen
+      title="Support"
+      header={
+        <HeaderTabs
+          label="Support"
+          options={TABS}
+          value={tab}
+          onChange={showTab}
+        />
+      }
+      scroll={showsMessages}
+      padded={showsMessages}
+      footer={
+        !showsMessages && (
+          <Button
+            label="Send us a message"
+            onPress={() => showTab('messages')}
+          />
+        )
+      }>
+      {showsMessages ? <Messages form={form} /> : <HelpPage />}
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import {hasChecksum, parseAddress} from '@exchange/core/addresses';
+import {assetOf} from '@exchange/core/assets';
+import {useRef, useState} from 'react';
+import {FormField, IconButton} from '../../components';
+import {pasteText} from '../../utils/device/clipboard';
+
+const VERBATIM = {
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  autoComplete: 'off',
+};
+const NO_CHECKSUM = 'Check every character: this network cannot notice a typo.';
+const NO_CLIPBOARD = 'The clipboard could not be read. Paste into the field.';
+
+export function AddressFields({form}) {
+  const {asset, control} = form;
+  const [hint, setHint] = useState(
+    hasChecksum(asset) ? undefined : NO_CHECKSUM,
+  );
+  const lastLength = useRef(0);
+
+  // Half of a typed link is a link too, so only a paste is taken apart at once.
+  function onChange({target: {value}}) {
+    const wasPasted = Math.abs(value.length - lastLength.current) > 1;
+    lastLength.current = value.length;
+    if (wasPasted) takeIfValid(value);
+  }
+
+  function takeIfValid(text) {
+    if (!parseAddress(text, asset).error) form.takeAddress(text);
+  }
+
+  const paste = () =>
+    pasteText().then(form.takeAddress, () => setHint(NO_CLIPBOARD));
+
+  return (
+    <>
+      <FormField
+        {...VERBATIM}
+        control={control}
+        name="address"
+        label={asset === 'EOS' ? 'Account name' : 'Address'}
+        hint={hint}
+        problem={text => parseAddress(text, asset).error}
+        rules={{onChange, onBlur: ({target}) => takeIfValid(target.value)}}
+        right={
+          <IconButton
+            icon="content-paste"
+            label="Paste"
+            color="link"
+            onPress={paste}
+          />
+        }
+      />
+      {assetOf(asset).needsMemo && (
+        <FormField
+          {...VERBATIM}
+          control={control}
+          name="memo"
+          label="Memo / tag"
+          hint="Use the one that the recipient gave you. For your own wallet, enter 0."
+          inputMode={asset === 'XRP' ? 'numeric' : 'text'}
+          problem={form.memoProblem}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import {METHOD_NAMES} from '@exchange/core/pricing';
+import {NO_PAYOUT_WALLET} from '@exchange/core/withdrawals';
+import {
+  Card,
+  ErrorState,
+  Loading,
+  Notice,
+  Segmented,
+  ValueRow,
+} from '../../components';
+import {goTo} from '../../utils/navigation';
+
+/** Cash goes back only to an e-wallet that the user has paid from. */
+export function WalletChoice({form: {asset, wallets, wallet, chooseMethod}}) {
+  if (!wallets.data) {
+    return wallets.error ? (
+      <ErrorState error={wallets.error} onRetry={wallets.refetch} />
+    ) : (
+      <Loading />
+    );
+  }
+  if (!wallet) {
+    return (
+      <Notice
+        title="No e-wallet yet"
+        action={{label: 'Deposit', onPress: () => goTo('Deposit', {asset})}}>
+        {NO_PAYOUT_WALLET.message}
+      </Notice>
+    );
+  }
+  return (
+    <>
+      {wallets.data.length > 1 && (
+        <Segmented
+          label="E-wallet"
+          options={wallets.data.map(({method}) => ({
+            value: method,
+            label: METHOD_NAMES[method],
+          }))}
+          value={wallet.method}
+          onChange={chooseMethod}
+        />
+      )}
+      <Card>
+        <ValueRow
+          label={`${METHOD_NAMES[wallet.method]} wallet`}
+          value={wallet.email}
+        />
+      </Card>
+    </>
+  );
+}

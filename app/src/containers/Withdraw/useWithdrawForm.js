@@ -1,0 +1,123 @@
+import {parseAddress} from '@exchange/core/addresses';
+import {ALL_SYMBOLS, isFiat} from '@exchange/core/assets';
+import {INSUFFICIENT_BALANCE} from '@exchange/core/limits';
+import {Decimal, roundAmount} from '@exchange/core/money';
+import {parseAmount} from '@exchange/core/parseAmount';
+import {
+  grossWithdrawal,
+  readDestination,
+  readMemo,
+  withdrawalAmountProblem,
+} from '@exchange/core/withdrawals';
+import {useState} from 'react';
+import {useForm, useWatch} from 'react-hook-form';
+import {useSelector} from 'react-redux';
+import {useAccountGate} from '../../hooks/useAccountGate';
+import {selectBalance, selectHasPortfolio} from '../../store/portfolio';
+import {usePayoutWalletsQuery} from '../../store/withdrawals';
+
+const BLANK = {address: '', memo: '', amount: ''};
+
+const holdsSome = (state, asset) =>
+  Decimal(selectBalance(state, asset)?.available ?? 0).gt(0);
+
+function coinDestination(asset, values) {
+  const {address, memo} = readDestination({asset, ...values});
+  return {address, ...(memo && {memo})};
+}
+
+/** From what is typed to a `draft`: the request that the user is asked to confirm. */
+export function useWithdrawForm(wanted) {
+  const firstHeld = useSelector(state =>
+    ALL_SYMBOLS.find(symbol => holdsSome(state, symbol)),
+  );
+  const [chosen, setChosen] = useState(ALL_SYMBOLS.find(one => one === wanted));
+  const asset = chosen ?? firstHeld ?? ALL_SYMBOLS[0];
+  const available = useSelector(state =>
+    selectHasPortfolio(state)
+      ? (selectBalance(state, asset)?.available ?? '0')
+      : undefined,
+  );
+  const wallets = usePayoutWalletsQuery(undefined, {skip: !isFiat(asset)});
+  const [method, setMethod] = useState();
+  const wallet =
+    wallets.data?.find(one => one.method === method) ?? wallets.data?.[0];
+
+  const [draft, setDraft] = useState();
+  const [refusal, setRefusal] = useState();
+  const {offline, guard} = useAccountGate();
+  const {control, handleSubmit, getValues, setValue, setError, reset} = useForm(
+    {
+      defaultValues: BLANK,
+    },
+  );
+  const {value: amount} = parseAmount(
+    useWatch({control, name: 'amount'}),
+    asset,
+  );
+  const fill = (name, text) => setValue(name, text, {shouldValidate: true});
+
+  function amountProblem(value) {
+    if (available && Decimal(value).gt(available)) {
+      return INSUFFICIENT_BALANCE.message;
+    }
+    return withdrawalAmountProblem(value, asset)?.message;
+  }
+
+  function memoProblem(typed) {
+    const {memo: embedded} = parseAddress(getValues('address'), asset);
+    return readMemo({asset, typed, embedded}).problem?.message;
+  }
+
+  /** Spreads an address or a payment link over the fields. A link asks for the net amount. */
+  function takeAddress(text) {
+    const {address = text, memo, amount: net} = parseAddress(text, asset);
+    fill('address', address);
+    if (memo) fill('memo', memo);
+    if (net) fill('amount', grossWithdrawal(net, asset));
+  }
+
+  function review(values) {
+    const destination = isFiat(asset)
+      ? {method: wallet.method}
+      : coinDestination(asset, values);
+    setChosen(asset);
+    setRefusal(undefined);
+    setDraft({asset, amount: roundAmount(amount, asset), ...destination});
+  }
+
+  return {
+    control,
+    asset,
+    amount,
+    available,
+    wallets,
+    wallet,
+    draft,
+    refusal,
+    offline,
+    amountProblem,
+    memoProblem,
+    takeAddress,
+    chooseMethod: setMethod,
+    takeAll: () => fill('amount', roundAmount(available ?? 0, asset)),
+    review: guard(handleSubmit(review)),
+    edit: () => setDraft(undefined),
+    chooseAsset(symbol) {
+      if (symbol === asset) return;
+      setChosen(symbol);
+      setRefusal(undefined);
+      reset(BLANK);
+    },
+    restore({asset: symbol, method: kind, ...fields}) {
+      setChosen(symbol);
+      setMethod(kind);
+      reset({...BLANK, ...fields});
+    },
+    showRefusal({field, message}) {
+      setDraft(undefined);
+      if (field in BLANK) setError(field, {message});
+      else setRefusal(message);
+    },
+  };
+}

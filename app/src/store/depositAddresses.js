@@ -1,0 +1,29 @@
+import {api} from './api';
+
+const RECENT_TRANSFERS = 3;
+
+export const {
+  useDepositAddressQuery,
+  useIncomingTransfersQuery,
+  useSimulateTransferMutation,
+} = api.enhanceEndpoints({addTagTypes: ['IncomingTransfers']}).injectEndpoints({
+  endpoints: build => ({
+    depositAddress: build.query({
+      query: asset => `/deposit-addresses/${asset}`,
+      // Asked anew at each visit, since staff may have stopped its deposits.
+      keepUnusedDataFor: 0,
+    }),
+    incomingTransfers: build.query({
+      query: asset => ({
+        url: '/deposits',
+        params: {asset, limit: RECENT_TRANSFERS},
+      }),
+      transformResponse: ({items}) => items,
+      providesTags: ['IncomingTransfers'],
+    }),
+    simulateTransfer: build.mutation({
+      query: data => ({url: '/sandbox/transfers', method: 'POST', data}),
+      invalidatesTags: ['IncomingTransfers'],
+    }),
+  }),
+});
