@@ -6,7 +6,9 @@ import {readRecords} from '../utils/storage/records';
 import {appLockSaga} from './appLock';
 import {cacheSaga} from './cache';
 import {connectionSaga} from './connection';
+import {custodySaga} from './custody';
 import {notificationsSaga} from './notifications';
+import {paymentsSaga} from './payments';
 import {portfolioSaga} from './portfolio';
 import {sessionSaga} from './session';
 import {socketSaga} from './socket';
@@ -19,7 +21,9 @@ const SAGAS = [
   socketSaga,
   portfolioSaga,
   notificationsSaga,
+  paymentsSaga,
   tradeSaga,
+  custodySaga,
   appLockSaga,
 ];
 

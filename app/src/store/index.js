@@ -4,6 +4,7 @@ import {api} from './api';
 import {connectionSlice} from './connection';
 import {favouritesSlice} from './favourites';
 import {marketSlice} from './market';
+import {notificationsSlice} from './notifications';
 import {portfolioSlice} from './portfolio';
 import {preferencesSlice} from './preferences';
 import {savedRequestsSlice} from './savedRequests';
@@ -14,6 +15,7 @@ export const slices = [
   connectionSlice,
   favouritesSlice,
   marketSlice,
+  notificationsSlice,
   portfolioSlice,
   preferencesSlice,
   savedRequestsSlice,

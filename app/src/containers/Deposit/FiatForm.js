@@ -1,0 +1,112 @@
+import {CURRENCIES, FIAT} from '@exchange/core/assets';
+import {formatFiat} from '@exchange/core/format';
+import {METHOD_NAMES} from '@exchange/core/pricing';
+import {
+  AmountField,
+  Button,
+  Chips,
+  Notice,
+  Row,
+  Segmented,
+  Stack,
+  Text,
+} from '../../components';
+import {useUnpaidDepositsQuery} from '../../store/deposits';
+import {space} from '../../styles';
+import {MethodChoice} from './MethodChoice';
+
+const QUICK_AMOUNTS = ['50', '100', '250', '500'];
+const CURRENCY_OPTIONS = CURRENCIES.map(value => ({value, label: value}));
+
+const describe = ({amount, asset, method}) =>
+  `${formatFiat(amount, asset)} by ${method === 'card' ? 'card' : METHOD_NAMES[method]}`;
+
+export function FiatForm({form, onShow}) {
+  const {data: unpaid = []} = useUnpaidDepositsQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
+  const {currency, unanswered} = form;
+
+  if (unanswered) {
+    return (
+      <Notice
+        tone="warning"
+        title={`Your deposit of ${describe(unanswered)} got no answer`}>
+        You have not been charged. Try again to pick it up where it stopped.
+      </Notice>
+    );
+  }
+  return (
+    <>
+      {unpaid.map(deposit => (
+        <Notice
+          key={deposit.id}
+          icon="clock-outline"
+          action={{label: 'View', onPress: () => onShow(deposit.id)}}>
+          {`${describe(deposit)} is pending`}
+        </Notice>
+      ))}
+      <Segmented
+        label="Currency"
+        options={CURRENCY_OPTIONS}
+        value={currency}
+        onChange={form.chooseCurrency}
+      />
+      <AmountField
+        control={form.control}
+        name="amount"
+        label="Amount"
+        asset={currency}
+        problem={form.problemWith}
+      />
+      <Chips
+        label="Quick amounts"
+        options={QUICK_AMOUNTS.map(value => ({
+          value,
+          label: FIAT[currency].sign + value,
+        }))}
+        value={form.amount}
+        onChange={form.chooseAmount}
+      />
+      <MethodChoice
+        value={form.method}
+        onChange={form.chooseMethod}
+        cardRemaining={
+          form.cardRemaining && formatFiat(form.cardRemaining, currency)
+        }
+      />
+      <Text variant="small" color="muted">
+        Deposits have no fee. Your balance updates once the payment is
+        confirmed.
+      </Text>
+    </>
+  );
+}
+
+export function FiatActions({form}) {
+  const {amount, currency, offline, sending} = form;
+  if (form.unanswered) {
+    return (
+      <Row gap={space.s}>
+        <Button grow kind="tinted" label="Start over" onPress={form.discard} />
+        <Button
+          grow
+          label="Try again"
+          disabled={offline}
+          onPress={form.resend}
+        />
+      </Row>
+    );
+  }
+  return (
+    <Stack gap={space.s}>
+      {form.error && <Notice tone="error">{form.error}</Notice>}
+      <Button
+        label={amount ? `Deposit ${formatFiat(amount, currency)}` : 'Continue'}
+        loading={sending}
+        disabled={offline}
+        onPress={form.submit}
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,22 @@
+import {notificationOpened} from '../../store/notifications';
+import {goTo} from '../../utils/navigation';
+
+const inHistory = kind => id =>
+  id ? goTo('HistoryDetail', {kind, id}) : goTo('History', {tab: kind});
+
+const SUBJECTS = {
+  order: {icon: 'swap-horizontal', open: inHistory('orders')},
+  deposit: {icon: 'tray-arrow-down', open: inHistory('deposits')},
+  withdrawal: {icon: 'tray-arrow-up', open: inHistory('withdrawals')},
+  alert: {icon: 'bell-ring-outline', open: () => goTo('Alerts')},
+  kyc: {icon: 'shield-account-outline', open: () => goTo('Verification')},
+  support: {icon: 'lifebuoy', open: () => goTo('Support')},
+};
+
+export const iconOf = ({type}) => SUBJECTS[type].icon;
+
+/** Goes to what a notification is about, which also marks it as read. */
+export const openSubject = notification => dispatch => {
+  dispatch(notificationOpened(notification));
+  SUBJECTS[notification.type].open(notification.subjectId);
+};

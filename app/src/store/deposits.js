@@ -1,0 +1,34 @@
+import {api} from './api';
+
+const depositsApi = api
+  .enhanceEndpoints({addTagTypes: ['FiatDeposits', 'CardAllowance']})
+  .injectEndpoints({
+    endpoints: build => ({
+      fiatDeposit: build.query({
+        query: id => `/deposits/${encodeURIComponent(id)}`,
+        providesTags: ['FiatDeposits'],
+      }),
+      unpaidDeposits: build.query({
+        query: () => ({url: '/deposits', params: {status: 'pending'}}),
+        transformResponse: ({items}) =>
+          items.filter(({method}) => method !== 'crypto'),
+        providesTags: ['FiatDeposits'],
+      }),
+      cancelDeposit: build.mutation({
+        query: id => ({url: `/deposits/${id}/cancel`, method: 'POST'}),
+        invalidatesTags: ['FiatDeposits', 'CardAllowance'],
+      }),
+    }),
+  });
+
+export const {
+  useCancelDepositMutation,
+  useFiatDepositQuery,
+  useUnpaidDepositsQuery,
+} = depositsApi;
+
+/** Keeps a reply, so that its screen opens without asking again. */
+export const depositOpened = deposit =>
+  depositsApi.util.upsertQueryEntries([
+    {endpointName: 'fiatDeposit', arg: deposit.id, value: deposit},
+  ]);
