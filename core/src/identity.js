@@ -55,11 +55,6 @@ export function parseBirthDate(text) {
   return exists ? calendarDay(date) : undefined;
 }
 
-export function formatBirthDate(day) {
-  const [year, month, date] = day.split('-').map(Number);
-  return `${date} ${MONTHS[month - 1]} ${year}`;
-}
-
 /** The day, in UTC, on which a moment falls. */
 export const calendarDay = moment =>
   new Date(moment).toISOString().slice(0, 10);

@@ -1,10 +1,6 @@
 import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
-import {
-  DETAIL_RULES,
-  formatBirthDate,
-  parseBirthDate,
-} from '../src/identity.js';
+import {DETAIL_RULES, parseBirthDate} from '../src/identity.js';
 
 describe('a birth date', () => {
   test('is read as people type it, day first', () => {
@@ -46,10 +42,7 @@ describe('a birth date', () => {
       'Pacific/Pago_Pago',
     ]) {
       process.env.TZ = zone;
-      assert.equal(
-        formatBirthDate(parseBirthDate('01/01/2000')),
-        '1 January 2000',
-      );
+      assert.equal(parseBirthDate('01/01/2000'), '2000-01-01');
     }
   });
 

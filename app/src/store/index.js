@@ -1,6 +1,7 @@
 import {configureStore} from '@reduxjs/toolkit';
 import createSagaMiddleware from 'redux-saga';
 import {api} from './api';
+import {appLockSlice} from './appLock';
 import {connectionSlice} from './connection';
 import {favouritesSlice} from './favourites';
 import {marketSlice} from './market';
@@ -10,8 +11,10 @@ import {preferencesSlice} from './preferences';
 import {savedRequestsSlice} from './savedRequests';
 import {sessionSlice} from './session';
 import {tradeSlice} from './trade';
+import {verificationSlice} from './verification';
 
 export const slices = [
+  appLockSlice,
   connectionSlice,
   favouritesSlice,
   marketSlice,
@@ -21,6 +24,7 @@ export const slices = [
   savedRequestsSlice,
   sessionSlice,
   tradeSlice,
+  verificationSlice,
 ];
 
 /** The store, with `runSaga` to start long-lived work on it. */

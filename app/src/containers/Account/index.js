@@ -1,0 +1,92 @@
+import {ACCOUNT_FROZEN} from '@exchange/core/accounts';
+import {countryOf} from '@exchange/core/countries';
+import {useSelector} from 'react-redux';
+import {
+  IconDisc,
+  ListRow,
+  Notice,
+  Screen,
+  Section,
+  Stack,
+  StatusLabel,
+  Text,
+} from '../../components';
+import {DisplayCurrency} from '../../components/DisplayCurrency';
+import {useAccountGate} from '../../hooks/useAccountGate';
+import {selectIsSandbox} from '../../store/connection';
+import {selectUser} from '../../store/session';
+import {space} from '../../styles';
+import {goTo} from '../../utils/navigation';
+import {UnconfirmedEmail} from './UnconfirmedEmail';
+
+const Link = ({icon, ...row}) => (
+  <ListRow chevron left={<IconDisc name={icon} />} {...row} />
+);
+
+export default function Account() {
+  const user = useSelector(selectUser);
+  const isSandbox = useSelector(selectIsSandbox);
+  const {offline, guard} = useAccountGate();
+
+  const hero = (
+    <Stack gap={space.xs}>
+      <Text variant="section" color="onBar">
+        {user.email}
+      </Text>
+      <Text color="onBarMuted">{countryOf(user.country).name}</Text>
+    </Stack>
+  );
+
+  return (
+    <Screen title="Account" bell hero={hero} cards>
+      {user.frozen && <Notice tone="error" title={ACCOUNT_FROZEN.message} />}
+      <DisplayCurrency />
+      <Section title="Your account">
+        <Link
+          icon="card-account-details-outline"
+          title="Verification"
+          right={<StatusLabel status={user.kycStatus} />}
+          onPress={() => goTo('Verification')}
+        />
+        <Link
+          icon="tray-arrow-up"
+          title="Withdraw"
+          detail={
+            offline
+              ? 'Not available offline'
+              : 'Coins to a wallet, or cash to your e-wallet'
+          }
+          disabled={offline}
+          onPress={guard(() => goTo('Withdraw'))}
+        />
+        <Link
+          icon="file-document-outline"
+          title="Statement"
+          detail="Every movement, as a spreadsheet"
+          onPress={() => goTo('Statement')}
+        />
+        <Link
+          icon="cog-outline"
+          title="Settings"
+          detail="Notifications, appearance and sign-out"
+          onPress={() => goTo('Settings')}
+        />
+        <Link
+          icon="lifebuoy"
+          title="Support"
+          detail="Help, and your messages to us"
+          onPress={() => goTo('Support')}
+        />
+        {isSandbox && (
+          <Link
+            icon="email-outline"
+            title="Sandbox outbox"
+            detail="The e-mails that we would have sent"
+            onPress={() => goTo('Outbox', {to: user.email})}
+          />
+        )}
+      </Section>
+      {!user.emailConfirmed && <UnconfirmedEmail />}
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import {formatAmount} from '@exchange/core/format';
+import {Decimal} from '@exchange/core/money';
+import {View} from 'react-native';
+import {AssetIcon, Button, ListRow, Notice, Screen} from '../../components';
+import {useAccountGate} from '../../hooks/useAccountGate';
+import {useMask} from '../../hooks/useMask';
+import {goTo} from '../../utils/navigation';
+
+export function WithdrawFirst({held}) {
+  const mask = useMask();
+  const {offline, guard} = useAccountGate();
+  const footer = (
+    <>
+      <Button
+        label="Withdraw"
+        disabled={offline}
+        onPress={guard(() => goTo('Withdraw', {asset: held[0].asset}))}
+      />
+      <Button
+        kind="tinted"
+        label="Convert small balances"
+        disabled={offline}
+        onPress={guard(() => goTo('SmallBalances'))}
+      />
+    </>
+  );
+
+  return (
+    <Screen title="Delete account" footer={footer}>
+      <Notice tone="error" title="Withdraw your funds first">
+        An account can be deleted only when every balance is zero.
+      </Notice>
+      <View>
+        {held.map(({asset, available, locked}) => (
+          <ListRow
+            key={asset}
+            left={<AssetIcon asset={asset} />}
+            title={asset}
+            right={mask(formatAmount(Decimal(available).plus(locked), asset))}
+          />
+        ))}
+      </View>
+    </Screen>
+  );
+}

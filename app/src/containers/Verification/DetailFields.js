@@ -1,0 +1,53 @@
+import {
+  calendarDay,
+  DETAIL_RULES,
+  parseBirthDate,
+} from '@exchange/core/identity';
+import {useWatch} from 'react-hook-form';
+import {FormField, Stack} from '../../components';
+import {formatCalendarDay} from '../../utils/dates';
+
+export function DetailFields({control}) {
+  const birthDate = parseBirthDate(useWatch({control, name: 'dob'}));
+  const field = name => ({
+    control,
+    name,
+    problem: text => DETAIL_RULES[name](text, calendarDay(Date.now())),
+    autoCapitalize: 'words',
+    autoCorrect: false,
+  });
+
+  return (
+    <Stack>
+      <FormField
+        {...field('legalName')}
+        label="Legal name"
+        hint="As it appears on your document"
+        autoComplete="name"
+      />
+      <FormField
+        {...field('dob')}
+        label="Date of birth"
+        placeholder="DD/MM/YYYY"
+        hint={birthDate ? formatCalendarDay(birthDate) : 'Day, month and year'}
+        keyboardType="numbers-and-punctuation"
+      />
+      <FormField
+        {...field('addressLine')}
+        label="Street address"
+        autoComplete="street-address"
+      />
+      <FormField
+        {...field('city')}
+        label="Town or city"
+        textContentType="addressCity"
+      />
+      <FormField
+        {...field('postcode')}
+        label="Postcode"
+        autoComplete="postal-code"
+        autoCapitalize="characters"
+      />
+    </Stack>
+  );
+}

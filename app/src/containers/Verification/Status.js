@@ -1,0 +1,98 @@
+import {MAX_SUBMISSIONS_PER_DAY} from '@exchange/core/identity';
+import {useSelector} from 'react-redux';
+import {
+  Button,
+  Card,
+  Empty,
+  Row,
+  Screen,
+  StatusLabel,
+  Text,
+  ValueRow,
+} from '../../components';
+import {selectUser} from '../../store/session';
+import {selectSubmission} from '../../store/verification';
+import {formatCalendarDay} from '../../utils/dates';
+import {goTo} from '../../utils/navigation';
+
+const STAGES = {
+  checking: {
+    icon: 'card-search-outline',
+    title: 'Checking your documents',
+    detail:
+      'This usually takes less than a minute. You can leave this screen, and we will notify you.',
+  },
+  inReview: {
+    icon: 'account-clock-outline',
+    title: 'Our team is taking a look',
+    detail:
+      'The automatic check could not decide, so a person will. We will notify you. Clearer photos may be quicker.',
+  },
+  verified: {
+    icon: 'check-decagram',
+    title: 'You are ready to trade',
+    detail: 'You can now buy, sell, deposit and withdraw.',
+  },
+  rejected: {icon: 'card-remove-outline', title: 'We could not verify you'},
+};
+
+export function Status({notice, onRetry}) {
+  const {kycStatus, kycRejectReason} = useSelector(selectUser);
+  const submission = useSelector(selectSubmission);
+  const pendingStage = submission?.inReview ? 'inReview' : 'checking';
+  const stage = kycStatus === 'pending' ? pendingStage : kycStatus;
+  const mayRetry = stage === 'rejected' || stage === 'inReview';
+  const isOutOfTries = mayRetry && submission?.submissionsLeft === 0;
+
+  const footer = (
+    <>
+      {mayRetry && !isOutOfTries && (
+        <Button
+          label="Try again"
+          kind={stage === 'rejected' ? 'primary' : 'tinted'}
+          onPress={onRetry}
+        />
+      )}
+      {stage === 'rejected' ? (
+        <Button
+          label="Contact support"
+          kind="tinted"
+          onPress={() => goTo('Support')}
+        />
+      ) : (
+        <Button
+          label="Go to Home"
+          kind={stage === 'verified' ? 'primary' : 'tinted'}
+          onPress={() => goTo('Home')}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen title="Verification" footer={footer}>
+      {notice}
+      <Empty detail={kycRejectReason} {...STAGES[stage]} />
+      <Card>
+        <Row justify="space-between">
+          <Text color="muted">Status</Text>
+          <StatusLabel status={kycStatus} />
+        </Row>
+        {submission?.id && (
+          <>
+            <ValueRow label="Legal name" value={submission.legalName} />
+            <ValueRow
+              label="Date of birth"
+              value={formatCalendarDay(submission.dob)}
+            />
+          </>
+        )}
+      </Card>
+      {isOutOfTries && (
+        <Text variant="small" color="muted" align="center">
+          {`You have used all ${MAX_SUBMISSIONS_PER_DAY} submissions for these 24 hours. Come back tomorrow to try again.`}
+        </Text>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,8 @@
+import {format, parseISO} from 'date-fns';
+
+/** "3 Jan 2027, 14:32", in the device's time zone. */
+export const formatDateTime = moment =>
+  format(new Date(moment), 'd MMM yyyy, HH:mm');
+
+/** "3 January 2027" for a YYYY-MM-DD calendar day, which is the same in every zone. */
+export const formatCalendarDay = day => format(parseISO(day), 'd MMMM yyyy');
