@@ -8,7 +8,7 @@ import {
   takeLeading,
 } from 'redux-saga/effects';
 import {selectIsOffline} from '../store/connection';
-import {connectionRestored} from '../store/events';
+import {connectionRestored, frameReceived} from '../store/events';
 import {
   isPending,
   recoverOrder,
@@ -32,7 +32,10 @@ function* isWaitingForPayment() {
 
 /** The socket tells of a payment at once. Asking covers a frame that was lost. */
 function* followOrders() {
-  yield takeLeading(connectionRestored.match, recover);
+  yield takeLeading(
+    [connectionRestored.match, frameReceived('order').match],
+    recover,
+  );
   yield* recover();
   while (true) {
     if (!(yield* isWaitingForPayment())) {

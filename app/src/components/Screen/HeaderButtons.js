@@ -8,11 +8,17 @@ import {IconButton} from '../Button';
 import {Text} from '../Text';
 
 const MOST_SHOWN = 9;
+const OFF_THE_BAR = {onBar: 'text', barWarning: 'star'};
 
 /** The header is blue on a phone, and has the page's colour on a wide screen. */
-export function HeaderButton({color, ...props}) {
+export function HeaderButton({color = 'onBar', ...props}) {
   const isWide = useIsWide();
-  return <IconButton color={color ?? (isWide ? 'text' : 'onBar')} {...props} />;
+  return (
+    <IconButton
+      color={isWide ? (OFF_THE_BAR[color] ?? color) : color}
+      {...props}
+    />
+  );
 }
 
 export function Eye() {

@@ -62,15 +62,16 @@ function OpenSheet({
     [locked],
   );
 
+  const fitsContent = scroll && !tall;
   const Body = scroll ? BottomSheetScrollView : View;
   const frame = (
     <View
       role="dialog"
       aria-modal
       aria-label={title}
-      style={[styles.fill, {paddingBottom: insets.bottom}]}>
+      style={[!fitsContent && styles.fill, {paddingBottom: insets.bottom}]}>
       <SheetHeader {...{title, onBack, onClose, locked}} />
-      {tall || !scroll ? (
+      {!fitsContent ? (
         <Body
           style={styles.fill}
           contentContainerStyle={styles.body}
@@ -83,7 +84,6 @@ function OpenSheet({
       {footer && <View style={styles.footer}>{footer}</View>}
     </View>
   );
-  const fitsContent = scroll && !tall;
 
   return (
     <BottomSheetModal

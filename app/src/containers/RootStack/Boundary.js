@@ -1,12 +1,12 @@
-import {Component, Suspense} from 'react';
-import {ErrorState, Loading} from '../../components';
+import {Component} from 'react';
+import {ErrorState} from '../../components';
 import {restartApp} from './restartApp';
 
 const FAULT = {
   message: 'Your money is not affected. Check your connection and try again.',
 };
 
-/** Waits for a part's code, and keeps a fault in it from blanking the app. */
+/** Keeps a fault in one part, or in loading its code, from blanking the app. */
 export class Boundary extends Component {
   state = {hasFailed: false};
 
@@ -18,8 +18,7 @@ export class Boundary extends Component {
 
   render() {
     const {children, frame = content => content} = this.props;
-    if (this.state.hasFailed)
-      return frame(<ErrorState error={FAULT} onRetry={this.retry} />);
-    return <Suspense fallback={frame(<Loading />)}>{children}</Suspense>;
+    if (!this.state.hasFailed) return children;
+    return frame(<ErrorState error={FAULT} onRetry={this.retry} />);
   }
 }

@@ -1,4 +1,3 @@
-import {Suspense, lazy} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button, Notice, Sheet} from '../../components';
 import {refusalShown, selectRefusal} from '../../store/session';
@@ -6,8 +5,7 @@ import {selectIsTradeOpen} from '../../store/trade';
 import {useIsWide} from '../../styles';
 import {goTo} from '../../utils/navigation';
 import Banners from '../Banners';
-
-const Trade = lazy(() => import('../Trade'));
+import Trade from '../Trade';
 
 function Refusal() {
   const dispatch = useDispatch();
@@ -36,7 +34,7 @@ export function Overlays() {
   const isTrading = useSelector(selectIsTradeOpen);
   return (
     <>
-      <Suspense>{isTrading && !isWide && <Trade />}</Suspense>
+      {isTrading && !isWide && <Trade />}
       <Refusal />
       <Banners />
     </>

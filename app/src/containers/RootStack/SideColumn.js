@@ -1,15 +1,16 @@
-import {lazy, useState} from 'react';
+import {useState} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
-import {Row, SearchField} from '../../components';
+import {Loading, Row, SearchField} from '../../components';
 import {Bell, Eye} from '../../components/Screen/HeaderButtons';
 import {selectIsTradeOpen} from '../../store/trade';
 import {makeStyles, radius, size, space} from '../../styles';
+import Trade from '../Trade';
 import {Boundary} from './Boundary';
+import {onDemand} from './onDemand';
 
-const MarketPanel = lazy(() => import('../Markets/MarketPanel'));
-const Trade = lazy(() => import('../Trade'));
+const MarketPanel = onDemand(() => import('../Markets/MarketPanel'), Loading);
 
 /** The right of a wide screen: the market list, which makes room for a trade. */
 export function SideColumn() {

@@ -1,5 +1,4 @@
 import {getPathFromState, getStateFromPath} from '@react-navigation/native';
-import {LINK_SCHEME} from '../../../env';
 import {PUBLIC, SIGNED_IN, SIGNED_OUT, TABS} from './routes';
 
 const BASE = '/app';
@@ -10,7 +9,7 @@ const pathsOf = routes =>
   );
 
 export const linking = {
-  prefixes: [`${LINK_SCHEME}://`],
+  prefixes: ['cryptoexchange://'],
   config: {
     screens: {
       Tabs: {screens: pathsOf(TABS)},

@@ -1,7 +1,15 @@
 // Every screen: its address on the web, its title, and its code, loaded on demand.
-import {lazy} from 'react';
+import {Loading, Screen} from '../../components';
+import {onDemand} from './onDemand';
 
-const route = (path, title, load) => ({path, title, component: lazy(load)});
+function route(path, title, load) {
+  const Waiting = () => (
+    <Screen title={title}>
+      <Loading />
+    </Screen>
+  );
+  return {path, title, component: onDemand(load, Waiting)};
+}
 
 // prettier-ignore
 export const TABS = {

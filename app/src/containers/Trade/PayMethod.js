@@ -1,4 +1,3 @@
-import {FIAT} from '@exchange/core/assets';
 import {formatFiat, formatRate} from '@exchange/core/format';
 import {METHOD_NAMES, PAY_METHODS, feeRate} from '@exchange/core/pricing';
 import {useState} from 'react';
@@ -17,7 +16,7 @@ export function methodPhrase(method, currency) {
 
 const iconOf = (method, currency) =>
   method === 'balance' ? (
-    <AssetIcon asset={FIAT[currency].symbol} />
+    <AssetIcon asset={currency} />
   ) : (
     <IconDisc
       name={method === 'card' ? 'credit-card-outline' : 'wallet-outline'}
@@ -53,7 +52,7 @@ export function PayMethod({form, value, detail, onChange}) {
         left={iconOf(value, currency)}
         title={`Pay ${methodPhrase(value, currency)}`}
         detail={detail ?? termsOf(value)}
-        onPress={onChange && (() => setChoosing(true))}
+        onPress={() => setChoosing(true)}
       />
       <Picker
         visible={isChoosing}

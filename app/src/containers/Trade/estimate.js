@@ -1,5 +1,5 @@
 import {pairOf} from '@exchange/core/assets';
-import {formatFiat} from '@exchange/core/format';
+import {cardLimitProblem} from '@exchange/core/cardLimit';
 import {
   INSUFFICIENT_BALANCE,
   fundsNeeded,
@@ -33,15 +33,8 @@ function fundsProblem(trade, {available, cardLeft, currency}) {
   ) {
     return INSUFFICIENT_BALANCE;
   }
-  if (
-    trade.payMethod === 'card' &&
-    cardLeft &&
-    Decimal(trade.total).gt(cardLeft)
-  ) {
-    return {
-      code: 'card_limit',
-      message: `Only ${formatFiat(cardLeft, currency)} is left of your daily card limit`,
-    };
+  if (trade.payMethod === 'card' && cardLeft) {
+    return cardLimitProblem(trade.total, cardLeft, currency);
   }
 }
 

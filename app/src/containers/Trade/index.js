@@ -11,16 +11,22 @@ import {
 } from '../../store/trade';
 import {makeStyles, space} from '../../styles';
 import {Amount} from './Amount';
+import {methodPhrase} from './PayMethod';
 import {Quote} from './Quote';
 import {Result} from './Result';
 import {Steps} from './Steps';
 
 const VIEWS = {amount: Amount, quote: Quote, result: Result};
 
-function titleOf({draft, order}) {
+/** The docked quote has no room for the payment card, so its title names the method. */
+function titleOf({draft, quote, order}, docked) {
   const subject = order ? {...splitPair(order.pair), side: order.side} : draft;
   if (!subject) return 'Your order';
-  return `${subject.side === 'buy' ? 'Buy' : 'Sell'} ${assetOf(subject.asset).name}`;
+  const title = `${subject.side === 'buy' ? 'Buy' : 'Sell'} ${assetOf(subject.asset).name}`;
+  const method = quote?.body.payMethod ?? 'balance';
+  return docked && method !== 'balance'
+    ? `${title} ${methodPhrase(method)}`
+    : title;
 }
 
 const selectIsPlacing = state =>
@@ -48,13 +54,12 @@ function CurrentStep({docked}) {
 export default function Trade({docked = false}) {
   const styles = useStyles();
   const dispatch = useDispatch();
-  const title = useSelector(state => titleOf(selectTrade(state)));
+  const title = useSelector(state => titleOf(selectTrade(state), docked));
   const canGoBack = useSelector(state => selectTrade(state).step === 'quote');
   const frame = {
     title,
     locked: useSelector(selectIsPlacing),
     onClose: () => dispatch(tradeClosed()),
-    onBack: canGoBack ? () => dispatch(amountReopened()) : undefined,
   };
 
   if (docked) {
@@ -66,7 +71,10 @@ export default function Trade({docked = false}) {
     );
   }
   return (
-    <Sheet scroll={false} {...frame}>
+    <Sheet
+      scroll={false}
+      onBack={canGoBack ? () => dispatch(amountReopened()) : undefined}
+      {...frame}>
       <CurrentStep />
     </Sheet>
   );

@@ -1,9 +1,18 @@
 import {UK_RISK_WARNING} from '@exchange/core/accounts';
 import {TRADABLE_ASSETS, pairOf} from '@exchange/core/assets';
-import {useState} from 'react';
+import {Fragment, useState} from 'react';
 import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {Button, Logo, Notice, Row, Screen, Stack, Text} from '../../components';
+import {
+  Button,
+  Divider,
+  Logo,
+  Notice,
+  Row,
+  Screen,
+  Stack,
+  Text,
+} from '../../components';
 import {LiveMarker} from '../../components/LiveMarker';
 import {MarketRow} from '../../components/MarketRow';
 import {selectIsOffline, selectIsSandbox} from '../../store/connection';
@@ -90,8 +99,11 @@ export default function Welcome() {
             Last price · 24h
           </Text>
         </Row>
-        {PAIRS.map(pair => (
-          <MarketRow key={pair} pair={pair} onPress={showPair} />
+        {PAIRS.map((pair, at) => (
+          <Fragment key={pair}>
+            {at > 0 && <Divider />}
+            <MarketRow pair={pair} onPress={showPair} />
+          </Fragment>
         ))}
       </View>
     </Screen>

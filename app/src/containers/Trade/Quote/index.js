@@ -7,10 +7,10 @@ import {
 } from '@exchange/core/limits';
 import {METHOD_NAMES} from '@exchange/core/pricing';
 import {useDispatch, useSelector} from 'react-redux';
-import {Button, Notice, Text} from '../../../components';
+import {Button, Notice, Row, Text} from '../../../components';
 import {selectIsOffline} from '../../../store/connection';
 import {selectUser} from '../../../store/session';
-import {confirmQuote, requestQuote} from '../../../store/trade';
+import {amountReopened, confirmQuote, requestQuote} from '../../../store/trade';
 import {PayMethod} from '../PayMethod';
 import {StepLayout} from '../StepLayout';
 import {useDraft} from '../useDraft';
@@ -32,6 +32,7 @@ function whatComesNext(payMethod) {
 export function Quote({
   trade: {draft, quote, replaced, asking, error},
   isPlacing,
+  docked,
 }) {
   const dispatch = useDispatch();
   const form = useDraft(draft);
@@ -70,18 +71,29 @@ export function Quote({
         maxFontSizeMultiplier={1.3}>
         {MARKET_ORDER}
       </Text>
-      <Button
-        label={
-          seconds > 0 || isPlacing
-            ? `Confirm ${side} · ${formatFiat(quote.total, currency)}`
-            : 'Get a new quote to confirm'
-        }
-        onPress={() => dispatch(confirmQuote())}
-        loading={isPlacing || asking !== null}
-        disabled={isOffline}
-        paused={!isSettled}
-        takesFocus
-      />
+      <Row>
+        {docked && (
+          <Button
+            kind="tinted"
+            label="Back"
+            disabled={isPlacing}
+            onPress={() => dispatch(amountReopened())}
+          />
+        )}
+        <Button
+          grow
+          label={
+            seconds > 0 || isPlacing
+              ? `Confirm ${side} · ${formatFiat(quote.total, currency)}`
+              : 'Get a new quote to confirm'
+          }
+          onPress={() => dispatch(confirmQuote())}
+          loading={isPlacing || asking !== null}
+          disabled={isOffline}
+          paused={!isSettled}
+          takesFocus
+        />
+      </Row>
     </>
   );
 
@@ -93,25 +105,27 @@ export function Quote({
       <Headline side={side} asset={asset} amount={quote.amount} />
       <Countdown seconds={seconds} />
       <Breakdown {...{quote, trade}} />
+      {country === 'GB' && (
+        <Text variant="small" weight="semibold">
+          {UK_RISK_WARNING}
+        </Text>
+      )}
       {side === 'buy' && (
         <>
-          <PayMethod
-            form={form}
-            value={payMethod}
-            detail={whatComesNext(payMethod)}
-            onChange={changeMethod}
-          />
+          {!docked && (
+            <PayMethod
+              form={form}
+              value={payMethod}
+              detail={whatComesNext(payMethod)}
+              onChange={changeMethod}
+            />
+          )}
           <Comparison {...{quote, trade}} />
         </>
       )}
       {payMethod !== 'balance' && (
         <Text variant="small" color="muted">
           {PAYMENT_TERMS}
-        </Text>
-      )}
-      {country === 'GB' && (
-        <Text variant="small" weight="semibold">
-          {UK_RISK_WARNING}
         </Text>
       )}
     </StepLayout>
