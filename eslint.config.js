@@ -1,3 +1,4 @@
+import path from 'node:path';
 import js from '@eslint/js';
 import importPlugin from 'eslint-plugin-import';
 import react from 'eslint-plugin-react';
@@ -83,7 +84,13 @@ export default [
       ecmaVersion: 'latest',
       globals: globals['shared-node-browser'],
     },
-    settings: {'import/ignore': ['node_modules']},
+    settings: {
+      'import/ignore': ['node_modules'],
+      'import/resolver': [
+        'node',
+        path.join(import.meta.dirname, 'scripts/support/coreResolver.cjs'),
+      ],
+    },
     rules: {
       eqeqeq: ['error', 'smart'],
       'no-unused-vars': [
@@ -130,6 +137,14 @@ export default [
     },
     rules: {
       'react/prop-types': 'off',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ExportNamedDeclaration[source.value="react-native-paper"]',
+          message:
+            'Import it, then export it: this form puts all of Paper in the phone bundles.',
+        },
+      ],
       'import/no-unresolved': ['error', {ignore: ['^[^.]']}],
     },
   },
