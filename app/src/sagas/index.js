@@ -3,6 +3,7 @@ import {signedIn, storageRead} from '../store/events';
 import {selectUser, started} from '../store/session';
 import {resumeSession} from '../utils/api';
 import {readRecords} from '../utils/storage/records';
+import {alertsSaga} from './alerts';
 import {appLockSaga} from './appLock';
 import {cacheSaga} from './cache';
 import {connectionSaga} from './connection';
@@ -19,6 +20,7 @@ const SAGAS = [
   connectionSaga,
   sessionSaga,
   socketSaga,
+  alertsSaga,
   portfolioSaga,
   notificationsSaga,
   paymentsSaga,

@@ -1,0 +1,133 @@
+import {assetOf, splitPair} from '@exchange/core/assets';
+import {memo} from 'react';
+import {View, useWindowDimensions} from 'react-native';
+import {AssetIcon, ChangePill, IconButton, Tag, Text, Touchable} from '..';
+import {useFavourite} from '../../hooks/useFavourite';
+import {useVisibleSelector} from '../../hooks/useVisibleSelector';
+import {useSparklinesQuery} from '../../store/charts';
+import {selectIsStale, selectTicker} from '../../store/market';
+import {makeStyles, size, space, useTheme} from '../../styles';
+import {Sparkline} from '../Sparkline';
+import {FlashingPrice} from './FlashingPrice';
+
+const SPARKLINES_EVERY_MS = 10 * 60_000;
+const NARROWEST_WITH_SPARKLINE = 360;
+
+/**
+ * A pair with its live price. Only the figures listen to ticks. Without
+ * `onPress(pair)` it is read-only, and `starred` adds the favourite star.
+ */
+export const MarketRow = memo(function MarketRow({pair, onPress, starred}) {
+  const styles = useStyles();
+  const {asset, currency} = splitPair(pair);
+  const {name, tradable} = assetOf(asset);
+  const content = (
+    <>
+      <View aria-hidden>
+        <AssetIcon asset={asset} />
+      </View>
+      <View style={styles.names}>
+        <Text weight="semibold">
+          {asset}
+          <Text variant="small" color="muted">{` / ${currency}`}</Text>
+        </Text>
+        <View style={styles.secondLine}>
+          <Text variant="small" color="muted" numberOfLines={1}>
+            {name}
+          </Text>
+          {!tradable && <Tag label="Hold only" />}
+        </View>
+      </View>
+      <Figures key={pair} pair={pair} currency={currency} />
+    </>
+  );
+  return (
+    <View style={styles.row} testID={`market-${pair}`}>
+      {onPress ? (
+        <Touchable onPress={() => onPress(pair)} style={styles.main}>
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible style={styles.main}>
+          {content}
+        </View>
+      )}
+      {starred && <Star asset={asset} />}
+    </View>
+  );
+});
+
+function Figures({pair, currency}) {
+  const styles = useStyles();
+  const last = useVisibleSelector(state => selectTicker(state, pair)?.last);
+  const change = useVisibleSelector(
+    state => selectTicker(state, pair)?.change24hPct,
+  );
+  const isStale = useVisibleSelector(state => selectIsStale(state, pair));
+  const {width, fontScale} = useWindowDimensions();
+  if (last === undefined) {
+    return (
+      <Text variant="small" color="muted">
+        {isStale ? 'No price' : '–'}
+      </Text>
+    );
+  }
+  return (
+    <>
+      {width / fontScale >= NARROWEST_WITH_SPARKLINE && (
+        <Trend pair={pair} currency={currency} isDown={change < 0} />
+      )}
+      <View style={styles.figures}>
+        <FlashingPrice price={last} currency={currency} isMuted={isStale} />
+        <ChangePill percent={change} kind="plain" />
+      </View>
+    </>
+  );
+}
+
+const Trend = memo(function Trend({pair, currency, isDown}) {
+  const {colors} = useTheme();
+  const {prices} = useSparklinesQuery(currency, {
+    pollingInterval: SPARKLINES_EVERY_MS,
+    selectFromResult: ({currentData}) => ({prices: currentData?.[pair]}),
+  });
+  return (
+    <Sparkline prices={prices} color={isDown ? colors.loss : colors.gain} />
+  );
+});
+
+function Star({asset}) {
+  const styles = useStyles();
+  const {isFavourite, icon, label, toggle} = useFavourite(asset);
+  return (
+    <View style={styles.star}>
+      <IconButton
+        icon={icon}
+        label={label}
+        color={isFavourite ? 'star' : 'muted'}
+        onPress={toggle}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  row: {flexDirection: 'row', alignItems: 'center'},
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    minHeight: size.row + space.xxs,
+    paddingVertical: space.s,
+  },
+  names: {flex: 1, marginLeft: space.xxs},
+  secondLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.s,
+  },
+  figures: {alignItems: 'flex-end', minWidth: 82},
+  star: {marginRight: -space.m},
+}));

@@ -1,0 +1,48 @@
+import {describeAlert, isMet} from '@exchange/core/alerts';
+import {splitPair} from '@exchange/core/assets';
+import {formatPercent, formatPrice} from '@exchange/core/format';
+import {percentChange} from '@exchange/core/tickers';
+import {AssetIcon, Icon, ListRow, Row, Text} from '../../components';
+import {useVisibleSelector} from '../../hooks/useVisibleSelector';
+import {selectTicker} from '../../store/market';
+import {size, space} from '../../styles';
+import {formatDateTime} from '../../utils/dates';
+
+const ACTIVE = {text: 'Active', icon: 'bell-ring-outline', color: 'gain'};
+const INACTIVE = {text: 'Inactive', icon: 'bell-off-outline', color: 'muted'};
+
+function detailOf(alert, last) {
+  const {currency} = splitPair(alert.pair);
+  if (!alert.active) {
+    if (!alert.triggeredAt) return 'Switched off';
+    const time = formatDateTime(alert.triggeredAt);
+    return `Reached ${formatPrice(alert.triggeredPrice, currency)} on ${time}`;
+  }
+  if (!last) return 'Waiting for a price';
+  const now = `Now ${formatPrice(last, currency)}`;
+  if (isMet(alert, last)) return now;
+  return `${now} · ${formatPercent(percentChange(last, alert.price))} to go`;
+}
+
+export function AlertRow({alert, onPress}) {
+  const last = useVisibleSelector(state =>
+    alert.active ? selectTicker(state, alert.pair)?.last : undefined,
+  );
+  const {text, icon, color} = alert.active ? ACTIVE : INACTIVE;
+  return (
+    <ListRow
+      left={<AssetIcon asset={splitPair(alert.pair).asset} />}
+      title={describeAlert(alert)}
+      detail={detailOf(alert, last)}
+      right={
+        <Row gap={space.xs}>
+          <Icon name={icon} size={size.smallIcon} color={color} />
+          <Text variant="small" weight="semibold" color={color}>
+            {text}
+          </Text>
+        </Row>
+      }
+      onPress={() => onPress(alert)}
+    />
+  );
+}

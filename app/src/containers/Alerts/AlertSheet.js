@@ -1,0 +1,120 @@
+import {isMet} from '@exchange/core/alerts';
+import {CRYPTO_SYMBOLS, splitPair} from '@exchange/core/assets';
+import {formatPrice} from '@exchange/core/format';
+import {
+  Button,
+  Chip,
+  FormField,
+  Notice,
+  PickerField,
+  Row,
+  Segmented,
+  Sheet,
+  Stack,
+  Text,
+  assetOptions,
+} from '../../components';
+import {useVisibleSelector} from '../../hooks/useVisibleSelector';
+import {selectTicker} from '../../store/market';
+import {space} from '../../styles';
+import {useAlertForm} from './useAlertForm';
+
+const ASSET_OPTIONS = assetOptions(CRYPTO_SYMBOLS);
+const DIRECTIONS = [
+  {value: 'above', label: 'Above'},
+  {value: 'below', label: 'Below'},
+];
+const SHORTCUTS = [
+  {percent: -10, label: '−10%'},
+  {percent: -5, label: '−5%'},
+  {percent: 5, label: '+5%'},
+  {percent: 10, label: '+10%'},
+];
+
+function saveLabel({id, active}) {
+  if (!id) return 'Create alert';
+  return active ? 'Save alert' : 'Re-arm alert';
+}
+
+/** Edits `alert`, or makes a new one if it is only `{pair}`. Mounting opens it. */
+export function AlertSheet({alert, onClose}) {
+  const form = useAlertForm(alert, onClose);
+  const {asset, currency} = splitPair(form.pair);
+  return (
+    <Sheet
+      visible
+      title={alert.id ? 'Edit alert' : 'New alert'}
+      onClose={onClose}
+      locked={form.isSaving || form.isDeleting}
+      footer={
+        <Row gap={space.s} wrap>
+          {alert.id && (
+            <Button
+              label="Delete"
+              kind="danger"
+              loading={form.isDeleting}
+              onPress={form.remove}
+            />
+          )}
+          <Button
+            label={saveLabel(alert)}
+            grow
+            loading={form.isSaving}
+            onPress={form.save}
+          />
+        </Row>
+      }>
+      <Stack gap={space.m}>
+        <PickerField
+          label="Asset"
+          options={ASSET_OPTIONS}
+          value={asset}
+          onChange={form.chooseAsset}
+          searchable
+        />
+        <Segmented
+          label="Tell me when the price is"
+          options={DIRECTIONS}
+          value={form.direction}
+          onChange={form.chooseDirection}
+        />
+        <FormField
+          control={form.control}
+          name="price"
+          label={`Price in ${currency}`}
+          problem={form.priceProblem}
+          inputMode="decimal"
+          onSubmitEditing={form.save}
+        />
+        <AroundThePrice form={form} currency={currency} />
+        {form.error && <Notice tone="error">{form.error.message}</Notice>}
+      </Stack>
+    </Sheet>
+  );
+}
+
+/** The parts that follow the live price. */
+function AroundThePrice({form, currency}) {
+  const {pair, direction, price} = form;
+  const last = useVisibleSelector(state => selectTicker(state, pair)?.last);
+  if (!last) return null;
+  return (
+    <>
+      <Row justify="space-between" wrap>
+        {SHORTCUTS.map(({percent, label}) => (
+          <Chip
+            key={percent}
+            label={label}
+            onPress={() => form.chooseMove(last, percent)}
+          />
+        ))}
+      </Row>
+      <Text variant="small" color="muted">
+        {`The price is now ${formatPrice(last, currency)}.`}
+        {price &&
+          isMet({direction, price}, last) &&
+          ` That is already ${direction} yours, so the alert will fire straight away.`}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import {splitPair} from '@exchange/core/assets';
+import {useState} from 'react';
+import {View} from 'react-native';
+import {Text} from '../../components';
+import {AlertRow} from './AlertRow';
+import {AlertSheet} from './AlertSheet';
+import {useAlerts} from './useAlerts';
+
+/** The active alerts on a pair's asset, if there are any. */
+export function PairAlerts({pair}) {
+  const {alerts = []} = useAlerts();
+  const [editing, setEditing] = useState(null);
+  const {asset} = splitPair(pair);
+  const own = alerts.filter(
+    alert => alert.active && splitPair(alert.pair).asset === asset,
+  );
+  return (
+    <>
+      {own.length > 0 && (
+        <View>
+          <Text variant="section" heading>
+            My alerts
+          </Text>
+          {own.map(alert => (
+            <AlertRow key={alert.id} alert={alert} onPress={setEditing} />
+          ))}
+        </View>
+      )}
+      {editing && (
+        <AlertSheet alert={editing} onClose={() => setEditing(null)} />
+      )}
+    </>
+  );
+}

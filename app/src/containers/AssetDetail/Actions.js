@@ -1,0 +1,55 @@
+import {assetOf, splitPair} from '@exchange/core/assets';
+import {useState} from 'react';
+import {useSelector} from 'react-redux';
+import {Button, Row, Stack, Text} from '../../components';
+import {useOpenTrade} from '../../hooks/useOpenTrade';
+import {selectIsOffline} from '../../store/connection';
+import {selectIsEnabled} from '../../store/market';
+import {selectIsSignedIn} from '../../store/session';
+import {space} from '../../styles';
+import {goTo} from '../../utils/navigation';
+import {AlertSheet} from '../Alerts/AlertSheet';
+
+/** Set alert, Sell and Buy. Each asks a visitor to sign in. */
+export function Actions({pair}) {
+  const {asset, currency} = splitPair(pair);
+  const {name, tradable} = assetOf(asset);
+  const isSignedIn = useSelector(selectIsSignedIn);
+  const isOffline = useSelector(selectIsOffline);
+  const isEnabled = useSelector(state => selectIsEnabled(state, asset));
+  const openTrade = useOpenTrade();
+  const [isSettingAlert, setIsSettingAlert] = useState(false);
+  const trade = side => ({
+    grow: true,
+    disabled: isOffline || !isEnabled,
+    onPress: () => openTrade({side, asset, currency}),
+  });
+  return (
+    <Stack gap={space.s}>
+      {!(tradable && isEnabled) && (
+        <Text variant="small" color="muted" align="center">
+          {tradable
+            ? `Trading in ${name} is paused for now.`
+            : `${name} can be held, but not bought or sold.`}
+        </Text>
+      )}
+      <Row gap={space.s} wrap>
+        <Button
+          label="Set alert"
+          icon="bell-plus-outline"
+          kind="tinted"
+          grow={!tradable}
+          disabled={isOffline}
+          onPress={() =>
+            isSignedIn ? setIsSettingAlert(true) : goTo('SignIn')
+          }
+        />
+        {tradable && <Button label="Sell" kind="tinted" {...trade('sell')} />}
+        {tradable && <Button label="Buy" {...trade('buy')} />}
+      </Row>
+      {isSettingAlert && (
+        <AlertSheet alert={{pair}} onClose={() => setIsSettingAlert(false)} />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,68 @@
+import {splitPair} from '@exchange/core/assets';
+import {formatPercent, formatPrice} from '@exchange/core/format';
+import {Decimal} from '@exchange/core/money';
+import {percentChange} from '@exchange/core/tickers';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {AssetIcon, ChangePill, Row, Tag, Text} from '../../components';
+import {LiveMarker} from '../../components/LiveMarker';
+import {space} from '../../styles';
+
+const PERIODS = {
+  '1D': '24h',
+  '1W': 'past week',
+  '1M': 'past month',
+  '1Y': 'past year',
+};
+const ROOM_FOR_A_DIGIT = 30;
+
+/** The last price, and its change since `startPrice` began the range. */
+export function PriceHeader({pair, last, startPrice, range, isHoldOnly}) {
+  const {asset, currency} = splitPair(pair);
+  const {width, fontScale} = useWindowDimensions();
+  const price = last ? formatPrice(last, currency) : '–';
+  const fitsLarge = price.length * ROOM_FOR_A_DIGIT * fontScale <= width;
+  return (
+    <Row style={styles.header}>
+      <View style={styles.figures}>
+        <Row gap={space.s} wrap>
+          <Text variant="label" weight="regular" color="muted">
+            {asset} / {currency}
+          </Text>
+          <LiveMarker pair={pair} />
+          {isHoldOnly && <Tag label="Hold only" />}
+        </Row>
+        <Text variant={fitsLarge ? 'total' : 'headline'}>{price}</Text>
+        <Row gap={space.s} wrap style={styles.change}>
+          {last && startPrice && (
+            <>
+              <Change from={startPrice} to={last} currency={currency} />
+              <Text variant="small" color="muted">
+                {PERIODS[range]}
+              </Text>
+            </>
+          )}
+        </Row>
+      </View>
+      <AssetIcon asset={asset} size={48} />
+    </Row>
+  );
+}
+
+function Change({from, to, currency}) {
+  const percent = percentChange(from, to);
+  const difference = Decimal(to).minus(from);
+  const amount = formatPrice(difference, currency, {signed: true});
+  return (
+    <ChangePill
+      kind="tinted"
+      percent={percent}
+      text={`${amount} (${formatPercent(percent)})`}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {paddingHorizontal: space.l},
+  figures: {flex: 1},
+  change: {minHeight: 26},
+});

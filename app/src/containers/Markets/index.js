@@ -1,0 +1,112 @@
+import {CURRENCIES} from '@exchange/core/assets';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {
+  Chips,
+  Icon,
+  Picker,
+  Row,
+  Screen,
+  SearchField,
+  Segmented,
+  Text,
+  Touchable,
+} from '../../components';
+import {FavouritesError} from '../../components/FavouritesError';
+import {LiveMarker} from '../../components/LiveMarker';
+import {selectDisplayCurrency} from '../../store/session';
+import {size, space} from '../../styles';
+import {MarketList} from './MarketList';
+import {FILTERS, SORT_OPTIONS, sortFor} from './listPairs';
+
+const CURRENCY_OPTIONS = CURRENCIES.map(value => ({value, label: value}));
+
+export default function Markets() {
+  const displayCurrency = useSelector(selectDisplayCurrency);
+  const [chosenCurrency, setCurrency] = useState(null);
+  const [search, setSearch] = useState('');
+  const [filter, setFilter] = useState('all');
+  const [sort, setSort] = useState(sortFor(filter));
+  const currency = chosenCurrency ?? displayCurrency;
+
+  function chooseFilter(next) {
+    setFilter(next);
+    setSort(sortFor(next));
+  }
+
+  return (
+    <Screen
+      title="Markets"
+      bell
+      scroll={false}
+      padded={false}
+      header={
+        <SearchField
+          value={search}
+          onChangeText={setSearch}
+          placeholder="Search by name or symbol"
+          onBar
+        />
+      }>
+      <View style={styles.controls}>
+        <Chips
+          label="Show"
+          options={FILTERS}
+          value={filter}
+          onChange={chooseFilter}
+        />
+        <FavouritesError />
+        <Row justify="space-between" wrap>
+          <Row gap={space.s} wrap>
+            <SortButton value={sort} onChange={setSort} />
+            <LiveMarker />
+          </Row>
+          <Segmented
+            label="Prices in"
+            options={CURRENCY_OPTIONS}
+            value={currency}
+            onChange={setCurrency}
+          />
+        </Row>
+      </View>
+      <MarketList
+        currency={currency}
+        filter={filter}
+        sort={sort}
+        search={search}
+      />
+    </Screen>
+  );
+}
+
+function SortButton({value, onChange}) {
+  const [isOpen, setIsOpen] = useState(false);
+  const {label} = SORT_OPTIONS.find(option => option.value === value);
+  return (
+    <>
+      <Touchable
+        label={`Sorted by: ${label}`}
+        onPress={() => setIsOpen(true)}
+        style={styles.sort}>
+        <Text variant="small" color="muted">
+          {label}
+        </Text>
+        <Icon name="chevron-down" size={size.smallIcon} color="muted" />
+      </Touchable>
+      <Picker
+        visible={isOpen}
+        title="Sort by"
+        options={SORT_OPTIONS}
+        value={value}
+        onSelect={onChange}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {paddingHorizontal: space.l, paddingTop: space.s},
+  sort: {flexDirection: 'row', alignItems: 'center', minHeight: size.target},
+});

@@ -1,0 +1,70 @@
+import {ASSETS, pairOf} from '@exchange/core/assets';
+import {Decimal} from '@exchange/core/money';
+
+export const FILTERS = [
+  {value: 'all', label: 'All'},
+  {value: 'favourites', label: 'Favourites', icon: 'star'},
+  {value: 'gainers', label: 'Gainers'},
+  {value: 'losers', label: 'Losers'},
+];
+
+const highestFirst = figureOf => (a, b) =>
+  Decimal(figureOf(b.ticker)).comparedTo(figureOf(a.ticker));
+
+const SORTS = {
+  name: {label: 'Name, A to Z', compare: (a, b) => (a.name < b.name ? -1 : 1)},
+  volume: {
+    label: 'Most traded',
+    compare: highestFirst(({volume24h, last}) =>
+      Decimal(volume24h).times(last),
+    ),
+  },
+  price: {label: 'Highest price', compare: highestFirst(({last}) => last)},
+  gain: {
+    label: 'Biggest gain',
+    compare: highestFirst(({change24hPct}) => change24hPct),
+  },
+  loss: {
+    label: 'Biggest loss',
+    compare: highestFirst(({change24hPct}) => -change24hPct),
+  },
+};
+
+export const SORT_OPTIONS = Object.entries(SORTS).map(([value, {label}]) => ({
+  value,
+  label,
+}));
+
+/** The order that a filter starts in. */
+export const sortFor = filter =>
+  ({gainers: 'gain', losers: 'loss'})[filter] ?? 'name';
+
+const UNPRICED = {last: '0', volume24h: '0', change24hPct: 0};
+
+/** "bitcoin cash", "btc/eur" and " BTC " all find something. */
+function matches({symbol, name, pair}, search) {
+  const words = search.toLowerCase().split(/[\s/-]+/);
+  const text = `${symbol} ${name} ${pair.replace('-', '')}`.toLowerCase();
+  return words.every(word => text.includes(word));
+}
+
+/** The pairs to show, in order. */
+export function listPairs(
+  tickers,
+  {currency, filter, sort, search, favourites},
+) {
+  const isKept = {
+    all: () => true,
+    favourites: ({symbol}) => favourites.includes(symbol),
+    gainers: ({ticker}) => ticker.change24hPct > 0,
+    losers: ({ticker}) => ticker.change24hPct < 0,
+  }[filter];
+  return ASSETS.map(({symbol, name}) => {
+    const pair = pairOf(symbol, currency);
+    const ticker = tickers[pair] ?? UNPRICED;
+    return {symbol, name: name.toLowerCase(), pair, ticker};
+  })
+    .filter(entry => isKept(entry) && matches(entry, search))
+    .sort(SORTS[sort].compare)
+    .map(({pair}) => pair);
+}

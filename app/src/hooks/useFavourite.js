@@ -1,0 +1,24 @@
+import {assetOf} from '@exchange/core/assets';
+import {useDispatch, useSelector} from 'react-redux';
+import {selectFavourites, toggleFavourite} from '../store/favourites';
+import {selectIsSignedIn} from '../store/session';
+import {goTo} from '../utils/navigation';
+
+/** What a favourite star needs. A visitor is asked to sign in. */
+export function useFavourite(asset) {
+  const dispatch = useDispatch();
+  const isSignedIn = useSelector(selectIsSignedIn);
+  const isFavourite = useSelector(state =>
+    selectFavourites(state).includes(asset),
+  );
+  const {name} = assetOf(asset);
+  return {
+    isFavourite,
+    icon: isFavourite ? 'star' : 'star-outline',
+    label: isFavourite
+      ? `Remove ${name} from favourites`
+      : `Add ${name} to favourites`,
+    toggle: () =>
+      isSignedIn ? dispatch(toggleFavourite(asset)) : goTo('SignIn'),
+  };
+}

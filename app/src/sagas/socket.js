@@ -1,0 +1,100 @@
+import {PRICE_STALE_AFTER_MS} from '@exchange/core/limits';
+import {AppState} from 'react-native';
+import {call, delay, fork, put, race, select, take} from 'redux-saga/effects';
+import {reachabilityChanged, selectIsOffline} from '../store/connection';
+import {frameReceived, signedIn, signedOut} from '../store/events';
+import {
+  backgroundChanged,
+  feedLost,
+  feedRested,
+  pollRate,
+  pollTickers,
+  selectIsInBackground,
+  selectIsSocketLive,
+  socketOpened,
+  tickersPolled,
+} from '../store/market';
+import {started} from '../store/session';
+import {attempt, onEach} from './effects';
+import {runSocket} from './socketConnection';
+
+const FIRST_RETRY_MS = 1_000;
+const LONGEST_RETRY_MS = 30_000;
+const POLL_EVERY_MS = 4_000;
+
+/** Random, so that the clients of a restarted server do not all return at once. */
+function retryDelayMs(failures) {
+  const ceiling = Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS);
+  return ceiling * (0.25 + 0.75 * Math.random());
+}
+
+function* keepSocketOpen(visit) {
+  let failures = 0;
+  yield fork(function* () {
+    while (yield take(socketOpened.match)) failures = 0;
+  });
+  while (true) {
+    const {hasMissedFrames} = visit;
+    visit.hasMissedFrames = true;
+    yield call(runSocket, {hasMissedFrames});
+    yield delay(retryDelayMs(failures++));
+  }
+}
+
+/** Prices keep moving on a network that blocks sockets. */
+function* pollWithoutSocket() {
+  while (true) {
+    yield delay(POLL_EVERY_MS);
+    if (yield select(selectIsSocketLive)) continue;
+    yield* attempt(pollTickers());
+    yield* attempt(pollRate());
+  }
+}
+
+function* noticeSilence() {
+  const prices = [frameReceived('tickers').match, tickersPolled.match];
+  while (true) {
+    const [heard] = yield race([take(prices), delay(PRICE_STALE_AFTER_MS)]);
+    if (!heard) yield put(feedLost());
+  }
+}
+
+const selectIsAwake = state =>
+  !selectIsInBackground(state) && !selectIsOffline(state);
+
+function* untilAwakeIs(wanted) {
+  while ((yield select(selectIsAwake)) !== wanted) {
+    yield take([backgroundChanged.match, reachabilityChanged.match]);
+  }
+}
+
+function watchAppState(listener) {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+/**
+ * Holds the socket while the app is on screen and online. It is never reused
+ * after a rest, when it may have died unnoticed, or by the next user.
+ */
+export function* socketSaga() {
+  yield fork(onEach, watchAppState, function* (appState) {
+    yield put(backgroundChanged(appState === 'background'));
+  });
+  yield take(started.match);
+  const visit = {hasMissedFrames: false};
+  while (true) {
+    yield* untilAwakeIs(true);
+    const {rest} = yield race({
+      socket: call(keepSocketOpen, visit),
+      polling: call(pollWithoutSocket),
+      silence: call(noticeSilence),
+      newUser: take([signedIn.match, signedOut.match]),
+      rest: call(function* () {
+        yield* untilAwakeIs(false);
+        return true;
+      }),
+    });
+    if (rest) yield put(feedRested());
+  }
+}

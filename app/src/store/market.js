@@ -1,0 +1,112 @@
+import {applyRow} from '@exchange/core/tickers';
+import {shallowEqual} from 'react-redux';
+import {request} from '../utils/api';
+import {defineSlice} from './defineSlice';
+import {frameReceived} from './events';
+
+const initialState = {
+  tickers: {},
+  rate: undefined,
+  paused: false,
+  disabledAssets: [],
+  /** 'connecting', 'live', or 'lost' once the server has been silent too long. */
+  feed: 'connecting',
+  isSocketLive: false,
+  isInBackground: false,
+};
+
+/** An unchanged ticker keeps its identity, so nothing that shows it renders. */
+function keepTicker(state, ticker) {
+  if (!shallowEqual(state.tickers[ticker.pair], ticker)) {
+    state.tickers[ticker.pair] = ticker;
+  }
+}
+
+export const marketSlice = defineSlice({
+  name: 'market',
+  initialState,
+  cached: ['tickers', 'rate'],
+  shared: Object.keys(initialState),
+  reducers: {
+    tickersPolled(state, {payload: tickers}) {
+      // A reply that the socket has overtaken is older than what is on screen.
+      if (state.isSocketLive) return;
+      tickers.forEach(ticker => keepTicker(state, ticker));
+      state.feed = 'live';
+    },
+    ratePolled(state, {payload: {date, rates}}) {
+      if (!state.isSocketLive) state.rate = {date, ...rates};
+    },
+    /** The socket delivers everything that this user, or visitor, may see. */
+    socketOpened(state) {
+      state.isSocketLive = true;
+    },
+    socketClosed(state) {
+      state.isSocketLive = false;
+    },
+    feedLost(state) {
+      state.feed = 'lost';
+    },
+    feedRested(state) {
+      state.feed = 'connecting';
+    },
+    backgroundChanged(state, {payload: isInBackground}) {
+      state.isInBackground = isInBackground;
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(frameReceived('tickers'), (state, {payload: {rows, ts}}) => {
+        for (const row of rows) {
+          const [pair] = row;
+          keepTicker(state, applyRow(state.tickers[pair], row, ts));
+        }
+        state.feed = 'live';
+      })
+      .addCase(frameReceived('market'), (state, {payload}) => {
+        if (!shallowEqual(state.rate, payload.rate)) state.rate = payload.rate;
+        state.paused = payload.paused;
+        state.disabledAssets = payload.disabledAssets;
+      }),
+});
+
+export const {
+  tickersPolled,
+  ratePolled,
+  socketOpened,
+  socketClosed,
+  feedLost,
+  feedRested,
+  backgroundChanged,
+} = marketSlice.actions;
+
+export const selectTickers = state => state.market.tickers;
+export const selectTicker = (state, pair) => state.market.tickers[pair];
+export const selectRate = state => state.market.rate;
+export const selectIsSocketLive = state => state.market.isSocketLive;
+export const selectIsInBackground = state => state.market.isInBackground;
+export const selectIsPaused = state => state.market.paused;
+
+/** False while operations have disabled the asset or paused all trading. */
+export const selectIsEnabled = ({market}, asset) =>
+  !market.paused && !market.disabledAssets.includes(asset);
+
+/**
+ * Whether the pair's price, or without a pair any price, is current. The server
+ * says which are stale; the device's clock has no part in it.
+ */
+export function selectIsLive({market}, pair) {
+  if (market.feed !== 'live') return false;
+  if (pair) return market.tickers[pair]?.stale === false;
+  return Object.values(market.tickers).some(({stale}) => !stale);
+}
+
+/** Known to be out of date. While connecting, a price is neither live nor stale. */
+export const selectIsStale = (state, pair) =>
+  state.market.feed !== 'connecting' && !selectIsLive(state, pair);
+
+export const pollTickers = () => async dispatch =>
+  dispatch(tickersPolled((await request({url: '/tickers'})).items));
+
+export const pollRate = () => async dispatch =>
+  dispatch(ratePolled(await request({url: '/rates'})));
