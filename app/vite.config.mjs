@@ -3,6 +3,7 @@ import react from '@vitejs/plugin-react';
 import {defineConfig} from 'vite';
 import {compression} from 'vite-plugin-compression2';
 import {fonts} from './web/plugins/fonts.mjs';
+import {installable} from './web/plugins/installable.mjs';
 import {reactNativeSource} from './web/plugins/reactNativeSource.mjs';
 import {ICON_PACKAGE} from './web/plugins/usedIcons.mjs';
 
@@ -23,6 +24,7 @@ export default defineConfig(({mode}) => {
       reactNativeSource(),
       react(),
       fonts(BASE),
+      installable(BASE),
       compression({algorithms: ['br', 'gz']}),
     ],
     resolve: {
@@ -41,6 +43,7 @@ export default defineConfig(({mode}) => {
       emptyOutDir: true,
       reportCompressedSize: false,
       chunkSizeWarningLimit: 1500,
+      rolldownOptions: {checks: {bundlerTimings: false}},
     },
     optimizeDeps: {
       rolldownOptions: {
