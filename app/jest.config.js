@@ -8,6 +8,7 @@ const UNCOMPILED = [
   '@reduxjs',
   '@scure',
   '@noble',
+  'cryptocurrency-icons',
   'immer',
   'react-redux',
   'uuid',
