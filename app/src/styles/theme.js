@@ -30,3 +30,5 @@ export function makeStyles(stylesOf) {
 }
 
 export const useIsWide = () => useWindowDimensions().width >= size.wideFrom;
+
+export {useTheme};
