@@ -1,9 +1,17 @@
-import {cleanup, render, screen, waitFor} from '@testing-library/react-native';
+import {readdirSync} from 'node:fs';
+import path from 'node:path';
+import {cleanup, render, screen} from '@testing-library/react-native';
 import App from '../../src/App';
 import {USER_RECORD, writeRecord} from '../../src/utils/storage/records';
 import {saveTokens} from '../../src/utils/storage/tokens';
 
 export {phone} from './phone';
+
+// Compiling a screen on first use can take longer than a test waits for it.
+const SCREENS = path.join(__dirname, '../../src/containers');
+readdirSync(SCREENS, {recursive: true})
+  .filter(file => path.basename(file) === 'index.js')
+  .forEach(file => require(path.join(SCREENS, file)));
 
 /** This file's own server: see testing/launchServer.js. */
 export const server = global.testServer;
@@ -12,11 +20,7 @@ export const server = global.testServer;
 export async function openApp() {
   cleanup();
   render(<App />);
-  // The first launch of a run also compiles the screen.
-  await waitFor(
-    () => expect(screen.queryAllByRole('button')).not.toHaveLength(0),
-    {timeout: 90_000},
-  );
+  await screen.findAllByRole('heading');
 }
 
 export {openApp as reopenApp};
