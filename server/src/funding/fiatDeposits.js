@@ -1,0 +1,176 @@
+import {formatFiat} from '@exchange/core/format';
+import {depositProblem} from '@exchange/core/limits';
+import {Decimal, fitsDecimals, negate} from '@exchange/core/money';
+import {v7 as newId} from 'uuid';
+import {lockUser} from '../accounts/users.js';
+import {ApiError} from '../platform/errors.js';
+import {depositOf} from './depositRows.js';
+
+const DEPOSIT_WINDOW_MS = 30 * 60_000;
+const CANCELLED = {reason: 'You cancelled this deposit.', isCancelled: true};
+
+/** Deposits by card or e-wallet, and the cash that a payment becomes when its order is off. */
+export function createFiatDeposits({
+  db,
+  clock,
+  ledger,
+  notifications,
+  tellUser,
+  payments,
+}) {
+  async function find(source, userId, id) {
+    const row = await source.one(
+      'select * from deposits where user_id = $1 and id = $2',
+      [userId, id],
+    );
+    if (!row) throw new ApiError(404, 'not_found', 'There is no such deposit.');
+    const [deposit] = await payments.attach(source, [depositOf(row)]);
+    return deposit;
+  }
+
+  async function announce(tx, {userId, id}) {
+    const deposit = await find(tx, userId, id);
+    await tellUser(tx, userId, {type: 'deposit', deposit});
+    return deposit;
+  }
+
+  const insert = (tx, {userId, id, currency, amount, method}) =>
+    tx.query(
+      `insert into deposits (user_id, id, asset, amount, method, provider_ref, status, created_at)
+       values ($1, $2, $3, $4, $5, $6, 'pending', $7)`,
+      [userId, id, currency, amount, method, id, new Date(clock.now())],
+    );
+
+  /** What an earlier request with this key made, if there was one. */
+  async function repeatOf(source, userId, key, {asset, amount, method}) {
+    const used = await source.one(
+      'select deposit_id from deposit_keys where user_id = $1 and key = $2',
+      [userId, key],
+    );
+    if (!used) return undefined;
+    const deposit = await find(source, userId, used.depositId);
+    if (
+      deposit.asset !== asset ||
+      deposit.method !== method ||
+      !Decimal(deposit.amount).eq(amount)
+    ) {
+      throw new ApiError(
+        409,
+        'idempotency_conflict',
+        'That key was used for another deposit.',
+      );
+    }
+    return {deposit, isNew: false};
+  }
+
+  async function create(userId, key, request) {
+    const {asset, amount, method} = request;
+    if (Decimal(amount).isZero() || !fitsDecimals(amount, asset)) {
+      throw new ApiError(
+        400,
+        'invalid_request',
+        'Give an amount above zero, with at most 2 decimals.',
+        'amount',
+      );
+    }
+    const earlier = await repeatOf(db, userId, key, request);
+    if (earlier) return earlier;
+    const problem = depositProblem(request);
+    if (problem)
+      throw new ApiError(422, problem.code, problem.message, 'amount');
+
+    const payment = await payments.prepare(
+      {
+        id: newId(),
+        userId,
+        purpose: 'deposit',
+        method,
+        amount,
+        currency: asset,
+      },
+      `Deposit to your ${asset} balance`,
+    );
+    return db.transaction(async tx => {
+      const user = await lockUser(tx, userId);
+      const winner = await repeatOf(tx, userId, key, request);
+      if (winner) return winner;
+      await payments.open(tx, user, payment, DEPOSIT_WINDOW_MS);
+      await insert(tx, payment);
+      await tx.query(
+        'insert into deposit_keys (user_id, key, deposit_id) values ($1, $2, $3)',
+        [userId, key, payment.id],
+      );
+      return {deposit: await announce(tx, payment), isNew: true};
+    });
+  }
+
+  async function cancel(userId, id) {
+    await find(db, userId, id);
+    await payments.close(id, CANCELLED);
+    const deposit = await find(db, userId, id);
+    if (deposit.status === 'failed') return deposit;
+    throw new ApiError(
+      409,
+      'not_cancellable',
+      'This deposit has already been paid.',
+    );
+  }
+
+  async function complete(tx, payment, note = null) {
+    const {userId, id, amount, currency: asset} = payment;
+    await ledger.post(tx, {
+      userId,
+      type: 'deposit',
+      reference: id,
+      legs: [
+        {account: 'provider', asset, amount: negate(amount)},
+        {account: 'available', asset, amount},
+      ],
+    });
+    await tx.query(
+      `update deposits set status = 'completed', fail_reason = null, note = $3, completed_at = $4
+       where user_id = $1 and id = $2`,
+      [userId, id, note, new Date(clock.now())],
+    );
+    await announce(tx, payment);
+    const added = `${formatFiat(amount, asset)} was added to your cash balance.`;
+    await notifications.notify(tx, userId, {
+      type: 'deposit',
+      subjectId: id,
+      title: 'Deposit received',
+      body: note ? `${added} ${note}` : added,
+    });
+  }
+
+  async function unpaid(tx, payment, {reason, isCancelled}) {
+    const {userId, id} = payment;
+    await tx.query(
+      `update deposits set status = 'failed', fail_reason = $3 where user_id = $1 and id = $2`,
+      [userId, id, reason],
+    );
+    await announce(tx, payment);
+    if (isCancelled) return;
+    await notifications.notify(tx, userId, {
+      type: 'deposit',
+      subjectId: id,
+      title: 'Deposit failed',
+      body: reason,
+    });
+  }
+
+  payments.purposes.deposit = {
+    paid: (tx, payment) => complete(tx, payment),
+    unpaid,
+    /** Credits an order's payment as a deposit, which takes the order's id. */
+    async takeOver(tx, payment) {
+      await insert(tx, payment);
+      await complete(
+        tx,
+        payment,
+        'It was paid for an order that did not go through.',
+      );
+    },
+  };
+
+  return {create, cancel, find};
+}

@@ -1,0 +1,86 @@
+import {ALL_SYMBOLS, CURRENCIES} from '@exchange/core/assets';
+import {DECIMAL_PATTERN} from '@exchange/core/money';
+import {PROVIDER_METHODS} from '@exchange/core/pricing';
+import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
+import {depositOf} from './depositRows.js';
+import {createFiatDeposits} from './fiatDeposits.js';
+
+const NEW_DEPOSIT = {
+  summary: 'Start a deposit by card or e-wallet',
+  headers: {
+    type: 'object',
+    required: ['idempotency-key'],
+    properties: {
+      'idempotency-key': {type: 'string', minLength: 1, maxLength: 200},
+    },
+  },
+  body: {
+    type: 'object',
+    required: ['asset', 'amount', 'method'],
+    properties: {
+      asset: {enum: CURRENCIES},
+      amount: {type: 'string', pattern: DECIMAL_PATTERN},
+      method: {enum: PROVIDER_METHODS},
+    },
+  },
+};
+
+const DEPOSIT_LIST = {
+  summary: 'List deposits of cash and coins',
+  querystring: {
+    type: 'object',
+    properties: {
+      ...PAGE_QUERY,
+      asset: {enum: ALL_SYMBOLS},
+      status: {enum: ['pending', 'completed', 'failed']},
+    },
+  },
+};
+
+export function setUpFunding(app, parts) {
+  const {db, payments} = parts;
+  const deposits = createFiatDeposits(parts);
+
+  app.post(
+    '/deposits',
+    {config: {access: 'trader'}, schema: NEW_DEPOSIT},
+    async ({user, headers, body}, reply) => {
+      const {deposit, isNew} = await deposits.create(
+        user.id,
+        headers['idempotency-key'],
+        body,
+      );
+      reply.code(isNew ? 201 : 200);
+      return deposit;
+    },
+  );
+
+  app.get('/deposits', {schema: DEPOSIT_LIST}, async ({user, query}) => {
+    const {asset = null, status = null, cursor = null, limit} = query;
+    const rows = await db.query(
+      `select * from deposits
+       where user_id = $1 and ($2::text is null or asset = $2)
+         and ($3::text is null or status = $3) and ($4::uuid is null or id < $4)
+       order by id desc limit $5`,
+      [user.id, asset, status, cursor, limit + 1],
+    );
+    return pageOf(await payments.attach(db, rows.map(depositOf)), limit);
+  });
+
+  app.get(
+    '/deposits/:id',
+    {schema: {summary: 'One deposit', params: ID_PARAMS}},
+    ({user, params}) => deposits.find(db, user.id, params.id),
+  );
+
+  app.post(
+    '/deposits/:id/cancel',
+    {
+      schema: {
+        summary: 'Cancel a deposit that is not yet paid',
+        params: ID_PARAMS,
+      },
+    },
+    ({user, params}) => deposits.cancel(user.id, params.id),
+  );
+}

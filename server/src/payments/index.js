@@ -1,0 +1,61 @@
+import {DAILY_CARD_CAP_EUR} from '@exchange/core/limits';
+import {createCardCap} from './cardCap.js';
+import {createChargebacks} from './chargebacks.js';
+import {createCheckouts} from './checkouts.js';
+import {createFollowUp} from './followUp.js';
+import {addOpsRoutes} from './opsRoutes.js';
+import {createPayouts} from './payouts.js';
+import {addReportRoute} from './reportRoute.js';
+import {createSettlement} from './settlement.js';
+import {createSkrillClient} from './skrill/client.js';
+import {createSuspense} from './suspense.js';
+
+const FOLLOW_UP_EVERY_MS = 2_000;
+
+/** Money in and out through Skrill. Orders and deposits each add what a payment means to them to `purposes`. */
+export function setUpPayments(app, parts) {
+  const purposes = {};
+  const skrill = createSkrillClient(parts.settings);
+  const cardCap = createCardCap(parts);
+  const suspense = createSuspense(parts);
+  const chargebacks = createChargebacks({...parts, suspense});
+  const settlement = createSettlement({
+    ...parts,
+    suspense,
+    chargebacks,
+    purposes,
+  });
+  const followUp = createFollowUp({...parts, skrill, settlement});
+
+  parts.jobs.every(
+    'expire-payments',
+    FOLLOW_UP_EVERY_MS,
+    followUp.expireOverdue,
+  );
+  parts.jobs.every(
+    'recover-lost-reports',
+    FOLLOW_UP_EVERY_MS,
+    followUp.recoverLostReports,
+  );
+
+  addReportRoute(app, {...parts, skrill, settlement});
+  addOpsRoutes(app, {...parts, suspense});
+  app.get(
+    '/card-allowance',
+    {schema: {summary: 'What is left of the daily card cap'}},
+    async ({user}) => ({
+      cap: DAILY_CARD_CAP_EUR,
+      remaining: await cardCap.remaining(parts.db, user.id),
+    }),
+  );
+
+  return {
+    ...createCheckouts({...parts, skrill, cardCap}),
+    ...followUp,
+    close: settlement.close,
+    purposes,
+    cardCap,
+    suspense,
+    payouts: createPayouts({...parts, skrill}),
+  };
+}

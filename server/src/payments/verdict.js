@@ -1,0 +1,17 @@
+import {Decimal} from '@exchange/core/money';
+
+/** Why money that Skrill has confirmed may credit nobody; undefined if it may. */
+export function reasonToHold({payment, user, report}) {
+  if (!payment) return 'unknown_payment';
+  if (payment.providerRef) return 'paid_twice';
+  if (
+    report.currency !== payment.currency ||
+    !Decimal(report.amount).eq(payment.amount)
+  ) {
+    return 'wrong_amount';
+  }
+  // Switching to a card on the provider's page would get round the daily cap.
+  if (report.method === 'card' && payment.method !== 'card')
+    return 'wrong_method';
+  if (user.deletedAt) return 'account_deleted';
+}

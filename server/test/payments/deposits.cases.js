@@ -1,0 +1,89 @@
+import assert from 'node:assert/strict';
+import {describe, test} from 'node:test';
+import {refusedWith} from './support.js';
+
+export const describeDeposits = (current, {balances, deposit, settle}) =>
+  describe('a fiat deposit', () => {
+    async function postWithKey(key, amount) {
+      const {server, account} = current();
+      const reply = await fetch(`${server.url}/deposits`, {
+        method: 'POST',
+        headers: {
+          authorization: `Bearer ${account.accessToken}`,
+          'content-type': 'application/json',
+          'idempotency-key': key,
+        },
+        body: JSON.stringify({asset: 'EUR', amount, method: 'skrill'}),
+      });
+      return reply.status;
+    }
+
+    const payOnPage = ({payment}, account) =>
+      fetch(new URL(`pay?sid=${payment.sessionId}`, payment.url), {
+        method: 'POST',
+        body: new URLSearchParams({account}),
+        redirect: 'manual',
+      });
+
+    test('is made once for one key, and the key fits no other deposit', async () => {
+      const statuses = await Promise.all(
+        [1, 2, 3, 4].map(() => postWithKey('key', '100')),
+      );
+      assert.deepEqual(statuses.sort(), [200, 200, 200, 201]);
+      assert.equal(await postWithKey('key', '101'), 409);
+      assert.equal(
+        (await current().account.api.get('/deposits')).items.length,
+        1,
+      );
+    });
+
+    test('keeps to its limits', async () => {
+      const {account} = current();
+      await refusedWith(deposit(account, '0.99'), 'below_minimum');
+      await refusedWith(deposit(account, '50000.01'), 'above_maximum');
+      for (const amount of ['0', '10.001', '1e3', '-5']) {
+        await refusedWith(deposit(account, amount), 'invalid_request');
+      }
+    });
+
+    test('is credited once if it is paid after being cancelled', async () => {
+      const {account} = current();
+      const made = await deposit(account, '12.5', 'neteller', 'GBP');
+      assert.equal(
+        (await account.api.post(`/deposits/${made.id}/cancel`)).status,
+        'failed',
+      );
+      await settle(made, 'paid', {delivery: 'repeated'});
+      assert.equal(
+        (await account.api.get(`/deposits/${made.id}`)).status,
+        'completed',
+      );
+      assert.deepEqual(await balances(account), {GBP: '12.50'});
+    });
+
+    test('is paid on the test page with a test card, and with no other number', async () => {
+      const {account} = current();
+      const made = await deposit(account, '100', 'card');
+      assert.doesNotMatch(
+        await (await payOnPage(made, '4111111111111111')).text(),
+        /4111/,
+      );
+      assert.deepEqual(await balances(account), {});
+      const paid = await payOnPage(made, '4000-0012-3456-7890');
+      assert.equal(
+        paid.headers.get('location'),
+        `/app/payment/deposits/${made.id}`,
+      );
+      assert.deepEqual(await balances(account), {EUR: '100.00'});
+    });
+
+    test('is not stored while Skrill refuses checkouts', async t => {
+      const {server, account} = current();
+      const {skrill} = server.parts.settings;
+      const {checkoutUrl} = skrill;
+      t.after(() => Object.assign(skrill, {checkoutUrl}));
+      skrill.checkoutUrl = `${server.url}/sandbox/skrill/nowhere`;
+      await refusedWith(deposit(account, '100'), 'payments_unavailable');
+      assert.deepEqual((await account.api.get('/deposits')).items, []);
+    });
+  });
