@@ -10,6 +10,7 @@ const isWithin = (price, share, reference) =>
 
 /** Why a tick's time cannot be believed; undefined if it can. */
 export function timeProblem(timeMs, nowMs) {
+  if (Number.isNaN(timeMs)) return 'Its time cannot be read';
   if (timeMs > nowMs + MOST_AHEAD_MS) {
     return `Dated more than ${MOST_AHEAD_MS / 1000} s ahead of the server's clock`;
   }

@@ -21,7 +21,7 @@ export function valueBounds(points) {
 /** Round values between the bounds, as decimal strings. */
 export function gridValues({min, max}) {
   const roughStep = Decimal(String(max - min)).div(GRID_LINES + 1);
-  const step = [1, 2, 5, 10]
+  const step = [1, 2, 2.5, 5, 10]
     .map(digit => Decimal(digit).shiftedBy(roughStep.e))
     .find(candidate => candidate.gte(roughStep));
   const first = Decimal(String(Math.max(min, 0)))

@@ -1,7 +1,8 @@
 import {assetOf, splitPair} from '@exchange/core/assets';
 import {useState} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
-import {Button, Row, Stack, Text} from '../../components';
+import {Button, IconButton, Row, Stack, Text} from '../../components';
 import {useOpenTrade} from '../../hooks/useOpenTrade';
 import {selectIsOffline} from '../../store/connection';
 import {selectIsEnabled} from '../../store/market';
@@ -9,6 +10,8 @@ import {selectIsSignedIn} from '../../store/session';
 import {space} from '../../styles';
 import {goTo} from '../../utils/navigation';
 import {AlertSheet} from '../Alerts/AlertSheet';
+
+const ROOM_FOR_THREE_BUTTONS = 370;
 
 /** Set alert, Sell and Buy. Each asks a visitor to sign in. */
 export function Actions({pair}) {
@@ -24,6 +27,15 @@ export function Actions({pair}) {
     disabled: isOffline || !isEnabled,
     onPress: () => openTrade({side, asset, currency}),
   });
+  const setAlert = {
+    label: 'Set alert',
+    icon: 'bell-plus-outline',
+    kind: 'tinted',
+    disabled: isOffline,
+    onPress: () => (isSignedIn ? setIsSettingAlert(true) : goTo('SignIn')),
+  };
+  const {width, fontScale} = useWindowDimensions();
+  const isCramped = width / fontScale < ROOM_FOR_THREE_BUTTONS;
   return (
     <Stack gap={space.s}>
       {!(tradable && isEnabled) && (
@@ -34,16 +46,11 @@ export function Actions({pair}) {
         </Text>
       )}
       <Row gap={space.s} wrap>
-        <Button
-          label="Set alert"
-          icon="bell-plus-outline"
-          kind="tinted"
-          grow={!tradable}
-          disabled={isOffline}
-          onPress={() =>
-            isSignedIn ? setIsSettingAlert(true) : goTo('SignIn')
-          }
-        />
+        {isCramped && tradable ? (
+          <IconButton {...setAlert} />
+        ) : (
+          <Button {...setAlert} grow={!tradable} />
+        )}
         {tradable && <Button label="Sell" kind="tinted" {...trade('sell')} />}
         {tradable && <Button label="Buy" {...trade('buy')} />}
       </Row>

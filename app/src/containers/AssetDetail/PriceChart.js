@@ -1,10 +1,12 @@
 import {FIAT, assetOf, splitPair} from '@exchange/core/assets';
 import {formatPrice} from '@exchange/core/format';
 import {Decimal} from '@exchange/core/money';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {Empty, ErrorState, Loading} from '../../components';
 import {LineChart} from '../../components/LineChart';
 import {useIsWide} from '../../styles';
+
+const SMALLEST_HEIGHT = 180;
 
 /** Grid lines fall on round prices, whose ".00" would only take up room. */
 function formatGridPrice(value, currency) {
@@ -14,7 +16,10 @@ function formatGridPrice(value, currency) {
 
 /** The line, or why there is none, always at one height. */
 export function PriceChart({pair, range, points, query, isLive}) {
-  const height = useIsWide() ? 340 : 250;
+  const height = Math.max(
+    SMALLEST_HEIGHT,
+    Math.round(useWindowDimensions().height * (useIsWide() ? 0.36 : 0.3)),
+  );
   const {asset, currency} = splitPair(pair);
   const format = value => formatPrice(value, currency);
 

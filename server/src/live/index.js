@@ -1,0 +1,106 @@
+import {HEARTBEAT_MS} from '@exchange/core/tickers';
+import websocket from '@fastify/websocket';
+import {ApiError} from '../platform/errors.js';
+import {CLOSE, createClients} from './clients.js';
+import {createPriceBroadcast} from './priceBroadcast.js';
+import {createStreams} from './streams.js';
+
+const MOST_SOCKETS = 20_000;
+const LARGEST_FRAME_BYTES = 4096;
+const MOST_MESSAGES_A_BEAT = 20;
+const PING_AFTER_BEATS = 3;
+const DEAD_AFTER_BEATS = 6;
+const STALENESS_CHECK_MS = 1000;
+
+function tokenIn(data) {
+  try {
+    const {type, token} = JSON.parse(data);
+    return type === 'auth' && typeof token === 'string' ? token : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** The WebSocket: prices for everyone, and each user's own frames. */
+export async function setUpLive(app, parts) {
+  const {log, clock, bus, market, accounts} = parts;
+  const clients = createClients();
+  const prices = createPriceBroadcast({clients, market, clock});
+  const streams = createStreams({
+    clients,
+    clock,
+    verifyToken: accounts.verifyToken,
+  });
+
+  function receive(client, data) {
+    if (++client.messages > MOST_MESSAGES_A_BEAT) {
+      return client.socket.close(CLOSE.violation, 'Too many frames');
+    }
+    const token = tokenIn(data);
+    if (token === undefined) return;
+    streams.authenticate(client, token).catch(error => {
+      log.warn({err: error}, 'A socket’s token could not be checked');
+      client.socket.close(CLOSE.tryLater);
+    });
+  }
+
+  function accept(socket) {
+    const client = clients.add(socket);
+    socket.on('message', data => receive(client, data));
+    socket.on('pong', () => (client.quietBeats = 0));
+    socket.on('close', () => clients.remove(client));
+    prices.greet(client);
+  }
+
+  function beat() {
+    prices.sendEverything();
+    streams.checkExpiry();
+    for (const client of clients.all) {
+      client.messages = 0;
+      client.quietBeats += 1;
+      if (client.quietBeats > DEAD_AFTER_BEATS) client.socket.terminate();
+      else if (client.quietBeats >= PING_AFTER_BEATS) client.socket.ping();
+    }
+  }
+
+  await app.register(websocket, {options: {maxPayload: LARGEST_FRAME_BYTES}});
+  app.get(
+    '/live',
+    {
+      websocket: true,
+      config: {access: 'public'},
+      schema: {
+        summary: 'The WebSocket of prices and account changes',
+        tags: ['market'],
+      },
+      async preValidation() {
+        if (clients.all.size < MOST_SOCKETS) return;
+        throw new ApiError(
+          503,
+          'overloaded',
+          'We are busy. Try again in a moment.',
+        );
+      },
+    },
+    accept,
+  );
+
+  prices.sendNews();
+  market.onChange(prices.sendNews);
+  bus.subscribe('user', ({userId, frame}) => streams.deliver(userId, frame));
+  bus.subscribe('signedOut', streams.revoke);
+  bus.onReconnect(streams.recheck);
+
+  const timers = [
+    setInterval(beat, HEARTBEAT_MS),
+    // Going stale is news that no tick brings.
+    setInterval(prices.sendNews, STALENESS_CHECK_MS),
+  ];
+  app.addHook('preClose', async () => timers.forEach(clearInterval));
+
+  return {
+    socketCount: () => clients.all.size,
+    /** Cuts every socket, as a failing network would. */
+    dropSockets: () => clients.all.forEach(({socket}) => socket.terminate()),
+  };
+}

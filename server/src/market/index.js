@@ -1,0 +1,63 @@
+import {createBoard} from './board.js';
+import {removeOldCandles} from './candles.js';
+import {fetchEcbRates} from './ecb.js';
+import {createIntake} from './intake.js';
+import {createNews} from './news.js';
+import {addOpsRoutes} from './opsRoutes.js';
+import {addPublicRoutes} from './routes.js';
+import {createStatusEditor, readStatus} from './status.js';
+import {readTickerRows} from './tickerRows.js';
+
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+/** News is lost if its process dies between the commit and the telling. */
+const RELOAD_EVERY_MS = 10_000;
+
+/** Prices, candles, the ECB rate and the switches that stop trading. */
+export async function setUpMarket(app, {settings, log, clock, db, bus, jobs}) {
+  const board = createBoard({clock});
+  const news = createNews({bus, board});
+  const editor = createStatusEditor({db, news});
+  const storedTickers = async tx => [...(await readTickerRows(tx)).values()];
+  const market = {
+    ...board.view,
+    ...createIntake({clock, news}),
+    storeRates: editor.storeRates,
+    storedTickers,
+  };
+
+  // The version is read first, so rows are never marked as newer than they are.
+  const reload = async () =>
+    board.apply({
+      ...(await readStatus(db)),
+      tickerRows: await storedTickers(db),
+    });
+  await reload();
+  const reloading = setInterval(
+    () =>
+      reload().catch(err =>
+        log.warn({err}, 'The market could not be reloaded'),
+      ),
+    RELOAD_EVERY_MS,
+  );
+  app.addHook('preClose', async () => clearInterval(reloading));
+
+  jobs.every('remove old candles', HOUR_MS, () =>
+    removeOldCandles(db, clock.now()),
+  );
+
+  if (settings.mode === 'live') {
+    let fetchedAtMs = 0;
+    // A failure keeps the last good rate, and is tried again in a minute.
+    const fetchRates = async () => {
+      if (clock.now() - fetchedAtMs < HOUR_MS) return;
+      await editor.storeRates(await fetchEcbRates(settings.ecbUrl));
+      fetchedAtMs = clock.now();
+    };
+    jobs.every('fetch ECB rates', MINUTE_MS, fetchRates);
+  }
+
+  addPublicRoutes(app, {db, clock, market});
+  addOpsRoutes(app, {db, clock, market, editor});
+  return market;
+}

@@ -1,0 +1,120 @@
+import {CRYPTO_SYMBOLS, PAIRS} from '@exchange/core/assets';
+import {CANDLE_INTERVALS, candleProblem} from '@exchange/core/candles';
+import {ApiError} from '../platform/errors.js';
+import {barOfCandle} from './intake.js';
+import {MAX_IMPORTED_CANDLES, MAX_TICKS_A_REQUEST} from './limits.js';
+import {DECIMAL, POSITIVE_PRICE} from './schemas.js';
+
+const LARGEST_BODY_BYTES = 1024 * 1024;
+
+const pair = {type: 'string', enum: PAIRS};
+const time = {type: 'string', format: 'date-time'};
+
+const object = (properties, optional = []) => ({
+  type: 'object',
+  properties,
+  required: Object.keys(properties).filter(name => !optional.includes(name)),
+});
+const list = (items, maxItems) => ({
+  type: 'array',
+  items,
+  minItems: 1,
+  maxItems,
+});
+
+const opsRoute = (summary, schema) => ({
+  config: {access: 'ops'},
+  bodyLimit: LARGEST_BODY_BYTES,
+  schema: {summary, tags: ['operations'], ...schema},
+});
+
+const tick = object({pair, price: POSITIVE_PRICE, volume: DECIMAL, ts: time}, [
+  'volume',
+]);
+const candle = object(
+  {
+    pair,
+    interval: {type: 'string', enum: Object.keys(CANDLE_INTERVALS)},
+    openTime: time,
+    open: POSITIVE_PRICE,
+    high: POSITIVE_PRICE,
+    low: POSITIVE_PRICE,
+    close: POSITIVE_PRICE,
+    volume: DECIMAL,
+  },
+  ['volume'],
+);
+
+const invalid = (field, reason) =>
+  new ApiError(400, 'invalid_request', reason, field);
+
+export function addOpsRoutes(app, {db, clock, market, editor}) {
+  app.post(
+    '/ops/prices',
+    opsRoute('Take in prices', {
+      body: object({ticks: list(tick, MAX_TICKS_A_REQUEST)}),
+    }),
+    async ({body: {ticks}}) => {
+      const report = await db.transaction(tx => market.takeTicks(tx, ticks));
+      // One late pair must not hold up the others.
+      if (report.refused.length < ticks.length) return report;
+      throw invalid('ticks.0', report.refused[0].reason);
+    },
+  );
+
+  app.post(
+    '/ops/candles',
+    opsRoute('Import past candles', {
+      body: object(
+        {
+          candles: list(candle, MAX_IMPORTED_CANDLES),
+          replace: {type: 'boolean'},
+        },
+        ['replace'],
+      ),
+    }),
+    async ({body: {candles, replace}}) => {
+      candles.forEach((item, index) => {
+        const reason = candleProblem(item, clock.now());
+        if (reason) throw invalid(`candles.${index}`, reason);
+      });
+      const existing = replace ? 'replace' : 'keep';
+      const stored = await db.transaction(async tx => {
+        let count = 0;
+        // Longest first and apart, or a day and its own hours would add up.
+        for (const interval of Object.keys(CANDLE_INTERVALS).reverse()) {
+          const bars = candles
+            .filter(item => item.interval === interval)
+            .map(barOfCandle);
+          if (bars.length > 0)
+            count += await market.takeHistory(tx, bars, {existing});
+        }
+        return count;
+      });
+      return {stored};
+    },
+  );
+
+  app.post(
+    '/ops/trading',
+    opsRoute('Pause or resume all trading', {
+      body: object({paused: {type: 'boolean'}}),
+    }),
+    async ({body}) => {
+      await editor.setPaused(body.paused);
+      return market.switches();
+    },
+  );
+
+  app.post(
+    '/ops/assets/:symbol',
+    opsRoute('Disable or enable trading in an asset', {
+      params: object({symbol: {type: 'string', enum: CRYPTO_SYMBOLS}}),
+      body: object({enabled: {type: 'boolean'}}),
+    }),
+    async ({params, body}) => {
+      await editor.setEnabled(params.symbol, body.enabled);
+      return market.switches();
+    },
+  );
+}

@@ -1,0 +1,39 @@
+// What the market holds besides prices: the ECB rate and operations' switches.
+
+export async function readStatus(db) {
+  const rows = await db.query(
+    `SELECT version::float8, paused, disabled_assets AS "disabledAssets",
+            (SELECT json_build_object('date', date, 'GBP', trim_scale(gbp)::text)
+             FROM rates ORDER BY date DESC LIMIT 1) AS rate
+     FROM market`,
+  );
+  const [{version, rate, ...switches}] = rows;
+  return {version, status: {...switches, rate: rate ?? undefined}};
+}
+
+export function createStatusEditor({db, news}) {
+  const change = (sql, values) =>
+    db.transaction(async tx => {
+      await news.begin(tx);
+      await tx.query(sql, values);
+      news.tellStatus(tx, await readStatus(tx));
+    });
+
+  return {
+    /** Takes `[{date, GBP}]`. The newest date is the rate in force. */
+    storeRates: rates =>
+      change(
+        `INSERT INTO rates SELECT * FROM unnest($1::date[], $2::numeric[])
+         ON CONFLICT (date) DO UPDATE SET gbp = excluded.gbp`,
+        [rates.map(({date}) => date), rates.map(({GBP}) => GBP)],
+      ),
+
+    setPaused: paused => change('UPDATE market SET paused = $1', [paused]),
+
+    setEnabled: (asset, enabled) =>
+      change(
+        `UPDATE market SET disabled_assets = array_remove(disabled_assets, $1) || $2::text[]`,
+        [asset, enabled ? [] : [asset]],
+      ),
+  };
+}
