@@ -224,6 +224,17 @@ describe('a report credits no user', () => {
     });
   }
 
+  test('when the account has been deleted: the money goes to suspense', async () => {
+    const order = await buy(account, '50');
+    await cancel(order);
+    await account.api.delete('/me', {password: account.password});
+    await settle(order);
+    assert.deepEqual(
+      (await mine('/ops/suspense')).map(item => item.reason),
+      ['account_deleted'],
+    );
+  });
+
   test('until operations credit what was held, which they can do once', async () => {
     await settle(await buy(account, '50'), 'paid', {amount: '40'});
     const [{id}] = await mine('/ops/suspense');

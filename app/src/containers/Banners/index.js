@@ -5,7 +5,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {IconButton, IconDisc, ListRow} from '../../components';
 import {bannersDismissed, selectBanners} from '../../store/notifications';
 import {selectHidesBalances} from '../../store/preferences';
-import {makeStyles, radius, size, space, useIsWide} from '../../styles';
+import {makeStyles, radius, size, space} from '../../styles';
 import {goTo} from '../../utils/navigation';
 import {iconOf, openSubject} from '../Inbox/subjects';
 
@@ -16,7 +16,6 @@ export default function Banners() {
   const styles = useStyles();
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
-  const isWide = useIsWide();
   const hidesAmounts = useSelector(selectHidesBalances);
   const [newest, ...earlier] = useSelector(selectBanners);
 
@@ -37,12 +36,7 @@ export default function Banners() {
 
   const more = earlier.length > 0 ? ` · ${earlier.length} more` : '';
   return (
-    <View
-      role="status"
-      style={[
-        styles.stage,
-        isWide ? styles.atFoot : {top: insets.top + space.xs},
-      ]}>
+    <View role="status" style={[styles.stage, {top: insets.top + space.xs}]}>
       {newest && (
         <View style={styles.banner}>
           <ListRow
@@ -71,7 +65,6 @@ const useStyles = makeStyles(({colors}) => ({
     right: space.s,
     pointerEvents: 'box-none',
   },
-  atFoot: {bottom: space.xl},
   banner: {
     width: '100%',
     maxWidth: size.dialog,

@@ -28,6 +28,7 @@ import {goTo} from '../../utils/navigation';
 
 const POLL_EVERY_MS = 4_000;
 const DISC_SIZE = 88;
+const HEADLINE = {flexGrow: 0};
 
 const HEADLINES = {
   pending: {
@@ -84,6 +85,7 @@ export function DepositStatus({id, isPaying, onPayingChange, onNewDeposit}) {
     <Screen title="Deposit" footer={actions[deposit.status]}>
       <Empty
         aria-live="polite"
+        style={HEADLINE}
         picture={<IconDisc size={DISC_SIZE} {...disc} />}
         detail={deposit.failReason ?? deposit.note}
         {...words}

@@ -32,7 +32,7 @@ export function MethodChoice({value, onChange, cardRemaining}) {
             />
             <View style={styles.words}>
               <Text weight="semibold">{METHOD_NAMES[method]}</Text>
-              <Text variant="small" color="muted">
+              <Text variant="small" color={isChosen ? 'text' : 'muted'}>
                 {detail}
               </Text>
             </View>

@@ -8,7 +8,7 @@ const SUBJECTS = {
   order: {icon: 'swap-horizontal', open: inHistory('orders')},
   deposit: {icon: 'tray-arrow-down', open: inHistory('deposits')},
   withdrawal: {icon: 'tray-arrow-up', open: inHistory('withdrawals')},
-  alert: {icon: 'bell-ring-outline', open: () => goTo('Alerts')},
+  alert: {icon: 'bell-ring-outline', open: pair => goTo('AssetDetail', {pair})},
   kyc: {icon: 'shield-account-outline', open: () => goTo('Verification')},
   support: {icon: 'lifebuoy', open: () => goTo('Support')},
 };

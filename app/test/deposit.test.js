@@ -1,0 +1,121 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {navigationRef} from '../src/utils/navigation';
+import {openSignedIn, phone, reopenApp, server} from './support';
+import {balanceOf, ready, tap} from './support/trading';
+import {connectionLost, mendWire, tapWire} from './support/wire';
+
+const depositsOf = async account => (await account.api.get('/deposits')).items;
+const settle = ({id}, outcome) =>
+  server.api.post('/sandbox/payments', {reference: id, outcome});
+
+async function enterDeposit(amount, method) {
+  await tap('Deposit');
+  fireEvent.changeText(await screen.findByLabelText('Amount'), amount);
+  await tap(new RegExp(`^${method}`), 'radio');
+}
+
+async function depositElsewhere(account, amount) {
+  await settle(
+    await account.api.post('/deposits', {
+      asset: 'EUR',
+      amount,
+      method: 'skrill',
+    }),
+    'paid',
+  );
+}
+
+test('Acceptance 5: E-wallet deposit', async () => {
+  const account = await openSignedIn();
+  await enterDeposit('100', 'Skrill');
+  await tap('Deposit €100.00');
+  const page = await screen.findByLabelText('Payment page');
+  const [deposit] = await depositsOf(account);
+  expect(page.props.source.uri).toBe(deposit.payment.url);
+
+  fireEvent(page, 'shouldStartLoadWithRequest', {
+    url: `${server.url}/app/payment/deposits/${deposit.id}`,
+  });
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Payment page')).toBeNull(),
+  );
+  await screen.findByText('Deposit pending');
+  expect(await account.api.get('/portfolio')).toMatchObject({total: '0.00'});
+
+  await settle(deposit, 'paid');
+  await screen.findByText('Deposit complete');
+  await screen.findByText('EUR balance');
+  expect(screen.getAllByText('€100.00')).toHaveLength(2);
+  expect(await balanceOf(account, 'EUR')).toBe('100.00');
+});
+
+test('a deposit reads a decimal comma, keeps to the card cap and explains a decline', async () => {
+  const account = await openSignedIn();
+  await enterDeposit('5.000,01', 'Card, €5,000.00 left');
+  await tap('Deposit €5,000.01');
+  await screen.findByText('Only €5,000.00 is left of your daily card limit');
+
+  fireEvent.changeText(screen.getByLabelText('Amount'), '12,50');
+  await tap('Deposit €12.50');
+  await screen.findByLabelText('Payment page');
+  const deposits = await depositsOf(account);
+  expect(deposits).toMatchObject([{amount: '12.50', method: 'card'}]);
+
+  await settle(deposits[0], 'declined');
+  await screen.findByText(
+    /^Your bank declined the payment\. Contact your bank, or try another card\.$/,
+  );
+  await ready('New deposit');
+});
+
+test('a deposit whose reply was lost is picked up after a restart, not made twice', async () => {
+  const account = await openSignedIn();
+  await enterDeposit('40', 'Neteller');
+  tapWire((path, pass) =>
+    path === '/deposits' ? pass().then(connectionLost) : pass(),
+  );
+  await tap('Deposit €40.00');
+  await screen.findByText(/got no answer/);
+  mendWire();
+
+  await reopenApp();
+  await tap('Deposit');
+  await tap('Try again');
+  await screen.findByLabelText('Payment page');
+  expect(await depositsOf(account)).toHaveLength(1);
+});
+
+test('a push missed while away is raised, counted, and opens its subject from the inbox', async () => {
+  const account = await openSignedIn();
+  await ready('Notifications');
+  phone.goOffline();
+  await screen.findAllByText(/^Offline/);
+  await depositElsewhere(account, '25.00');
+  phone.goOnline();
+
+  await ready('Notification: Deposit received');
+  await tap('Notifications, 1 unread');
+  await tap(/^Unread: Deposit received/);
+  const [{id}] = await depositsOf(account);
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'HistoryDetail',
+    params: {kind: 'deposits', id},
+  });
+  await waitFor(async () =>
+    expect(await account.api.get('/notifications')).toMatchObject({
+      items: [{read: true}],
+    }),
+  );
+});
+
+test('with notifications denied the inbox still fills, and offers the settings', async () => {
+  phone.permissions.notifications = 'blocked';
+  const account = await openSignedIn();
+  await depositElsewhere(account, '25.00');
+  await tap('Notifications, 1 unread');
+  await tap('Open settings');
+  expect(phone.settingsOpened).toBeTruthy();
+
+  await tap('Mark all as read');
+  await ready(/^Deposit received/);
+});
