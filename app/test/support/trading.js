@@ -33,7 +33,7 @@ export const pasteAmount = async text =>
   fireEvent.changeText(await amountField(), text);
 
 export async function chooseMethod(name) {
-  await tap(/^Pay .*Change/);
+  await tap(/Pay .*Change/);
   await tap(new RegExp(`^.?${name}`), 'radio');
 }
 

@@ -29,4 +29,11 @@ export const mendWire = () => spies.splice(0).forEach(spy => spy.mockRestore());
 export const connectionLost = () =>
   Promise.reject(new TypeError('Network request failed'));
 
+/** Holds back whatever `wait`s until the test calls `open`. */
+export function createGate() {
+  let open;
+  const opened = new Promise(resolve => (open = resolve));
+  return {open, wait: () => opened};
+}
+
 afterEach(mendWire);

@@ -1,3 +1,4 @@
+import {useEffect, useState} from 'react';
 import {Modal, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {makeStyles, radius, size, space, useIsWide} from '../../styles';
@@ -10,6 +11,12 @@ const STILL = window.matchMedia('(prefers-reduced-motion: reduce)').matches;
 export const Sheet = ({visible = true, ...props}) =>
   visible ? <OpenSheet {...props} /> : null;
 
+/** Modal notes the focus too late when a field in the sheet takes it at once. */
+function useFocusReturn() {
+  const [opener] = useState(() => document.activeElement);
+  useEffect(() => () => queueMicrotask(() => opener.focus()), [opener]);
+}
+
 function OpenSheet({
   title,
   onClose,
@@ -20,6 +27,7 @@ function OpenSheet({
   scroll = true,
   children,
 }) {
+  useFocusReturn();
   const sheet = useSheetStyles();
   const styles = useStyles();
   const isWide = useIsWide();

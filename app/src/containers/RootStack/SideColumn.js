@@ -13,7 +13,7 @@ import {onDemand} from './onDemand';
 const MarketPanel = onDemand(() => import('../Markets/MarketPanel'), Loading);
 
 /** The right of a wide screen: the market list, which makes room for a trade. */
-export function SideColumn() {
+export function SideColumn({isBesideMarkets}) {
   const styles = useStyles();
   const {top} = useSafeAreaInsets();
   const isTrading = useSelector(selectIsTradeOpen);
@@ -45,7 +45,7 @@ export function SideColumn() {
         <Boundary>
           <MarketPanel
             search={search}
-            favouritesOnly={isTrading && search === ''}
+            favouritesOnly={(isTrading || isBesideMarkets) && search === ''}
           />
         </Boundary>
       </View>

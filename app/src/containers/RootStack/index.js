@@ -69,7 +69,9 @@ export function RootStack() {
                   <View style={styles.main}>
                     <Navigators isSignedIn={isSignedIn} />
                   </View>
-                  {isWide && isSignedIn && <SideColumn />}
+                  {isWide && isSignedIn && (
+                    <SideColumn isBesideMarkets={routeName === 'Markets'} />
+                  )}
                 </View>
               </View>
             </View>

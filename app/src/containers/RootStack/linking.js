@@ -1,4 +1,8 @@
-import {getPathFromState, getStateFromPath} from '@react-navigation/native';
+import {
+  findFocusedRoute,
+  getPathFromState,
+  getStateFromPath,
+} from '@react-navigation/native';
 import {PUBLIC, SIGNED_IN, SIGNED_OUT, TABS} from './routes';
 
 const BASE = '/app';
@@ -16,7 +20,14 @@ export const linking = {
       ...pathsOf({...SIGNED_OUT, ...SIGNED_IN, ...PUBLIC}),
     },
   },
-  getStateFromPath: (path, config) =>
-    getStateFromPath(path.replace(/^\/?app(?=[/?]|$)/, ''), config),
+  getStateFromPath(path, config) {
+    const state = getStateFromPath(
+      path.replace(/^\/?app(?=[/?]|$)/, ''),
+      config,
+    );
+    // The navigator writes this path back to the address bar, so it needs its base.
+    if (state) findFocusedRoute(state).path = path;
+    return state;
+  },
   getPathFromState: (state, config) => BASE + getPathFromState(state, config),
 };

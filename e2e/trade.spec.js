@@ -1,0 +1,227 @@
+import {expect, expectAccessible, test} from './support/index.js';
+
+const PRICES = {'BTC-EUR': '60000', 'ETH-EUR': '3000', 'ADA-EUR': '0.5'};
+
+const hold = (server, prices) =>
+  server.api.post('/sandbox/market', {
+    mode: 'held',
+    prices: {...PRICES, ...prices},
+  });
+
+const button = (scope, name) =>
+  scope.getByRole('button', {name, exact: typeof name === 'string'}).first();
+const sheetOf = page => page.getByRole('dialog').first();
+const amountOf = page => page.getByLabel(/^Amount in/);
+const ordersOf = async account => (await account.api.get('/orders')).items;
+
+async function enter(page, side, amount) {
+  await button(page, side).click();
+  await amountOf(page).fill(amount);
+}
+
+async function confirmBoth(page) {
+  await button(page, 'Confirm amount').click();
+  await button(page, /^Confirm (buy|sell)/).click();
+}
+
+const expectOutcome = (page, name) =>
+  expect(page.getByRole('heading', {name})).toBeVisible();
+
+test.beforeEach(({server, baseURL}) => baseURL && hold(server));
+
+test('a visitor tries the sandbox, buys, sees it in a second tab and sells', async ({
+  page,
+  context,
+}) => {
+  await page.goto('/');
+  await expect(page.getByText('Sandbox', {exact: true})).toBeVisible();
+  await expect(page.getByText('€60,000.00')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Try the sandbox').click();
+  await expect(page).toHaveURL(/\/app\/home$/);
+  const second = await context.newPage();
+  await second.goto('/app/');
+  await expect(second.getByText('€10,000.00').first()).toBeVisible();
+
+  await page.bringToFront();
+  await button(page, 'Buy').click();
+  for (const key of '100') await button(sheetOf(page), key).click();
+  await expect(page.getByText('About 0.00165837 BTC after fees')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Confirm amount').click();
+  await expect(
+    page.getByText('Selling straight back would return €99.00.'),
+  ).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Confirm buy · €100.00').click();
+  await expectOutcome(page, 'Order filled');
+  await expect(second.getByText('0.00165837 BTC', {exact: true})).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Back to Home').click();
+  await button(page, 'Sell').click();
+  await button(page, 'Max').click();
+  await confirmBoth(page);
+  await expectOutcome(page, 'Order filled');
+  await expect(second.getByText('€9,999.00').first()).toBeVisible();
+});
+
+test('Acceptance 2: Blocked before verification', async ({page, signIn}) => {
+  await signIn({kycStatus: 'none'});
+  await button(page, 'Buy').click();
+  await expect(page).toHaveURL(/\/app\/verification/);
+  await expect(page.getByText('Verify your identity to trade')).toBeVisible();
+});
+
+test('Acceptance 3: Card buy', async ({page, signIn}) => {
+  const account = await signIn();
+  await enter(page, 'Buy', '50');
+  await expect(page.getByText('3% fee · €5,000.00 left today')).toBeVisible();
+  await confirmBoth(page);
+  await button(page, 'Pay €50.00').click();
+
+  await expectOutcome(page, 'Order filled');
+  await expect(sheetOf(page).getByText('0.00080906 BTC')).toHaveCount(2);
+  const {items} = await account.api.get('/notifications');
+  expect(items.map(({title}) => title)).toContain('Order filled');
+});
+
+test('Acceptance 4: Declined card', async ({page, signIn}) => {
+  const account = await signIn();
+  await enter(page, 'Buy', '50');
+  await confirmBoth(page);
+  await page.getByRole('link', {name: /declined/i}).click();
+  await button(page, 'Pay €50.00').click();
+
+  await expectOutcome(page, 'Order failed');
+  const [{failReason}] = await ordersOf(account);
+  await expect(sheetOf(page).getByText(failReason)).toBeVisible();
+  expect(await account.api.get('/portfolio')).toMatchObject({total: '0.00'});
+  await button(page, 'Try again').click();
+  await expect(amountOf(page)).toHaveValue('50.00');
+});
+
+test('Acceptance 6: Expired quote', async ({page, server, signIn}) => {
+  const account = await signIn({balances: {EUR: '100.00'}});
+  await enter(page, 'Buy', '50');
+  await button(page, 'Confirm amount').click();
+  await expect(page.getByText(/^Price held for/)).toBeVisible();
+  await hold(server, {'BTC-EUR': '60600'});
+  await button(page, 'Get a new quote to confirm').click({timeout: 30_000});
+
+  await expect(
+    page.getByText('The price rose from €60,000.00 to €60,600.00 (+1.00%).'),
+  ).toBeVisible();
+  expect(await ordersOf(account)).toEqual([]);
+  await button(page, /^Confirm buy/).click();
+  await expectOutcome(page, 'Order filled');
+  expect(await ordersOf(account)).toMatchObject([{avgPrice: '60600'}]);
+});
+
+test('Acceptance 7: Oversized sell', async ({page, signIn}) => {
+  await signIn({balances: {ETH: '0.01'}});
+  await enter(page, 'Sell', '0.02');
+  await expect(page.getByText('Insufficient balance')).toBeVisible();
+  await expect(button(page, 'Confirm amount')).toBeDisabled();
+  await page.keyboard.press('Escape');
+  await expect(sheetOf(page)).toBeHidden();
+  await expect(button(page, 'Sell')).toBeFocused();
+});
+
+test('an order whose reply was lost is found after a reload', async ({
+  page,
+  signIn,
+  allowConsole,
+}) => {
+  allowConsole(/ERR_FAILED/);
+  const account = await signIn({balances: {EUR: '100.00'}});
+  // Requests that pass the service worker cannot be intercepted.
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Network.enable');
+  await devTools.send('Network.setBypassServiceWorker', {bypass: true});
+  await page.routeWebSocket('**/live', () => {});
+  await page.reload();
+  await page.route('**/orders', async route => {
+    await route.fetch();
+    await route.abort();
+  });
+  await enter(page, 'Buy', '50');
+  await confirmBoth(page);
+  await expectOutcome(page, 'Checking your order');
+
+  await page.unroute('**/orders');
+  await page.reload();
+  await expectOutcome(page, 'Order filled');
+  expect(await ordersOf(account)).toHaveLength(1);
+});
+
+test('on a wide screen the trade docks, and works by keyboard alone', async ({
+  page,
+  signIn,
+}) => {
+  await page.setViewportSize({width: 1280, height: 800});
+  await signIn({balances: {EUR: '100.00'}});
+  await button(page, 'Buy').press('Enter');
+  await expect(amountOf(page)).toBeFocused();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await page.keyboard.type('12,50');
+  await expect(button(page, 'Confirm amount')).toBeEnabled();
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Confirm buy · €12.50')).toBeFocused();
+  await expectAccessible(page);
+  await page.keyboard.press('Enter');
+  await expectOutcome(page, 'Order filled');
+});
+
+test('on a small phone the estimate and Confirm stay in view with the pad', async ({
+  page,
+  signIn,
+}) => {
+  await page.setViewportSize({width: 375, height: 667});
+  await signIn({balances: {EUR: '100.00'}});
+  await enter(page, 'Buy', '50');
+  await expect(amountOf(page)).toHaveAttribute('inputmode', 'none');
+  for (const part of [
+    page.getByText(/^About /),
+    button(page, '0'),
+    button(page, 'Confirm amount'),
+  ]) {
+    await expect(part).toBeInViewport({ratio: 1});
+  }
+  await page.mouse.click(200, 10);
+  await expect(sheetOf(page)).toBeHidden();
+});
+
+test('with doubled text on the narrowest phone no digit is cut off', async ({
+  page,
+  signIn,
+}) => {
+  await page.setViewportSize({width: 320, height: 568});
+  await signIn({balances: {EUR: '1234567.89'}});
+  await enter(page, 'Buy', '999999.99');
+  await button(page, 'Confirm amount').click();
+  await expect(button(page, /^Confirm buy/)).toBeEnabled();
+
+  // A browser has no text-size setting, so this does to the text what a phone's does.
+  const cutOff = await sheetOf(page).evaluate(sheet => {
+    const view = sheet.ownerDocument.defaultView;
+    const texts = [...sheet.querySelectorAll('[dir=auto]')];
+    for (const text of texts) {
+      const {fontSize, lineHeight} = view.getComputedStyle(text);
+      if (parseFloat(fontSize) > 22 || text.ariaHidden) continue;
+      text.style.fontSize = `${parseFloat(fontSize) * 2}px`;
+      text.style.lineHeight = `${parseFloat(lineHeight) * 2}px`;
+    }
+    return texts
+      .filter(
+        text =>
+          text.getBoundingClientRect().right > view.innerWidth ||
+          text.scrollWidth > text.clientWidth + 1,
+      )
+      .map(text => text.textContent);
+  });
+  expect(cutOff).toEqual([]);
+  await expect(button(page, 'Confirm buy · €999,999.99')).toBeInViewport({
+    ratio: 1,
+  });
+});
