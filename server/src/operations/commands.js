@@ -1,6 +1,7 @@
 import {Command} from 'commander';
 import {addPriceCommands} from '../market/commands.js';
 import {check} from './actions.js';
+import {addCashCommands} from './cashCommands.js';
 import {callOps} from './client.js';
 import {addCoinCommands} from './coinCommands.js';
 import {addCustomerCommands} from './customerCommands.js';
@@ -12,6 +13,7 @@ export function opsCommand() {
   );
   addCustomerCommands(ops);
   addCoinCommands(ops);
+  addCashCommands(ops);
   addPriceCommands(ops, callOps);
   ops
     .command('audit')

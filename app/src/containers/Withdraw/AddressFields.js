@@ -58,7 +58,7 @@ export function AddressFields({form}) {
           control={control}
           name="memo"
           label="Memo / tag"
-          hint="Use the one that the recipient gave you. For your own wallet, enter 0."
+          hint="Use the one that the recipient gave you. If they need none, enter 0."
           inputMode={asset === 'XRP' ? 'numeric' : 'text'}
           problem={form.memoProblem}
         />

@@ -1,0 +1,106 @@
+import {pairOf} from '@exchange/core/assets';
+import {formatAmount} from '@exchange/core/format';
+import {negate} from '@exchange/core/money';
+import {depositOf} from '../funding/depositRows.js';
+
+/** How a transfer in each status appears to its owner. */
+const APPEARANCES = {
+  pending: {
+    status: 'pending',
+    title: 'Deposit on its way',
+    outcome: 'is waiting to be confirmed.',
+  },
+  confirmed: {
+    status: 'completed',
+    title: 'Deposit received',
+    outcome: 'was added to your balance.',
+  },
+  dropped: {
+    status: 'failed',
+    title: 'Deposit failed',
+    outcome: 'did not arrive.',
+    failReason: 'The network dropped this transfer before confirming it.',
+  },
+};
+
+/** What an incoming transfer means for the books and for its owner. */
+export function createCoinDeposits({
+  clock,
+  ledger,
+  market,
+  notifications,
+  tellUser,
+  payments,
+}) {
+  function holdOwnerless(
+    tx,
+    {id, asset, amount, txHash, address, memo, userId},
+  ) {
+    const place = memo === null ? address : `${address} with memo ${memo}`;
+    const owner = userId ? 'whose account is deleted' : 'which has no owner';
+    return payments.suspense.hold(tx, {
+      reference: `transfer:${id}`,
+      reason: `Transaction ${txHash} went to ${place}, ${owner}`,
+      userId,
+      asset,
+      amount,
+      from: 'chain',
+    });
+  }
+
+  const credit = (tx, {id, userId, asset, amount}) =>
+    ledger.post(tx, {
+      userId,
+      type: 'deposit',
+      reference: id,
+      priceEur: market.lastPrice(pairOf(asset, 'EUR')),
+      legs: [
+        {account: 'chain', asset, amount: negate(amount)},
+        {account: 'available', asset, amount},
+      ],
+    });
+
+  async function show(
+    tx,
+    {id, userId, asset, amount, txHash, createdAt, status: stage},
+  ) {
+    const {status, title, outcome, failReason = null} = APPEARANCES[stage];
+    const completedAt = status === 'completed' ? new Date(clock.now()) : null;
+    const row = await tx.one(
+      `INSERT INTO deposits
+         (user_id, id, asset, amount, method, provider_ref, created_at, status, fail_reason, completed_at)
+       VALUES ($1, $2, $3, $4, 'crypto', $5, $6, $7, $8, $9)
+       ON CONFLICT (user_id, id) DO UPDATE SET status = $7, fail_reason = $8, completed_at = $9
+       RETURNING *`,
+      [
+        userId,
+        id,
+        asset,
+        amount,
+        txHash,
+        createdAt,
+        status,
+        failReason,
+        completedAt,
+      ],
+    );
+    await tellUser(tx, userId, {type: 'deposit', deposit: depositOf(row)});
+    await notifications.notify(tx, userId, {
+      type: 'deposit',
+      subjectId: id,
+      title,
+      body: `${formatAmount(amount, asset)} ${outcome}`,
+    });
+  }
+
+  /** Call it once for each change of status, with the `owner`, if there is one, locked. */
+  async function follow(tx, transfer, owner) {
+    const hasOwner = owner && !owner.deletedAt;
+    if (transfer.status === 'confirmed') {
+      await (hasOwner ? credit : holdOwnerless)(tx, transfer);
+    }
+    if (hasOwner) await show(tx, transfer);
+  }
+
+  return {follow};
+}

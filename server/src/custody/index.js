@@ -1,0 +1,48 @@
+import {createAddressPool} from './addressPool.js';
+import {createBiometricKeys} from './biometricKeys.js';
+import {createCoinDeposits} from './coinDeposits.js';
+import {
+  addBiometricRoutes,
+  addDepositRoutes,
+  addWithdrawalRoutes,
+} from './customerRoutes.js';
+import {createReserves} from './reserves.js';
+import {addStaffRoutes} from './staffRoutes.js';
+import {createTransfers} from './transfers.js';
+import {createWithdrawalBooks} from './withdrawalBooks.js';
+import {createWithdrawalDecisions} from './withdrawalDecisions.js';
+import {createWithdrawalRequests} from './withdrawalRequests.js';
+
+const RESUME_PAYOUTS_EVERY_MS = 2_000;
+
+/** Coins in, money out, and the reserves behind them. The server holds no private key. */
+export function setUpCustody(app, parts) {
+  const {payouts} = parts.payments;
+  const pool = createAddressPool(parts);
+  const biometricKeys = createBiometricKeys(parts);
+  const books = createWithdrawalBooks(parts);
+  const coinDeposits = createCoinDeposits(parts);
+  const shared = {...parts, payouts, pool, biometricKeys, books, coinDeposits};
+  const transfers = createTransfers(shared);
+  const decisions = createWithdrawalDecisions(shared);
+
+  addDepositRoutes(app, shared);
+  addBiometricRoutes(app, shared);
+  addWithdrawalRoutes(app, {
+    ...shared,
+    requests: createWithdrawalRequests(shared),
+  });
+  addStaffRoutes(app, {
+    ...shared,
+    transfers,
+    decisions,
+    reserves: createReserves(parts),
+  });
+  parts.jobs.every(
+    'resume-payouts',
+    RESUME_PAYOUTS_EVERY_MS,
+    decisions.resumePayouts,
+  );
+
+  return {pool, transfers};
+}

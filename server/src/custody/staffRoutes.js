@@ -1,0 +1,102 @@
+import {CRYPTO_SYMBOLS} from '@exchange/core/assets';
+import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
+import {AMOUNT, TX_HASH, nullable, object, text} from './schemas.js';
+import {staffViewOf} from './withdrawalRows.js';
+
+const COIN = {enum: CRYPTO_SYMBOLS};
+const ADDRESS = text(200);
+
+const forStaff = (summary, schema) => ({
+  config: {access: 'ops'},
+  schema: {summary, ...schema},
+});
+
+export function addStaffRoutes(
+  app,
+  {db, pool, transfers, decisions, reserves},
+) {
+  app.get('/ops/addresses', forStaff('Count the deposit pool'), async () => ({
+    items: await pool.counts(),
+  }));
+
+  app.post(
+    '/ops/addresses',
+    forStaff('Add to the deposit pool', {
+      body: object({
+        asset: COIN,
+        addresses: {type: 'array', items: ADDRESS, minItems: 1, maxItems: 1000},
+      }),
+    }),
+    ({body}) => pool.load(body.asset, body.addresses),
+  );
+
+  app.post(
+    '/ops/transfers',
+    forStaff('Report an incoming transfer; safe to repeat', {
+      body: object(
+        {
+          asset: COIN,
+          address: ADDRESS,
+          amount: AMOUNT,
+          txHash: TX_HASH,
+          status: {enum: ['pending', 'confirmed', 'dropped']},
+        },
+        {
+          memo: nullable(text(1000)),
+          output: {type: 'integer', minimum: 0, maximum: 1_000_000},
+        },
+      ),
+    }),
+    ({body}) => transfers.report(body),
+  );
+
+  app.get(
+    '/ops/withdrawals',
+    forStaff('List withdrawals', {
+      querystring: object(
+        {},
+        {...PAGE_QUERY, status: {enum: ['processing', 'sent', 'rejected']}},
+      ),
+    }),
+    async ({query: {status = 'processing', cursor = null, limit}}) => {
+      const rows = await db.query(
+        `SELECT * FROM withdrawals WHERE status = $1 AND ($2::uuid IS NULL OR id < $2)
+         ORDER BY id DESC LIMIT $3`,
+        [status, cursor, limit + 1],
+      );
+      return pageOf(rows.map(staffViewOf), limit);
+    },
+  );
+
+  app.post(
+    '/ops/withdrawals/:id/release',
+    forStaff('Record coins as sent, or pay cash out', {
+      params: ID_PARAMS,
+      body: nullable(object({}, {txHash: TX_HASH})),
+    }),
+    async ({params, body}) =>
+      staffViewOf(await decisions.release(params.id, body?.txHash)),
+  );
+
+  app.post(
+    '/ops/withdrawals/:id/reject',
+    forStaff('Return the whole amount', {
+      params: ID_PARAMS,
+      body: object({reason: {...text(300), pattern: '\\S'}}),
+    }),
+    async ({params, body}) =>
+      staffViewOf(await decisions.reject(params.id, body.reason.trim())),
+  );
+
+  app.get('/ops/reserves', forStaff('What is held against what is owed'), () =>
+    reserves.report(),
+  );
+
+  app.post(
+    '/ops/reserves',
+    forStaff('Record a count of the coins held', {
+      body: object({asset: COIN, cold: AMOUNT, hot: AMOUNT}),
+    }),
+    ({body}) => reserves.record(body),
+  );
+}

@@ -1,0 +1,110 @@
+import {isFiat} from '@exchange/core/assets';
+import {lockUser} from '../accounts/users.js';
+import {ApiError} from '../platform/errors.js';
+
+const ASK_AGAIN_AFTER_MS = 15_000;
+const PAYOUTS_AT_ONCE = 20;
+
+const conflict = (code, message) => new ApiError(409, code, message);
+const alreadyDecided = ({status}) =>
+  conflict('already_decided', `This withdrawal is already ${status}.`);
+
+/** Staff's release or rejection of a withdrawal. Repeating a decision changes nothing. */
+export function createWithdrawalDecisions({db, clock, payouts, books}) {
+  const find = (source, id) =>
+    source.one('SELECT * FROM withdrawals WHERE id = $1', [id]);
+  const nextQuestion = () => new Date(clock.now() + ASK_AGAIN_AFTER_MS);
+
+  /** Every change is made under its owner's lock, so decisions cannot cross. */
+  const changing = (id, change) =>
+    db.transaction(async tx => {
+      const seen = await find(tx, id);
+      if (!seen)
+        throw new ApiError(404, 'not_found', 'There is no such withdrawal.');
+      const user = await lockUser(tx, seen.userId);
+      return change(tx, await find(tx, id), user);
+    });
+
+  async function decide(tx, id, user, {status, txHash = null, reason = null}) {
+    const row = await tx.one(
+      `UPDATE withdrawals
+       SET status = $2, tx_hash = $3, reject_reason = $4, decided_at = $5, payout_due_at = NULL
+       WHERE id = $1 RETURNING *`,
+      [id, status, txHash, reason, new Date(clock.now())],
+    );
+    await books.enter(tx, row, user);
+    return row;
+  }
+
+  const markPayout = (tx, id, {dueAt = null, refusal = null}) =>
+    tx.one(
+      'UPDATE withdrawals SET payout_due_at = $2, payout_refusal = $3 WHERE id = $1 RETURNING *',
+      [id, dueAt, refusal],
+    );
+
+  async function followPayout(id) {
+    const {status, providerRef, reason} = await payouts.drive(id);
+    return changing(id, async (tx, row, user) => {
+      if (row.status !== 'processing' || status === 'pending') return row;
+      if (status === 'sent')
+        return decide(tx, id, user, {status, txHash: providerRef});
+      // Staff may have released it again since that refusal.
+      return (await payouts.hasStarted(tx, id))
+        ? row
+        : markPayout(tx, id, {refusal: reason});
+    });
+  }
+
+  async function release(id, txHash) {
+    const released = await changing(id, async (tx, row, user) => {
+      const {userId, asset, amount, method, status} = row;
+      if (status === 'sent' && (isFiat(asset) || row.txHash === txHash))
+        return row;
+      if (status !== 'processing') throw alreadyDecided(row);
+      if (user.frozen) {
+        throw conflict(
+          'account_frozen',
+          'This account is frozen, so nothing can be released.',
+        );
+      }
+      if (isFiat(asset)) {
+        await payouts.start(tx, {id, userId, method, amount, currency: asset});
+        return markPayout(tx, id, {dueAt: nextQuestion()});
+      }
+      if (!txHash) {
+        const message =
+          'Give the hash of the transaction that sends the coins.';
+        throw new ApiError(400, 'invalid_request', message, 'txHash');
+      }
+      return decide(tx, id, user, {status: 'sent', txHash});
+    });
+    return released.payoutDueAt ? followPayout(id) : released;
+  }
+
+  const reject = (id, reason) =>
+    changing(id, async (tx, row, user) => {
+      if (row.status === 'rejected') return row;
+      if (row.status === 'sent') throw alreadyDecided(row);
+      if (await payouts.hasStarted(tx, id)) {
+        throw conflict(
+          'payout_started',
+          'The payout has started, so the money may have left.',
+        );
+      }
+      return decide(tx, id, user, {status: 'rejected', reason});
+    });
+
+  /** Carries on after a timeout or a killed server. Booking the next question claims this one. */
+  async function resumePayouts() {
+    const due = await db.query(
+      `UPDATE withdrawals SET payout_due_at = $2 WHERE id IN (
+         SELECT id FROM withdrawals WHERE payout_due_at <= $1
+         ORDER BY payout_due_at LIMIT ${PAYOUTS_AT_ONCE} FOR UPDATE SKIP LOCKED)
+       RETURNING id`,
+      [new Date(clock.now()), nextQuestion()],
+    );
+    await Promise.all(due.map(({id}) => followPayout(id)));
+  }
+
+  return {release, reject, resumePayouts};
+}

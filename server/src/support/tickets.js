@@ -1,0 +1,141 @@
+import {formatReference} from '@exchange/core/format';
+import {v7 as newId} from 'uuid';
+import {lockUser} from '../accounts/users.js';
+import {ApiError} from '../platform/errors.js';
+
+const MOST_OPEN_TICKETS = 20;
+const MOST_REPLIES = 100;
+
+const tooMany = message => new ApiError(422, 'ticket_limit', message);
+
+/** A ticket is open while the customer had the last word, and answered while staff did. */
+export function createTickets({db, clock, notifications, mail, tellUser}) {
+  const now = () => new Date(clock.now());
+
+  async function withReplies(source, tickets) {
+    const replies = await source.query(
+      'SELECT * FROM ticket_replies WHERE ticket_id = ANY($1::uuid[]) ORDER BY id',
+      [tickets.map(({id}) => id)],
+    );
+    return tickets.map(ticket => ({
+      ...ticket,
+      replies: replies.filter(({ticketId}) => ticketId === ticket.id),
+    }));
+  }
+
+  /** Without a `userId`, it is staff who ask, and any ticket will do. */
+  async function find(source, id, userId = null) {
+    const ticket = await source.one(
+      'SELECT * FROM tickets WHERE id = $1 AND user_id = coalesce($2, user_id)',
+      [id, userId],
+    );
+    if (!ticket)
+      throw new ApiError(404, 'not_found', 'There is no such ticket.');
+    return (await withReplies(source, [ticket]))[0];
+  }
+
+  /** One more than `limit`, so that the caller can tell whether another page follows. */
+  async function list(userId, {status = null, cursor = null, limit}) {
+    const tickets = await db.query(
+      `SELECT * FROM tickets
+       WHERE ($1::uuid IS NULL OR user_id = $1) AND ($2::text IS NULL OR status = $2)
+         AND ($3::uuid IS NULL OR id < $3)
+       ORDER BY id DESC LIMIT $4`,
+      [userId, status, cursor, limit + 1],
+    );
+    return withReplies(db, tickets);
+  }
+
+  async function announce(tx, id) {
+    const ticket = await find(tx, id);
+    // A whole conversation is too large for a frame, so the app fetches it.
+    tellUser(tx, ticket.userId, {
+      type: 'ticket',
+      ticket: {id, status: ticket.status},
+    });
+    return ticket;
+  }
+
+  /** The same words sent again, as after a lost reply, give the ticket that is already open. */
+  const open = (userId, {subject, body}) =>
+    db.transaction(async tx => {
+      await lockUser(tx, userId);
+      const waiting = await tx.query(
+        `SELECT * FROM tickets WHERE user_id = $1 AND status = 'open'`,
+        [userId],
+      );
+      const same = waiting.find(
+        one => one.subject === subject && one.body === body,
+      );
+      if (same) return find(tx, same.id);
+      if (waiting.length >= MOST_OPEN_TICKETS) {
+        throw tooMany(
+          `You have ${MOST_OPEN_TICKETS} open tickets. Please reply to one of those.`,
+        );
+      }
+      const id = newId();
+      await tx.query(
+        `INSERT INTO tickets (user_id, id, subject, body, status, created_at)
+         VALUES ($1, $2, $3, $4, 'open', $5)`,
+        [userId, id, subject, body, now()],
+      );
+      return announce(tx, id);
+    });
+
+  const changing = (id, userId, change) =>
+    db.transaction(async tx => {
+      const owner = await lockUser(tx, (await find(tx, id, userId)).userId);
+      await change(tx, await find(tx, id), owner);
+      return announce(tx, id);
+    });
+
+  const setStatus = (tx, id, status) =>
+    tx.query('UPDATE tickets SET status = $2 WHERE id = $1', [id, status]);
+
+  /** Resolves with whether it was added: the last message sent again is not. */
+  async function addReply(tx, {id, status, replies}, {fromStaff, body}) {
+    if (status === 'closed') {
+      throw new ApiError(
+        409,
+        'ticket_closed',
+        'This ticket is closed. Please send a new message.',
+      );
+    }
+    const last = replies.at(-1);
+    if (last?.fromStaff === fromStaff && last.body === body) return false;
+    await tx.query(
+      'INSERT INTO ticket_replies (ticket_id, id, from_staff, body, created_at) VALUES ($1, $2, $3, $4, $5)',
+      [id, newId(), fromStaff, body, now()],
+    );
+    await setStatus(tx, id, fromStaff ? 'answered' : 'open');
+    return true;
+  }
+
+  const followUp = (userId, id, body) =>
+    changing(id, userId, (tx, ticket) => {
+      if (ticket.replies.length >= MOST_REPLIES) {
+        throw tooMany('This ticket is full. Please send a new message.');
+      }
+      return addReply(tx, ticket, {fromStaff: false, body});
+    });
+
+  const answer = (id, body) =>
+    changing(id, null, async (tx, ticket, owner) => {
+      if (!(await addReply(tx, ticket, {fromStaff: true, body}))) return;
+      await notifications.notify(tx, owner.id, {
+        type: 'support',
+        title: 'Support has replied',
+        body: ticket.subject,
+        subjectId: id,
+      });
+      await mail.queue(tx, {
+        to: owner.email,
+        subject: `Reply to your ticket ${formatReference(id)}`,
+        text: `About "${ticket.subject}":\n\n${body}\n\nYou can answer under Support in the app.`,
+      });
+    });
+
+  const close = id => changing(id, null, tx => setStatus(tx, id, 'closed'));
+
+  return {list, open, followUp, answer, close};
+}
