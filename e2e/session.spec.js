@@ -57,6 +57,7 @@ test('tabs have addresses, and Back retraces them', async ({page, signIn}) => {
   await expect(page).toHaveURL(/\/app\/markets$/);
   await page.getByRole('tab', {name: 'Account'}).click();
   await expect(page).toHaveTitle('Account · Exchange');
+  await expectAccessible(page);
   await page.goBack();
   await expect(
     page.getByRole('tab', {name: 'Markets', selected: true}),

@@ -4,15 +4,19 @@ import {Screen} from '../../components';
 import {useIsWide} from '../../styles';
 import {Boundary} from './Boundary';
 import {PUBLIC, SIGNED_IN, SIGNED_OUT, TABS} from './routes';
+import {Scene} from './Scene';
 import {TabBar} from './TabBar';
 
 const Root = createStackNavigator();
 const Tab = createBottomTabNavigator();
 
 const screenLayout = ({options, children}) => (
-  <Boundary frame={content => <Screen title={options.title}>{content}</Screen>}>
-    {children}
-  </Boundary>
+  <Scene>
+    <Boundary
+      frame={content => <Screen title={options.title}>{content}</Screen>}>
+      {children}
+    </Boundary>
+  </Scene>
 );
 
 const screensOf = (Navigator, routes, navigationKey) =>

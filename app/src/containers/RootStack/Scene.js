@@ -1,0 +1,2 @@
+// Phones take a covered screen out of reach themselves.
+export {Fragment as Scene} from 'react';
