@@ -6,6 +6,8 @@ import sharp from 'sharp';
 const WORKER = path.join(import.meta.dirname, '../serviceWorker.js');
 const ICON = path.join(import.meta.dirname, '../../assets/icon.svg');
 const ICON_SIZES = [192, 512];
+// The page is stored by its address, and rarer letters can do without their font.
+const NOT_STORED = /\.html$|-european/;
 const BRAND_COLOR = '#3165D4';
 
 const iconName = size => `icon-${size}.png`;
@@ -40,7 +42,7 @@ export const installable = base => ({
       this.emitFile({type: 'asset', fileName, source});
     // Each name holds a hash of its content, so the list identifies the build.
     const files = Object.keys(bundle)
-      .filter(name => !name.endsWith('.html'))
+      .filter(name => !NOT_STORED.test(name))
       .sort();
     const version = createHash('sha256').update(files.join()).digest('hex');
     const build = JSON.stringify({version, files});

@@ -2,6 +2,7 @@ import {DECIMAL_PATTERN, Decimal} from '@exchange/core/money';
 import {XMLParser} from 'fast-xml-parser';
 
 const TIMEOUT_MS = 15_000;
+const REFRESH_AFTER_MS = 3_600_000;
 const DATE = /^\d{4}-\d\d-\d\d$/;
 const DECIMAL = new RegExp(DECIMAL_PATTERN);
 
@@ -27,8 +28,21 @@ export function parseEcbRates(xml) {
   });
 }
 
-export async function fetchEcbRates(url) {
+async function fetchEcbRates(url) {
   const response = await fetch(url, {signal: AbortSignal.timeout(TIMEOUT_MS)});
   if (!response.ok) throw new Error(`The ECB answered ${response.status}`);
   return parseEcbRates(await response.text());
+}
+
+/**
+ * A job to run often. It asks the ECB once an hour, or on every run until it
+ * succeeds; a failure stores nothing, so the last good rate stays in force.
+ */
+export function createRateRefresher({url, clock, storeRates}) {
+  let fetchedAtMs = -Infinity;
+  return async () => {
+    if (clock.now() - fetchedAtMs < REFRESH_AFTER_MS) return;
+    await storeRates(await fetchEcbRates(url));
+    fetchedAtMs = clock.now();
+  };
 }

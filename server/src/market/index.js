@@ -1,6 +1,6 @@
 import {createBoard} from './board.js';
 import {removeOldCandles} from './candles.js';
-import {fetchEcbRates} from './ecb.js';
+import {createRateRefresher} from './ecb.js';
 import {createIntake} from './intake.js';
 import {createNews} from './news.js';
 import {addOpsRoutes} from './opsRoutes.js';
@@ -47,14 +47,17 @@ export async function setUpMarket(app, {settings, log, clock, db, bus, jobs}) {
   );
 
   if (settings.mode === 'live') {
-    let fetchedAtMs = 0;
-    // A failure keeps the last good rate, and is tried again in a minute.
-    const fetchRates = async () => {
-      if (clock.now() - fetchedAtMs < HOUR_MS) return;
-      await editor.storeRates(await fetchEcbRates(settings.ecbUrl));
-      fetchedAtMs = clock.now();
-    };
-    jobs.every('fetch ECB rates', MINUTE_MS, fetchRates);
+    const {storeRates} = editor;
+    const refreshRates = createRateRefresher({
+      url: settings.ecbUrl,
+      clock,
+      storeRates,
+    });
+    jobs.every('refresh ECB rates', MINUTE_MS, refreshRates);
+    // Not awaited: the ECB being slow is no reason to start late.
+    refreshRates().catch(err =>
+      log.warn({err}, 'The ECB rates could not be read'),
+    );
   }
 
   addPublicRoutes(app, {db, clock, market});

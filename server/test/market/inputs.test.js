@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
+import {once} from 'node:events';
 import {readFile} from 'node:fs/promises';
+import {createServer} from 'node:http';
 import path from 'node:path';
 import {Readable} from 'node:stream';
 import {describe, test} from 'node:test';
 import {readCandleCsv} from '../../src/market/candleCsv.js';
-import {parseEcbRates} from '../../src/market/ecb.js';
+import {createRateRefresher, parseEcbRates} from '../../src/market/ecb.js';
 import {pipeTicks} from '../../src/market/pipeTicks.js';
 import {readTickLine} from '../../src/market/tickLines.js';
 
@@ -147,6 +149,9 @@ describe('an ECB file', () => {
       await readFile(path.join(TEST_DATA_DIR, 'ecb', name), 'utf8'),
     );
 
+  const file = rate =>
+    `<Envelope><Cube><Cube time="2027-01-05"><Cube currency="GBP" rate="${rate}"/></Cube></Cube></Envelope>`;
+
   test('of one day is read', {skip}, async () => {
     assert.deepEqual(await parseSample('eurofxref-daily-2026-05-28.xml'), [
       {date: '2026-05-28', GBP: '0.86665'},
@@ -160,8 +165,6 @@ describe('an ECB file', () => {
   });
 
   test('is refused if it is cut short, a web page or without the pound', () => {
-    const file = rate =>
-      `<Envelope><Cube><Cube time="2027-01-05"><Cube currency="GBP" rate="${rate}"/></Cube></Cube></Envelope>`;
     assert.equal(parseEcbRates(file('0.8600'))[0].GBP, '0.8600');
     for (const text of [
       file('0.86').slice(0, -20),
@@ -171,5 +174,34 @@ describe('an ECB file', () => {
     ]) {
       assert.throws(() => parseEcbRates(text));
     }
+  });
+
+  test('is fetched hourly, and again at once after a failure', async t => {
+    const replies = [
+      [503, ''],
+      [200, file('0.86')],
+      [200, file('0.87')],
+    ];
+    const ecb = createServer((request, response) => {
+      const [status, body] = replies.shift();
+      response.writeHead(status, {connection: 'close'}).end(body);
+    });
+    await once(ecb.listen(0, '127.0.0.1'), 'listening');
+    t.after(() => ecb.close());
+    let nowMs = NOW_MS;
+    const stored = [];
+    const refresh = createRateRefresher({
+      url: `http://127.0.0.1:${ecb.address().port}`,
+      clock: {now: () => nowMs},
+      storeRates: ([{GBP}]) => stored.push(GBP),
+    });
+
+    await assert.rejects(refresh(), /answered 503/);
+    await refresh();
+    await refresh();
+    assert.deepEqual(stored, ['0.86']);
+    nowMs += 3_600_000;
+    await refresh();
+    assert.deepEqual(stored, ['0.86', '0.87']);
   });
 });

@@ -1,0 +1,146 @@
+import {expect, expectAccessible, test} from './support/index.js';
+
+const hold = (server, prices) =>
+  server.api.post('/sandbox/market', {mode: 'held', prices});
+
+test.beforeEach(({server}) =>
+  hold(server, {'BTC-EUR': '60000', 'ECA-EUR': '0.00001234'}),
+);
+
+test('a sub-cent price keeps its digits in Markets, the chart and an alert', async ({
+  page,
+  signIn,
+}) => {
+  await signIn({balances: {BTC: '0.1'}});
+  await page.getByRole('tab', {name: 'Markets'}).click();
+  const row = page.getByRole('button', {name: /ECA \/ EUR/});
+  await expect(row).toContainText('€0.00001234');
+  await expectAccessible(page);
+
+  await row.click();
+  const chart = page.getByRole('img', {
+    name: /Electra price chart.* to €0.00001234/,
+  });
+  await chart.hover();
+  await expect(chart).toContainText(/€0\.000\d+\w{3} \d+ \w{3}, \d\d:\d\d/);
+  await expectAccessible(page);
+
+  await page.getByRole('button', {name: 'Set alert'}).click();
+  await page.getByRole('button', {name: '+10%'}).click();
+  await expectAccessible(page);
+  await page.getByRole('button', {name: 'Create alert'}).click();
+  await expect(page.getByText('ECA above €0.000013574')).toBeVisible();
+});
+
+test('the chart survives no candles, one, flat ones, zeros and a failure', async ({
+  page,
+  allowConsole,
+}) => {
+  allowConsole(/status of 500/);
+  const flat = (count, price) =>
+    Array.from({length: count}, (_, index) => ({
+      openTime: new Date(Date.now() - (count - index) * 300_000).toISOString(),
+      ...{open: price, high: price, low: price, close: price},
+    }));
+  let reply;
+  await page.route('**/candles?*', route => route.fulfill(reply));
+  const openWith = next => {
+    reply = next;
+    return page.goto('/app/markets/BTC-EUR');
+  };
+
+  await openWith({json: {items: []}});
+  await expect(page.getByText('No price history yet')).toBeVisible();
+
+  for (const items of [flat(1, '60000'), flat(24, '60000'), flat(24, '0')]) {
+    await openWith({json: {items}});
+    const chart = page.getByRole('img', {name: /price chart/});
+    await expect(chart.locator('path').last()).toHaveAttribute(
+      'd',
+      /^M[\d\s.,LZ-]+$/,
+    );
+    await chart.click();
+  }
+
+  await openWith({
+    status: 500,
+    json: {error: {code: 'internal', message: 'Something went wrong.'}},
+  });
+  await page.getByText('Something went wrong.').click();
+  await expect(page.getByText('24h high')).toBeVisible();
+  await page.unrouteAll();
+  await page.getByRole('button', {name: 'Retry'}).click();
+  await expect(page.getByRole('img', {name: /price chart/})).toBeVisible();
+});
+
+test('Acceptance 9: Price alert', async ({page, signIn}) => {
+  await signIn();
+  await page.getByRole('tab', {name: 'Alerts'}).click();
+  await page.getByRole('button', {name: 'New alert'}).click();
+  await page.getByLabel('Price in EUR').fill('59999,50');
+  await page.getByRole('button', {name: 'Create alert'}).click();
+
+  await expect(
+    page.getByRole('button', {name: 'Notification: BTC above €59,999.50'}),
+  ).toBeVisible();
+  await expect(page.getByText('Inactive')).toBeVisible();
+  await expectAccessible(page);
+  await page.goto('/app/inbox');
+  await page.getByText('Bitcoin reached €60,000.00.').click();
+  await expect(page).toHaveURL(/markets\/BTC-EUR/);
+});
+
+test('Acceptance 10: Offline', async ({
+  page,
+  context,
+  signIn,
+  allowConsole,
+}) => {
+  allowConsole(/ERR_INTERNET_DISCONNECTED/);
+  await signIn({balances: {BTC: '0.1'}});
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await page.waitForFunction(() => {
+    const stored = JSON.stringify({...localStorage});
+    return stored.includes('60000') && stored.includes('available');
+  });
+
+  await context.setOffline(true);
+  await page.reload();
+  await expect(
+    page.getByText(/^Offline – last updated \d\d:\d\d$/),
+  ).toBeVisible();
+  await expect(page.getByText('€6,000.00').first()).toBeVisible();
+  for (const name of ['Buy', 'Sell', 'Deposit']) {
+    await expect(page.getByRole('button', {name, exact: true})).toBeDisabled();
+  }
+  // This screen's code has never been loaded.
+  await page.getByRole('tab', {name: 'Markets'}).click();
+  await expect(page.getByText('€60,000.00')).toBeVisible();
+  await expect(page.getByText('Live', {exact: true})).toBeHidden();
+
+  await context.setOffline(false);
+  await expect(page.getByText('Live', {exact: true})).toBeVisible();
+});
+
+test('a socket that dies without a word is replaced', async ({
+  page,
+  server,
+}) => {
+  let sockets = 0;
+  let isDead = false;
+  await page.routeWebSocket('**/live', socket => {
+    const isFirst = ++sockets === 1;
+    socket
+      .connectToServer()
+      .onMessage(frame => (isFirst && isDead) || socket.send(frame));
+  });
+  await page.clock.install();
+  await page.goto('/app/markets/BTC-EUR');
+  await expect(page.getByText('Live', {exact: true})).toBeVisible();
+
+  isDead = true;
+  await hold(server, {'BTC-EUR': '60123'});
+  await page.clock.fastForward(26_000);
+  await expect.poll(() => sockets).toBe(2);
+  await expect(page.getByText('€60,123.00').first()).toBeVisible();
+});
