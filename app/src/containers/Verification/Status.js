@@ -4,7 +4,6 @@ import {
   Button,
   Card,
   Empty,
-  Row,
   Screen,
   StatusLabel,
   Text,
@@ -74,10 +73,7 @@ export function Status({notice, onRetry}) {
       {notice}
       <Empty detail={kycRejectReason} {...STAGES[stage]} />
       <Card>
-        <Row justify="space-between">
-          <Text color="muted">Status</Text>
-          <StatusLabel status={kycStatus} />
-        </Row>
+        <ValueRow label="Status" value={<StatusLabel status={kycStatus} />} />
         {submission?.id && (
           <>
             <ValueRow label="Legal name" value={submission.legalName} />

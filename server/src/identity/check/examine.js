@@ -6,12 +6,16 @@ const QUARTER_TURNS = [0, 90, 270, 180];
 
 const findFaces = await createFaceFinder();
 
+// The zone says which way up its side is. On another side every turn is tried,
+// since a face on its side may still be detected, and then matches nobody.
 async function findPortrait(sides) {
   for (const {image, zone} of sides) {
+    let best = {score: 0};
     for (const degrees of zone ? [zone.degrees] : QUARTER_TURNS) {
       const faces = await findFaces(image, degrees);
-      if (faces.count > 0) return faces;
+      if (faces.score > best.score) best = faces;
     }
+    if (best.count > 0) return best;
   }
 }
 

@@ -22,7 +22,7 @@ export async function createFaceFinder() {
 
   /**
    * The faces in a picture after turning it clockwise by `degrees`: how many
-   * there are, and the descriptor of the largest.
+   * there are, how sure that is, and the descriptor of the largest.
    */
   return async function findFaces(image, degrees = 0) {
     const {data, info} = await sharp(image)
@@ -38,13 +38,17 @@ export async function createFaceFinder() {
     const pixels = faceApi.tf.tensor3d(data, [info.height, info.width, 3]);
     try {
       const detections = await detect(pixels);
-      if (detections.length === 0) return {count: 0};
+      if (detections.length === 0) return {count: 0, score: 0};
       const {descriptor} = await new faceApi.DetectSingleFaceLandmarksTask(
         Promise.resolve({detection: detections[0]}),
         pixels,
         false,
       ).withFaceDescriptor();
-      return {count: detections.length, descriptor};
+      return {
+        count: detections.length,
+        score: topScore(detections),
+        descriptor,
+      };
     } finally {
       pixels.dispose();
     }

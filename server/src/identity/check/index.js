@@ -3,7 +3,7 @@ import {judge} from './judge.js';
 
 const WORKER = new URL('worker.js', import.meta.url);
 const IDLE_MS = 60_000;
-export const CHECK_TIMEOUT_MS = 90_000;
+const CHECK_TIMEOUT_MS = 90_000;
 
 /**
  * The automatic identity check, one submission at a time. Anything with the
@@ -12,7 +12,7 @@ export const CHECK_TIMEOUT_MS = 90_000;
  * The photos are examined in a process of its own, started on demand and ended
  * when idle, so the models cost the server no memory and cannot stall it.
  */
-export function createChecker({acceptSpecimens, idleMs = IDLE_MS}) {
+export function createChecker({acceptSpecimens}) {
   let worker;
   let timer;
 
@@ -48,7 +48,7 @@ export function createChecker({acceptSpecimens, idleMs = IDLE_MS}) {
   /** `{status, reason?, note?, documentId?}` for a form and its JPEG photos. */
   async function check({details, photos, today}) {
     const evidence = await examine(photos);
-    closeAfter(idleMs);
+    closeAfter(IDLE_MS);
     return judge(evidence, details, {today, acceptSpecimens});
   }
 

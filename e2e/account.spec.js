@@ -1,0 +1,164 @@
+import sharp from 'sharp';
+import {expect, expectAccessible, test} from './support/index.js';
+
+const PASSWORD = 'a long enough password';
+const DECIDED = {timeout: 60_000};
+
+const press = (page, name) =>
+  page.getByRole('button', {name, exact: true}).click();
+const field = (page, name) =>
+  page.getByLabel(name, {exact: true}).filter({visible: true});
+
+test.describe('west of Greenwich, where midnight UTC is the day before', () => {
+  test.use({timezoneId: 'Atlantic/Azores'});
+
+  test('Acceptance 1: New account', async ({page}) => {
+    test.slow();
+    await page.goto('/app/');
+    await press(page, 'Sign up');
+    await field(page, 'E-mail').fill('new.customer@example.com');
+    await field(page, 'Password').fill(PASSWORD);
+    await page.getByRole('button', {name: /^Country/}).click();
+    await page.getByRole('radio', {name: 'Portugal'}).click();
+    await press(page, 'Create account');
+
+    await field(page, 'Legal name').fill('João Conceição');
+    await field(page, 'Date of birth').fill('01/01/2000');
+    await press(page, 'Use specimen documents');
+    await expect(page.getByRole('img', {name: 'Your selfie'})).toBeVisible();
+    await expectAccessible(page);
+    await press(page, 'Submit for verification');
+
+    await expect(page.getByText('Pending', {exact: true})).toBeVisible();
+    await expect(page.getByText('Verified', {exact: true})).toBeVisible(
+      DECIDED,
+    );
+    await expect(page.getByText('1 January 2000')).toBeVisible();
+    await press(page, 'Go to Home');
+    await expect(
+      page.getByText('No assets yet — add funds to start'),
+    ).toBeVisible();
+  });
+});
+
+test('a photo is cropped before upload, and staff’s decision arrives live', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  test.slow();
+  const {user} = await signIn({kycStatus: 'none'});
+  await page.goto('/app/verification');
+  await page.getByRole('radio', {name: 'Unclear'}).click();
+  await press(page, 'Use specimen documents');
+
+  await press(page, 'Remove selfie');
+  const selfie = await (
+    await page.request.get('/sandbox/specimens/selfie?kind=unclear')
+  ).body();
+  const {width} = await sharp(selfie).metadata();
+  const buffer = await sharp(selfie).extend({right: width}).png().toBuffer();
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, 'Gallery for selfie');
+  await (
+    await chooser
+  ).setFiles({name: 'wide.png', mimeType: 'image/png', buffer});
+  await page.getByTestId('crop-top-right').hover();
+  const photo = await page
+    .getByRole('img', {name: 'Your photo'})
+    .first()
+    .boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(photo.x + photo.width / 2, photo.y, {steps: 4});
+  await page.mouse.up();
+  await press(page, 'Use photo');
+  await press(page, 'Submit for verification');
+  await expect(page.getByText('Our team is taking a look')).toBeVisible(
+    DECIDED,
+  );
+
+  const {items} = await server.ops.get('/ops/kyc?status=pending');
+  const {id} = items.find(({userId}) => userId === user.id);
+  await server.ops.post(`/ops/kyc/${id}/decision`, {
+    status: 'rejected',
+    reason: 'The selfie is too dark.',
+  });
+  await expect(
+    page.getByRole('main').getByText('The selfie is too dark.'),
+  ).toBeVisible();
+  await press(page, 'Try again');
+  await expect(field(page, 'Legal name')).toHaveValue('Erik Specimen');
+});
+
+test('Acceptance 12: Account deletion', async ({page, signIn}) => {
+  await signIn({balances: {BTC: '0.01'}});
+  await page.getByRole('tab', {name: 'Account'}).click();
+  await expect(page.getByText(/European Central Bank’s rate of/)).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', {name: /Settings/}).click();
+  await press(page, 'Delete account');
+  await expect(page.getByText('Withdraw your funds first')).toBeVisible();
+  await expect(
+    page.getByRole('button', {name: 'Delete my account'}),
+  ).toHaveCount(0);
+});
+
+test('settings are kept, and an empty account can be deleted', async ({
+  page,
+  signIn,
+}) => {
+  const account = await signIn();
+  await page.goto('/app/settings');
+  const alerts = page.getByRole('switch', {name: 'Price alerts'});
+  await alerts.click();
+  await page.getByRole('radio', {name: 'Dark'}).click();
+  await expect
+    .poll(async () => (await account.api.get('/me')).notifications.alert)
+    .toBe(false);
+  await page.reload();
+  await expect(alerts).not.toBeChecked();
+  await expect(page.getByRole('radio', {name: 'Dark'})).toBeChecked();
+  await expectAccessible(page);
+
+  await press(page, 'Delete account');
+  await field(page, 'Password').fill(account.password);
+  await press(page, 'Delete my account');
+  await expect(page.getByRole('button', {name: 'Sign up'})).toBeVisible();
+});
+
+test('a confirmed address can reset the password', async ({page, server}) => {
+  const email = 'forgetful@example.com';
+  async function signInWith(password) {
+    await field(page, 'E-mail').fill(email);
+    await field(page, 'Password').fill(password);
+    await press(page, 'Sign in');
+  }
+  await server.api.post('/auth/signup', {
+    email,
+    password: PASSWORD,
+    country: 'IE',
+  });
+  await page.goto(`/app/outbox?to=${email}`);
+  await press(page, 'Open the link');
+  await press(page, 'Sign in');
+  await signInWith(PASSWORD);
+  await expect(
+    page.getByText('Your e-mail address is confirmed'),
+  ).toBeVisible();
+
+  await page.goto('/app/settings');
+  await press(page, 'Sign out');
+  await press(page, 'Sign in');
+  await press(page, 'Forgot your password?');
+  await field(page, 'E-mail').last().fill(email);
+  await press(page, 'Send reset link');
+  await press(page, 'Open the sandbox outbox');
+  const links = page.getByRole('button', {name: 'Open the link'});
+  await expect(links).toHaveCount(2);
+  await links.first().click();
+  await field(page, 'New password').fill('a different password');
+  await press(page, 'Save password');
+  await press(page, 'Continue');
+  await signInWith('a different password');
+  await expect(field(page, 'Legal name')).toBeVisible();
+});

@@ -1,0 +1,126 @@
+import {PHOTOS, tidyText} from '@exchange/core/identity';
+import {lockUser} from '../accounts/users.js';
+import {ApiError} from '../platform/errors.js';
+import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
+import {COLUMNS} from './submissions.js';
+
+const STAFF_VIEW = `SELECT ${COLUMNS}, note,
+  (SELECT email FROM users WHERE users.id = user_id) AS email
+  FROM kyc_submissions`;
+
+const extend = (schema, properties) => ({
+  ...schema,
+  properties: {...schema.properties, ...properties},
+});
+const forStaff = (summary, schema) => ({
+  config: {access: 'ops'},
+  schema: {summary, params: ID_PARAMS, ...schema},
+});
+
+const DECISION = {
+  type: 'object',
+  required: ['status'],
+  properties: {
+    status: {type: 'string', enum: ['verified', 'rejected']},
+    reason: {type: 'string', maxLength: 300},
+  },
+};
+
+export function addStaffRoutes(app, {db}, {submissions, photoStore}) {
+  async function find(source, id) {
+    const submission = await source.one(`${STAFF_VIEW} WHERE id = $1`, [id]);
+    if (!submission)
+      throw new ApiError(404, 'not_found', 'There is no such submission.');
+    return submission;
+  }
+
+  app.get(
+    '/ops/kyc',
+    {
+      config: {access: 'ops'},
+      schema: {
+        summary: 'List verification submissions',
+        querystring: extend(
+          {type: 'object', properties: PAGE_QUERY},
+          {
+            status: {
+              type: 'string',
+              enum: ['pending', 'verified', 'rejected'],
+              default: 'pending',
+            },
+          },
+        ),
+      },
+    },
+    async ({query: {status, cursor = null, limit}}) =>
+      pageOf(
+        await db.query(
+          `${STAFF_VIEW} WHERE status = $1 AND ($2::uuid IS NULL OR id < $2) ORDER BY id DESC LIMIT $3`,
+          [status, cursor, limit + 1],
+        ),
+        limit,
+      ),
+  );
+
+  app.get('/ops/kyc/:id', forStaff('One submission'), ({params}) =>
+    find(db, params.id),
+  );
+
+  app.get(
+    '/ops/kyc/:id/photos/:name',
+    forStaff('A photo from a submission', {
+      params: extend(ID_PARAMS, {
+        name: {type: 'string', enum: Object.keys(PHOTOS)},
+      }),
+    }),
+    async ({params, log}, reply) => {
+      const photos = await photoStore.load(db, await find(db, params.id));
+      if (!photos[params.name])
+        throw new ApiError(
+          404,
+          'not_found',
+          'The submission has no such photo.',
+        );
+      log.info(
+        {submissionId: params.id, photo: params.name},
+        'Staff viewed a verification photo',
+      );
+      return reply
+        .type('image/jpeg')
+        .header('cache-control', 'no-store')
+        .send(photos[params.name]);
+    },
+  );
+
+  app.post(
+    '/ops/kyc/:id/decision',
+    forStaff('Decide a submission, or override its verdict', {body: DECISION}),
+    ({params, body}) =>
+      db.transaction(async tx => {
+        const {status} = body;
+        const reason =
+          status === 'rejected' ? tidyText(body.reason ?? '') : null;
+        if (reason === '')
+          throw new ApiError(
+            400,
+            'invalid_request',
+            'Give the customer a reason',
+            'reason',
+          );
+        const {userId, id} = await find(tx, params.id);
+        await lockUser(tx, userId);
+        const latest = await submissions.latest(tx, userId);
+        if (latest.id !== id) {
+          throw new ApiError(
+            409,
+            'submission_replaced',
+            `The customer has since sent submission ${latest.id}.`,
+          );
+        }
+        if (latest.status !== status || latest.rejectReason !== reason) {
+          await submissions.record(tx, latest, {status, reason});
+        }
+        return find(tx, id);
+      }),
+  );
+}

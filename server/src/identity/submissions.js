@@ -1,0 +1,131 @@
+import {ACCOUNT_FROZEN} from '@exchange/core/accounts';
+import {MAX_SUBMISSIONS_PER_DAY} from '@exchange/core/identity';
+import {v7 as newId} from 'uuid';
+import {lockUser} from '../accounts/users.js';
+import {ApiError} from '../platform/errors.js';
+
+const HOUR_MS = 3_600_000;
+const DAY_MS = 24 * HOUR_MS;
+
+export const COLUMNS = `id, user_id, legal_name, dob::text, address_line, city, postcode,
+  status, reject_reason, submitted_at, decided_at,
+  status = 'pending' AND check_due_at IS NULL AS in_review`;
+
+export function createSubmissions(
+  {db, clock, accounts, notifications, tellUser},
+  photoStore,
+) {
+  const now = () => new Date(clock.now());
+
+  const madeToday = (source, userId) =>
+    source.query(
+      'SELECT submitted_at FROM kyc_submissions WHERE user_id = $1 AND submitted_at > $2 ORDER BY submitted_at',
+      [userId, new Date(now() - DAY_MS)],
+    );
+
+  /** What the user may know of their latest submission. */
+  async function latest(source, userId) {
+    const submission = await source.one(
+      `SELECT ${COLUMNS} FROM kyc_submissions WHERE user_id = $1 ORDER BY submitted_at DESC, id DESC LIMIT 1`,
+      [userId],
+    );
+    const made = await madeToday(source, userId);
+    return {
+      status: 'none',
+      ...submission,
+      submissionsLeft: MAX_SUBMISSIONS_PER_DAY - made.length,
+    };
+  }
+
+  async function assertMaySubmit(source, user) {
+    if (user.frozen)
+      throw new ApiError(403, ACCOUNT_FROZEN.code, ACCOUNT_FROZEN.message);
+    if (user.kycStatus === 'verified') {
+      throw new ApiError(
+        409,
+        'already_verified',
+        'Your identity is already verified.',
+      );
+    }
+    const made = await madeToday(source, user.id);
+    if (made.length >= MAX_SUBMISSIONS_PER_DAY) {
+      const hours = Math.ceil(
+        (DAY_MS - (now() - new Date(made[0].submittedAt))) / HOUR_MS,
+      );
+      throw new ApiError(
+        429,
+        'rate_limited',
+        `You can submit ${MAX_SUBMISSIONS_PER_DAY} times in 24 hours. Try again in ${hours} h.`,
+      );
+    }
+  }
+
+  /** Gives the user their latest submission's status, and tells their app. */
+  async function announce(tx, userId) {
+    const submission = await latest(tx, userId);
+    await accounts.setKycStatus(
+      tx,
+      userId,
+      submission.status,
+      submission.rejectReason,
+    );
+    tellUser(tx, userId, {type: 'kyc', submission});
+    return submission;
+  }
+
+  const submit = (userId, {details, photos}) =>
+    db.transaction(async tx => {
+      await assertMaySubmit(tx, await lockUser(tx, userId));
+      await tx.query(
+        `UPDATE kyc_submissions
+         SET status = 'rejected', reject_reason = 'Replaced by a newer submission.', check_due_at = NULL, decided_at = $2
+         WHERE user_id = $1 AND status = 'pending'`,
+        [userId, now()],
+      );
+      const id = newId();
+      const {legalName, dob, addressLine, city, postcode} = details;
+      await tx.query(
+        `INSERT INTO kyc_submissions
+           (user_id, id, legal_name, dob, address_line, city, postcode, status, submitted_at, check_due_at)
+         VALUES ($1, $2, $3, $4, $5, $6, $7, 'pending', $8, $8)`,
+        [userId, id, legalName, dob, addressLine, city, postcode, now()],
+      );
+      await photoStore.save(tx, {userId, id}, photos);
+      return announce(tx, userId);
+    });
+
+  /** Records a verdict on the latest submission of a user whom `tx` has locked. */
+  async function record(tx, {userId, id}, {status, reason, note, documentKey}) {
+    await tx.query(
+      `UPDATE kyc_submissions
+       SET status = $3, reject_reason = $4, note = coalesce($5, note),
+         document_key = coalesce($6, document_key), decided_at = $7, check_due_at = NULL
+       WHERE user_id = $1 AND id = $2`,
+      [
+        userId,
+        id,
+        status,
+        reason ?? null,
+        note ?? null,
+        documentKey ?? null,
+        status === 'pending' ? null : now(),
+      ],
+    );
+    await announce(tx, userId);
+    const message = {
+      verified: {
+        title: 'Identity verified',
+        body: 'You can now buy, sell, deposit and withdraw.',
+      },
+      rejected: {title: 'Verification failed', body: reason},
+    }[status];
+    if (message)
+      await notifications.notify(tx, userId, {
+        type: 'kyc',
+        subjectId: id,
+        ...message,
+      });
+  }
+
+  return {latest, submit, record};
+}

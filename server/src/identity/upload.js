@@ -1,0 +1,108 @@
+import {
+  DETAIL_RULES,
+  MAX_PHOTO_MEGABYTES,
+  MAX_PHOTO_MEGAPIXELS,
+  parseBirthDate,
+  PHOTOS,
+  tidyText,
+} from '@exchange/core/identity';
+import sharp from 'sharp';
+import {ApiError} from '../platform/errors.js';
+
+const LONGEST_SIDE = 2000;
+
+const invalidRequest = (message, field) =>
+  new ApiError(400, 'invalid_request', message, field);
+
+export const MULTIPART_OPTIONS = {
+  // An oversized file is cut short, and refused below with its field's name.
+  throwFileSizeLimit: false,
+  limits: {
+    fileSize: MAX_PHOTO_MEGABYTES * 2 ** 20,
+    files: Object.keys(PHOTOS).length,
+    fieldSize: 1024,
+    parts: 20,
+  },
+};
+
+// Checked before sharp sees a file, which would also render SVG and more.
+const PHOTO_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
+
+/** An upright JPEG of a modest size. Re-encoding leaves all metadata behind. */
+async function cleanPhoto(name, {bytes, truncated}) {
+  if (truncated)
+    throw invalidRequest(
+      `This photo is over ${MAX_PHOTO_MEGABYTES} MB. Choose a smaller one.`,
+      name,
+    );
+  const refuse = () => {
+    throw invalidRequest(
+      'This file is not a photo that we can open. Use a JPEG, PNG or WebP.',
+      name,
+    );
+  };
+  if (!PHOTO_SIGNATURE.test(bytes.toString('latin1', 0, 12))) refuse();
+  const image = sharp(bytes, {limitInputPixels: false, failOn: 'error'});
+  const {width, height} = await image.metadata().catch(refuse);
+  if (width * height > MAX_PHOTO_MEGAPIXELS * 1e6) {
+    throw invalidRequest(
+      `This photo is over ${MAX_PHOTO_MEGAPIXELS} megapixels. Choose a smaller one.`,
+      name,
+    );
+  }
+  return image
+    .autoOrient()
+    .resize(LONGEST_SIDE, LONGEST_SIDE, {
+      fit: 'inside',
+      withoutEnlargement: true,
+    })
+    .flatten({background: 'white'})
+    .jpeg({quality: 90})
+    .toBuffer()
+    .catch(refuse);
+}
+
+async function readParts(request) {
+  if (!request.isMultipart())
+    throw invalidRequest('Send the form and its photos as multipart/form-data');
+  const texts = new Map();
+  const files = new Map();
+  try {
+    for await (const part of request.parts()) {
+      if (part.type === 'file') {
+        files.set(part.fieldname, {
+          bytes: await part.toBuffer(),
+          truncated: part.file.truncated,
+        });
+      } else if (typeof part.value === 'string') {
+        texts.set(part.fieldname, part.value);
+      }
+    }
+  } catch {
+    throw invalidRequest(
+      'The upload was cut short or holds too many parts. Try again.',
+    );
+  }
+  return {texts, files};
+}
+
+/** The verification form as `{details, photos}`, checked and ready to store. */
+export async function readUpload(request, today) {
+  const {texts, files} = await readParts(request);
+
+  const details = {};
+  for (const [name, problemWith] of Object.entries(DETAIL_RULES)) {
+    details[name] = tidyText(texts.get(name) ?? '');
+    const problem = problemWith(details[name], today);
+    if (problem) throw invalidRequest(problem, name);
+  }
+
+  const photos = {};
+  for (const [name, {missing}] of Object.entries(PHOTOS)) {
+    // A browser sends an empty file for a file field that was left alone.
+    if (files.get(name)?.bytes.length)
+      photos[name] = await cleanPhoto(name, files.get(name));
+    else if (missing) throw invalidRequest(missing, name);
+  }
+  return {details: {...details, dob: parseBirthDate(details.dob)}, photos};
+}
