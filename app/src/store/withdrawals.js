@@ -46,6 +46,7 @@ export async function approveWithBiometrics(withdrawal, prompt) {
   const {challenge} = await request({
     url: '/biometric-key/challenge',
     method: 'POST',
+    data: {},
   });
   const text = approvalText(challenge, withdrawal);
   const signature = await signWithBiometricKey(text, prompt);

@@ -1,0 +1,193 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {goTo} from '../src/utils/navigation';
+import {openSignedIn, phone, reopenApp, server} from './support';
+import {balanceOf, tap} from './support/trading';
+import {connectionLost, mendWire, tapWire} from './support/wire';
+
+const BITCOIN = 'bc1qw508d6qejxtdg4y5r3zarvary0c5xw7kv8f3t4';
+const RIPPLE = 'rHb9CJAWyB4rj91VRWn96DkukG4bwdtyTh';
+
+const visit = (...place) => act(async () => goTo(...place));
+const field = label => screen.findByLabelText(label);
+const enter = async (label, text) => {
+  const input = await field(label);
+  await act(async () => fireEvent.changeText(input, text));
+};
+const withdrawalsOf = async ({api}) => (await api.get('/withdrawals')).items;
+
+async function openWithdraw(asset, held) {
+  const account = await openSignedIn({balances: {[asset]: held}});
+  await visit('Withdraw', {asset});
+  await field('Amount');
+  return account;
+}
+
+async function reviewBitcoin(amount = '0.01') {
+  await enter('Address', BITCOIN);
+  await enter('Amount', amount);
+  await tap('Review withdrawal');
+}
+
+async function confirmWith(password) {
+  await enter('Password', password);
+  await tap(/^Withdraw [\d.]+ BTC/);
+}
+
+describe('withdrawing', () => {
+  test('Acceptance 8: Memo required', async () => {
+    const account = await openWithdraw('XRP', '100');
+    const calls = tapWire();
+    await enter('Address', RIPPLE);
+    await enter('Amount', '50');
+    for (const memo of ['', '   ']) {
+      await enter('Memo / tag', memo);
+      await tap('Review withdrawal');
+      await screen.findByText('A memo is required to send XRP');
+    }
+    expect(screen.queryByLabelText('Password')).toBeNull();
+    expect(calls.filter(({path}) => path === '/withdrawals')).toEqual([]);
+    expect(await withdrawalsOf(account)).toEqual([]);
+  });
+
+  test('a pasted link or padded address is tidied, and a damaged one refused', async () => {
+    await openWithdraw('BTC', '1');
+    phone.clipboard = `BITCOIN:${BITCOIN.toUpperCase()}?amount=0.01`;
+    await tap('Paste');
+    await screen.findByDisplayValue(BITCOIN);
+    // The link's amount is what the recipient must get, so the fee goes on top.
+    await screen.findByDisplayValue('0.0102');
+
+    await enter('Address', BITCOIN.replace('508', '5 08'));
+    await tap('Review withdrawal');
+    await screen.findByText('An address has no spaces in it');
+    await enter('Address', ` ${BITCOIN}\n`);
+    expect(await field('Address')).toHaveDisplayValue(BITCOIN);
+  });
+
+  test('an amount is read in any European spelling, and Max takes it all', async () => {
+    await openWithdraw('ADA', '2000.123456');
+    await screen.findByText('Recipient gets');
+    for (const [typed, net] of [
+      ['12,50', '11.5 ADA'],
+      ['1.234,56', '1,233.56 ADA'],
+      ['1,234.56', '1,233.56 ADA'],
+      ['1 234,56', '1,233.56 ADA'],
+    ]) {
+      await enter('Amount', typed);
+      expect(screen.getByText(net)).toBeOnTheScreen();
+    }
+    await tap('Max');
+    await screen.findByText('1,999.123456 ADA');
+  });
+
+  test('a wrong password is refused, and a release shows live', async () => {
+    const account = await openWithdraw('BTC', '1');
+    await reviewBitcoin();
+    await confirmWith('not my password');
+    await screen.findByText(/password is not right/);
+    await confirmWith(account.password);
+    await screen.findByText('Withdrawal processing');
+
+    const [{id}] = await withdrawalsOf(account);
+    const txHash = 'ab'.repeat(32);
+    await server.ops.post(`/ops/withdrawals/${id}/release`, {txHash});
+    await screen.findByText(txHash);
+  });
+
+  test('after a lost reply and a restart, the first withdrawal is shown', async () => {
+    const account = await openWithdraw('BTC', '1');
+    await reviewBitcoin();
+    tapWire((path, pass) =>
+      path === '/withdrawals' ? pass().then(connectionLost) : pass(),
+    );
+    await confirmWith(account.password);
+    await screen.findByText('This withdrawal got no answer');
+    mendWire();
+
+    await reopenApp();
+    await visit('Withdraw');
+    await tap('Retry');
+    await screen.findByText('Withdrawal processing');
+    expect(await withdrawalsOf(account)).toHaveLength(1);
+    expect(await balanceOf(account, 'BTC')).toBe('0.99');
+  });
+
+  test('a request that never arrived goes back to the form, and cannot land later', async () => {
+    const account = await openWithdraw('BTC', '1');
+    await reviewBitcoin();
+    let arriveLate;
+    tapWire((path, pass) => {
+      if (path !== '/withdrawals' || arriveLate) return pass();
+      arriveLate = pass;
+      return connectionLost();
+    });
+    await confirmWith(account.password);
+    await screen.findByText('This withdrawal got no answer');
+    await tap('Retry');
+    await screen.findByText(/did not reach us/);
+    expect(await field('Address')).toHaveDisplayValue(BITCOIN);
+
+    expect((await arriveLate()).status).toBe(409);
+    expect(await withdrawalsOf(account)).toEqual([]);
+  });
+
+  test('once enrolled with the password, the sensor confirms; a cancel sends nothing', async () => {
+    phone.biometrics = 'accept';
+    const account = await openWithdraw('BTC', '1');
+    await reviewBitcoin();
+    fireEvent(await field(/^Use .* next time/), 'valueChange', true);
+    await confirmWith(account.password);
+    await tap('Back to Home');
+
+    await visit('Withdraw', {asset: 'BTC'});
+    await reviewBitcoin('0.02');
+    phone.biometrics = 'cancel';
+    const calls = tapWire();
+    await tap(/^Confirm with/);
+    await waitFor(() => expect(calls).not.toEqual([]));
+    await screen.findByRole('button', {name: /^Confirm with/, disabled: false});
+    expect(await withdrawalsOf(account)).toHaveLength(1);
+
+    phone.biometrics = 'accept';
+    await tap(/^Confirm with/);
+    await screen.findByText('Withdrawal processing');
+    expect(await balanceOf(account, 'BTC')).toBe('0.97');
+  });
+});
+
+test('the deposit tab shows our tag with its own copy button, and a transfer live', async () => {
+  const account = await openSignedIn();
+  await visit('Deposit', {asset: 'XRP'});
+  await tap('Copy the memo');
+  const {address, memo} = await account.api.get('/deposit-addresses/XRP');
+  expect(phone.clipboard).toBe(memo);
+  await tap('Copy address');
+  await screen.findByText('Address copied');
+  expect(phone.clipboard).toBe(address);
+
+  const transfer = {asset: 'XRP', address, memo, amount: '25', txHash: 'a1'};
+  await server.ops.post('/ops/transfers', {...transfer, status: 'pending'});
+  await screen.findByText('Pending');
+  await server.ops.post('/ops/transfers', {...transfer, status: 'confirmed'});
+  await screen.findByText('Completed');
+});
+
+test('support shows the help page, takes a ticket and shows its answer live', async () => {
+  const account = await openSignedIn();
+  await visit('Support');
+  const page = await fetch((await field('Help page')).props.source.uri);
+  expect(await page.text()).toContain('How can we help?');
+
+  await tap('Send us a message');
+  await tap('Send message');
+  await screen.findByText('Enter a subject');
+  await enter('Subject', 'Where is my XRP?');
+  await enter('Message', 'I left out the tag.');
+  await tap('Send message');
+  await screen.findByText('Open');
+
+  const [{id}] = (await account.api.get('/tickets')).items;
+  await server.ops.post(`/ops/tickets/${id}/replies`, {body: 'We found it.'});
+  await screen.findByText('Answered');
+  expect(screen.getAllByText('We found it.')).not.toEqual([]);
+});
