@@ -5,14 +5,15 @@ export function openSocket({onOpen, onFrame, onClose}) {
   const origin = SERVER_URL || globalThis.location.origin;
   const socket = new WebSocket(`${origin.replace(/^http/, 'ws')}/live`);
   let isWanted = true;
-  socket.onopen = () => isWanted && onOpen();
+  socket.onopen = () => (isWanted ? onOpen() : socket.close());
   socket.onmessage = ({data}) => isWanted && onFrame(JSON.parse(data));
   socket.onerror = socket.onclose = () => isWanted && onClose();
   return {
     send: frame => socket.send(JSON.stringify(frame)),
     close() {
       isWanted = false;
-      socket.close();
+      // Browsers complain of a socket closed mid-handshake, so that is left to end.
+      if (socket.readyState === WebSocket.OPEN) socket.close();
     },
   };
 }
