@@ -1,6 +1,6 @@
 import {format} from 'node:util';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {cleanup, configure} from '@testing-library/react-native';
+import {cleanupAsync, configure} from '@testing-library/react-native';
 import {phone} from './phone';
 
 configure({asyncUtilTimeout: 15_000});
@@ -20,7 +20,15 @@ beforeEach(async () => {
   }
 });
 
-afterEach(() => {
-  cleanup();
+afterEach(async () => {
+  await cleanupAsync();
   expect(complaints).toEqual([]);
+});
+
+const nextFrame = () => new Promise(resolve => requestAnimationFrame(resolve));
+
+// The stack starts a card's animation two frames after it mounts, even if it has gone by then.
+afterAll(async () => {
+  await nextFrame();
+  await nextFrame();
 });

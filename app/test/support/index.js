@@ -1,6 +1,6 @@
 import {readdirSync} from 'node:fs';
 import path from 'node:path';
-import {cleanup, render, screen} from '@testing-library/react-native';
+import {cleanupAsync, render, screen} from '@testing-library/react-native';
 import App from '../../src/App';
 import {USER_RECORD, writeRecord} from '../../src/utils/storage/records';
 import {saveTokens} from '../../src/utils/storage/tokens';
@@ -18,7 +18,7 @@ export const server = global.testServer;
 
 /** Launches the app with whatever the phone has stored, and waits for its first screen. */
 export async function openApp() {
-  cleanup();
+  await cleanupAsync();
   render(<App />);
   await screen.findAllByRole('heading');
 }
@@ -30,7 +30,7 @@ export async function openSignedIn(accountOrOptions = {}) {
   const account = accountOrOptions.user
     ? accountOrOptions
     : await server.createUser(accountOrOptions);
-  cleanup();
+  await cleanupAsync();
   await saveTokens(account);
   await writeRecord(USER_RECORD, {session: {user: account.user}});
   await openApp();

@@ -21,8 +21,9 @@ export const holdPrices = prices =>
 export const ready = (name, role = 'button') =>
   waitFor(() => screen.getAllByRole(role, {name, disabled: false})[0]);
 
-export const tap = async (name, role) =>
+export async function tap(name, role) {
   fireEvent.press(await ready(name, role));
+}
 
 export const amountField = () => screen.findByLabelText(/^Amount in/);
 
@@ -33,7 +34,7 @@ export const pasteAmount = async text =>
   fireEvent.changeText(await amountField(), text);
 
 export async function chooseMethod(name) {
-  await tap(/Pay .*Change/);
+  await tap(/^Pay /);
   await tap(new RegExp(`^.?${name}`), 'radio');
 }
 
