@@ -1,6 +1,8 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {createStackNavigator} from '@react-navigation/stack';
+import {useSelector} from 'react-redux';
 import {Screen} from '../../components';
+import {selectIsSignedIn} from '../../store/session';
 import {useIsWide} from '../../styles';
 import {Boundary} from './Boundary';
 import {PUBLIC, SIGNED_IN, SIGNED_OUT, TABS} from './routes';
@@ -19,14 +21,25 @@ const screenLayout = ({options, children}) => (
   </Scene>
 );
 
-const screensOf = (Navigator, routes, navigationKey) =>
+/** The stack keeps a screen while it slides away, but a user's must go at sign-out. */
+function UsersOnly({children}) {
+  return useSelector(selectIsSignedIn) ? children : null;
+}
+
+const userLayout = props => <UsersOnly>{screenLayout(props)}</UsersOnly>;
+
+const screensOf = (
+  Navigator,
+  routes,
+  {layout = screenLayout, navigationKey} = {},
+) =>
   Object.entries(routes).map(([name, {title, component, stayOpen}]) => (
     <Navigator.Screen
       key={name}
       name={name}
       component={component}
       options={{title}}
-      layout={screenLayout}
+      layout={layout}
       navigationKey={stayOpen ? undefined : navigationKey}
     />
   ));
@@ -40,7 +53,7 @@ function Tabs() {
       tabBar={({state}) =>
         !isWide && <TabBar current={state.routes[state.index].name} />
       }>
-      {screensOf(Tab, TABS)}
+      {screensOf(Tab, TABS, {layout: userLayout})}
     </Tab.Navigator>
   );
 }
@@ -50,8 +63,12 @@ export function Navigators({isSignedIn}) {
   return (
     <Root.Navigator screenOptions={{headerShown: false, cardStyle: {flex: 1}}}>
       {isSignedIn && <Root.Screen name="Tabs" component={Tabs} />}
-      {screensOf(Root, isSignedIn ? SIGNED_IN : SIGNED_OUT)}
-      {screensOf(Root, PUBLIC, isSignedIn ? 'user' : 'visitor')}
+      {isSignedIn
+        ? screensOf(Root, SIGNED_IN, {layout: userLayout})
+        : screensOf(Root, SIGNED_OUT)}
+      {screensOf(Root, PUBLIC, {
+        navigationKey: isSignedIn ? 'user' : 'visitor',
+      })}
     </Root.Navigator>
   );
 }
