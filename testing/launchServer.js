@@ -12,7 +12,7 @@ const SERVER_COMMAND = [
 const OPS_TOKEN = 'operations-token-for-tests-0123456789abcdef';
 const PASSWORD = 'correct horse battery';
 
-const TEST_SETTINGS = {
+export const TEST_SETTINGS = {
   EXCHANGE_MODE: 'sandbox',
   HOST: '127.0.0.1',
   PORT: '0',
@@ -46,6 +46,24 @@ function addressOf(child) {
   });
 }
 
+/** Clients for a visitor and for staff, and a way to open a funded account. */
+export function clientsOf(url, opsToken) {
+  const api = apiClient(url);
+  return {
+    api,
+    ops: apiClient(url, opsToken),
+    async createUser(options) {
+      const request = {password: PASSWORD, ...options};
+      const account = await api.post('/sandbox/users', request);
+      return {
+        ...account,
+        password: request.password,
+        api: apiClient(url, account.accessToken),
+      };
+    },
+  };
+}
+
 /**
  * Starts the sandbox as a process of its own, on a free port. `settings` are environment variables.
  * Unless they name a database it gets an embedded one, which is removed when it stops.
@@ -75,21 +93,10 @@ export async function launchServer(
   };
 
   const url = await addressOf(child);
-  const api = apiClient(url);
   return {
     url,
     pid: child.pid,
-    api,
-    ops: apiClient(url, env.OPS_TOKEN),
-    async createUser(options) {
-      const request = {password: PASSWORD, ...options};
-      const account = await api.post('/sandbox/users', request);
-      return {
-        ...account,
-        password: request.password,
-        api: apiClient(url, account.accessToken),
-      };
-    },
+    ...clientsOf(url, env.OPS_TOKEN),
     stop: endWith('SIGTERM'),
     kill: endWith('SIGKILL'),
   };

@@ -1,0 +1,32 @@
+#!/usr/bin/env node
+import {Command} from 'commander';
+import {opsCommand} from './operations/commands.js';
+import {readSettings} from './settings.js';
+
+async function serve() {
+  const settings = readSettings(process.env);
+  // Loaded here so that the staff commands start quickly.
+  const {startExchange} = await import('./main.js');
+  const {url, stop} = await startExchange(settings);
+  let stopping;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => (stopping ??= stop().then(() => process.exit())));
+  }
+  const token = process.env.OPS_TOKEN
+    ? ''
+    : `\nOperations token: ${settings.opsToken}`;
+  console.log(
+    `The exchange is ready in ${settings.mode} mode at ${url}/app/${token}`,
+  );
+}
+
+try {
+  await new Command('crypto-exchange')
+    .description('Serve the exchange. Its settings are environment variables.')
+    .action(serve)
+    .addCommand(opsCommand())
+    .parseAsync();
+} catch (error) {
+  console.error(error.message || error.code);
+  process.exitCode = 1;
+}

@@ -1,0 +1,74 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+import pg from 'pg';
+import {COLUMN_PARSERS} from './columnParsers.js';
+
+const POOL_SIZE = 20;
+const CONNECT_TIMEOUT_MS = 10_000;
+const RECONNECT_AFTER_MS = 500;
+
+const types = {
+  getTypeParser: (id, format) =>
+    COLUMN_PARSERS[id] ?? pg.types.getTypeParser(id, format),
+};
+
+// A named statement is prepared once for each connection.
+const statementNames = new Map();
+function nameOf(sql) {
+  if (!statementNames.has(sql))
+    statementNames.set(sql, `s${statementNames.size}`);
+  return statementNames.get(sql);
+}
+
+const connectionOver = client => ({
+  query: async (text, values) =>
+    (await client.query({name: nameOf(text), text, values})).rows,
+  script: async sql => [await client.query(sql)].flat().at(-1),
+});
+
+export function openEngine({settings, log}) {
+  const options = {
+    connectionString: settings.databaseUrl,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    options: '-c timezone=UTC',
+    keepAlive: true,
+    types,
+  };
+  const pool = new pg.Pool({...options, max: POOL_SIZE});
+  const noteLoss = err => log.warn({err}, 'A database connection was lost');
+  pool.on('error', noteLoss);
+  pool.on('connect', client => client.on('error', noteLoss));
+  let listener;
+  let isClosed = false;
+
+  async function reserve(work) {
+    const client = await pool.connect();
+    try {
+      return await work(connectionOver(client));
+    } finally {
+      client.release();
+    }
+  }
+
+  async function listen(channel, onPayload, onReconnect) {
+    const connect = async () => {
+      listener = new pg.Client(options);
+      listener.on('error', noteLoss);
+      listener.on('notification', ({payload}) => onPayload(payload));
+      await listener.connect();
+      await listener.query(`listen ${channel}`);
+      listener.once('end', reconnect);
+    };
+    async function reconnect() {
+      if (!isClosed) await sleep(RECONNECT_AFTER_MS);
+      if (!isClosed) await connect().then(onReconnect, reconnect);
+    }
+    await connect();
+  }
+
+  async function close() {
+    isClosed = true;
+    await Promise.all([listener?.end(), pool.end()]);
+  }
+
+  return {...connectionOver(pool), reserve, listen, close};
+}

@@ -1,0 +1,51 @@
+import swagger from '@fastify/swagger';
+import Fastify from 'fastify';
+import {addSecurityHeaders} from './protections.js';
+import {addRefusals} from './refusals.js';
+import {addValidation} from './validation.js';
+import {addWebApp} from './webApp.js';
+
+const LARGEST_BODY_BYTES = 1024 * 1024;
+
+/** The HTTP server with everything that is not a feature. */
+export async function createHttpServer(parts) {
+  const {settings, log} = parts;
+  const app = Fastify({
+    loggerInstance: log,
+    disableRequestLogging: true,
+    bodyLimit: LARGEST_BODY_BYTES,
+    requestTimeout: 60_000,
+    trustProxy: settings.trustProxy,
+  });
+  addValidation(app);
+  addRefusals(app);
+  await addSecurityHeaders(app);
+  await app.register(swagger, {
+    openapi: {
+      info: {title: 'Crypto Exchange API', version: '1'},
+      components: {securitySchemes: {bearer: {type: 'http', scheme: 'bearer'}}},
+    },
+    transform: ({schema, url, route}) => ({
+      url,
+      schema: {
+        ...schema,
+        security: route.config?.access === 'public' ? [] : [{bearer: []}],
+      },
+    }),
+  });
+  await addWebApp(app, parts);
+
+  app.addHook('onResponse', (request, reply, done) => {
+    const level = reply.statusCode >= 500 ? 'warn' : 'debug';
+    request.log[level](
+      {req: request, status: reply.statusCode, ms: reply.elapsedTime},
+      'Answered',
+    );
+    done();
+  });
+
+  const open = {config: {access: 'public', rateLimit: false}};
+  app.get('/health', open, () => ({status: 'ok', mode: settings.mode}));
+  app.get('/openapi.json', open, () => app.swagger());
+  return app;
+}

@@ -1,0 +1,57 @@
+import {ApiError} from '../errors.js';
+
+const NUL_IN_TEXT = ['22021', '22P05'];
+
+function invalidField({instancePath, params, keyword, message}, part) {
+  const path = instancePath.split('/').slice(1);
+  const field = [...path, params.missingProperty ?? params.additionalProperty]
+    .filter(Boolean)
+    .join('.');
+  const reasons = {
+    required: 'is missing',
+    additionalProperties: 'is not expected',
+    pattern: 'is not in the expected form',
+    enum: `must be one of ${params.allowedValues?.join(', ')}`,
+  };
+  const text = `${field || `The request's ${part}`} ${reasons[keyword] ?? message}.`;
+  return new ApiError(400, 'invalid_request', text, field || undefined);
+}
+
+function refusalOf(error) {
+  if (error instanceof ApiError) return error;
+  if (error.validation)
+    return invalidField(error.validation[0], error.validationContext);
+  if (NUL_IN_TEXT.includes(error.code)) {
+    return new ApiError(
+      400,
+      'invalid_request',
+      'Text cannot contain a null character.',
+    );
+  }
+  if (error.statusCode >= 400 && error.statusCode < 500) {
+    return new ApiError(error.statusCode, 'invalid_request', error.message);
+  }
+}
+
+const SERVER_FAULT = new ApiError(
+  500,
+  'server_error',
+  'Something went wrong on our side. Please try again.',
+);
+
+/** Gives every failure the API's one error shape, and hides what caused a server fault. */
+export function addRefusals(app) {
+  app.setErrorHandler((error, request, reply) => {
+    const refusal = refusalOf(error);
+    if (!refusal)
+      request.log.error({err: error, req: request}, 'A request failed');
+    const {status, code, message, field} = refusal ?? SERVER_FAULT;
+    return reply
+      .code(status)
+      .type('application/json')
+      .send(JSON.stringify({error: {code, message, field}}));
+  });
+  app.setNotFoundHandler(() => {
+    throw new ApiError(404, 'not_found', 'There is nothing at this address.');
+  });
+}

@@ -1,0 +1,38 @@
+import {pino} from 'pino';
+import {createBus} from './bus.js';
+import {createClock} from './clock.js';
+import {openDatabase} from './database/index.js';
+import {createJobs} from './jobs.js';
+import {createMail} from './mail.js';
+import {openSecrets} from './secrets.js';
+
+const VACUUM_EVERY_MS = 10 * 60_000;
+
+// Queries, headers and the database's error details can hold personal data.
+const serializers = {
+  req: ({method, routeOptions}) => ({method, route: routeOptions.url}),
+  err: ({name, code, message, stack}) => ({name, code, message, stack}),
+};
+
+/** The parts that every feature builds on. */
+export async function openPlatform(settings) {
+  const log = pino({level: settings.logLevel, serializers});
+  const db = await openDatabase({settings, log});
+  const clock = createClock();
+  const jobs = createJobs({log});
+  const secrets = await openSecrets({db, settings}).catch(async error => {
+    await db.close();
+    throw error;
+  });
+  const bus = await createBus({db, log});
+  const mail = createMail({db, clock, jobs, settings, log});
+  // The embedded database has no background process to do this.
+  if (!db.isShared)
+    jobs.every('vacuum', VACUUM_EVERY_MS, () => db.script('vacuum'));
+
+  /** Sends a frame to the user's sockets once `source` has committed. */
+  const tellUser = (source, userId, frame) =>
+    source.afterCommit(() => bus.publish('user', {userId, frame}));
+
+  return {settings, log, db, clock, jobs, secrets, bus, mail, tellUser};
+}

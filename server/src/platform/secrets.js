@@ -1,0 +1,27 @@
+import {hkdfSync, randomBytes} from 'node:crypto';
+
+/**
+ * Marks a new database with its mode, and refuses one made in the other, so that
+ * play money can never become real. Sandbox servers share a generated secret
+ * through it; a live secret is a setting and is never stored.
+ */
+export async function openSecrets({db, settings}) {
+  const generated =
+    settings.mode === 'sandbox' ? randomBytes(32).toString('hex') : null;
+  await db.query(
+    'insert into installation (mode, sandbox_secret) values ($1, $2) on conflict do nothing',
+    [settings.mode, generated],
+  );
+  const {mode, sandboxSecret} = await db.one(
+    'select mode, sandbox_secret from installation',
+  );
+  if (mode !== settings.mode) {
+    throw new Error(
+      `This database belongs to ${mode} mode. Use another one for ${settings.mode} mode.`,
+    );
+  }
+  const secret = sandboxSecret ?? settings.secret;
+  return {
+    key: purpose => Buffer.from(hkdfSync('sha256', secret, '', purpose, 32)),
+  };
+}
