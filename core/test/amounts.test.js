@@ -1,0 +1,76 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import fc from 'fast-check';
+import {ALL_SYMBOLS, decimalsOf} from '../src/assets.js';
+import {formatAmount, formatFiat, formatPrice} from '../src/format.js';
+import {DECIMAL_PATTERN, Decimal} from '../src/money.js';
+import {parseAmount} from '../src/parseAmount.js';
+
+const SEEDED = {seed: 20270106, numRuns: 2000};
+
+test('amounts are read as people write them', () => {
+  for (const text of [
+    '1.234,56',
+    '1,234.56',
+    '1 234,56',
+    "1'234.56",
+    ' € 1234,56 ',
+    '1234.56 eur',
+  ]) {
+    assert.deepEqual(parseAmount(text, 'EUR'), {value: '1234.56'}, text);
+  }
+  assert.equal(parseAmount('12,50', 'EUR').value, '12.5');
+  assert.equal(parseAmount('0,024', 'ETH').value, '0.024');
+});
+
+test('an amount with two readings gets a message that names both', () => {
+  assert.match(parseAmount('1,234', 'EUR').error, /could mean 1234 or 1\.234/);
+});
+
+test('what is not an amount of this asset is refused', () => {
+  for (const text of ['', 'abc', '-5', '1e3', '0', '1.2.3', '0.001', '£5']) {
+    assert.ok(parseAmount(text, 'EUR').error, text);
+  }
+});
+
+test('any text gives an error or an amount that the API takes', () => {
+  const texts = fc.string({
+    unit: fc.constantFrom(..."0123456789.,' €-e"),
+    maxLength: 30,
+  });
+  fc.assert(
+    fc.property(texts, fc.constantFrom(...ALL_SYMBOLS), (text, asset) => {
+      const {value, error} = parseAmount(text, asset);
+      assert.ok(error || new RegExp(DECIMAL_PATTERN).test(value));
+    }),
+    SEEDED,
+  );
+});
+
+test('a printed amount is never read back as another', () => {
+  fc.assert(
+    fc.property(
+      fc.bigInt(1n, 10n ** 19n),
+      fc.constantFrom(...ALL_SYMBOLS),
+      (units, asset) => {
+        const amount = Decimal(String(units))
+          .shiftedBy(-decimalsOf(asset))
+          .toFixed();
+        const {value, error} = parseAmount(formatAmount(amount, asset), asset);
+        if (error) assert.match(error, /could mean/);
+        else assert.equal(value, amount);
+      },
+    ),
+    SEEDED,
+  );
+});
+
+test('totals keep two places and tiny prices keep their digits', () => {
+  assert.equal(formatFiat('150', 'EUR'), '€150.00');
+  assert.equal(
+    formatFiat('9007199254740993.02', 'GBP'),
+    '£9,007,199,254,740,993.02',
+  );
+  assert.equal(formatPrice('0.00001234', 'EUR'), '€0.00001234');
+  assert.equal(formatPrice('1.942', 'EUR'), '€1.9420');
+});
