@@ -8,6 +8,7 @@ import {appLockSaga} from './appLock';
 import {cacheSaga} from './cache';
 import {connectionSaga} from './connection';
 import {custodySaga} from './custody';
+import {historySaga} from './history';
 import {notificationsSaga} from './notifications';
 import {paymentsSaga} from './payments';
 import {portfolioSaga} from './portfolio';
@@ -26,6 +27,7 @@ const SAGAS = [
   paymentsSaga,
   tradeSaga,
   custodySaga,
+  historySaga,
   appLockSaga,
 ];
 

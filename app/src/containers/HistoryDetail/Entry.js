@@ -1,0 +1,59 @@
+import {formatReference} from '@exchange/core/format';
+import {StyleSheet} from 'react-native';
+import {
+  AssetIcon,
+  Card,
+  Notice,
+  Stack,
+  StatusLabel,
+  Text,
+  ValueRow,
+} from '../../components';
+import {useMask} from '../../hooks/useMask';
+import {space} from '../../styles';
+import {useSummary} from '../History/useSummary';
+import {Receipt} from '../Trade/Receipt';
+import {FIGURES} from './figures';
+
+const ICON_SIZE = 56;
+
+const Lines = ({lines}) =>
+  lines
+    .filter(({value}) => value)
+    .map(line => <ValueRow key={line.label} {...line} />);
+
+export function Entry({kind, item}) {
+  const {title, asset} = useSummary(kind, item);
+  const {money, total, facts} = FIGURES[kind](item, useMask());
+  const reason = item.failReason ?? item.rejectReason;
+  return (
+    <>
+      <Stack gap={space.xs} aria-live="polite" style={styles.headline}>
+        <AssetIcon asset={asset} size={ICON_SIZE} />
+        <Text variant="headline" heading align="center" style={styles.title}>
+          {title}
+        </Text>
+        <StatusLabel status={item.status} />
+      </Stack>
+      {reason && <Notice tone="warning">{reason}</Notice>}
+      {item.note && <Notice tone="info">{item.note}</Notice>}
+      <Receipt {...total}>
+        <Lines lines={money} />
+      </Receipt>
+      <Card style={styles.facts}>
+        <Lines lines={facts} />
+        <ValueRow
+          label="Reference"
+          value={formatReference(item.id)}
+          copy={item.id}
+        />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: {alignItems: 'center', paddingVertical: space.s},
+  title: {maxWidth: '100%'},
+  facts: {paddingVertical: space.s},
+});

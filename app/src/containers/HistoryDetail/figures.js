@@ -1,0 +1,79 @@
+// The lines of each kind of entry, as ValueRow props. A line without a value is left out.
+import {isFiat, splitPair} from '@exchange/core/assets';
+import {formatAmount, formatFiat, formatPrice} from '@exchange/core/format';
+import {Decimal} from '@exchange/core/money';
+import {METHOD_NAMES} from '@exchange/core/pricing';
+import {formatDateTime} from '../../utils/dates';
+
+const moment = (label, time) => ({label, value: time && formatDateTime(time)});
+const copyable = (label, value) => ({label, value, copy: true});
+
+function orderFigures(order, mask) {
+  const {amount, avgPrice, fee, total} = order;
+  const {asset, currency} = splitPair(order.pair);
+  const isBuy = order.side === 'buy';
+  const cash = sum => mask(formatFiat(sum, currency));
+  const value = isBuy ? Decimal(total).minus(fee) : Decimal(total).plus(fee);
+  return {
+    money: [
+      {label: 'Amount', value: mask(formatAmount(amount, asset))},
+      {
+        label: `Price per ${asset}`,
+        value: avgPrice && formatPrice(avgPrice, currency, {exact: true}),
+      },
+      {label: 'Order value', value: cash(value)},
+      {label: 'Fee', value: cash(fee)},
+    ],
+    total: {label: isBuy ? 'Total' : 'Proceeds', total: cash(total)},
+    facts: [
+      {
+        label: isBuy ? 'Pay with' : 'Paid into',
+        value: METHOD_NAMES[order.payMethod],
+      },
+      moment('Placed', order.createdAt),
+      moment('Filled', order.filledAt),
+    ],
+  };
+}
+
+const depositFigures = ({asset, amount, ...deposit}, mask) => ({
+  money: [
+    {label: 'Method', value: METHOD_NAMES[deposit.method]},
+    {label: 'Fee', value: 'None'},
+  ],
+  total: {label: 'Amount', total: mask(formatAmount(amount, asset))},
+  facts: [
+    moment('Started', deposit.createdAt),
+    moment('Completed', deposit.completedAt),
+    copyable(isFiat(asset) ? 'Payment ID' : 'Transaction', deposit.providerRef),
+  ],
+});
+
+function withdrawalFigures({asset, amount, fee, net, ...withdrawal}, mask) {
+  const shown = sum => mask(formatAmount(sum, asset));
+  return {
+    money: [
+      {label: 'Amount', value: shown(amount)},
+      {label: 'Fee', value: shown(fee)},
+    ],
+    total: {label: 'After fee', total: shown(net)},
+    facts: [
+      isFiat(asset)
+        ? {label: 'To', value: `Your ${METHOD_NAMES[withdrawal.method]} wallet`}
+        : copyable('Address', withdrawal.address),
+      copyable('Memo / tag', withdrawal.memo),
+      moment('Requested', withdrawal.createdAt),
+      moment(
+        withdrawal.status === 'sent' ? 'Sent' : 'Rejected',
+        withdrawal.decidedAt,
+      ),
+      copyable('Transaction', withdrawal.txHash),
+    ],
+  };
+}
+
+export const FIGURES = {
+  orders: orderFigures,
+  deposits: depositFigures,
+  withdrawals: withdrawalFigures,
+};

@@ -1,0 +1,64 @@
+import {
+  Empty,
+  ErrorState,
+  HeaderButton,
+  Loading,
+  Screen,
+} from '../../components';
+import {useHistoryEntryQuery} from '../../store/history';
+import {goTo} from '../../utils/navigation';
+import {KINDS, isKind} from '../History/kinds';
+import {Entry} from './Entry';
+import {PaymentActions, awaitsPayment} from './PaymentActions';
+
+const NO_SUCH_ENTRY = [400, 404];
+
+export default function HistoryDetail({route}) {
+  const {kind, id} = route.params;
+  const {
+    currentData: item,
+    error,
+    refetch,
+  } = useHistoryEntryQuery(
+    {kind, id},
+    {skip: !isKind(kind), refetchOnMountOrArgChange: true},
+  );
+
+  if (!isKind(kind) || NO_SUCH_ENTRY.includes(error?.status)) {
+    return (
+      <Screen title="Details">
+        <Empty
+          icon="magnify"
+          title="This is not in your history"
+          detail="The link may be incomplete, or belong to another account."
+          action={{label: 'Open History', onPress: () => goTo('History')}}
+        />
+      </Screen>
+    );
+  }
+
+  const placeholder = error ? (
+    <ErrorState error={error} onRetry={refetch} />
+  ) : (
+    <Loading />
+  );
+  return (
+    <Screen
+      title={KINDS[kind].name}
+      actions={
+        <HeaderButton
+          icon="help-circle-outline"
+          label="Get help"
+          onPress={() => goTo('Support')}
+        />
+      }
+      footer={
+        item &&
+        awaitsPayment(item) && (
+          <PaymentActions kind={kind} item={item} onPaymentClosed={refetch} />
+        )
+      }>
+      {item ? <Entry kind={kind} item={item} /> : placeholder}
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import {assetOf} from '@exchange/core/assets';
+import {
+  formatAmount,
+  formatFiat,
+  formatPrice,
+  formatRate,
+} from '@exchange/core/format';
+import {sum} from '@exchange/core/money';
+import {TRADING_FEE_RATE} from '@exchange/core/pricing';
+import {AssetIcon, Icon, ListRow, Row, Text, ValueRow} from '../../components';
+import {Receipt} from '../Trade/Receipt';
+
+export const totalOf = (items, currency, field = 'total') =>
+  formatFiat(sum(items.map(item => item[field])), currency);
+
+/** One small balance. With `onToggle` it is a checkbox. */
+export function Line({
+  item: {asset, amount, price, total},
+  currency,
+  isChosen,
+  onToggle,
+}) {
+  return (
+    <ListRow
+      role="checkbox"
+      aria-checked={isChosen}
+      onPress={onToggle}
+      left={<AssetIcon asset={asset} />}
+      title={assetOf(asset).name}
+      detail={`${formatAmount(amount, asset)} at ${formatPrice(price, currency)}`}
+      right={
+        <Row>
+          <Text weight="semibold">{formatFiat(total, currency)}</Text>
+          {onToggle && (
+            <Icon
+              name={isChosen ? 'checkbox-marked' : 'checkbox-blank-outline'}
+              color={isChosen ? 'link' : 'muted'}
+            />
+          )}
+        </Row>
+      }
+    />
+  );
+}
+
+export const Totals = ({items, currency, label}) => (
+  <Receipt label={label} total={totalOf(items, currency)}>
+    <ValueRow
+      label={`Fee (${formatRate(TRADING_FEE_RATE)})`}
+      value={totalOf(items, currency, 'fee')}
+    />
+  </Receipt>
+);

@@ -1,0 +1,104 @@
+import {CURRENCIES} from '@exchange/core/assets';
+import {formatFiat} from '@exchange/core/format';
+import {MIN_ORDER_TOTAL} from '@exchange/core/limits';
+import {useState} from 'react';
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {
+  Button,
+  Empty,
+  ErrorState,
+  Loading,
+  Notice,
+  Screen,
+  Segmented,
+  Text,
+} from '../../components';
+import {useAccountGate} from '../../hooks/useAccountGate';
+import {selectDisplayCurrency} from '../../store/session';
+import {useSweepPreviewQuery} from '../../store/sweeps';
+import {goBack} from '../../utils/navigation';
+import {Line, Totals, totalOf} from './Lines';
+
+const REPRICE_EVERY_MS = 5_000;
+const TARGETS = CURRENCIES.map(value => ({value, label: `To ${value}`}));
+
+export function Preview({onConvert, isConverting, failure}) {
+  const {offline, guard} = useAccountGate();
+  const [currency, setCurrency] = useState(useSelector(selectDisplayCurrency));
+  const [kept, setKept] = useState([]);
+  const {currentData, error, refetch} = useSweepPreviewQuery(currency, {
+    pollingInterval: isConverting ? 0 : REPRICE_EVERY_MS,
+  });
+  const items = currentData?.items ?? [];
+  const chosen = items.filter(({asset}) => !kept.includes(asset));
+  const toggle = asset =>
+    setKept(
+      kept.includes(asset)
+        ? kept.filter(other => other !== asset)
+        : [...kept, asset],
+    );
+  const convert = () =>
+    onConvert({assets: chosen.map(({asset}) => asset), currency});
+
+  function content() {
+    if (error) return <ErrorState error={error} onRetry={refetch} />;
+    if (!currentData) return <Loading />;
+    if (items.length === 0) {
+      return (
+        <Empty
+          icon="check"
+          title="No small balances"
+          detail="Coins that are too few to sell will be listed here."
+          action={{label: 'Done', kind: 'tinted', onPress: goBack}}
+        />
+      );
+    }
+    return (
+      <>
+        <View>
+          {items.map(item => (
+            <Line
+              key={item.asset}
+              item={item}
+              currency={currency}
+              isChosen={chosen.includes(item)}
+              onToggle={() => toggle(item.asset)}
+            />
+          ))}
+        </View>
+        <Totals label="You receive" items={chosen} currency={currency} />
+        <Text variant="small" color="muted">
+          The price is set when you convert, so the result may differ a little.
+        </Text>
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      title="Small balances"
+      footer={
+        items.length > 0 && (
+          <Button
+            label={`Convert to ${totalOf(chosen, currency)}`}
+            onPress={guard(convert)}
+            loading={isConverting}
+            disabled={offline || Boolean(error) || chosen.length === 0}
+          />
+        )
+      }>
+      <Text color="muted">
+        {`Turn holdings that are too small to sell, such as those worth under ${formatFiat(MIN_ORDER_TOTAL, currency)}, into cash.`}
+      </Text>
+      <Segmented
+        label="Convert to"
+        options={TARGETS}
+        value={currency}
+        onChange={setCurrency}
+      />
+      {failure && <Notice tone="error">{failure}</Notice>}
+      {content()}
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import {api} from './api';
+
+const PAGE_SIZE = 30;
+
+const byKind = (result, error, {kind}) => [{type: 'History', id: kind}];
+
+/** A `kind` is 'orders', 'deposits' or 'withdrawals'. */
+export const {
+  useCancelPaymentMutation,
+  useHistoryEntryQuery,
+  useHistoryInfiniteQuery,
+} = api.enhanceEndpoints({addTagTypes: ['History']}).injectEndpoints({
+  endpoints: build => ({
+    history: build.infiniteQuery({
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: ({nextCursor}) => nextCursor,
+      },
+      query: ({queryArg: {kind, asset, status}, pageParam: cursor}) => ({
+        url: `/${kind}`,
+        params: {asset, status, cursor, limit: PAGE_SIZE},
+      }),
+      providesTags: byKind,
+    }),
+    historyEntry: build.query({
+      query: ({kind, id}) => `/${kind}/${encodeURIComponent(id)}`,
+      providesTags: byKind,
+    }),
+    cancelPayment: build.mutation({
+      query: ({kind, id}) => ({
+        url: `/${kind}/${id}/cancel`,
+        method: 'POST',
+        data: {},
+      }),
+      invalidatesTags: byKind,
+    }),
+  }),
+});
+
+export const historyChanged = kind =>
+  api.util.invalidateTags([{type: 'History', id: kind}]);
