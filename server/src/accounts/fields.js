@@ -1,0 +1,31 @@
+import {
+  countryProblem,
+  emailProblem,
+  normaliseEmail,
+  passwordProblem,
+} from '@exchange/core/accounts';
+import {ApiError} from '../platform/errors.js';
+
+export const TEXT = {type: 'string', maxLength: 1000};
+
+/** The schema of a body in which each of these texts is required. */
+export const bodyOf = (...required) => ({
+  type: 'object',
+  required,
+  properties: Object.fromEntries(required.map(name => [name, TEXT])),
+});
+
+function checked(field, value, problemOf) {
+  const problem = problemOf(value);
+  if (problem) throw new ApiError(400, 'invalid_request', problem, field);
+  return value;
+}
+
+export const emailOf = ({email}) =>
+  checked('email', normaliseEmail(email), emailProblem);
+
+export const newPasswordOf = ({password}) =>
+  checked('password', password, passwordProblem);
+
+export const countryOf = ({country}) =>
+  checked('country', country.trim().toUpperCase(), countryProblem);

@@ -1,0 +1,88 @@
+import {randomUUID} from 'node:crypto';
+import {hash, verify} from '@node-rs/argon2';
+
+const MOST_GUESSES = 10;
+// Higher, so that guesses from one network address cannot lock the owner out.
+const MOST_GUESSES_FROM_ANYWHERE = 50;
+
+/** OWASP's first choice of costs for Argon2id, the library's default variant. */
+const COSTS = {memoryCost: 19_456, timeCost: 2, parallelism: 1};
+
+// Keyboards differ in how they compose an accented letter.
+const composed = password => password.normalize('NFKC');
+
+export const hashPassword = password => hash(composed(password), COSTS);
+
+export async function createPasswords({db}, throttle) {
+  // Checked when there is no account, so that the answer takes just as long.
+  const decoy = await hashPassword(randomUUID());
+  const turns = new Map();
+
+  /**
+   * A guess is counted before it is checked and forgiven if right. Taking turns
+   * keeps a burst of right passwords from reaching the limit meanwhile.
+   */
+  function inTurn(name, work) {
+    const turn = (turns.get(name) ?? Promise.resolve())
+      .then(work, work)
+      .finally(() => {
+        if (turns.get(name) === turn) turns.delete(name);
+      });
+    turns.set(name, turn);
+    return turn;
+  }
+
+  /** Resolves with the account's `{id, passwordHash}` if the password is its own. */
+  const guess = ({column, value, password, limits}) =>
+    inTurn(value, async () => {
+      for (const [subject, most] of Object.entries(limits)) {
+        await throttle.count(subject, most);
+      }
+      const account = await db.one(
+        `SELECT id, password_hash FROM users WHERE ${column} = $1`,
+        [value],
+      );
+      if (!(await verify(account?.passwordHash ?? decoy, composed(password))))
+        return undefined;
+      await throttle.forgive(Object.keys(limits));
+      return account;
+    });
+
+  const signInLimits = (email, ip) => ({
+    [`sign-in from ${ip} as ${email}`]: MOST_GUESSES,
+    [`sign-in as ${email}`]: MOST_GUESSES_FROM_ANYWHERE,
+  });
+
+  return {
+    identify: ({email, password, ip}) =>
+      guess({
+        column: 'email',
+        value: email,
+        password,
+        limits: signInLimits(email, ip),
+      }),
+
+    async check(userId, password) {
+      const limits = {[`password of ${userId}`]: MOST_GUESSES};
+      return Boolean(
+        await guess({column: 'id', value: userId, password, limits}),
+      );
+    },
+
+    /** Holds the user until commit, so that a reset cannot miss a sign-in under way. */
+    isCurrent: (tx, {id, passwordHash}) =>
+      tx.one(
+        'SELECT id FROM users WHERE id = $1 AND password_hash = $2 FOR SHARE',
+        [id, passwordHash],
+      ),
+
+    replace: (tx, userId, passwordHash) =>
+      tx.query('UPDATE users SET password_hash = $2 WHERE id = $1', [
+        userId,
+        passwordHash,
+      ]),
+
+    forgiveGuesses: (email, ip) =>
+      throttle.forgive(Object.keys(signInLimits(email, ip))),
+  };
+}

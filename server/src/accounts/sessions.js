@@ -1,0 +1,137 @@
+import {createHmac, randomUUID, timingSafeEqual} from 'node:crypto';
+import {USER_COLUMNS, findUser, userOf} from './users.js';
+
+const ACCESS_LIFETIME_S = 15 * 60;
+export const IDLE_LIFETIME_MS = 30 * 24 * 60 * 60_000;
+/** How long the last refresh token still works, for a lost reply or a second tab. */
+const GRACE_MS = 60_000;
+
+const REFRESH_TOKEN =
+  /^(?<id>[\da-f-]{36})\.(?<generation>\d{1,9})\.[\w-]{43}$/;
+
+export function createSessions({db, clock, bus, secrets}, jwt) {
+  const now = () => new Date(clock.now());
+
+  function refreshTokenOf({id, generation}) {
+    const claim = `${id}.${generation}`;
+    const seal = createHmac('sha256', secrets.key('refresh tokens'))
+      .update(claim)
+      .digest('base64url');
+    return `${claim}.${seal}`;
+  }
+
+  /** The `{id, generation}` of a token that this exchange issued. */
+  function readRefreshToken(token) {
+    const claim = REFRESH_TOKEN.exec(token)?.groups;
+    if (
+      !claim ||
+      !timingSafeEqual(Buffer.from(token), Buffer.from(refreshTokenOf(claim)))
+    ) {
+      return undefined;
+    }
+    return {id: claim.id, generation: Number(claim.generation)};
+  }
+
+  function readAccessToken(token) {
+    try {
+      const claims = jwt.verify(token);
+      return claims.exp * 1000 > clock.now() ? claims : undefined;
+    } catch {
+      return undefined;
+    }
+  }
+
+  async function grant(source, session) {
+    const iat = Math.floor(clock.now() / 1000);
+    return {
+      user: userOf(await findUser(source, session.userId)),
+      accessToken: jwt.sign({
+        sub: session.userId,
+        sid: session.id,
+        jti: randomUUID(),
+        iat,
+        exp: iat + ACCESS_LIFETIME_S,
+      }),
+      refreshToken: refreshTokenOf(session),
+    };
+  }
+
+  async function start(source, userId) {
+    const session = await source.one(
+      'INSERT INTO sessions (id, user_id, refreshed_at) VALUES ($1, $2, $3) RETURNING *',
+      [randomUUID(), userId, now()],
+    );
+    return grant(source, session);
+  }
+
+  async function end(tx, sessionId) {
+    const ended = await tx.one(
+      'DELETE FROM sessions WHERE id = $1 RETURNING user_id',
+      [sessionId],
+    );
+    if (!ended) return;
+    tx.afterCommit(() =>
+      bus.publish('signedOut', {userId: ended.userId, sessionId}),
+    );
+  }
+
+  async function endAll(tx, userId) {
+    await tx.query('DELETE FROM sessions WHERE user_id = $1', [userId]);
+    tx.afterCommit(() => bus.publish('signedOut', {userId}));
+  }
+
+  async function rotate(tx, {id, generation}) {
+    const session = await tx.one(
+      'SELECT * FROM sessions WHERE id = $1 FOR NO KEY UPDATE',
+      [id],
+    );
+    if (!session) return undefined;
+    const ageMs = clock.now() - session.refreshedAt;
+    if (generation === session.generation - 1 && ageMs <= GRACE_MS) {
+      return grant(tx, session);
+    }
+    // An old token in use means that two parties hold this sign-in.
+    if (generation !== session.generation || ageMs > IDLE_LIFETIME_MS) {
+      await end(tx, id);
+      return undefined;
+    }
+    const next = await tx.one(
+      'UPDATE sessions SET generation = generation + 1, refreshed_at = $2 WHERE id = $1 RETURNING *',
+      [id, now()],
+    );
+    return grant(tx, next);
+  }
+
+  const withClaim = work => async refreshToken => {
+    const claim = readRefreshToken(refreshToken);
+    return claim && db.transaction(tx => work(tx, claim));
+  };
+
+  /** Reads the database every time, so that a sign-out or a freeze holds at once. */
+  async function authenticate(accessToken) {
+    const claims = readAccessToken(accessToken);
+    if (!claims) return undefined;
+    const row = await db.one(
+      `SELECT ${USER_COLUMNS} FROM users WHERE id = (SELECT user_id FROM sessions WHERE id = $1)`,
+      [claims.sid],
+    );
+    if (!row) return undefined;
+    return {
+      user: userOf(row),
+      sessionId: claims.sid,
+      expiresAtMs: claims.exp * 1000,
+    };
+  }
+
+  return {
+    start,
+    endAll,
+    authenticate,
+    refresh: withClaim(rotate),
+    signOut: withClaim((tx, {id}) => end(tx, id)),
+    prune: () =>
+      db.query('DELETE FROM sessions WHERE refreshed_at < $1', [
+        new Date(clock.now() - IDLE_LIFETIME_MS),
+      ]),
+  };
+}

@@ -1,0 +1,104 @@
+import {NOTIFICATION_TYPES} from '@exchange/core/accounts';
+import {v7 as newId} from 'uuid';
+import {ApiError} from '../platform/errors.js';
+
+/** Everything but the password hash, which only `passwords.js` reads. */
+export const USER_COLUMNS = `id, email, email_confirmed, country, display_currency, favourites,
+  muted_notifications, kyc_status, kyc_reject_reason, frozen, created_at, deleted_at`;
+
+/** A user as the API shows it. */
+export const userOf = row => ({
+  id: row.id,
+  email: row.email,
+  emailConfirmed: row.emailConfirmed,
+  country: row.country,
+  displayCurrency: row.displayCurrency,
+  favourites: row.favourites,
+  notifications: Object.fromEntries(
+    NOTIFICATION_TYPES.map(type => [
+      type,
+      !row.mutedNotifications.includes(type),
+    ]),
+  ),
+  kycStatus: row.kycStatus,
+  kycRejectReason: row.kycRejectReason,
+  frozen: row.frozen,
+  createdAt: row.createdAt,
+});
+
+export const findUser = (source, id) =>
+  source.one(`SELECT ${USER_COLUMNS} FROM users WHERE id = $1`, [id]);
+
+/** Makes one user's changes take turns. It finds deleted users too: see `deletedAt`. */
+export const lockUser = (tx, id) =>
+  tx.one(`SELECT ${USER_COLUMNS} FROM users WHERE id = $1 FOR NO KEY UPDATE`, [
+    id,
+  ]);
+
+export function createUsers({clock, tellUser}) {
+  async function add(tx, {email, passwordHash, country, kycStatus = 'none'}) {
+    const row = await tx.one(
+      `INSERT INTO users (id, email, password_hash, country, display_currency, kyc_status, created_at)
+       VALUES ($1, $2, $3, $4, $5, $6, $7)
+       ON CONFLICT (email) DO NOTHING RETURNING ${USER_COLUMNS}`,
+      [
+        newId(),
+        email,
+        passwordHash,
+        country,
+        country === 'GB' ? 'GBP' : 'EUR',
+        kycStatus,
+        new Date(clock.now()),
+      ],
+    );
+    if (!row) {
+      throw new ApiError(
+        409,
+        'email_taken',
+        'This address already has an account. Sign in instead.',
+        'email',
+      );
+    }
+    return userOf(row);
+  }
+
+  /** Resolves with the user, whose devices are told; or with nothing if there is none. */
+  async function update(tx, id, assignments, values = []) {
+    const row = await tx.one(
+      `UPDATE users SET ${assignments} WHERE id = $1 AND deleted_at IS NULL RETURNING ${USER_COLUMNS}`,
+      [id, ...values],
+    );
+    if (!row) return undefined;
+    const user = userOf(row);
+    tellUser(tx, id, {type: 'user', user});
+    return user;
+  }
+
+  async function setPreferences(tx, id, changes) {
+    const saved = userOf(await lockUser(tx, id));
+    const {displayCurrency, favourites} = {...saved, ...changes};
+    const isOn = {...saved.notifications, ...changes.notifications};
+    return update(
+      tx,
+      id,
+      'display_currency = $2, favourites = $3::text[], muted_notifications = $4::text[]',
+      [
+        displayCurrency,
+        [...new Set(favourites)],
+        NOTIFICATION_TYPES.filter(type => !isOn[type]),
+      ],
+    );
+  }
+
+  return {
+    add,
+    setPreferences,
+    confirmEmail: (tx, id) => update(tx, id, 'email_confirmed = true'),
+    setFrozen: (tx, id, frozen) => update(tx, id, 'frozen = $2', [frozen]),
+    setKycStatus: (tx, id, status, reason = null) =>
+      update(tx, id, 'kyc_status = $2, kyc_reject_reason = $3', [
+        status,
+        reason,
+      ]),
+  };
+}

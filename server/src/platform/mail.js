@@ -1,0 +1,64 @@
+import nodemailer from 'nodemailer';
+import {v7 as newId} from 'uuid';
+
+const SEND_EVERY_MS = 1000;
+const RETRY_AFTER_MS = 5 * 60_000;
+const PRUNE_EVERY_MS = 60 * 60_000;
+const KEPT_MS = 7 * 24 * 60 * 60_000;
+
+/**
+ * Mail is queued in the transaction that causes it and sent afterwards, at least
+ * once. Without an SMTP server it stays in the queue, where the sandbox shows it.
+ */
+export function createMail({db, clock, jobs, settings, log}) {
+  const fromNow = ms => new Date(clock.now() + ms);
+
+  /** Putting off the next try is also what keeps other servers away from it. */
+  const claim = () =>
+    db.one(
+      `UPDATE mail SET due_at = $2 WHERE id = (
+         SELECT id FROM mail WHERE due_at <= $1 ORDER BY due_at LIMIT 1 FOR UPDATE SKIP LOCKED)
+       RETURNING *`,
+      [fromNow(0), fromNow(RETRY_AFTER_MS)],
+    );
+
+  async function sendDue(smtp) {
+    for (let letter = await claim(); letter; letter = await claim()) {
+      const {id, recipient, subject, text} = letter;
+      try {
+        await smtp.sendMail({
+          from: settings.mailFrom,
+          to: recipient,
+          subject,
+          text,
+        });
+      } catch (err) {
+        log.warn(
+          {err, mailId: id},
+          'Mail was not sent and will be tried again',
+        );
+        return;
+      }
+      await db.query('DELETE FROM mail WHERE id = $1', [id]);
+    }
+  }
+
+  if (settings.smtpUrl) {
+    const smtp = nodemailer.createTransport(settings.smtpUrl);
+    jobs.every('send mail', SEND_EVERY_MS, () => sendDue(smtp));
+  }
+  jobs.every('prune mail', PRUNE_EVERY_MS, () =>
+    db.query('DELETE FROM mail WHERE created_at < $1', [fromNow(-KEPT_MS)]),
+  );
+
+  async function queue(tx, {to, subject, text}) {
+    // A deleted account has no address.
+    if (!to) return;
+    await tx.query(
+      'INSERT INTO mail (id, recipient, subject, text, due_at, created_at) VALUES ($1, $2, $3, $4, $5, $5)',
+      [newId(), to, subject, text, fromNow(0)],
+    );
+  }
+
+  return {queue};
+}
