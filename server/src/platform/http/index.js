@@ -1,5 +1,5 @@
 import swagger from '@fastify/swagger';
-import Fastify from 'fastify';
+import Fastify, {LogController} from 'fastify';
 import {addSecurityHeaders} from './protections.js';
 import {addRefusals} from './refusals.js';
 import {addValidation} from './validation.js';
@@ -12,7 +12,7 @@ export async function createHttpServer(parts) {
   const {settings, log} = parts;
   const app = Fastify({
     loggerInstance: log,
-    disableRequestLogging: true,
+    logController: new LogController({disableRequestLogging: true}),
     bodyLimit: LARGEST_BODY_BYTES,
     requestTimeout: 60_000,
     trustProxy: settings.trustProxy,

@@ -1,0 +1,137 @@
+import assert from 'node:assert/strict';
+import {after, before, test} from 'node:test';
+import {DAY_MS} from '@exchange/core/candles';
+import {Decimal, roundFiat, sum} from '@exchange/core/money';
+import {parse} from 'csv-parse/sync';
+import fc from 'fast-check';
+import {apiClient} from '../../../testing/apiClient.js';
+import {startServer} from '../support/server.js';
+
+let server;
+const holdPrices = prices =>
+  server.api.post('/sandbox/market', {mode: 'held', prices});
+const statementOf = async ({api}, query = '') =>
+  parse(await api.get(`/statement.csv${query}`), {columns: true});
+
+async function trade({api}, request) {
+  const {token} = await api.post('/quotes', {
+    pair: 'BTC-EUR',
+    payMethod: 'balance',
+    ...request,
+  });
+  return api.post('/orders', {quoteToken: token});
+}
+
+before(async () => {
+  server = await startServer();
+  await holdPrices({'BTC-EUR': '60000', 'ETH-EUR': '3000', 'EOS-EUR': '0.5'});
+  await server.api.post('/sandbox/rates', {GBP: '0.85'});
+});
+after(() => server.stop());
+
+test("the total in pounds is the euro total at the day's rate", async () => {
+  const {api} = await server.createUser({
+    balances: {EUR: '400.00', ETH: '0.2'},
+  });
+  await api.patch('/me', {displayCurrency: 'GBP'});
+  const {currency, total, totalEur} = await api.get('/portfolio');
+  assert.deepEqual([currency, total, totalEur], ['GBP', '850.00', '1000.00']);
+});
+
+test('small balances convert once for a key, and larger ones are refused', async () => {
+  const user = await server.createUser({balances: {EOS: '4', ETH: '1'}});
+  const {items, total} = await user.api.get('/sweeps/preview?currency=EUR');
+  assert.deepEqual([items.map(({asset}) => asset), total], [['EOS'], '1.99']);
+  const sweep = async (key, assets) => {
+    const reply = await fetch(`${server.url}/sweeps`, {
+      method: 'POST',
+      headers: {
+        authorization: `Bearer ${user.accessToken}`,
+        'content-type': 'application/json',
+        'idempotency-key': key,
+      },
+      body: JSON.stringify({assets, currency: 'EUR'}),
+    });
+    return reply.status;
+  };
+  assert.equal(await sweep('first', ['EOS', 'ETH']), 422);
+  assert.equal(await sweep('second', ['EOS']), 201);
+  assert.equal(await sweep('second', ['EOS']), 200);
+  assert.equal(await sweep('second', ['ETH']), 409);
+  const {balances} = await user.api.get('/portfolio');
+  assert.deepEqual(
+    balances.map(({asset, available}) => `${available} ${asset}`),
+    ['0 EOS', '1 ETH', '1.99 EUR'],
+  );
+});
+
+test('a withdrawal is on the statement once it is sent, with its fee', async () => {
+  const user = await server.createUser({balances: {BTC: '1'}});
+  const {id} = await user.api.post('/withdrawals', {
+    asset: 'BTC',
+    amount: '0.01',
+    address: 'bc1qw508d6qejxtdg4y5r3zarvary0c5xw7kv8f3t4',
+    password: user.password,
+  });
+  assert.equal((await statementOf(user)).length, 1);
+  await server.ops.post(`/ops/withdrawals/${id}/release`, {
+    txHash: 'ab'.repeat(32),
+  });
+  const [, {amount, balance, fee, reference}] = await statementOf(user);
+  assert.deepEqual(
+    [amount, balance, fee, reference],
+    ['-0.01', '0.99', '0.0002', id],
+  );
+  assert.deepEqual(await statementOf(user, '?to=2020-01-01T00:00:00Z'), []);
+});
+
+test('the statement sums to each balance, and profit is what came out less what went in', async () => {
+  const steps = fc.array(
+    fc.record({
+      price: fc.integer({min: 40_000, max: 80_000}),
+      euros: fc.integer({min: 20, max: 500}),
+      sells: fc.boolean(),
+    }),
+    {minLength: 3, maxLength: 6},
+  );
+  const holds = async run => {
+    const user = await server.createUser({balances: {EUR: '100000.00'}});
+    await trade(user, {side: 'buy', fiatAmount: '20000'});
+    for (const {price, euros, sells} of run) {
+      await holdPrices({'BTC-EUR': String(price)});
+      await trade(user, {
+        side: sells ? 'sell' : 'buy',
+        fiatAmount: String(euros),
+      });
+    }
+    const rows = await statementOf(user);
+    const {balances, totalEur} = await user.api.get('/portfolio');
+    for (const {asset, available} of balances) {
+      const own = rows.filter(row => row.asset === asset);
+      assert.ok(sum(own.map(({amount}) => amount)).eq(available));
+      assert.equal(own.at(-1).balance, available);
+    }
+    const [{value, available, averageCost, realisedProfit}] = balances;
+    const profit = Decimal(value)
+      .minus(roundFiat(Decimal(averageCost).times(available)))
+      .plus(realisedProfit);
+    // Cost and realised profit are each rounded to a cent.
+    assert.ok(profit.minus(Decimal(totalEur).minus(100_000)).abs().lte('0.01'));
+  };
+  await fc.assert(fc.asyncProperty(steps, holds), {seed: 20270106, numRuns: 5});
+});
+
+test('the value chart shows what was held at each time', async () => {
+  const {user} = await server.createUser({balances: {EUR: '100.00'}});
+  server.parts.clock.advance(2 * DAY_MS);
+  const {accessToken} = await server.api.post('/auth/login', {
+    email: user.email,
+    password: 'correct horse battery',
+  });
+  const {items} = await apiClient(server.url, accessToken).get(
+    '/portfolio/history?range=1W',
+  );
+  const valuesOf = points => [...new Set(points.map(({value}) => value))];
+  assert.deepEqual(valuesOf(items.slice(0, 100)), ['0.00']);
+  assert.deepEqual(valuesOf(items.slice(-48)), ['100.00']);
+});
