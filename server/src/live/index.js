@@ -63,7 +63,14 @@ export async function setUpLive(app, parts) {
     }
   }
 
-  await app.register(websocket, {options: {maxPayload: LARGEST_FRAME_BYTES}});
+  await app.register(websocket, {
+    options: {maxPayload: LARGEST_FRAME_BYTES},
+    // A bad frame is the client's fault, so it is not logged as ours.
+    errorHandler: (err, socket, request) => {
+      request.log.debug({err}, 'A socket failed');
+      socket.terminate();
+    },
+  });
   app.get(
     '/live',
     {

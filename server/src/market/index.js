@@ -54,10 +54,6 @@ export async function setUpMarket(app, {settings, log, clock, db, bus, jobs}) {
       storeRates,
     });
     jobs.every('refresh ECB rates', MINUTE_MS, refreshRates);
-    // Not awaited: the ECB being slow is no reason to start late.
-    refreshRates().catch(err =>
-      log.warn({err}, 'The ECB rates could not be read'),
-    );
   }
 
   addPublicRoutes(app, {db, clock, market});
