@@ -1,0 +1,65 @@
+import {assetOf, pairOf} from '@exchange/core/assets';
+import {memo} from 'react';
+import {AssetCard, AssetIcon, ChangePill, Row, Text, Touchable} from '..';
+import {useVisibleSelector} from '../../hooks/useVisibleSelector';
+import {selectTicker} from '../../store/market';
+import {makeStyles, radius, size, space} from '../../styles';
+import {goTo} from '../../utils/navigation';
+
+/** A tile of Home's grid. `value` and `amount` are text, ready to show. */
+export const HoldingCard = memo(function HoldingCard({
+  asset,
+  currency,
+  value,
+  amount,
+}) {
+  const styles = useStyles();
+  const {name, tradable} = assetOf(asset);
+  const change = useVisibleSelector(
+    state => selectTicker(state, pairOf(asset, currency))?.change24hPct,
+  );
+  return (
+    <Touchable
+      label={`${name} holding, ${value}, ${amount}`}
+      onPress={() => goTo('Holding', {asset})}
+      style={styles.tile}>
+      <AssetCard asset={asset} style={styles.card}>
+        <Row justify="space-between" gap={space.xs} wrap>
+          <Row gap={6}>
+            <AssetIcon asset={asset} size={size.icon} inverted />
+            <Text weight="bold" color="white">
+              {asset}
+            </Text>
+          </Row>
+          {change !== undefined && <ChangePill percent={change} kind="card" />}
+        </Row>
+        <Text variant="title" color="white" style={styles.value}>
+          {value}
+        </Text>
+        <Row justify="space-between" gap={space.xs} wrap>
+          <Text variant="small" color="white" style={styles.amount}>
+            {amount}
+          </Text>
+          {!tradable && (
+            <Text variant="caption" color="white" style={styles.tag}>
+              Hold only
+            </Text>
+          )}
+        </Row>
+      </AssetCard>
+    </Touchable>
+  );
+});
+
+const useStyles = makeStyles(({colors}) => ({
+  tile: {flex: 1, borderRadius: radius.card},
+  card: {flexGrow: 1, minHeight: size.assetCard, padding: space.m},
+  value: {marginTop: 'auto', paddingTop: space.xs},
+  amount: {flexShrink: 1},
+  tag: {
+    paddingHorizontal: 6,
+    overflow: 'hidden',
+    borderRadius: radius.tag,
+    backgroundColor: colors.scrim,
+  },
+}));

@@ -1,0 +1,87 @@
+import {formatAmount, formatPrice} from '@exchange/core/format';
+import {fromEur} from '@exchange/core/money';
+import {unrealisedProfit} from '@exchange/core/performance';
+import {amountHeld} from '@exchange/core/portfolio';
+import {View} from 'react-native';
+import {AssetCard, Row, Text, Touchable} from '..';
+import {UNKNOWN, useValuation} from '../../hooks/useValuation';
+import {makeStyles, space} from '../../styles';
+import {goTo} from '../../utils/navigation';
+
+function Figure({label, value, align}) {
+  return (
+    <View>
+      <Text variant="small" color="white" align={align}>
+        {label}
+      </Text>
+      <Text weight="semibold" color="white" align={align}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+function averageCostText({averageCost}, {convert, currency, gbpRate}) {
+  if (convert(averageCost) === null) return UNKNOWN;
+  return formatPrice(fromEur(averageCost, currency, gbpRate), currency);
+}
+
+/** One coin's value, cost and return, or nothing while none is held. */
+export function HoldingSummary({asset, isLink = true}) {
+  const styles = useStyles();
+  const valuation = useValuation();
+  const {coins, mask, show, showEur, showChange} = valuation;
+  const holding = coins.find(coin => coin.asset === asset);
+  if (!holding) return null;
+
+  const profit = unrealisedProfit([holding]);
+  const value = show(holding.value);
+  const amount = mask(formatAmount(amountHeld(holding), asset));
+  const card = (
+    <AssetCard asset={asset}>
+      <Text variant="label" color="white">
+        My holding
+      </Text>
+      <Row justify="space-between" align="baseline" wrap>
+        <Text variant="headline" color="white">
+          {value}
+        </Text>
+        <Text weight="semibold" color="white" style={styles.amount}>
+          {amount}
+        </Text>
+      </Row>
+      <View style={styles.rule} />
+      <Row justify="space-between" wrap>
+        <Figure
+          label="Average cost"
+          value={averageCostText(holding, valuation)}
+        />
+        {profit && (
+          <Figure
+            align="right"
+            label={`Return on ${showEur(profit.from)}`}
+            value={showChange(profit)}
+          />
+        )}
+      </Row>
+    </AssetCard>
+  );
+  if (!isLink) return card;
+  return (
+    <Touchable
+      label={`My holding, ${value}, ${amount}`}
+      onPress={() => goTo('Holding', {asset})}>
+      {card}
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+  amount: {flexShrink: 1},
+  rule: {
+    height: 1,
+    marginVertical: space.m,
+    opacity: 0.3,
+    backgroundColor: colors.white,
+  },
+}));

@@ -1,0 +1,2 @@
+export {HoldingCard} from './HoldingCard';
+export {HoldingSummary} from './HoldingSummary';

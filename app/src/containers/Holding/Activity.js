@@ -1,0 +1,50 @@
+import {isFiat} from '@exchange/core/assets';
+import {ErrorState, Loading, Section, Text} from '../../components';
+import {useHistoryInfiniteQuery} from '../../store/history';
+import {goTo} from '../../utils/navigation';
+import {ActivityRows, entriesOf} from '../Home/ActivityRows';
+import {SeeAll} from '../Home/SeeAll';
+
+const SHOWN_COUNT = 10;
+
+const newestFirst = (a, b) =>
+  Date.parse(b.item.createdAt) - Date.parse(a.item.createdAt);
+
+/** An asset's latest orders, deposits and withdrawals in one list. */
+export function Activity({asset}) {
+  const isCash = isFiat(asset);
+  const queries = Object.entries({
+    orders: useHistoryInfiniteQuery({kind: 'orders', asset}, {skip: isCash}),
+    deposits: useHistoryInfiniteQuery({kind: 'deposits', asset}),
+    withdrawals: useHistoryInfiniteQuery({kind: 'withdrawals', asset}),
+  });
+  const entries = queries
+    .flatMap(([kind, query]) => entriesOf(kind, query))
+    .sort(newestFirst)
+    .slice(0, SHOWN_COUNT);
+  const states = queries.map(([, query]) => query);
+  const failed = states.filter(({isError}) => isError);
+  const isLoading = states.some(query => query.isLoading);
+  const tab = isCash ? 'deposits' : 'orders';
+
+  return (
+    <Section
+      title={isCash ? 'Deposits and withdrawals' : 'Activity'}
+      aside={
+        <SeeAll what="activity" onPress={() => goTo('History', {tab, asset})} />
+      }>
+      {isLoading ? <Loading /> : <ActivityRows entries={entries} />}
+      {failed.length > 0 && (
+        <ErrorState
+          error={failed[0].error}
+          onRetry={() => failed.forEach(({refetch}) => refetch())}
+        />
+      )}
+      {!isLoading && failed.length + entries.length === 0 && (
+        <Text color="muted">
+          Nothing yet. Each {asset} movement appears here.
+        </Text>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,105 @@
+import {pairOf} from '@exchange/core/assets';
+import {Fragment} from 'react';
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {AssetCard, AssetIcon, Divider, Empty, Section} from '../../components';
+import {MarketRow} from '../../components/MarketRow';
+import {useAccountGate} from '../../hooks/useAccountGate';
+import {selectDisplayCurrency} from '../../store/session';
+import {makeStyles, radius, space} from '../../styles';
+import {goTo} from '../../utils/navigation';
+import {SeeAll} from './SeeAll';
+
+const POPULAR = ['BTC', 'ETH', 'XRP'];
+const FAN = [
+  [
+    'ETH',
+    {transform: [{translateX: -62}, {translateY: 10}, {rotate: '-11deg'}]},
+  ],
+  [
+    'ADA',
+    {
+      transform: [{translateX: 62}, {translateY: 10}, {rotate: '11deg'}],
+      alignItems: 'flex-end',
+    },
+  ],
+  ['BTC', null],
+];
+
+function CardFan() {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.fan}>
+      {FAN.map(([asset, place]) => (
+        <AssetCard
+          key={asset}
+          asset={asset}
+          watermark={false}
+          style={[styles.card, place]}>
+          <AssetIcon asset={asset} size={22} inverted />
+          <View style={styles.line} />
+        </AssetCard>
+      ))}
+    </View>
+  );
+}
+
+export function NoAssets() {
+  const {offline, guard} = useAccountGate();
+  return (
+    <Section>
+      <Empty
+        picture={<CardFan />}
+        title="No assets yet — add funds to start"
+        detail="Deposit by card, Skrill, Neteller or crypto, or buy straight away with a card."
+        action={{
+          label: 'Deposit',
+          icon: 'tray-arrow-down',
+          disabled: offline,
+          onPress: guard(() => goTo('Deposit')),
+        }}
+      />
+    </Section>
+  );
+}
+
+const showPair = pair => goTo('AssetDetail', {pair});
+
+export function PopularMarkets() {
+  const currency = useSelector(selectDisplayCurrency);
+  return (
+    <Section
+      title="Markets"
+      aside={<SeeAll what="markets" onPress={() => goTo('Markets')} />}>
+      <View>
+        {POPULAR.map((asset, at) => (
+          <Fragment key={asset}>
+            {at > 0 && <Divider />}
+            <MarketRow pair={pairOf(asset, currency)} onPress={showPair} />
+          </Fragment>
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+  fan: {width: 116, height: 100},
+  card: {
+    position: 'absolute',
+    width: 116,
+    height: 74,
+    justifyContent: 'space-between',
+    padding: space.s,
+    borderWidth: 2,
+    borderColor: colors.card,
+    borderRadius: radius.field,
+  },
+  line: {
+    width: 56,
+    height: 8,
+    opacity: 0.7,
+    borderRadius: radius.pill,
+    backgroundColor: colors.white,
+  },
+}));

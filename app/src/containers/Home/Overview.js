@@ -1,0 +1,41 @@
+import {isFiat} from '@exchange/core/assets';
+import {amountHeld} from '@exchange/core/portfolio';
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import {Row} from '../../components';
+import {LockedFunds} from '../../components/LockedFunds';
+import {Performance} from '../../components/Performance';
+import {selectBalances} from '../../store/portfolio';
+import {space, useIsWide} from '../../styles';
+import {Cash} from './Cash';
+import {Holdings} from './Holdings';
+import {NoAssets, PopularMarkets} from './NoAssets';
+import {PendingOrders, RecentOrders} from './Orders';
+
+export function Overview() {
+  const isWide = useIsWide();
+  const balances = Object.values(useSelector(selectBalances));
+  const held = balances.filter(balance => amountHeld(balance).gt(0));
+  const isCoin = ({asset}) => !isFiat(asset);
+  const hasTraded = balances.some(isCoin);
+
+  return (
+    <>
+      <PendingOrders />
+      <LockedFunds />
+      {held.length === 0 && <NoAssets />}
+      {held.some(isCoin) && <Holdings />}
+      {held.length > 0 && isWide && (
+        <Row gap={space.l} align="stretch" wrap>
+          <Cash style={styles.half} />
+          <RecentOrders style={styles.half} />
+        </Row>
+      )}
+      {held.length > 0 && !isWide && <Cash />}
+      {hasTraded && <Performance />}
+      {!held.some(isCoin) && !isWide && <PopularMarkets />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({half: {flexGrow: 1, flexBasis: 320}});

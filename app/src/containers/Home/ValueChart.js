@@ -1,0 +1,107 @@
+import {CHART_RANGES} from '@exchange/core/candles';
+import {useMemo} from 'react';
+import {ActivityIndicator, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {Button, Row, Text, Touchable} from '../../components';
+import {LineChart} from '../../components/LineChart';
+import {useVisibleSelector} from '../../hooks/useVisibleSelector';
+import {selectIsOffline} from '../../store/connection';
+import {selectIsLive} from '../../store/market';
+import {useValueHistoryQuery} from '../../store/portfolio';
+import {
+  makeStyles,
+  radius,
+  size,
+  space,
+  useIsWide,
+  useTheme,
+} from '../../styles';
+
+const REFRESH_MS = 60_000;
+
+/** What the account really held over a range, ending at the live total. */
+export function ValueChart({valuation, range, onRange, onSelect}) {
+  const {currency, total, show} = valuation;
+  const styles = useStyles();
+  const height = useIsWide() ? 120 : 60;
+  const isLive = useVisibleSelector(selectIsLive);
+  const isOffline = useSelector(selectIsOffline);
+  const query = useValueHistoryQuery(
+    {range, currency},
+    {pollingInterval: isOffline ? 0 : REFRESH_MS},
+  );
+  const history = query.currentData;
+  const points = useMemo(() => {
+    if (history?.currency !== currency) return null;
+    const last = history.points.at(-1);
+    if (!last || total === null) return history.points;
+    return [...history.points.slice(0, -1), {...last, value: total}];
+  }, [history, currency, total]);
+
+  return (
+    <View>
+      {points?.length > 0 ? (
+        <View style={styles.bleed}>
+          <LineChart
+            key={range}
+            onBar
+            {...{points, range, height, isLive, onSelect}}
+            label={`Account value chart, ${range}: from ${show(points[0].value)} to ${show(points.at(-1).value)}`}
+          />
+        </View>
+      ) : (
+        <View style={[styles.placeholder, {minHeight: height}]}>
+          <NoLine query={query} isOffline={isOffline} />
+        </View>
+      )}
+      <Row role="radiogroup" aria-label="Chart range" justify="center">
+        {Object.keys(CHART_RANGES).map(name => (
+          <Touchable
+            key={name}
+            role="radio"
+            aria-checked={name === range}
+            label={name}
+            onPress={() => onRange(name)}
+            style={styles.range}>
+            <Text
+              variant="label"
+              color={name === range ? 'onBar' : 'onBarMuted'}
+              style={[styles.rangeName, name === range && styles.chosen]}>
+              {name}
+            </Text>
+          </Touchable>
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+function NoLine({query: {error, isFetching, refetch}, isOffline}) {
+  const {colors} = useTheme();
+  if (isFetching) {
+    return <ActivityIndicator aria-label="Loading" color={colors.onBar} />;
+  }
+  if (error && !isOffline) {
+    return (
+      <Button kind="heroTinted" label="Reload the chart" onPress={refetch} />
+    );
+  }
+  return (
+    <Text variant="small" color="onBarMuted">
+      {isOffline ? 'The chart needs a connection.' : 'No history to show yet.'}
+    </Text>
+  );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+  bleed: {marginHorizontal: -space.l},
+  placeholder: {alignItems: 'center', justifyContent: 'center'},
+  range: {minHeight: size.target, justifyContent: 'center'},
+  rangeName: {
+    paddingHorizontal: 14,
+    paddingVertical: space.xs,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+  },
+  chosen: {backgroundColor: colors.barPill},
+}));
