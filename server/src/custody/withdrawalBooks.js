@@ -1,4 +1,4 @@
-import {isFiat} from '@exchange/core/assets';
+import {isFiat, pairOf} from '@exchange/core/assets';
 import {negate} from '@exchange/core/money';
 import {newsOf} from './withdrawalNews.js';
 import {withdrawalOf} from './withdrawalRows.js';
@@ -13,7 +13,13 @@ const POSTINGS = {
       : {locked: negate(amount), chain: net, fees: fee},
 };
 
-export function createWithdrawalBooks({ledger, notifications, mail, tellUser}) {
+export function createWithdrawalBooks({
+  ledger,
+  market,
+  notifications,
+  mail,
+  tellUser,
+}) {
   /** Moves the money for a withdrawal's new status, and tells its owner. */
   async function enter(tx, row, owner) {
     const withdrawal = withdrawalOf(row);
@@ -22,6 +28,8 @@ export function createWithdrawalBooks({ledger, notifications, mail, tellUser}) {
       userId,
       type: 'withdrawal',
       reference: id,
+      priceEur:
+        status === 'sent' ? market.lastPrice(pairOf(asset, 'EUR')) : undefined,
       legs: Object.entries(POSTINGS[status](withdrawal)).map(
         ([account, amount]) => ({account, asset, amount}),
       ),

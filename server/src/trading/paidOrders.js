@@ -8,6 +8,7 @@ import {
 import {Decimal} from '@exchange/core/money';
 import {lockUser} from '../accounts/users.js';
 import {ApiError} from '../platform/errors.js';
+import {noSuchOrder} from './refusals.js';
 
 const TOO_MANY_UNPAID = `You have ${MAX_ORDERS_AWAITING_PAYMENT} orders awaiting payment. Pay or cancel one of them first.`;
 const KEPT_AS_CASH = 'Your money was added to your cash balance.';
@@ -17,11 +18,6 @@ const KEPT_AS_CASH = 'Your money was added to your cash balance.';
  * with balance orders: each of its changes also tells the user.
  */
 export function createPaidOrders({db, clock, market, payments}, orders) {
-  async function withPayment(source, order) {
-    const [attached] = await payments.attach(source, [order]);
-    return attached;
-  }
-
   async function assertRoomForAnother(tx, userId) {
     const unpaid = await tx.query(
       `select id from payments where user_id = $1 and purpose = 'order' and status = 'open'`,
@@ -50,20 +46,18 @@ export function createPaidOrders({db, clock, market, payments}, orders) {
     return db.transaction(async tx => {
       const user = await lockUser(tx, userId);
       const earlier = await orders.find(tx, userId, id);
-      if (earlier) return {order: await withPayment(tx, earlier), isNew: false};
+      if (earlier) return {order: earlier, isNew: false};
       await assertRoomForAnother(tx, userId);
       await payments.open(tx, user, payment, PAYMENT_WINDOW_MS);
       return {
-        order: await withPayment(tx, await orders.awaitPayment(tx, quote)),
+        order: await orders.awaitPayment(tx, quote),
         isNew: true,
       };
     });
   }
 
   async function cancel(userId, id) {
-    if (!(await orders.find(db, userId, id))) {
-      throw new ApiError(404, 'not_found', 'There is no such order.');
-    }
+    if (!(await orders.find(db, userId, id))) throw noSuchOrder();
     await payments.close(id, {isCancelled: true});
     const order = await orders.find(db, userId, id);
     if (order.status === 'cancelled') return order;

@@ -1,0 +1,36 @@
+import {INSUFFICIENT_BALANCE} from '@exchange/core/limits';
+import {ApiError} from '../platform/errors.js';
+import {audit} from './audit.js';
+import {balancesFrame} from './balanceRows.js';
+import {postingJson} from './postings.js';
+
+/** The double-entry books. Nothing else changes a balance. */
+export function setUpLedger(app, parts) {
+  const {db, clock} = parts;
+
+  /** Writes `{userId, type, reference, legs, priceEur?}` and tells the user their new balances. */
+  async function post(tx, posting) {
+    const {changed} = await tx.one(
+      'SELECT post_entries($1::text::jsonb) AS changed',
+      [postingJson(posting, new Date(clock.now()))],
+    );
+    if (!changed) {
+      const {code, message} = INSUFFICIENT_BALANCE;
+      throw new ApiError(422, code, message, 'amount');
+    }
+    if (changed.length > 0) {
+      await parts.tellUser(tx, posting.userId, balancesFrame(changed));
+    }
+  }
+
+  app.get(
+    '/ops/audit',
+    {
+      config: {access: 'ops'},
+      schema: {summary: 'Check that the books balance'},
+    },
+    () => audit(db),
+  );
+
+  return {post};
+}

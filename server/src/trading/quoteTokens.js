@@ -1,0 +1,28 @@
+import {createHmac, timingSafeEqual} from 'node:crypto';
+import {ApiError} from '../platform/errors.js';
+
+/** A quote is not stored: it travels with a signature, which any server can check. */
+export function createQuoteTokens(key) {
+  const seal = payload =>
+    `${payload}.${createHmac('sha256', key).update(payload).digest('base64url')}`;
+
+  const sign = quote =>
+    seal(Buffer.from(JSON.stringify(quote)).toString('base64url'));
+
+  function read(token) {
+    const [payload] = token.split('.');
+    const given = Buffer.from(token);
+    const expected = Buffer.from(seal(payload));
+    if (given.length !== expected.length || !timingSafeEqual(given, expected)) {
+      throw new ApiError(
+        400,
+        'invalid_request',
+        'This quote is not valid. Get a new one.',
+        'quoteToken',
+      );
+    }
+    return JSON.parse(Buffer.from(payload, 'base64url'));
+  }
+
+  return {sign, read};
+}

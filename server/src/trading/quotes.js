@@ -1,0 +1,104 @@
+import {decimalsOf, splitPair} from '@exchange/core/assets';
+import {
+  INSUFFICIENT_BALANCE,
+  QUOTE_LIFETIME_MS,
+  fundsNeeded,
+  orderProblem,
+} from '@exchange/core/limits';
+import {Decimal, fitsDecimals} from '@exchange/core/money';
+import {priceTrade} from '@exchange/core/pricing';
+import {v7 as newId} from 'uuid';
+import {ApiError} from '../platform/errors.js';
+import {inEuros} from './inEuros.js';
+import {createQuoteTokens} from './quoteTokens.js';
+
+const invalid = (message, field) =>
+  new ApiError(400, 'invalid_request', message, field);
+
+const amountFieldOf = ({amount}) =>
+  amount === undefined ? 'fiatAmount' : 'amount';
+
+function assertWellFormed(request) {
+  const {pair, side, payMethod, amount, fiatAmount} = request;
+  if ((amount === undefined) === (fiatAmount === undefined)) {
+    throw invalid('Give either amount or fiatAmount.', 'amount');
+  }
+  const field = amountFieldOf(request);
+  const {asset, currency} = splitPair(pair);
+  const unit = field === 'amount' ? asset : currency;
+  if (Decimal(request[field]).isZero() || !fitsDecimals(request[field], unit)) {
+    throw invalid(
+      `Give an amount above zero, with at most ${decimalsOf(unit)} decimals.`,
+      field,
+    );
+  }
+  if (side === 'sell' && payMethod !== 'balance') {
+    throw invalid('A sale is paid into your cash balance.', 'payMethod');
+  }
+}
+
+export function createQuotes({db, clock, secrets, market, payments}) {
+  const tokens = createQuoteTokens(secrets.key('quotes'));
+
+  async function fundsProblem(userId, trade) {
+    const needed = fundsNeeded(trade);
+    if (!needed) return undefined;
+    const enough = await db.one(
+      'SELECT asset FROM balances WHERE user_id = $1 AND asset = $2 AND available >= $3',
+      [userId, needed.asset, needed.amount],
+    );
+    return enough ? undefined : INSUFFICIENT_BALANCE;
+  }
+
+  /** Reserves nothing: funds and the card cap are checked again by the order. */
+  async function create(userId, request) {
+    assertWellFormed(request);
+    const {pair, side, payMethod, amount, fiatAmount} = request;
+    const {asset, currency} = splitPair(pair);
+    market.assertTradable(asset);
+    const expiresAt = new Date(clock.now() + QUOTE_LIFETIME_MS);
+    const price = market.freshPrice(pair);
+    const terms = {pair, side, payMethod};
+    const trade = {
+      ...terms,
+      ...priceTrade({...terms, price, amount, fiatAmount}),
+    };
+
+    const problem = orderProblem(trade) ?? (await fundsProblem(userId, trade));
+    if (problem) {
+      throw new ApiError(
+        422,
+        problem.code,
+        problem.message,
+        amountFieldOf(request),
+      );
+    }
+    if (payMethod === 'card') {
+      await payments.cardCap.check(db, {userId, amount: trade.total, currency});
+    }
+
+    const quote = {
+      id: newId(),
+      userId,
+      ...trade,
+      ...inEuros(trade, currency, market.rate()?.GBP),
+      expiresAt,
+    };
+    return {
+      ...quote,
+      token: tokens.sign(quote),
+      expiresInMs: QUOTE_LIFETIME_MS,
+    };
+  }
+
+  /** The quote in a token, expired or not. */
+  function read(userId, token) {
+    const quote = tokens.read(token);
+    if (quote.userId !== userId) {
+      throw new ApiError(404, 'not_found', 'There is no such quote.');
+    }
+    return quote;
+  }
+
+  return {create, read};
+}
