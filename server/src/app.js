@@ -8,6 +8,7 @@ import {setUpLive} from './live/index.js';
 import {setUpMarket} from './market/index.js';
 import {setUpNotifications} from './notifications/index.js';
 import {setUpActionLog} from './operations/actionLog.js';
+import {setUpMetrics} from './operations/metrics.js';
 import {setUpPayments} from './payments/index.js';
 import {createHttpServer} from './platform/http/index.js';
 import {addRateLimit} from './platform/http/protections.js';
@@ -20,6 +21,7 @@ export async function buildApp(parts) {
   const app = await createHttpServer(parts);
   await addRateLimit(app, parts);
   setUpActionLog(app, parts);
+  setUpMetrics(app, parts);
   parts.accounts = await setUpAccounts(app, parts);
   parts.notifications = await setUpNotifications(app, parts);
   parts.market = await setUpMarket(app, parts);

@@ -1,5 +1,6 @@
 import swagger from '@fastify/swagger';
 import Fastify, {LogController} from 'fastify';
+import {addLoadShedding} from './overload.js';
 import {addSecurityHeaders} from './protections.js';
 import {addRefusals} from './refusals.js';
 import {addValidation} from './validation.js';
@@ -20,6 +21,7 @@ export async function createHttpServer(parts) {
   addValidation(app);
   addRefusals(app);
   await addSecurityHeaders(app);
+  await addLoadShedding(app);
   await app.register(swagger, {
     openapi: {
       info: {title: 'Crypto Exchange API', version: '1'},
