@@ -1,0 +1,105 @@
+import {splitPair} from '@exchange/core/assets';
+import {Decimal} from '@exchange/core/money';
+
+const KINDS = ['orders', 'deposits', 'withdrawals'];
+const UNFINISHED = ['awaiting_payment', 'pending', 'processing'];
+
+function recordProblems(diary, stored, kind) {
+  const problems = [];
+  for (const [id, {status}] of diary[kind]) {
+    const now = stored[kind].get(id)?.status;
+    // Money that arrives after a cancellation still completes a deposit.
+    const mayChange =
+      UNFINISHED.includes(status) ||
+      (kind === 'deposits' && diary.paid.has(id));
+    if (!now || (now !== status && !mayChange))
+      problems.push(
+        `${kind}/${id} was acknowledged as ${status}, and is ${now ?? 'lost'}`,
+      );
+  }
+  for (const id of stored[kind].keys()) {
+    const isOrderKeptAsCash = kind === 'deposits' && diary.paid.has(id);
+    if (!diary[kind].has(id) && !isOrderKeptAsCash)
+      problems.push(`${kind}/${id} exists, but was never acknowledged`);
+  }
+  return problems;
+}
+
+/** What the customer must hold, from the amounts they were told and without the ledger. */
+function expectedBalances(diary, stored) {
+  const balances = new Map();
+  const add = (asset, amount, account = 'available') => {
+    const key = `${account} ${asset}`;
+    balances.set(key, Decimal(amount).plus(balances.get(key) ?? 0));
+  };
+  const take = (asset, amount) => add(asset, Decimal(amount).negated());
+
+  for (const [asset, amount] of Object.entries(diary.opening))
+    add(asset, amount);
+  for (const {
+    id,
+    pair,
+    side,
+    payMethod,
+    status,
+    amount,
+    total,
+  } of diary.orders.values()) {
+    const {asset, currency} = splitPair(pair);
+    if (diary.paid.has(id)) {
+      if (stored.orders.get(id)?.status === 'filled') add(asset, amount);
+      else add(currency, total);
+    } else if (payMethod === 'balance' && status === 'filled') {
+      (side === 'buy' ? add : take)(asset, amount);
+      (side === 'buy' ? take : add)(currency, total);
+    }
+  }
+  for (const {id, asset, amount} of diary.deposits.values())
+    if (diary.paid.has(id)) add(asset, amount);
+  for (const {id, asset, amount} of diary.withdrawals.values()) {
+    const status = stored.withdrawals.get(id)?.status;
+    if (status !== 'rejected') take(asset, amount);
+    if (status === 'processing') add(asset, amount, 'locked');
+  }
+  return balances;
+}
+
+function balanceProblems(diary, stored, rows) {
+  const expected = expectedBalances(diary, stored);
+  const actual = new Map(
+    rows.flatMap(row =>
+      ['available', 'locked'].map(account => [
+        `${account} ${row.asset}`,
+        row[account],
+      ]),
+    ),
+  );
+  return [...new Set([...expected.keys(), ...actual.keys()])].flatMap(key => {
+    const held = Decimal(actual.get(key) ?? 0);
+    const due = Decimal(expected.get(key) ?? 0);
+    return held.eq(due) && held.gte(0)
+      ? []
+      : [
+          `${diary.userId} has ${held.toFixed()} ${key}, but should have ${due.toFixed()}`,
+        ];
+  });
+}
+
+/** Every difference between what customers were told and what the database holds. */
+export async function reconcile(cluster, diaries) {
+  const problems = [];
+  // Asking each server also shows that none has died or stayed cut off.
+  for (const {ops} of cluster.servers)
+    problems.push(...(await ops.get('/ops/audit')).problems);
+  for (const diary of diaries) {
+    const rowsOf = table =>
+      cluster.query(`select * from ${table} where user_id = '${diary.userId}'`);
+    const stored = {};
+    for (const kind of KINDS) {
+      stored[kind] = new Map((await rowsOf(kind)).map(row => [row.id, row]));
+      problems.push(...recordProblems(diary, stored, kind));
+    }
+    problems.push(...balanceProblems(diary, stored, await rowsOf('balances')));
+  }
+  return problems;
+}
