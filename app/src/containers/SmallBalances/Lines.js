@@ -46,7 +46,7 @@ export function Line({
 export const Totals = ({items, currency, label}) => (
   <Receipt label={label} total={totalOf(items, currency)}>
     <ValueRow
-      label={`Fee (${formatRate(TRADING_FEE_RATE)})`}
+      label={`Fee, already deducted (${formatRate(TRADING_FEE_RATE)})`}
       value={totalOf(items, currency, 'fee')}
     />
   </Receipt>

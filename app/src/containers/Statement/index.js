@@ -23,6 +23,7 @@ import {
   momentsOf,
 } from './periods';
 
+const CHIP_GAPS = {columnGap: space.s, rowGap: 0};
 const DAY_FIELD = {placeholder: 'DD/MM/YYYY', autoComplete: 'off'};
 
 /** Saves the CSV, and says how that went. */
@@ -76,7 +77,7 @@ export default function Statement() {
         and the balance after it. The file opens in any spreadsheet.
       </Text>
       <Section title="Period">
-        <Row wrap gap={space.s} role="radiogroup" aria-label="Period">
+        <Row wrap role="radiogroup" aria-label="Period" style={CHIP_GAPS}>
           {PERIODS.map(({value, label}) => (
             <Chip
               key={value}
