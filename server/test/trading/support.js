@@ -1,0 +1,31 @@
+import assert from 'node:assert/strict';
+
+export const BUY = {pair: 'BTC-EUR', side: 'buy', amount: '0.001'};
+
+export const quote = ({api}, terms) => api.post('/quotes', {...BUY, ...terms});
+
+export const confirm = ({api}, {token}) =>
+  api.post('/orders', {quoteToken: token});
+
+export const trade = async (account, terms) =>
+  confirm(account, await quote(account, terms));
+
+export const balancesOf = async ({api}) =>
+  (await api.get('/portfolio')).balances;
+
+export const balanceIn = async (account, symbol) =>
+  (await balancesOf(account)).find(({asset}) => asset === symbol);
+
+/** What is available, by asset, without the empty balances. */
+export const holdings = async account =>
+  Object.fromEntries(
+    (await balancesOf(account))
+      .filter(({available}) => Number(available) !== 0)
+      .map(({asset, available}) => [asset, available]),
+  );
+
+export const refused = (call, status, code) =>
+  assert.rejects(call, {status, message: new RegExp(`"${code}"`)});
+
+export const times = (count, call) =>
+  Promise.all(Array.from({length: count}, call));
