@@ -28,9 +28,9 @@ export function Allocation({valuation: {coins, cash, totalEur}}) {
           <View key={name} style={[styles.part, fill, {flexGrow: percent}]} />
         ))}
       </Row>
-      <Row gap={space.m} wrap style={styles.legend}>
+      <Row gap={space.xs} wrap style={styles.legend}>
         {parts.map(({name, fill, percent}) => (
-          <Row key={name} gap={space.xs}>
+          <Row key={name} gap={space.xs} style={styles.key}>
             <View style={[styles.dot, fill]} />
             <Text variant="caption" weight="regular" color="muted">
               <Text variant="caption">{name}</Text> {shareText(percent)}
@@ -45,6 +45,7 @@ export function Allocation({valuation: {coins, cash, totalEur}}) {
 const styles = StyleSheet.create({
   bar: {overflow: 'hidden', borderRadius: radius.pill},
   part: {height: 8, minWidth: 2},
-  legend: {rowGap: space.xs, marginBottom: space.xs},
+  legend: {marginBottom: space.xs},
+  key: {marginRight: space.s},
   dot: {width: 8, height: 8, borderRadius: radius.pill},
 });

@@ -14,6 +14,17 @@ import {Allocation} from './Allocation';
 const NARROWEST_CARD = 168;
 const ROOM_FOR_TWO = 280;
 const SMALL_EUR = 10;
+const CARD_DECIMALS = 8;
+
+/** Ether's 18 decimals do not fit a card; the holding's own screen has them all. */
+function shortAmount(coin) {
+  const amount = amountHeld(coin);
+  if (amount.decimalPlaces() <= CARD_DECIMALS) {
+    return formatAmount(amount, coin.asset);
+  }
+  const cut = amount.decimalPlaces(CARD_DECIMALS, Decimal.ROUND_DOWN);
+  return formatAmount(cut, coin.asset).replace(' ', '… ');
+}
 
 function columnsFor(width) {
   if (width < ROOM_FOR_TWO) return 1;
@@ -47,7 +58,7 @@ export function Holdings() {
               asset={coin.asset}
               currency={currency}
               value={coin.value === null ? 'No price' : show(coin.value)}
-              amount={mask(formatAmount(amountHeld(coin), coin.asset))}
+              amount={mask(shortAmount(coin))}
             />
           </View>
         ))}

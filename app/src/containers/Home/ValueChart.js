@@ -1,4 +1,5 @@
 import {CHART_RANGES} from '@exchange/core/candles';
+import {Decimal} from '@exchange/core/money';
 import {useMemo} from 'react';
 import {ActivityIndicator, View} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -19,6 +20,12 @@ import {
 
 const REFRESH_MS = 60_000;
 
+/** The zeros before the first deposit would flatten everything after it. */
+function sinceFunded(points) {
+  const first = points.findIndex(({value}) => Decimal(value).gt(0));
+  return points.slice(Math.max(first, 0));
+}
+
 /** What the account really held over a range, ending at the live total. */
 export function ValueChart({valuation, range, onRange, onSelect}) {
   const {currency, total, show} = valuation;
@@ -35,7 +42,10 @@ export function ValueChart({valuation, range, onRange, onSelect}) {
     if (history?.currency !== currency) return null;
     const last = history.points.at(-1);
     if (!last || total === null) return history.points;
-    return [...history.points.slice(0, -1), {...last, value: total}];
+    return sinceFunded([
+      ...history.points.slice(0, -1),
+      {...last, value: total},
+    ]);
   }, [history, currency, total]);
 
   return (
