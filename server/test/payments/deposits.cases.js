@@ -1,8 +1,12 @@
 import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
-import {refusedWith} from './support.js';
+import {apiClient} from '../../../testing/apiClient.js';
+import {MINUTE_MS, eventually, refusedWith} from './support.js';
 
-export const describeDeposits = (current, {balances, deposit, settle}) =>
+export const describeDeposits = (
+  current,
+  {balances, deposit, passTime, settle},
+) =>
   describe('a fiat deposit', () => {
     async function postWithKey(key, amount) {
       const {server, account} = current();
@@ -59,6 +63,21 @@ export const describeDeposits = (current, {balances, deposit, settle}) =>
         'completed',
       );
       assert.deepEqual(await balances(account), {GBP: '12.50'});
+    });
+
+    test('fails after 30 minutes, and a later payment still credits it once', async () => {
+      const {server, account} = current();
+      const made = await deposit(account, '20');
+      await passTime(30 * MINUTE_MS);
+      const {accessToken} = await server.api.post('/auth/refresh', {
+        refreshToken: account.refreshToken,
+      });
+      const api = apiClient(server.url, accessToken);
+      await eventually(async () =>
+        assert.equal((await api.get(`/deposits/${made.id}`)).status, 'failed'),
+      );
+      await settle(made, 'paid', {delivery: 'repeated'});
+      assert.deepEqual(await balances({api}), {EUR: '20.00'});
     });
 
     test('is paid on the test page with a test card, and with no other number', async () => {
