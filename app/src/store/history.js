@@ -30,7 +30,6 @@ export const {
       query: ({kind, id}) => ({
         url: `/${kind}/${id}/cancel`,
         method: 'POST',
-        data: {},
       }),
       invalidatesTags: byKind,
     }),

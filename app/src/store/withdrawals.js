@@ -46,7 +46,6 @@ export async function approveWithBiometrics(withdrawal, prompt) {
   const {challenge} = await request({
     url: '/biometric-key/challenge',
     method: 'POST',
-    data: {},
   });
   const text = approvalText(challenge, withdrawal);
   const signature = await signWithBiometricKey(text, prompt);

@@ -10,6 +10,8 @@ export async function send(config) {
       baseURL: SERVER_URL,
       timeout: REQUEST_TIMEOUT_MS,
       ...config,
+      // axios labels a POST with no body as a form, and the server takes only JSON.
+      data: config.data ?? (config.method === 'POST' ? {} : undefined),
     });
     return response.data;
   } catch (error) {
