@@ -1,15 +1,19 @@
 import assert from 'node:assert/strict';
+import {once} from 'node:events';
+import {connect} from 'node:net';
+import {text} from 'node:stream/consumers';
 import {it} from 'node:test';
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import {pino} from 'pino';
 import {createHttpServer} from '../../src/platform/http/index.js';
 import {MOST_IN_FLIGHT} from '../../src/platform/http/overload.js';
 import {readSettings} from '../../src/settings.js';
 
+const createApp = () =>
+  createHttpServer({settings: readSettings({}), log: pino({level: 'silent'})});
+
 it('sheds requests beyond its limit, keeps /health answering, and recovers', async t => {
-  const app = await createHttpServer({
-    settings: readSettings({}),
-    log: pino({level: 'silent'}),
-  });
+  const app = await createApp();
   t.after(() => app.close());
   let release;
   const released = new Promise(resolve => (release = resolve));
@@ -28,3 +32,24 @@ it('sheds requests beyond its limit, keeps /health answering, and recovers', asy
   await Promise.all(replies);
   assert.equal((await app.inject('/work')).statusCode, 200);
 });
+
+// The limit is half of the 72 s for which an idle connection is otherwise kept.
+it(
+  'answers a request that is under way at shutdown, and then lets its connection go',
+  {timeout: 36_000},
+  async t => {
+    const app = await createApp();
+    app.get('/work', async () => {
+      while (app.server.listening) await nextTurn();
+      return 'finished';
+    });
+    await app.listen({host: '127.0.0.1', port: 0});
+    const socket = connect(app.server.address().port, '127.0.0.1');
+    t.after(() => socket.destroy());
+    socket.write('GET /work HTTP/1.1\r\nHost: 127.0.0.1\r\n\r\n');
+    await once(app.server, 'request');
+
+    const [reply] = await Promise.all([text(socket), app.close()]);
+    assert.match(reply, /200 OK.*finished/s);
+  },
+);

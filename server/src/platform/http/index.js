@@ -46,6 +46,12 @@ export async function createHttpServer(parts) {
     done();
   });
 
+  // Closing drops only idle connections. One that is busy then would be kept
+  // alive after its answer, and hold up the shutdown for over a minute.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
+
   const open = {config: {access: 'public', rateLimit: false}};
   app.get('/health', open, () => ({status: 'ok', mode: settings.mode}));
   app.get('/openapi.json', open, () => app.swagger());
