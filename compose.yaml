@@ -10,6 +10,9 @@ services:
     environment:
       DATABASE_URL: postgres://exchange:${POSTGRES_PASSWORD:?Set it in .env}@database/exchange
       PUBLIC_URL: ${PUBLIC_URL:-http://localhost:8080}
+      # The published port relies on these, whatever .env says.
+      HOST: 0.0.0.0
+      PORT: 8080
     # Loopback only: a proxy on this machine adds HTTPS.
     ports: ['127.0.0.1:8080:8080']
     depends_on:
