@@ -45,7 +45,7 @@ test('Acceptance 5: E-wallet deposit', async () => {
   await settle(deposit, 'paid');
   await screen.findByText('Deposit complete');
   await screen.findByText('EUR balance');
-  expect(screen.getAllByText('€100.00')).toHaveLength(2);
+  await waitFor(() => expect(screen.getAllByText('€100.00')).toHaveLength(2));
   expect(await balanceOf(account, 'EUR')).toBe('100.00');
 });
 

@@ -92,13 +92,13 @@ test('Acceptance 3: Card buy', async () => {
   await confirmBoth();
   await payByCard(account, 'paid');
   await outcome('Order filled');
-  expect(await balanceOf(account, 'BTC')).toBe('0.00080906');
   // Once as the result, and once as the push's banner.
   await waitFor(() =>
     expect(
       screen.getAllByText('Order filled', {includeHiddenElements: true}),
     ).toHaveLength(2),
   );
+  expect(await balanceOf(account, 'BTC')).toBe('0.00080906');
 });
 
 test('Acceptance 4: Declined card', async () => {

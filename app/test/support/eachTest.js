@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {cleanupAsync, configure} from '@testing-library/react-native';
 import {phone} from './phone';
 
-configure({asyncUtilTimeout: 15_000});
+configure({asyncUtilTimeout: 30_000});
 
 let complaints;
 

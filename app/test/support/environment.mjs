@@ -5,8 +5,15 @@ import {launchServer} from '../../../testing/launchServer.js';
 
 /** Gives each test file a real server of its own. */
 export default class ServerEnvironment extends ReactNativeEnvironment {
+  timers = [];
+
   async setup() {
     await super.setup();
+    this.global.setTimeout = (...args) => {
+      const timer = setTimeout(...args);
+      this.timers.push(timer);
+      return timer;
+    };
     this.server = await launchServer();
     // These need Node's own module loader, which Jest replaces inside a test.
     Object.assign(this.global, {testServer: this.server, WebSocket, sharp});
@@ -14,6 +21,8 @@ export default class ServerEnvironment extends ReactNativeEnvironment {
 
   async teardown() {
     await this.server?.kill();
+    // On a phone they end with the process. Here the query cache's would keep Jest alive.
+    this.timers.forEach(clearTimeout);
     await super.teardown();
   }
 }
