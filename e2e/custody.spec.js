@@ -1,4 +1,9 @@
-import {expect, expectAccessible, test} from './support/index.js';
+import {
+  bypassServiceWorker,
+  expect,
+  expectAccessible,
+  test,
+} from './support/index.js';
 
 const CASH = 'qpm2qsznhks23z7629mms6s4cwef74vcwvy22gdx6a';
 const RIPPLE = 'rHb9CJAWyB4rj91VRWn96DkukG4bwdtyTh';
@@ -29,6 +34,7 @@ test('a withdrawal survives a lost reply and a reload, and its rejection shows l
   allowConsole,
 }) => {
   allowConsole(/ERR_FAILED/);
+  await bypassServiceWorker(page);
   const account = await signIn({balances: {BCH: '2'}});
   await page.goto('/app/withdraw?asset=BCH');
   await field(page, 'Address').fill(` ${CASH} `);

@@ -1,4 +1,9 @@
-import {expect, expectAccessible, test} from './support/index.js';
+import {
+  bypassServiceWorker,
+  expect,
+  expectAccessible,
+  test,
+} from './support/index.js';
 
 const hold = (server, prices) =>
   server.api.post('/sandbox/market', {mode: 'held', prices});
@@ -43,6 +48,7 @@ test('the chart survives no candles, one, flat ones, zeros and a failure', async
       ...{open: price, high: price, low: price, close: price},
     }));
   let reply;
+  await bypassServiceWorker(page);
   await page.route('**/candles?*', route => route.fulfill(reply));
   const openWith = next => {
     reply = next;

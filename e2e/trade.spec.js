@@ -1,4 +1,9 @@
-import {expect, expectAccessible, test} from './support/index.js';
+import {
+  bypassServiceWorker,
+  expect,
+  expectAccessible,
+  test,
+} from './support/index.js';
 
 const PRICES = {'BTC-EUR': '60000', 'ETH-EUR': '3000', 'ADA-EUR': '0.5'};
 
@@ -52,7 +57,6 @@ test('a visitor tries the sandbox, buys, sees it in a second tab and sells', asy
   await expect(
     page.getByText('Selling straight back would return €99.00.'),
   ).toBeVisible();
-  await expectAccessible(page);
   await button(page, 'Confirm buy · €100.00').click();
   await expectOutcome(page, 'Order filled');
   await expect(second.getByText('0.00165837 BTC', {exact: true})).toBeVisible();
@@ -107,7 +111,9 @@ test('Acceptance 6: Expired quote', async ({page, server, signIn}) => {
   await button(page, 'Confirm amount').click();
   await expect(page.getByText(/^Price held for/)).toBeVisible();
   await hold(server, {'BTC-EUR': '60600'});
-  await button(page, 'Get a new quote to confirm').click({timeout: 30_000});
+  // The quote is checked here, where a slow check may outlast it.
+  await expectAccessible(page);
+  await button(page, 'Get a new quote to confirm').click({timeout: 45_000});
 
   await expect(
     page.getByText('The price rose from €60,000.00 to €60,600.00 (+1.00%).'),
@@ -135,10 +141,7 @@ test('an order whose reply was lost is found after a reload', async ({
 }) => {
   allowConsole(/ERR_FAILED/);
   const account = await signIn({balances: {EUR: '100.00'}});
-  // Requests that pass the service worker cannot be intercepted.
-  const devTools = await page.context().newCDPSession(page);
-  await devTools.send('Network.enable');
-  await devTools.send('Network.setBypassServiceWorker', {bypass: true});
+  await bypassServiceWorker(page);
   await page.routeWebSocket('**/live', () => {});
   await page.reload();
   await page.route('**/orders', async route => {
@@ -166,9 +169,9 @@ test('on a wide screen the trade docks, and works by keyboard alone', async ({
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await page.keyboard.type('12,50');
   await expect(button(page, 'Confirm amount')).toBeEnabled();
+  await expectAccessible(page);
   await page.keyboard.press('Enter');
   await expect(button(page, 'Confirm buy · €12.50')).toBeFocused();
-  await expectAccessible(page);
   await page.keyboard.press('Enter');
   await expectOutcome(page, 'Order filled');
 });

@@ -78,6 +78,13 @@ async function keepSignIn(page, server, {user, password}) {
   );
 }
 
+/** Call before `page.route`: requests that pass the service worker cannot be intercepted. */
+export async function bypassServiceWorker(page) {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Network.enable');
+  await devTools.send('Network.setBypassServiceWorker', {bypass: true});
+}
+
 export async function expectAccessible(page) {
   const {violations} = await new AxeBuilder({page}).analyze();
   expect(
