@@ -46,6 +46,7 @@ const STEPS = {
   server: () =>
     nodeTests(testsIn('server/test'), {TEST_DATABASE_URL: undefined}),
   postgres: () => withPostgres(env => nodeTests(testsIn('server/test'), env)),
+  chaos: () => nodeTests(testsIn('testing/chaos')),
   app: () => withDataTemplate(jestTests),
   phones: () => nodeTests(testsIn('testing/phones')),
   async browser() {
