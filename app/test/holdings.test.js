@@ -1,0 +1,95 @@
+import {act, screen, waitFor} from '@testing-library/react-native';
+import {openSignedIn, phone, server} from './support';
+import {holdPrices, tap} from './support/trading';
+import {createGate, tapWire} from './support/wire';
+
+const expectTotal = text =>
+  waitFor(() => expect(screen.getByTestId('total')).toHaveTextContent(text));
+const sees = name => screen.findByRole('button', {name});
+
+async function buyElsewhere({api}, pair, amount) {
+  const quote = {pair, side: 'buy', amount, payMethod: 'balance'};
+  const {token} = await api.post('/quotes', quote);
+  await api.post('/orders', {quoteToken: token});
+}
+
+beforeEach(() => holdPrices());
+afterEach(() => server.api.post('/sandbox/faults', {fault: 'clear'}));
+
+test('Acceptance 11: Display currency', async () => {
+  await server.api.post('/sandbox/rates', {GBP: '0.85'});
+  await openSignedIn({balances: {EUR: '400.01', BTC: '0.01'}});
+  await expectTotal('€1,000.01');
+  await tap('Account', 'tab');
+  await tap('£ Pound', 'radio');
+  await tap('Home', 'tab');
+  await expectTotal('£850.01');
+  await sees('Bitcoin holding, £510.00, 0.01 BTC');
+  await sees('Euro balance, £340.01');
+  await screen.findByLabelText(/^Account value chart.* to £850\.01$/);
+
+  await holdPrices({'BTC-EUR': '61000'});
+  await expectTotal('£858.51');
+});
+
+test('a failed load offers Retry and never looks like an empty account', async () => {
+  await server.api.post('/sandbox/faults', {
+    route: 'GET /portfolio',
+    fault: 'fail',
+    times: 1000,
+  });
+  await openSignedIn({balances: {ETH: '0.5'}});
+  await screen.findByText('Your balances did not load');
+  await expectTotal('—');
+  expect(screen.queryByText(/No assets yet/)).toBeNull();
+
+  await sees('Retry');
+  await server.api.post('/sandbox/faults', {fault: 'clear'});
+  await expectTotal('€1,500.00');
+});
+
+test('a slow reply does not undo a trade made on another device', async () => {
+  const account = await openSignedIn({balances: {EUR: '1000.00', ETH: '1'}});
+  await expectTotal('€4,000.00');
+  const gate = createGate();
+  const held = [];
+  tapWire(async (path, pass) => {
+    const reply = await pass();
+    if (path === '/portfolio') {
+      held.push(reply);
+      await gate.wait();
+    }
+    return reply;
+  });
+  await phone.goOffline();
+  await phone.goOnline();
+  // One fetch follows the network's return and another the socket's.
+  await waitFor(() => expect(held.length).toBeGreaterThan(1));
+
+  await buyElsewhere(account, 'ETH-EUR', '0.1');
+  await sees('Euro balance, €698.50');
+  await act(async () => gate.open());
+  await holdPrices({'ETH-EUR': '3100'});
+  await expectTotal('€4,108.50');
+});
+
+test('a holding shows its cost, profit, fees and activity', async () => {
+  const account = await server.createUser({balances: {EUR: '1000.00'}});
+  await buyElsewhere(account, 'BTC-EUR', '0.01');
+  await holdPrices({'BTC-EUR': '66000'});
+  await openSignedIn(account);
+  await tap('Bitcoin holding, €660.00, 0.01 BTC');
+  await screen.findByText('Return on €603.00');
+  expect(screen.getByText('€60,300.00')).toBeOnTheScreen();
+  expect(screen.getAllByText('+€57.00 (+9.45%)')).not.toHaveLength(0);
+  expect(screen.getAllByText('€3.00')).not.toHaveLength(0);
+  await sees(/^Buy 0\.01 BTC/);
+});
+
+test('hidden balances leave no amount on Home', async () => {
+  await openSignedIn({balances: {EUR: '400.00', BTC: '0.01'}});
+  await expectTotal('€1,000.00');
+  await tap('Hide balances');
+  await expectTotal('••••');
+  expect(screen.queryAllByText(/€|0\.01 BTC/)).toEqual([]);
+});
