@@ -1,5 +1,5 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {BackHandler} from 'react-native';
+import {BackHandler, Platform} from 'react-native';
 import {openApp, openSignedIn, phone, reopenApp, server} from './support';
 import {tap} from './support/trading';
 
@@ -8,8 +8,17 @@ const PASSWORD = 'a long enough password';
 
 const fill = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
-const flip = async (name, isOn) =>
-  fireEvent(await screen.findByRole('switch', {name}), 'valueChange', isOn);
+
+// Testing Library's role query knows only the iOS switch; Android's keeps its state in `on`.
+async function switchOn(label) {
+  fireEvent(await screen.findByLabelText(label), 'valueChange', true);
+  await waitFor(() =>
+    expect(screen.getByLabelText(label).props).toMatchObject({
+      accessibilityRole: 'switch',
+      [Platform.select({ios: 'value', android: 'on'})]: true,
+    }),
+  );
+}
 
 async function openFromAccount(row) {
   await tap(/Account/, 'tab');
@@ -85,8 +94,7 @@ describe('the biometric lock', () => {
   beforeEach(async () => {
     await openSignedIn({balances: {EUR: '123.45'}});
     await openFromAccount(/Settings/);
-    await flip('Biometric lock', true);
-    await screen.findByRole('switch', {name: 'Biometric lock', checked: true});
+    await switchOn('Biometric lock');
     await tap('Back');
     await tap(/Home/, 'tab');
     await waitFor(() => expect(balances()).not.toHaveLength(0));
