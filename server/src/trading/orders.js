@@ -1,3 +1,4 @@
+import {MAX as MAX_ID} from 'uuid';
 import {failedNews, filledNews} from './orderNews.js';
 import {orderOf} from './orderRows.js';
 import {tradePosting} from './tradePosting.js';
@@ -24,12 +25,12 @@ export function createOrders({
   /** Newest first, with one more than `limit` if there is a next page. */
   async function list(
     userId,
-    {asset = null, status = null, cursor = null, limit},
+    {asset = null, status = null, cursor = MAX_ID, limit},
   ) {
     const rows = await db.query(
       `SELECT * FROM orders
        WHERE user_id = $1 AND ($2::text IS NULL OR $2 = ANY(string_to_array(pair, '-')))
-         AND ($3::text IS NULL OR status = $3) AND ($4::uuid IS NULL OR id < $4)
+         AND ($3::text IS NULL OR status = $3) AND id < $4
        ORDER BY id DESC LIMIT $5`,
       [userId, asset, status, cursor, limit + 1],
     );
