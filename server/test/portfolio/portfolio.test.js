@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {randomBytes} from 'node:crypto';
 import {after, before, test} from 'node:test';
 import {DAY_MS} from '@exchange/core/candles';
 import {Decimal, sum} from '@exchange/core/money';
@@ -23,6 +24,14 @@ async function trade({api}, request) {
   });
   return api.post('/orders', {quoteToken: token});
 }
+
+const withdraw = ({api, password}, amount) =>
+  api.post('/withdrawals', {
+    asset: 'BTC',
+    amount,
+    address: 'bc1qw508d6qejxtdg4y5r3zarvary0c5xw7kv8f3t4',
+    password,
+  });
 
 before(async () => {
   server = await startServer();
@@ -69,12 +78,7 @@ test('small balances convert once for a key, and larger ones are refused', async
 
 test('a withdrawal is on the statement once it is sent, with its fee', async () => {
   const user = await server.createUser({balances: {BTC: '1'}});
-  const {id} = await user.api.post('/withdrawals', {
-    asset: 'BTC',
-    amount: '0.01',
-    address: 'bc1qw508d6qejxtdg4y5r3zarvary0c5xw7kv8f3t4',
-    password: user.password,
-  });
+  const {id} = await withdraw(user, '0.01');
   assert.equal((await statementOf(user)).length, 1);
   await server.ops.post(`/ops/withdrawals/${id}/release`, {
     txHash: 'ab'.repeat(32),
@@ -146,6 +150,52 @@ test('after any buys, sells and deposits, the statement, the profit and the tota
     assert.ok(profit.minus(gain).abs().lte('0.01'));
   };
   await fc.assert(fc.asyncProperty(steps, holds), {seed: 20270106, numRuns: 6});
+});
+
+test('after any coins in and out, the statement sums and the average cost agrees with a replay', async () => {
+  const steps = fc.array(
+    fc.record({
+      price: fc.integer({min: 40_000, max: 80_000}).map(String),
+      amount: fc.constantFrom('0.001', '0.01234567', '0.05'),
+      isIncoming: fc.boolean(),
+    }),
+    {minLength: 3, maxLength: 6},
+  );
+  const holds = async run => {
+    await holdPrices({'BTC-EUR': '60000'});
+    const user = await server.createUser({balances: {BTC: '1'}});
+    const {address} = await user.api.get('/deposit-addresses/BTC');
+    let held = Decimal(1);
+    let average = Decimal(60_000);
+    for (const {price, amount, isIncoming} of run) {
+      await holdPrices({'BTC-EUR': price});
+      const txHash = randomBytes(32).toString('hex');
+      if (isIncoming) {
+        await server.ops.post('/ops/transfers', {
+          asset: 'BTC',
+          address,
+          amount,
+          txHash,
+          status: 'confirmed',
+        });
+        average = average
+          .times(held)
+          .plus(Decimal(amount).times(price))
+          .div(held.plus(amount));
+        held = held.plus(amount);
+      } else {
+        const {id} = await withdraw(user, amount);
+        await server.ops.post(`/ops/withdrawals/${id}/release`, {txHash});
+        held = held.minus(amount);
+      }
+    }
+    const {balances} = await user.api.get('/portfolio');
+    const [{available, averageCost, realisedProfit}] = balances;
+    await assertStatementSums(user, balances);
+    assert.deepEqual([available, realisedProfit], [held.toFixed(), '0.00']);
+    assert.ok(average.minus(averageCost).abs().lt('1e-15'));
+  };
+  await fc.assert(fc.asyncProperty(steps, holds), {seed: 20270106, numRuns: 4});
 });
 
 test('the value chart shows what was held at each time', async () => {
