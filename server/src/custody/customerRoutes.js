@@ -2,6 +2,7 @@ import {MAX_PASSWORD_LENGTH} from '@exchange/core/accounts';
 import {MAX_ADDRESS_TEXT_LENGTH} from '@exchange/core/addresses';
 import {ALL_SYMBOLS, CRYPTO_SYMBOLS} from '@exchange/core/assets';
 import {PAYOUT_METHODS} from '@exchange/core/withdrawals';
+import {IDEMPOTENCY_HEADERS} from '../platform/idempotency.js';
 import {ApiError} from '../platform/errors.js';
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
 import {AMOUNT, nullable, object, text} from './schemas.js';
@@ -12,7 +13,7 @@ const PASSWORD = text(MAX_PASSWORD_LENGTH);
 const NEW_WITHDRAWAL = {
   summary:
     'Request a withdrawal, confirmed by password or by biometric signature',
-  headers: object({'idempotency-key': {...text(200), minLength: 1}}),
+  headers: IDEMPOTENCY_HEADERS,
   body: {
     ...object(
       {asset: {enum: ALL_SYMBOLS}, amount: AMOUNT},

@@ -1,19 +1,14 @@
 import {ALL_SYMBOLS, CURRENCIES} from '@exchange/core/assets';
 import {DECIMAL_PATTERN} from '@exchange/core/money';
 import {PROVIDER_METHODS} from '@exchange/core/pricing';
+import {IDEMPOTENCY_HEADERS} from '../platform/idempotency.js';
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
 import {depositOf} from './depositRows.js';
 import {createFiatDeposits} from './fiatDeposits.js';
 
 const NEW_DEPOSIT = {
   summary: 'Start a deposit by card or e-wallet',
-  headers: {
-    type: 'object',
-    required: ['idempotency-key'],
-    properties: {
-      'idempotency-key': {type: 'string', minLength: 1, maxLength: 200},
-    },
-  },
+  headers: IDEMPOTENCY_HEADERS,
   body: {
     type: 'object',
     required: ['asset', 'amount', 'method'],

@@ -1,6 +1,7 @@
 import {Readable} from 'node:stream';
 import {CRYPTO_SYMBOLS, CURRENCIES} from '@exchange/core/assets';
 import {CHART_RANGES} from '@exchange/core/candles';
+import {IDEMPOTENCY_HEADERS} from '../platform/idempotency.js';
 import {readPortfolio} from './current.js';
 import {statementCsv} from './statement.js';
 import {createSweeps} from './sweeps.js';
@@ -22,10 +23,7 @@ const HISTORY = {
 const STATEMENT = {querystring: object({from: TIME, to: TIME})};
 const SWEEP_PREVIEW = {querystring: object({currency: CURRENCY}, ['currency'])};
 const SWEEP = {
-  headers: object(
-    {'idempotency-key': {type: 'string', minLength: 1, maxLength: 200}},
-    ['idempotency-key'],
-  ),
+  headers: IDEMPOTENCY_HEADERS,
   body: object(
     {
       assets: {
