@@ -1,1 +1,4 @@
-export {TextInput as Input} from 'react-native';
+import {TextInput} from 'react-native';
+import {scaledText} from '../styles';
+
+export const Input = props => <TextInput {...scaledText(props)} />;

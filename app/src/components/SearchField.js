@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {TextInput, View} from 'react-native';
+import {View} from 'react-native';
 import {
   fonts,
   makeStyles,
@@ -11,6 +11,7 @@ import {
 } from '../styles';
 import {IconButton} from './Button';
 import {Icon} from './Icon';
+import {Input} from './Input';
 
 export function SearchField({
   value,
@@ -32,7 +33,7 @@ export function SearchField({
         style,
       ]}>
       <Icon name="magnify" color="muted" />
-      <TextInput
+      <Input
         role="searchbox"
         aria-label={placeholder}
         placeholder={placeholder}

@@ -1,16 +1,20 @@
 import {Text as NativeText} from 'react-native';
-import {fonts, type, useTheme} from '../styles';
+import {MODEST_TEXT_SCALE, fonts, scaledText, type, useTheme} from '../styles';
 
-const LARGE_VARIANTS = ['amount', 'total'];
+const LARGE_VARIANTS = ['amount', 'total', 'headline', 'key'];
 
-/** `color` names a theme colour; `heading` makes it one for screen readers. */
+/**
+ * `color` names a theme colour; `heading` makes it one for screen readers. Text
+ * follows the user's text size up to double; `modest` and large text grow less.
+ */
 export function Text({
   variant = 'body',
   color = 'text',
   weight,
   align,
   heading,
-  level,
+  level = 2,
+  modest = LARGE_VARIANTS.includes(variant),
   style,
   ...props
 }) {
@@ -18,16 +22,17 @@ export function Text({
   return (
     <NativeText
       role={heading ? 'heading' : undefined}
-      aria-level={heading ? (level ?? 2) : undefined}
-      // Text that is large already grows less, so that figures stay on screen.
-      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? 1.3 : 2}
-      style={[
-        type[variant],
-        {color: colors[color], textAlign: align},
-        weight && {fontFamily: fonts[weight]},
-        style,
-      ]}
-      {...props}
+      aria-level={heading ? level : undefined}
+      {...scaledText({
+        maxFontSizeMultiplier: modest ? MODEST_TEXT_SCALE : undefined,
+        style: [
+          type[variant],
+          {color: colors[color], textAlign: align},
+          weight && {fontFamily: fonts[weight]},
+          style,
+        ],
+        ...props,
+      })}
     />
   );
 }

@@ -1,3 +1,4 @@
 export {assetColor, discColor} from './colors';
-export {fonts, radius, size, space, type} from './metrics';
+export {MODEST_TEXT_SCALE, fonts, radius, size, space, type} from './metrics';
+export {scaledText, useTextScale} from './textScale';
 export {makeStyles, themes, useIsWide, useTheme} from './theme';

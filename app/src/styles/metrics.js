@@ -31,6 +31,10 @@ export const size = {
   wideFrom: 1024,
 };
 
+export const LARGEST_TEXT_SCALE = 2;
+/** For text that is large already, or that must leave room for what matters more. */
+export const MODEST_TEXT_SCALE = 1.3;
+
 export const fonts = {
   regular: 'SourceSans3-Regular',
   semibold: 'SourceSans3-Semibold',
