@@ -10,37 +10,51 @@ const bearerOf = ({headers}) =>
 
 const digest = text => createHash('sha256').update(text).digest();
 
+const accessOf = request =>
+  request.is404 ? 'public' : (request.routeOptions.config.access ?? 'user');
+
+function assertSignedIn({user}) {
+  if (!user) throw unauthenticated();
+}
+
 /** Enforces each route's `config.access`. A route that names none needs a sign-in. */
 export function guardRoutes(app, {settings}, {sessions, transport}) {
-  async function admitUser(request) {
-    const signIn = await sessions.authenticate(bearerOf(request));
-    if (!signIn) throw unauthenticated();
-    request.user = signIn.user;
-    request.sessionId = signIn.sessionId;
+  async function identify(request) {
+    const access = accessOf(request);
+    const token = bearerOf(request);
+    if (access === 'public' || !token) return;
+    if (access === 'ops') {
+      request.isStaff = timingSafeEqual(
+        digest(token),
+        digest(settings.opsToken),
+      );
+      return;
+    }
+    const signIn = await sessions.authenticate(token);
+    request.user = signIn?.user;
+    request.sessionId = signIn?.sessionId;
   }
 
   const guards = {
     public: transport.assertOwnOrigin,
-    user: admitUser,
-    async trader(request) {
-      await admitUser(request);
+    user: assertSignedIn,
+    trader(request) {
+      assertSignedIn(request);
       const problem = tradingProblem(request.user);
       if (problem) throw new ApiError(403, problem.code, problem.message);
     },
-    ops(request) {
-      const token = bearerOf(request);
-      if (
-        !token ||
-        !timingSafeEqual(digest(token), digest(settings.opsToken))
-      ) {
+    ops({isStaff}) {
+      if (!isStaff)
         throw unauthenticated('The operations token is missing or wrong.');
-      }
     },
   };
 
   app.decorateRequest('sessionId', null);
-  app.addHook('onRequest', async request => {
-    if (request.is404) return;
-    await guards[request.routeOptions.config.access ?? 'user'](request);
+  app.decorateRequest('isStaff', false);
+  // The rate limit runs between these two, so that it also counts those who are refused.
+  app.addHook('onRequest', identify);
+  app.addHook('preParsing', (request, reply, body, done) => {
+    guards[accessOf(request)](request);
+    done();
   });
 }

@@ -1,10 +1,14 @@
 import {createHmac, randomUUID, timingSafeEqual} from 'node:crypto';
+import {LRUCache} from 'lru-cache';
+import {batched} from '../platform/database/batched.js';
 import {USER_COLUMNS, findUser, userOf} from './users.js';
 
 const ACCESS_LIFETIME_S = 15 * 60;
 export const IDLE_LIFETIME_MS = 30 * 24 * 60 * 60_000;
 /** How long the last refresh token still works, for a lost reply or a second tab. */
 const GRACE_MS = 60_000;
+
+const MOST_TOKENS_REMEMBERED = 50_000;
 
 const REFRESH_TOKEN =
   /^(?<id>[\da-f-]{36})\.(?<generation>\d{1,9})\.[\w-]{43}$/;
@@ -32,9 +36,15 @@ export function createSessions({db, clock, bus, secrets}, jwt) {
     return {id: claim.id, generation: Number(claim.generation)};
   }
 
+  // A signature that was right stays right, so only expiry is judged each time.
+  const claimsByToken = new LRUCache({
+    max: MOST_TOKENS_REMEMBERED,
+    memoMethod: token => jwt.verify(token),
+  });
+
   function readAccessToken(token) {
     try {
-      const claims = jwt.verify(token);
+      const claims = claimsByToken.memo(token);
       return claims.exp * 1000 > clock.now() ? claims : undefined;
     } catch {
       return undefined;
@@ -107,14 +117,20 @@ export function createSessions({db, clock, bus, secrets}, jwt) {
     return claim && db.transaction(tx => work(tx, claim));
   };
 
+  const findUserOfSession = batched(async sessionIds => {
+    const rows = await db.query(
+      `SELECT session_id, ${USER_COLUMNS} FROM unnest($1::uuid[]) AS session_id
+       JOIN users ON users.id = (SELECT user_id FROM sessions WHERE id = session_id)`,
+      [sessionIds],
+    );
+    return sessionIds.map(id => rows.find(row => row.sessionId === id));
+  });
+
   /** Reads the database every time, so that a sign-out or a freeze holds at once. */
   async function authenticate(accessToken) {
     const claims = readAccessToken(accessToken);
     if (!claims) return undefined;
-    const row = await db.one(
-      `SELECT ${USER_COLUMNS} FROM users WHERE id = (SELECT user_id FROM sessions WHERE id = $1)`,
-      [claims.sid],
-    );
+    const row = await findUserOfSession(claims.sid);
     if (!row) return undefined;
     return {
       user: userOf(row),

@@ -2,7 +2,7 @@ import {INSUFFICIENT_BALANCE} from '@exchange/core/limits';
 import {ApiError} from '../platform/errors.js';
 import {audit} from './audit.js';
 import {balancesFrame} from './balanceRows.js';
-import {postingJson} from './postings.js';
+import {sqlPosting} from './postings.js';
 
 /** The double-entry books. Nothing else changes a balance. */
 export function setUpLedger(app, parts) {
@@ -12,7 +12,7 @@ export function setUpLedger(app, parts) {
   async function post(tx, posting) {
     const {changed} = await tx.one(
       'SELECT post_entries($1::text::jsonb) AS changed',
-      [postingJson(posting, new Date(clock.now()))],
+      [JSON.stringify(sqlPosting(posting, new Date(clock.now())))],
     );
     if (!changed) {
       const {code, message} = INSUFFICIENT_BALANCE;

@@ -32,16 +32,10 @@ function withFeeNoted(legs) {
  * amount}`; a customer's coin leg may add the `valueEur` and `feeEur` that it
  * counts for in cost, profit and fees paid. `priceEur` values those without.
  */
-export function postingJson({userId, type, reference, legs, priceEur}, at) {
+export function sqlPosting({userId, type, reference, legs, priceEur}, at) {
   legs.filter(isCustomers).forEach(assertWholeUnits);
   const moving = legs
     .filter(({amount}) => !Decimal(amount).isZero())
     .map(leg => valued(leg, priceEur));
-  return JSON.stringify({
-    userId,
-    type,
-    reference,
-    at,
-    legs: withFeeNoted(moving),
-  });
+  return {userId, type, reference, at, legs: withFeeNoted(moving)};
 }

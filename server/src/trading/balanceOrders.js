@@ -2,8 +2,9 @@ import {ACCOUNT_FROZEN, NOT_VERIFIED} from '@exchange/core/accounts';
 import {INSUFFICIENT_BALANCE} from '@exchange/core/limits';
 import {v7 as newId} from 'uuid';
 import {balancesFrame} from '../ledger/balanceRows.js';
-import {postingJson} from '../ledger/postings.js';
+import {sqlPosting} from '../ledger/postings.js';
 import {notificationOf} from '../notifications/rows.js';
+import {batched} from '../platform/database/batched.js';
 import {ApiError} from '../platform/errors.js';
 import {failedNews, filledNews} from './orderNews.js';
 import {orderOf} from './orderRows.js';
@@ -27,21 +28,29 @@ function endingsOf(quote) {
   };
 }
 
-/** Orders paid from a balance. Each is one SQL call, so the user's lock is never held across the network. */
+/** Orders paid from a balance. One SQL call places them, so a user's lock is never held across the network. */
 export function createBalanceOrders({db, clock, tellUser}, orders) {
+  const writeAll = requests =>
+    db.query('SELECT * FROM place_balance_orders($1::text::jsonb)', [
+      JSON.stringify(requests),
+    ]);
+  const writeWithOthers = batched(writeAll);
+
+  async function write(request) {
+    const result = await writeWithOthers(request);
+    return result.outcome === 'busy' ? (await writeAll([request]))[0] : result;
+  }
+
   async function place(quote, user) {
     const createdAt = new Date(clock.now());
     const endings = endingsOf(quote);
     const notificationId = newId();
-    const {outcome, changed} = await db.one(
-      'SELECT * FROM place_balance_order($1::text::jsonb, $2::text::jsonb, $3::text::jsonb, $4)',
-      [
-        JSON.stringify(quote),
-        postingJson(tradePosting(quote), createdAt),
-        JSON.stringify(endings),
-        notificationId,
-      ],
-    );
+    const {outcome, changed} = await write({
+      quote,
+      posting: sqlPosting(tradePosting(quote), createdAt),
+      endings,
+      notificationId,
+    });
     if (REFUSALS[outcome]) throw REFUSALS[outcome]();
     if (outcome === 'repeat') {
       return {order: await orders.find(db, user.id, quote.id), isNew: false};
@@ -74,7 +83,7 @@ export function createBalanceOrders({db, clock, tellUser}, orders) {
       {type: 'order', order},
       {type: 'notification', notification},
     ];
-    await Promise.all(frames.map(frame => tellUser(db, user.id, frame)));
+    for (const frame of frames) tellUser(db, user.id, frame);
     return {order, isNew: true};
   }
 

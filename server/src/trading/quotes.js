@@ -8,9 +8,18 @@ import {
 import {Decimal, fitsDecimals} from '@exchange/core/money';
 import {priceTrade} from '@exchange/core/pricing';
 import {v7 as newId} from 'uuid';
+import {batched} from '../platform/database/batched.js';
 import {ApiError} from '../platform/errors.js';
 import {inEuros} from './inEuros.js';
 import {createQuoteTokens} from './quoteTokens.js';
+
+const FUNDS_SUFFICE = `
+  SELECT (
+    SELECT available >= (need->>'amount')::numeric FROM balances
+    WHERE user_id = (need->>'userId')::uuid AND asset = need->>'asset'
+  ) AS suffice
+  FROM jsonb_array_elements($1::text::jsonb) WITH ORDINALITY AS needs(need, place)
+  ORDER BY place`;
 
 const invalid = (message, field) =>
   new ApiError(400, 'invalid_request', message, field);
@@ -40,14 +49,15 @@ function assertWellFormed(request) {
 export function createQuotes({db, clock, secrets, market, payments}) {
   const tokens = createQuoteTokens(secrets.key('quotes'));
 
+  const readFunds = batched(needs =>
+    db.query(FUNDS_SUFFICE, [JSON.stringify(needs)]),
+  );
+
   async function fundsProblem(userId, trade) {
     const needed = fundsNeeded(trade);
     if (!needed) return undefined;
-    const enough = await db.one(
-      'SELECT asset FROM balances WHERE user_id = $1 AND asset = $2 AND available >= $3',
-      [userId, needed.asset, needed.amount],
-    );
-    return enough ? undefined : INSUFFICIENT_BALANCE;
+    const {suffice} = await readFunds({userId, ...needed});
+    return suffice ? undefined : INSUFFICIENT_BALANCE;
   }
 
   /** Reserves nothing: funds and the card cap are checked again by the order. */

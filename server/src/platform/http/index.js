@@ -20,7 +20,7 @@ export async function createHttpServer(parts) {
   });
   addValidation(app);
   addRefusals(app);
-  await addSecurityHeaders(app);
+  addSecurityHeaders(app);
   await addLoadShedding(app);
   await app.register(swagger, {
     openapi: {
