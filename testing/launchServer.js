@@ -4,6 +4,7 @@ import {cp, mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {apiClient} from './apiClient.js';
+import {whenOrphaned} from './whenOrphaned.js';
 
 const SERVER_COMMAND = [
   process.execPath,
@@ -81,10 +82,12 @@ export async function launchServer(
     env,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const endWithParent = () => child.kill();
-  process.once('exit', endWithParent);
+  const callOff = whenOrphaned('kill -9 "$1"; rm -rf "$2"', [
+    child.pid,
+    folder,
+  ]);
   const exited = once(child, 'exit').finally(() => {
-    process.off('exit', endWithParent);
+    callOff();
     return removeFolder(folder);
   });
   const endWith = signal => async () => {

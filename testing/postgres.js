@@ -6,6 +6,7 @@ import path from 'node:path';
 import {promisify} from 'node:util';
 import {freePort} from './freePort.js';
 import {findProgram} from './programs.js';
+import {whenOrphaned} from './whenOrphaned.js';
 
 // Debian keeps the server's programs off PATH, in a folder for each version.
 const DEBIAN_HOME = '/usr/lib/postgresql';
@@ -45,6 +46,12 @@ export async function startPostgres(settings = {}) {
       ['--pgdata', folder, ...args],
       {...owner, cwd: folder},
     );
+
+  const callOff = whenOrphaned(
+    '"$1" stop --pgdata "$2" --wait --mode=immediate; rm -rf "$2"',
+    [path.join(programs, 'pg_ctl'), folder],
+    {...owner, cwd: folder},
+  );
 
   const port = await freePort();
   const configuration = {
@@ -88,6 +95,7 @@ export async function startPostgres(settings = {}) {
       if (existsSync(path.join(folder, 'postmaster.pid')))
         await cluster.crash();
       await rm(folder, {recursive: true});
+      callOff();
     },
   };
   await cluster.restart();

@@ -6,18 +6,13 @@ import {runBankTest} from './bankTest.js';
 const skip = !findPostgres() && 'PostgreSQL is not installed';
 
 describe('The bank test', {skip}, () => {
-  it('loses and doubles nothing while servers and the database crash', async t => {
-    const {counts, problems} = await runBankTest({
-      seed: 1,
-      faults: 3,
-      operations: 500,
-    });
-    t.diagnostic(JSON.stringify(counts));
+  it('loses and doubles nothing while servers and the database crash', async () => {
+    const problems = await runBankTest({seed: 1, faults: 3, operations: 1000});
     assert.deepEqual(problems, []);
   });
 
   it('fails when a repeated order is posted twice', async () => {
-    const {problems} = await runBankTest({
+    const problems = await runBankTest({
       seed: 1,
       faults: 0,
       operations: 200,

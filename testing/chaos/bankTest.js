@@ -1,18 +1,13 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {startCluster} from './cluster.js';
 import {createCustomer} from './customer.js';
+import {causeFaults} from './faults.js';
 import {createRandom} from './random.js';
 import {reconcile} from './reconcile.js';
+import {createTally} from './tally.js';
 
-const CUSTOMER_COUNT = 8;
-// Each customer is on two devices at once, so that their own requests race.
-const DEVICES = 2;
-const SETTLE_WITHIN_MS = 60_000;
-
-function createTally() {
-  const counts = {};
-  return {counts, add: name => (counts[name] = (counts[name] ?? 0) + 1)};
-}
+const CUSTOMERS_AT_ONCE = 16;
+const SETTLE_WITHIN_MS = 120_000;
 
 /** Makes a repeated order post again. The books still balance, so the audit alone misses it. */
 async function breakRepeatGuard(cluster) {
@@ -24,28 +19,22 @@ async function breakRepeatGuard(cluster) {
   await cluster.query(source.replace(guard, `${breach} ${guard}`));
 }
 
-async function causeFaults({cluster, random, tally}, count) {
-  for (let fault = 0; fault < count; fault++) {
-    await sleep(random.between(1000, 2500));
-    if (fault % 3 === 1) {
-      await cluster.crashDatabase();
-      tally.add('database crashes');
-    } else {
-      await cluster.killServer(random.pick(cluster.servers));
-      tally.add('servers killed');
-    }
-  }
-}
-
-/** Brings forward the servers' own questions about dropped reports, instead of waiting minutes. */
-async function awaitLostReports(cluster) {
+/** Brings forward the servers' own follow-up of dropped reports and cut payouts, which takes minutes. */
+async function awaitProvider(cluster) {
   const deadline = Date.now() + SETTLE_WITHIN_MS;
   while (Date.now() < deadline) {
     const unsettled = await cluster.query(
-      `update payments set next_query_at = now()
-       where next_query_at is not null and status in ('open', 'closed') and id::text in (
-         select reference from sandbox_skrill_transactions where report like '%&status=2&%')
-       returning id`,
+      `with payment as (
+         update payments set next_query_at = 'epoch'
+         where next_query_at is not null and status in ('open', 'closed') and id::text in (
+           select reference from sandbox_skrill_transactions where report like '%&status=2&%')
+         returning id),
+       lapsed as (update payouts set session_at = 'epoch' where status = 'pending'),
+       lapsed as (
+         update payouts set session_at = 'epoch' where status = 'pending' and session_at is not null),
+       payout as (
+         update withdrawals set payout_due_at = 'epoch' where payout_due_at is not null returning id)
+       table payment union all table payout`,
     );
     if (unsettled.length === 0) return;
     await sleep(250);
@@ -53,50 +42,45 @@ async function awaitLostReports(cluster) {
 }
 
 /**
- * Customers act until there have been at least `faults` faults and `operations` operations.
- * The seed fixes their choices, though not how the processes interleave.
+ * Customers act until there have been `faults` faults and at least `operations` operations.
+ * The seed fixes their choices, though not how the processes interleave. Resolves with the problems.
  */
 export async function runBankTest({
   seed,
   faults,
   operations,
   isGuardBroken = false,
+  tally = createTally(),
 }) {
   const cluster = await startCluster();
-  const tally = createTally();
   const actor = name => ({cluster, tally, random: createRandom(seed, name)});
+  const diaries = [];
+  const errors = [];
+  const isOver = () =>
+    errors.length > 0 ||
+    (tally.total('faults') >= faults &&
+      tally.total('operations') >= operations);
+
+  async function bringCustomers(seat) {
+    for (let turn = 0; !isOver(); turn++) {
+      const customer = await createCustomer(actor(`${seat}.${turn}`));
+      diaries.push(customer.diary);
+      await customer.act(isOver);
+    }
+  }
+
   try {
     if (isGuardBroken) await breakRepeatGuard(cluster);
-    const customers = await Promise.all(
-      Array.from({length: CUSTOMER_COUNT}, (_, index) =>
-        createCustomer(actor(index)),
-      ),
+    await Promise.all(
+      [
+        causeFaults(actor('faults'), {faults, operations, isOver}),
+        ...Array.from({length: CUSTOMERS_AT_ONCE}, (_, seat) =>
+          bringCustomers(seat),
+        ),
+      ].map(work => work.catch(error => errors.push(error.message))),
     );
-
-    const errors = [];
-    const noteError = error => errors.push(error.message);
-    let areFaultsOver = false;
-    const isOver = () =>
-      errors.length > 0 ||
-      (areFaultsOver && tally.counts.operations >= operations);
-    async function keepActing(customer) {
-      while (!isOver()) await customer.act().catch(noteError);
-    }
-    await Promise.all([
-      causeFaults(actor('faults'), faults)
-        .catch(noteError)
-        .then(() => (areFaultsOver = true)),
-      ...customers.flatMap(customer =>
-        Array.from({length: DEVICES}, () => keepActing(customer)),
-      ),
-    ]);
-
-    await awaitLostReports(cluster);
-    const diaries = customers.map(({diary}) => diary);
-    return {
-      counts: tally.counts,
-      problems: [...errors, ...(await reconcile(cluster, diaries))],
-    };
+    await awaitProvider(cluster);
+    return [...errors, ...(await reconcile(cluster, diaries))];
   } finally {
     await cluster.stop();
   }

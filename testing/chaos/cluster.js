@@ -32,14 +32,21 @@ export async function startCluster() {
     throw failure.reason;
   }
 
+  async function query(sql, values) {
+    const client = new pg.Client(postgres.url);
+    await client.connect();
+    return (await client.query(sql, values).finally(() => client.end())).rows;
+  }
+
   return {
     servers,
     stop,
-    async query(sql) {
-      const client = new pg.Client(postgres.url);
-      await client.connect();
-      return (await client.query(sql).finally(() => client.end())).rows;
-    },
+    query,
+    cutConnections: () =>
+      query(
+        `select pg_terminate_backend(pid) from pg_stat_activity
+         where backend_type = 'client backend' and pid <> pg_backend_pid()`,
+      ),
     async killServer(server) {
       servers.splice(servers.indexOf(server), 1);
       await server.kill();

@@ -85,15 +85,30 @@ function balanceProblems(diary, stored, rows) {
   });
 }
 
+/** Cash must have left the provider for exactly those withdrawals that are marked as sent. */
+async function payoutProblems(cluster) {
+  const rows = await cluster.query(
+    `select withdrawals.id, status from withdrawals
+     left join sandbox_skrill_transactions on reference = withdrawals.id::text
+     where method <> 'crypto' and (status = 'sent') <> (reference is not null)`,
+  );
+  return rows.map(
+    ({id, status}) =>
+      `withdrawals/${id} is ${status}, but the provider ${status === 'sent' ? 'never paid' : 'has paid'} it`,
+  );
+}
+
 /** Every difference between what customers were told and what the database holds. */
 export async function reconcile(cluster, diaries) {
-  const problems = [];
+  const problems = await payoutProblems(cluster);
   // Asking each server also shows that none has died or stayed cut off.
   for (const {ops} of cluster.servers)
     problems.push(...(await ops.get('/ops/audit')).problems);
   for (const diary of diaries) {
     const rowsOf = table =>
-      cluster.query(`select * from ${table} where user_id = '${diary.userId}'`);
+      cluster.query(`select * from ${table} where user_id = $1`, [
+        diary.userId,
+      ]);
     const stored = {};
     for (const kind of KINDS) {
       stored[kind] = new Map((await rowsOf(kind)).map(row => [row.id, row]));

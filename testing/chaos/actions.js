@@ -1,0 +1,133 @@
+import {randomBytes} from 'node:crypto';
+import {DELIVERIES} from '../../server/src/sandbox/skrill/reports.js';
+
+const PAIRS = ['BTC-EUR', 'ETH-EUR', 'BTC-GBP'];
+const METHODS = ['card', 'card', 'skrill'];
+// The example address of BIP 173.
+const BITCOIN_ADDRESS = 'bc1qw508d6qejxtdg4y5r3zarvary0c5xw7kv8f3t4';
+const TRADES_TO_EACH_OTHER_ACTION = 16;
+
+const newTxHash = () => randomBytes(32).toString('hex');
+
+/** What a customer may do next, each listed as often as it is likely. */
+export function createActions({random, tally, client, staff, password, diary}) {
+  function note(kind, operation, record) {
+    if (!record) return undefined;
+    diary[kind].set(record.id, record);
+    tally.add('operations', operation);
+    return record;
+  }
+
+  const cash = (low, high) =>
+    `${random.between(low, high)}.${random.between(10, 99)}`;
+  const someBitcoin = () => `0.001${random.between(1, 9)}`;
+  /** Picks one of the lists, and runs all its steps at the same moment. */
+  const race = choices => Promise.all(random.pick(choices).map(step => step()));
+
+  async function order(operation, terms) {
+    const quote = await client.post(
+      '/quotes',
+      {pair: random.pick(PAIRS), ...terms},
+      ['insufficient_balance', 'card_limit'],
+    );
+    if (!quote) return undefined;
+    const placed = await client.post('/orders', {quoteToken: quote.token}, [
+      'quote_expired',
+      'card_limit',
+      'too_many_pending',
+    ]);
+    return note('orders', operation, placed);
+  }
+
+  async function settle(reference, outcome) {
+    const delivery = random.pick(DELIVERIES);
+    await client.post('/sandbox/payments', {reference, outcome, delivery});
+    if (outcome === 'paid') diary.paid.add(reference);
+    tally.add('provider reports', delivery);
+  }
+
+  function finishCheckout(kind, {id}) {
+    const pay = () => settle(id, 'paid');
+    const decline = () => settle(id, 'declined');
+    const cancel = async () =>
+      note(
+        kind,
+        'cancellations',
+        await client.post(`/${kind}/${id}/cancel`, {}, ['not_cancellable']),
+      );
+    return race([[pay], [pay], [decline], [cancel], [pay, cancel]]);
+  }
+
+  const trade = () =>
+    order('orders from a balance', {
+      side: random.pick(['buy', 'sell']),
+      payMethod: 'balance',
+      fiatAmount: cash(20, 200),
+    });
+
+  async function buyThroughProvider() {
+    const placed = await order('orders by card or e-wallet', {
+      side: 'buy',
+      payMethod: random.pick(METHODS),
+      fiatAmount: cash(20, 60),
+    });
+    if (placed) await finishCheckout('orders', placed);
+  }
+
+  async function depositCash() {
+    const made = await client.post(
+      '/deposits',
+      {asset: 'EUR', amount: cash(20, 60), method: random.pick(METHODS)},
+      ['card_limit', 'too_many_pending'],
+    );
+    if (note('deposits', 'cash deposits', made))
+      await finishCheckout('deposits', made);
+  }
+
+  async function depositCoins() {
+    const {asset, address} = await client.get('/deposit-addresses/BTC');
+    const sent = {asset, address, amount: someBitcoin(), txHash: newTxHash()};
+    const report = status => () =>
+      staff.post('/ops/transfers', {...sent, status});
+    const [seen, confirmed] = [report('pending'), report('confirmed')];
+    const [{id}] = await race([[confirmed], [seen, confirmed]]);
+    note('deposits', 'coin deposits', {...sent, id, status: 'completed'});
+    diary.paid.add(id);
+  }
+
+  async function withdraw() {
+    const request = random.pick([
+      {asset: 'BTC', amount: someBitcoin(), address: BITCOIN_ADDRESS},
+      {asset: 'EUR', amount: cash(10, 40), method: 'skrill'},
+    ]);
+    const made = await client.post('/withdrawals', {...request, password}, [
+      'insufficient_balance',
+      'no_payout_wallet',
+    ]);
+    if (!note('withdrawals', 'withdrawals', made)) return;
+    const decide = (decision, body) => async () =>
+      note(
+        'withdrawals',
+        'releases and rejections',
+        await staff.post(`/ops/withdrawals/${made.id}/${decision}`, body, [
+          'already_decided',
+          'payout_started',
+        ]),
+      );
+    const release = decide(
+      'release',
+      made.asset === 'BTC' ? {txHash: newTxHash()} : {},
+    );
+    const reject = decide('reject', {reason: 'Refused by the bank test'});
+    await race([[release], [reject], [release, reject], []]);
+  }
+
+  return [
+    ...Array(TRADES_TO_EACH_OTHER_ACTION).fill(trade),
+    buyThroughProvider,
+    buyThroughProvider,
+    depositCash,
+    depositCoins,
+    withdraw,
+  ];
+}
