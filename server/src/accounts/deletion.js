@@ -1,6 +1,5 @@
-import {ACCOUNT_FROZEN} from '@exchange/core/accounts';
 import {ApiError} from '../platform/errors.js';
-import {lockUser} from './users.js';
+import {assertActive, lockUser} from './users.js';
 
 const ERASED_TABLES = [
   'alerts',
@@ -36,9 +35,7 @@ async function assertSettled(tx, userId) {
 
 /** Ends every sign-in and frees the address. The ledger's records stay. */
 export async function deleteAccount(tx, {userId, sessions, at}) {
-  const user = await lockUser(tx, userId);
-  if (user.frozen)
-    throw new ApiError(403, ACCOUNT_FROZEN.code, ACCOUNT_FROZEN.message);
+  assertActive(await lockUser(tx, userId));
   await assertSettled(tx, userId);
   // Losing the verification stops any trade or deposit that is waiting for this lock.
   await tx.query(

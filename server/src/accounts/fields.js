@@ -5,15 +5,13 @@ import {
   passwordProblem,
 } from '@exchange/core/accounts';
 import {ApiError} from '../platform/errors.js';
+import {object, text} from '../platform/schemas.js';
 
-export const TEXT = {type: 'string', maxLength: 1000};
+export const TEXT = text(1000);
 
 /** The schema of a body in which each of these texts is required. */
-export const bodyOf = (...required) => ({
-  type: 'object',
-  required,
-  properties: Object.fromEntries(required.map(name => [name, TEXT])),
-});
+export const bodyOf = (...required) =>
+  object(Object.fromEntries(required.map(name => [name, TEXT])));
 
 function checked(field, value, problemOf) {
   const problem = problemOf(value);

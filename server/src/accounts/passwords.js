@@ -48,18 +48,18 @@ export async function createPasswords({db}, throttle) {
       return account;
     });
 
-  const signInLimits = (email, ip) => ({
-    [`sign-in from ${ip} as ${email}`]: MOST_GUESSES,
+  const signInLimits = (email, network) => ({
+    [`sign-in from ${network} as ${email}`]: MOST_GUESSES,
     [`sign-in as ${email}`]: MOST_GUESSES_FROM_ANYWHERE,
   });
 
   return {
-    identify: ({email, password, ip}) =>
+    identify: ({email, password, network}) =>
       guess({
         column: 'email',
         value: email,
         password,
-        limits: signInLimits(email, ip),
+        limits: signInLimits(email, network),
       }),
 
     async check(userId, password) {
@@ -82,7 +82,7 @@ export async function createPasswords({db}, throttle) {
         passwordHash,
       ]),
 
-    forgiveGuesses: (email, ip) =>
-      throttle.forgive(Object.keys(signInLimits(email, ip))),
+    forgiveGuesses: (email, network) =>
+      throttle.forgive(Object.keys(signInLimits(email, network))),
   };
 }

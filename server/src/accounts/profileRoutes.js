@@ -2,6 +2,7 @@ import {NOTIFICATION_TYPES} from '@exchange/core/accounts';
 import {CRYPTO_SYMBOLS, CURRENCIES} from '@exchange/core/assets';
 import {ApiError} from '../platform/errors.js';
 import {ID_PARAMS} from '../platform/paging.js';
+import {object} from '../platform/schemas.js';
 import {deleteAccount} from './deletion.js';
 import {bodyOf} from './fields.js';
 
@@ -65,11 +66,7 @@ export function addProfileRoutes(
       schema: {
         summary: 'Freeze or unfreeze an account',
         params: ID_PARAMS,
-        body: {
-          type: 'object',
-          required: ['frozen'],
-          properties: {frozen: BOOLEAN},
-        },
+        body: object({frozen: BOOLEAN}),
       },
     },
     async ({params, body}) => {

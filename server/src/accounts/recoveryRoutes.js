@@ -1,5 +1,6 @@
 import {bodyOf, emailOf, newPasswordOf} from './fields.js';
 import {hashPassword} from './passwords.js';
+import {networkOf} from './throttle.js';
 import {lockUser} from './users.js';
 
 const MOST_LETTERS = 5;
@@ -68,7 +69,8 @@ export function addRecoveryRoutes(
         body: bodyOf('token', 'password'),
       },
     },
-    async ({body, ip}, reply) => {
+    async (request, reply) => {
+      const {body} = request;
       const userId = await emailLinks.ownerOf(body.token, 'reset-password');
       const passwordHash = await hashPassword(newPasswordOf(body));
       const {email} = await db.transaction(async tx => {
@@ -83,7 +85,7 @@ export function addRecoveryRoutes(
         });
         return user;
       });
-      await passwords.forgiveGuesses(email, ip);
+      await passwords.forgiveGuesses(email, networkOf(request));
       return reply.code(204).send();
     },
   );

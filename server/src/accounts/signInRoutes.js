@@ -1,8 +1,13 @@
+import {ApiError} from '../platform/errors.js';
+import {object} from '../platform/schemas.js';
 import {unauthenticated} from './access.js';
 import {TEXT, bodyOf, countryOf, emailOf, newPasswordOf} from './fields.js';
 import {hashPassword} from './passwords.js';
+import {networkOf} from './throttle.js';
 
-const REFRESH_BODY = {type: 'object', properties: {refreshToken: TEXT}};
+const MOST_TAKEN_ADDRESSES = 20;
+
+const REFRESH_BODY = object({}, {refreshToken: TEXT});
 
 const open = (summary, body) => ({
   config: {access: 'public'},
@@ -16,8 +21,27 @@ const open = (summary, body) => ({
 export function addSignInRoutes(
   app,
   {db},
-  {users, passwords, sessions, emailLinks, transport},
+  {users, passwords, sessions, emailLinks, transport, throttle},
 ) {
+  /**
+   * Signing in at once cannot hide that an address is taken, so each network may learn
+   * that of only a few. After those, taken and free addresses are refused alike.
+   */
+  async function signUp(tx, details, network) {
+    const revealed = `taken addresses revealed to ${network}`;
+    await throttle.assertRoom(tx, revealed, MOST_TAKEN_ADDRESSES);
+    const user = await users.add(tx, details);
+    if (user) {
+      await emailLinks.send(tx, user, 'confirm-email');
+      return sessions.start(tx, user.id);
+    }
+    const {attempts} = await throttle.add(
+      tx,
+      `${details.email} revealed to ${network}`,
+    );
+    if (attempts === 1) await throttle.add(tx, revealed);
+  }
+
   app.post(
     '/auth/signup',
     open(
@@ -28,11 +52,17 @@ export function addSignInRoutes(
       const email = emailOf(request.body);
       const country = countryOf(request.body);
       const passwordHash = await hashPassword(newPasswordOf(request.body));
-      const grant = await db.transaction(async tx => {
-        const user = await users.add(tx, {email, country, passwordHash});
-        await emailLinks.send(tx, user, 'confirm-email');
-        return sessions.start(tx, user.id);
-      });
+      const grant = await db.transaction(tx =>
+        signUp(tx, {email, country, passwordHash}, networkOf(request)),
+      );
+      if (!grant) {
+        throw new ApiError(
+          409,
+          'email_taken',
+          'This address already has an account. Sign in instead.',
+          'email',
+        );
+      }
       return transport.deliver(request, reply.code(201), grant);
     },
   );
@@ -41,11 +71,10 @@ export function addSignInRoutes(
     '/auth/login',
     open('Sign in', bodyOf('email', 'password')),
     async (request, reply) => {
-      const {body, ip} = request;
       const account = await passwords.identify({
-        email: emailOf(body),
-        password: body.password,
-        ip,
+        email: emailOf(request.body),
+        password: request.body.password,
+        network: networkOf(request),
       });
       const grant =
         account &&

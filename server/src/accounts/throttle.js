@@ -1,7 +1,11 @@
 import {createHmac} from 'node:crypto';
+import {normalizeIP} from '@fastify/rate-limit';
 import {ApiError} from '../platform/errors.js';
 
 const WINDOW_MS = 15 * 60_000;
+
+/** Where a request came from. One IPv6 customer has a whole /64 of addresses. */
+export const networkOf = request => normalizeIP(request.ip);
 
 /** Counts attempts in the database, so that restarts and other servers agree. */
 export function createThrottle({db, clock, secrets}) {
@@ -11,20 +15,25 @@ export function createThrottle({db, clock, secrets}) {
       .update(subject)
       .digest('base64url');
 
-  /** Counts one attempt, and refuses it if that makes more than `most`. */
-  async function count(subject, most) {
-    const now = clock.now();
-    const {attempts, resetsAt} = await db.one(
-      `INSERT INTO throttles AS t (key, attempts, resets_at) VALUES ($1, 1, $3)
+  /** Resolves with `{attempts, resetsAt}` once these attempts are added. */
+  const add = (source, subject, attempts = 1) =>
+    source.one(
+      `INSERT INTO throttles AS t (key, attempts, resets_at) VALUES ($1, $4, $3)
        ON CONFLICT (key) DO UPDATE SET
-         attempts = CASE WHEN t.resets_at > $2 THEN t.attempts + 1 ELSE 1 END,
+         attempts = CASE WHEN t.resets_at > $2 THEN t.attempts + $4 ELSE $4 END,
          resets_at = CASE WHEN t.resets_at > $2 THEN t.resets_at ELSE $3 END
        RETURNING attempts, resets_at`,
-      [keyOf(subject), new Date(now), new Date(now + WINDOW_MS)],
+      [
+        keyOf(subject),
+        new Date(clock.now()),
+        new Date(clock.now() + WINDOW_MS),
+        attempts,
+      ],
     );
-    if (attempts <= most) return;
-    const minutes = Math.ceil((resetsAt - now) / 60_000);
-    throw new ApiError(
+
+  function tooMany(resetsAt) {
+    const minutes = Math.max(1, Math.ceil((resetsAt - clock.now()) / 60_000));
+    return new ApiError(
       429,
       'rate_limited',
       `Too many attempts. Try again in ${minutes} ${minutes === 1 ? 'minute' : 'minutes'}.`,
@@ -32,11 +41,25 @@ export function createThrottle({db, clock, secrets}) {
   }
 
   return {
-    count,
+    add,
+
+    /** Counts one attempt, and refuses it if that makes more than `most`. */
+    async count(subject, most) {
+      const {attempts, resetsAt} = await add(db, subject);
+      if (attempts > most) throw tooMany(resetsAt);
+    },
+
+    /** Refuses if there have been `most` attempts. Others with this subject wait for `tx`. */
+    async assertRoom(tx, subject, most) {
+      const {attempts, resetsAt} = await add(tx, subject, 0);
+      if (attempts >= most) throw tooMany(resetsAt);
+    },
+
     forgive: subjects =>
       db.query('DELETE FROM throttles WHERE key = ANY($1::text[])', [
         subjects.map(keyOf),
       ]),
+
     prune: () =>
       db.query('DELETE FROM throttles WHERE resets_at < $1', [
         new Date(clock.now()),

@@ -1,4 +1,8 @@
-import {NOTIFICATION_TYPES} from '@exchange/core/accounts';
+import {
+  ACCOUNT_FROZEN,
+  NOTIFICATION_TYPES,
+  tradingProblem,
+} from '@exchange/core/accounts';
 import {v7 as newId} from 'uuid';
 import {ApiError} from '../platform/errors.js';
 
@@ -35,7 +39,27 @@ export const lockUser = (tx, id) =>
     id,
   ]);
 
+const forbidden = ({code, message}) => new ApiError(403, code, message);
+
+/** Ask again under the user's lock: a freeze or a deletion may land after a request is admitted. */
+export function assertActive(user) {
+  if (user.deletedAt)
+    throw new ApiError(
+      401,
+      'unauthenticated',
+      'This account has been deleted.',
+    );
+  if (user.frozen) throw forbidden(ACCOUNT_FROZEN);
+}
+
+export function assertMayTrade(user) {
+  assertActive(user);
+  const problem = tradingProblem(user);
+  if (problem) throw forbidden(problem);
+}
+
 export function createUsers({clock, tellUser}) {
+  /** Resolves with the user; or with nothing if the address already has an account. */
   async function add(tx, {email, passwordHash, country, kycStatus = 'none'}) {
     const row = await tx.one(
       `INSERT INTO users (id, email, password_hash, country, display_currency, kyc_status, created_at)
@@ -51,15 +75,7 @@ export function createUsers({clock, tellUser}) {
         new Date(clock.now()),
       ],
     );
-    if (!row) {
-      throw new ApiError(
-        409,
-        'email_taken',
-        'This address already has an account. Sign in instead.',
-        'email',
-      );
-    }
-    return userOf(row);
+    return row && userOf(row);
   }
 
   /** Resolves with the user, whose devices are told; or with nothing if there is none. */
