@@ -1,9 +1,10 @@
 import {formatFiat} from '@exchange/core/format';
 import {depositProblem} from '@exchange/core/limits';
-import {Decimal, fitsDecimals, negate} from '@exchange/core/money';
+import {Decimal, negate} from '@exchange/core/money';
 import {v7 as newId} from 'uuid';
 import {lockUser} from '../accounts/users.js';
 import {ApiError} from '../platform/errors.js';
+import {assertAmount} from '../platform/schemas.js';
 import {depositOf} from './depositRows.js';
 
 const DEPOSIT_WINDOW_MS = 30 * 60_000;
@@ -65,14 +66,7 @@ export function createFiatDeposits({
 
   async function create(userId, key, request) {
     const {asset, amount, method} = request;
-    if (Decimal(amount).isZero() || !fitsDecimals(amount, asset)) {
-      throw new ApiError(
-        400,
-        'invalid_request',
-        'Give an amount above zero, with at most 2 decimals.',
-        'amount',
-      );
-    }
+    assertAmount(request);
     const earlier = await repeatOf(db, userId, key, request);
     if (earlier) return earlier;
     const problem = depositProblem(request);

@@ -1,35 +1,31 @@
 import {ALL_SYMBOLS, CURRENCIES} from '@exchange/core/assets';
-import {DECIMAL_PATTERN} from '@exchange/core/money';
 import {PROVIDER_METHODS} from '@exchange/core/pricing';
 import {IDEMPOTENCY_HEADERS} from '../platform/idempotency.js';
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
+import {DECIMAL, object} from '../platform/schemas.js';
 import {depositOf} from './depositRows.js';
 import {createFiatDeposits} from './fiatDeposits.js';
 
 const NEW_DEPOSIT = {
   summary: 'Start a deposit by card or e-wallet',
   headers: IDEMPOTENCY_HEADERS,
-  body: {
-    type: 'object',
-    required: ['asset', 'amount', 'method'],
-    properties: {
-      asset: {enum: CURRENCIES},
-      amount: {type: 'string', pattern: DECIMAL_PATTERN},
-      method: {enum: PROVIDER_METHODS},
-    },
-  },
+  body: object({
+    asset: {enum: CURRENCIES},
+    amount: DECIMAL,
+    method: {enum: PROVIDER_METHODS},
+  }),
 };
 
 const DEPOSIT_LIST = {
   summary: 'List deposits of cash and coins',
-  querystring: {
-    type: 'object',
-    properties: {
+  querystring: object(
+    {},
+    {
       ...PAGE_QUERY,
       asset: {enum: ALL_SYMBOLS},
       status: {enum: ['pending', 'completed', 'failed']},
     },
-  },
+  ),
 };
 
 export function setUpFunding(app, parts) {

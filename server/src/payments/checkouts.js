@@ -1,21 +1,9 @@
-import {tradingProblem} from '@exchange/core/accounts';
+import {assertMayTrade} from '../accounts/users.js';
 import {ApiError} from '../platform/errors.js';
+import {PAYMENT_WATCH} from './followUp.js';
 import {SkrillError} from './skrill/client.js';
 
 export const REPORT_PATH = '/payments/skrill/reports';
-export const FIRST_QUERY_AFTER_MS = 15_000;
-
-/** Checked again under the user's lock, since a freeze or a deletion may land while Skrill is being called. */
-function assertMayPay(user) {
-  if (user.deletedAt)
-    throw new ApiError(
-      401,
-      'unauthenticated',
-      'This account has been deleted.',
-    );
-  const problem = tradingProblem(user);
-  if (problem) throw new ApiError(403, problem.code, problem.message);
-}
 
 /** Opening a payment, and finding where its user pays. */
 export function createCheckouts({clock, log, settings, skrill, cardCap}) {
@@ -35,7 +23,7 @@ export function createCheckouts({clock, log, settings, skrill, cardCap}) {
       return {...payment, sessionId};
     } catch (error) {
       if (!(error instanceof SkrillError)) throw error;
-      log.error({reason: error.message}, 'checkout could not be prepared');
+      log.error({reason: error.message}, 'A checkout could not be prepared');
       throw new ApiError(
         503,
         'payments_unavailable',
@@ -46,7 +34,7 @@ export function createCheckouts({clock, log, settings, skrill, cardCap}) {
 
   /** Stores a prepared payment. The caller holds the user's lock, which makes the cap hold. */
   async function open(tx, user, payment, windowMs) {
-    assertMayPay(user);
+    assertMayTrade(user);
     const {userId, id, purpose, method, amount, currency, sessionId} = payment;
     const cardEur = method === 'card' ? await cardCap.check(tx, payment) : null;
     const after = ms => new Date(clock.now() + ms);
@@ -65,7 +53,7 @@ export function createCheckouts({clock, log, settings, skrill, cardCap}) {
         sessionId,
         after(0),
         after(windowMs),
-        after(FIRST_QUERY_AFTER_MS),
+        after(PAYMENT_WATCH.shortestWaitMs),
       ],
     );
   }

@@ -1,34 +1,47 @@
-import {FIRST_QUERY_AFTER_MS} from './checkouts.js';
 import {SkrillError} from './skrill/client.js';
 
 const BATCH = 50;
-const GIVE_UP_AFTER_MS = 7 * 24 * 60 * 60_000;
+const DAY_MS = 24 * 60 * 60_000;
 const NOT_PAID_IN_TIME =
   'The payment did not arrive in time. If you did pay, the money will be added to your cash balance.';
 
+/** Closed payments are asked about too, since their page can still be paid. */
+export const PAYMENT_WATCH = {
+  statuses: ['open', 'closed'],
+  shortestWaitMs: 15_000,
+  forMs: 7 * DAY_MS,
+};
+
+/** Cardholders can dispute a payment for months. */
+export const CHARGEBACK_WATCH = {
+  statuses: ['paid', 'held'],
+  shortestWaitMs: DAY_MS,
+  forMs: 180 * DAY_MS,
+};
+
 /** What the server does about payments of which it hears nothing. */
 export function createFollowUp({db, clock, log, skrill, settlement}) {
+  const fromNow = ms => new Date(clock.now() + ms);
+
   async function expireOverdue() {
     const overdue = await db.query(
       `select id from payments where status = 'open' and expires_at <= $1 order by expires_at limit 1000`,
-      [new Date(clock.now())],
+      [fromNow(0)],
     );
     for (const {id} of overdue)
       await settlement.close(id, {reason: NOT_PAID_IN_TIME});
   }
 
-  /** Booking the next query claims this one. Each wait is half the payment's age. */
-  const claimDue = () =>
+  /** Booking the next query claims this one. Each wait is half the payment's age, up to a week. */
+  const claimDue = ({statuses, shortestWaitMs, forMs}) =>
     db.query(
-      `update payments set next_query_at =
-         case when created_at > $3 then greatest($2, $1::timestamptz + ($1::timestamptz - created_at) / 2) end
+      `update payments set next_query_at = case when created_at > $3 then
+         greatest($2, $1::timestamptz + least(($1::timestamptz - created_at) / 2, '7 days')) end
        where id in (
-         select id from payments where next_query_at <= $1
+         select id from payments where next_query_at <= $1 and status = any($4)
          order by next_query_at limit ${BATCH} for update skip locked)
        returning id`,
-      [0, FIRST_QUERY_AFTER_MS, -GIVE_UP_AFTER_MS].map(
-        ms => new Date(clock.now() + ms),
-      ),
+      [fromNow(0), fromNow(shortestWaitMs), fromNow(-forMs), statuses],
     );
 
   async function ask({id}) {
@@ -39,15 +52,18 @@ export function createFollowUp({db, clock, log, skrill, settlement}) {
       if (!(error instanceof SkrillError)) throw error;
       log.warn(
         {paymentId: id, reason: error.message},
-        'payment could not be queried',
+        'A payment could not be queried',
       );
     }
   }
 
-  /** Asks about closed payments too, since their page can still be paid. */
-  async function recoverLostReports() {
-    await Promise.all((await claimDue()).map(ask));
-  }
+  const askAbout = watch => async () => {
+    await Promise.all((await claimDue(watch)).map(ask));
+  };
 
-  return {expireOverdue, recoverLostReports};
+  return {
+    expireOverdue,
+    recoverLostReports: askAbout(PAYMENT_WATCH),
+    recoverLostChargebacks: askAbout(CHARGEBACK_WATCH),
+  };
 }

@@ -11,6 +11,7 @@ import {createSkrillClient} from './skrill/client.js';
 import {createSuspense} from './suspense.js';
 
 const FOLLOW_UP_EVERY_MS = 2_000;
+const CHARGEBACKS_EVERY_MS = 10_000;
 
 /** Money in and out through Skrill. Orders and deposits each add what a payment means to them to `purposes`. */
 export function setUpPayments(app, parts) {
@@ -21,6 +22,7 @@ export function setUpPayments(app, parts) {
   const chargebacks = createChargebacks({...parts, suspense});
   const settlement = createSettlement({
     ...parts,
+    cardCap,
     suspense,
     chargebacks,
     purposes,
@@ -36,6 +38,11 @@ export function setUpPayments(app, parts) {
     'recover-lost-reports',
     FOLLOW_UP_EVERY_MS,
     followUp.recoverLostReports,
+  );
+  parts.jobs.every(
+    'recover-lost-chargebacks',
+    CHARGEBACKS_EVERY_MS,
+    followUp.recoverLostChargebacks,
   );
 
   addReportRoute(app, {...parts, skrill, settlement});

@@ -1,12 +1,13 @@
 import {ApiError} from '../platform/errors.js';
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
+import {object} from '../platform/schemas.js';
 
 const OPS = {access: 'ops'};
 
 export function addOpsRoutes(app, {db, suspense}) {
   const listing = (summary, table, condition) => ({
     config: OPS,
-    schema: {summary, querystring: {type: 'object', properties: PAGE_QUERY}},
+    schema: {summary, querystring: object({}, PAGE_QUERY)},
     async handler({query: {cursor = null, limit}}) {
       const rows = await db.query(
         `select * from ${table} where ${condition} and ($1::uuid is null or id < $1)
@@ -37,14 +38,10 @@ export function addOpsRoutes(app, {db, suspense}) {
       schema: {
         summary: 'Record that held money was returned, or credit it to a user',
         params: ID_PARAMS,
-        body: {
-          type: 'object',
-          required: ['outcome'],
-          properties: {
-            outcome: {enum: ['returned', 'credited']},
-            userId: {type: 'string', format: 'uuid'},
-          },
-        },
+        body: object(
+          {outcome: {enum: ['returned', 'credited']}},
+          {userId: ID_PARAMS.properties.id},
+        ),
       },
     },
     ({params, body: {outcome, userId}}) => {

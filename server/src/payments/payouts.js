@@ -6,8 +6,8 @@ const SESSION_IS_DEAD_AFTER_MS = SESSION_LIFETIME_MS + 5 * 60_000;
 
 /**
  * Pays withdrawals to e-wallets, exactly once. A session is stored before its
- * transfer is asked for, and replaced only when it has lapsed and Skrill says
- * that it paid nothing. The id doubles as Skrill's own guard against a repeat.
+ * transfer is asked for, is used once, and is replaced only when it has lapsed and
+ * Skrill says that it paid nothing. The id doubles as Skrill's own guard against a repeat.
  */
 export function createPayouts({db, clock, log, skrill}) {
   const walletsOf = (source, userId) =>
@@ -26,8 +26,7 @@ export function createPayouts({db, clock, log, skrill}) {
   const start = (tx, {id, userId, method, amount, currency}) =>
     tx.query(
       `insert into payouts (user_id, id, method, amount, currency) values ($1, $2, $3, $4, $5)
-       on conflict (id) do update
-         set status = 'pending', session_id = null, transfers = 0, reason = null
+       on conflict (id) do update set status = 'pending', session_id = null, reason = null
          where payouts.status = 'refused'`,
       [userId, id, method, amount, currency],
     );
@@ -42,13 +41,13 @@ export function createPayouts({db, clock, log, skrill}) {
   const advance = (payout, changes, values) =>
     db.one(
       `update payouts set ${changes}
-       where id = $1 and status = 'pending' and session_id is not distinct from $2 and transfers = $3
+       where id = $1 and status = 'pending' and session_id is not distinct from $2
        returning *`,
-      [payout.id, payout.sessionId, payout.transfers, ...values],
+      [payout.id, payout.sessionId, ...values],
     );
 
   const refuse = (payout, reason) =>
-    advance(payout, `status = 'refused', reason = $4`, [reason]);
+    advance(payout, `status = 'refused', reason = $3`, [reason]);
 
   async function record(payout, {status, providerRef}) {
     if (status === 'failed') await refuse(payout, 'TRANSFER_FAILED');
@@ -59,45 +58,47 @@ export function createPayouts({db, clock, log, skrill}) {
     );
   }
 
-  async function withNewSession(payout) {
-    const wallet = await walletOf(db, payout.userId, payout.method);
-    try {
-      const sessionId = await skrill.preparePayout({
-        ...payout,
-        reference: payout.id,
-        wallet,
-      });
-      return await advance(
-        payout,
-        'session_id = $4, session_at = $5, transfers = 1',
-        [sessionId, new Date(clock.now())],
-      );
-    } catch (error) {
-      if (!(error instanceof PayoutRefused)) throw error;
-      await refuse(payout, error.message);
-    }
+  /** Records what Skrill knows of a payout. Returns whether it knows anything. */
+  async function catchUp(payout) {
+    const known = await skrill.findPayout(payout.id);
+    if (known) await record(payout, known);
+    return Boolean(known);
   }
 
-  async function transfer(payout) {
+  async function withNewSession(payout) {
+    const sessionId = await skrill.preparePayout({
+      ...payout,
+      reference: payout.id,
+      wallet: await walletOf(db, payout.userId, payout.method),
+    });
+    return advance(payout, 'session_id = $3, session_at = $4', [
+      sessionId,
+      new Date(clock.now()),
+    ]);
+  }
+
+  async function attempt(payout) {
+    let claimed;
     try {
-      await record(payout, await skrill.transfer(payout.sessionId));
+      claimed = await withNewSession(payout);
+      if (claimed)
+        await record(claimed, await skrill.transfer(claimed.sessionId));
     } catch (error) {
-      if (!(error instanceof PayoutRefused)) throw error;
-      // Refusing a repeat says nothing about the request before it.
-      if (payout.transfers === 1) await refuse(payout, error.message);
+      // Refusing a second attempt says nothing about the unanswered one before it.
+      if (payout.sessionId || !(error instanceof SkrillError)) throw error;
+      if (error instanceof PayoutRefused)
+        return refuse(claimed ?? payout, error.message);
+      // A database restored from a backup can have forgotten a transfer that Skrill made.
+      if (claimed || !(await catchUp(payout))) throw error;
     }
   }
 
   async function step(payout) {
-    const known = payout.sessionId && (await skrill.findPayout(payout.id));
-    if (known) return record(payout, known);
-    const hasSession =
-      payout.sessionId &&
-      clock.now() - payout.sessionAt < SESSION_IS_DEAD_AFTER_MS;
-    const claimed = hasSession
-      ? await advance(payout, 'transfers = transfers + 1', [])
-      : await withNewSession(payout);
-    if (claimed) await transfer(claimed);
+    if (payout.sessionId) {
+      if (await catchUp(payout)) return;
+      if (clock.now() - payout.sessionAt < SESSION_IS_DEAD_AFTER_MS) return;
+    }
+    await attempt(payout);
   }
 
   /**
@@ -110,7 +111,10 @@ export function createPayouts({db, clock, log, skrill}) {
       if (payout.status === 'pending') await step(payout);
     } catch (error) {
       if (!(error instanceof SkrillError)) throw error;
-      log.warn({payoutId: id, reason: error.message}, 'payout outcome unknown');
+      log.warn(
+        {payoutId: id, reason: error.message},
+        'A payout’s outcome is unknown',
+      );
     }
     const {status, providerRef, reason} = await find(db, id);
     return {status, providerRef, reason};

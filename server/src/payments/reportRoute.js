@@ -10,7 +10,7 @@ export function addReportRoute(app, {log, skrill, settlement}) {
   async function confirmed(report) {
     const queried = await skrill.findPayment(report).catch(error => {
       if (!(error instanceof SkrillError)) throw error;
-      log.error({reason: error.message}, 'report could not be confirmed');
+      log.error({reason: error.message}, 'A report could not be confirmed');
     });
     if (queried?.status === 'paid' || queried?.status === 'chargeback')
       return queried;

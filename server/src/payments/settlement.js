@@ -1,5 +1,6 @@
 import {validate as isUuid} from 'uuid';
 import {lockUser} from '../accounts/users.js';
+import {CHARGEBACK_WATCH} from './followUp.js';
 import {declineReason} from './skrill/declines.js';
 import {reasonToHold} from './verdict.js';
 
@@ -15,7 +16,14 @@ const TAKEN_BACK = 'The payment was taken back by your bank or wallet.';
  * `purposes` holds, for orders and for deposits, `paid(tx, payment, user)` and
  * `unpaid(tx, payment, {reason, isCancelled})`.
  */
-export function createSettlement({db, clock, suspense, chargebacks, purposes}) {
+export function createSettlement({
+  db,
+  clock,
+  cardCap,
+  suspense,
+  chargebacks,
+  purposes,
+}) {
   const find = (source, id) =>
     isUuid(id)
       ? source.one('select * from payments where id = $1', [id])
@@ -44,8 +52,14 @@ export function createSettlement({db, clock, suspense, chargebacks, purposes}) {
 
   const markArrived = (tx, payment, status, {providerRef}) =>
     tx.query(
-      `update payments set status = $2, provider_ref = $3, paid_at = $4, next_query_at = null where id = $1`,
-      [payment.id, status, providerRef, new Date(clock.now())],
+      `update payments set status = $2, provider_ref = $3, paid_at = $4, next_query_at = $5 where id = $1`,
+      [
+        payment.id,
+        status,
+        providerRef,
+        new Date(clock.now()),
+        new Date(clock.now() + CHARGEBACK_WATCH.shortestWaitMs),
+      ],
     );
 
   async function hold(tx, {payment, report, reason}) {
@@ -79,6 +93,9 @@ export function createSettlement({db, clock, suspense, chargebacks, purposes}) {
       return;
     const reason = reasonToHold({payment, user, report});
     if (reason) return hold(tx, {payment, report, reason});
+    const mayBeCard = payment.method !== 'card' && !report.method;
+    if (mayBeCard && !(await cardCap.countAsCard(tx, payment)))
+      return hold(tx, {payment, report, reason: 'unknown_method'});
     await markArrived(tx, payment, 'paid', report);
     await linkWallet(tx, payment, report);
     await purposes[payment.purpose].paid(tx, payment, user);

@@ -1,15 +1,21 @@
 import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
 import {apiClient} from '../../../testing/apiClient.js';
-import {MINUTE_MS, eventually, refusedWith} from './support.js';
+import {eventually} from '../../../testing/eventually.js';
+import {
+  MINUTE_MS,
+  account,
+  balances,
+  deposit,
+  passTime,
+  refusedWith,
+  server,
+  settle,
+} from './support.js';
 
-export const describeDeposits = (
-  current,
-  {balances, deposit, passTime, settle},
-) =>
+export const describeDeposits = () =>
   describe('a fiat deposit', () => {
     async function postWithKey(key, amount) {
-      const {server, account} = current();
       const reply = await fetch(`${server.url}/deposits`, {
         method: 'POST',
         headers: {
@@ -22,10 +28,10 @@ export const describeDeposits = (
       return reply.status;
     }
 
-    const payOnPage = ({payment}, account) =>
+    const payOnPage = ({payment}, card) =>
       fetch(new URL(`pay?sid=${payment.sessionId}`, payment.url), {
         method: 'POST',
-        body: new URLSearchParams({account}),
+        body: new URLSearchParams({account: card}),
         redirect: 'manual',
       });
 
@@ -35,24 +41,19 @@ export const describeDeposits = (
       );
       assert.deepEqual(statuses.sort(), [200, 200, 200, 201]);
       assert.equal(await postWithKey('key', '101'), 409);
-      assert.equal(
-        (await current().account.api.get('/deposits')).items.length,
-        1,
-      );
+      assert.equal((await account.api.get('/deposits')).items.length, 1);
     });
 
     test('keeps to its limits', async () => {
-      const {account} = current();
-      await refusedWith(deposit(account, '0.99'), 'below_minimum');
-      await refusedWith(deposit(account, '50000.01'), 'above_maximum');
+      await refusedWith(deposit('0.99'), 'below_minimum');
+      await refusedWith(deposit('50000.01'), 'above_maximum');
       for (const amount of ['0', '10.001', '1e3', '-5']) {
-        await refusedWith(deposit(account, amount), 'invalid_request');
+        await refusedWith(deposit(amount), 'invalid_request');
       }
     });
 
     test('is credited once if it is paid after being cancelled', async () => {
-      const {account} = current();
-      const made = await deposit(account, '12.5', 'neteller', 'GBP');
+      const made = await deposit('12.5', 'neteller', 'GBP');
       assert.equal(
         (await account.api.post(`/deposits/${made.id}/cancel`)).status,
         'failed',
@@ -62,12 +63,11 @@ export const describeDeposits = (
         (await account.api.get(`/deposits/${made.id}`)).status,
         'completed',
       );
-      assert.deepEqual(await balances(account), {GBP: '12.50'});
+      assert.deepEqual(await balances(), {GBP: '12.50'});
     });
 
     test('fails after 30 minutes, and a later payment still credits it once', async () => {
-      const {server, account} = current();
-      const made = await deposit(account, '20');
+      const made = await deposit('20');
       await passTime(30 * MINUTE_MS);
       const {accessToken} = await server.api.post('/auth/refresh', {
         refreshToken: account.refreshToken,
@@ -81,28 +81,26 @@ export const describeDeposits = (
     });
 
     test('is paid on the test page with a test card, and with no other number', async () => {
-      const {account} = current();
-      const made = await deposit(account, '100', 'card');
+      const made = await deposit('100', 'card');
       assert.doesNotMatch(
         await (await payOnPage(made, '4111111111111111')).text(),
         /4111/,
       );
-      assert.deepEqual(await balances(account), {});
+      assert.deepEqual(await balances(), {});
       const paid = await payOnPage(made, '4000-0012-3456-7890');
       assert.equal(
         paid.headers.get('location'),
         `/app/payment/deposits/${made.id}`,
       );
-      assert.deepEqual(await balances(account), {EUR: '100.00'});
+      assert.deepEqual(await balances(), {EUR: '100.00'});
     });
 
     test('is not stored while Skrill refuses checkouts', async t => {
-      const {server, account} = current();
       const {skrill} = server.parts.settings;
       const {checkoutUrl} = skrill;
       t.after(() => Object.assign(skrill, {checkoutUrl}));
       skrill.checkoutUrl = `${server.url}/sandbox/skrill/nowhere`;
-      await refusedWith(deposit(account, '100'), 'payments_unavailable');
+      await refusedWith(deposit('100'), 'payments_unavailable');
       assert.deepEqual((await account.api.get('/deposits')).items, []);
     });
   });

@@ -1,16 +1,16 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {describe, test} from 'node:test';
+import {account, deposit, server, settle} from './support.js';
 
-export const describePayouts = (current, {deposit, settle}) =>
+export const describePayouts = () =>
   describe('a payout', () => {
     const payFrom = async (method, payerEmail) =>
-      settle(await deposit(current().account, '100', method), 'paid', {
+      settle(await deposit('100', method), 'paid', {
         payerEmail,
       });
 
     async function start(method) {
-      const {server, account} = current();
       const {
         db,
         payments: {payouts},
@@ -26,6 +26,16 @@ export const describePayouts = (current, {deposit, settle}) =>
       return {
         drive: () => payouts.drive(id),
         hasStarted: () => payouts.hasStarted(db, id),
+        lapse: () =>
+          db.query(
+            `update payouts set session_at = session_at - interval '20 minutes' where id = $1`,
+            [id],
+          ),
+        forget: () =>
+          db.query(
+            `update payouts set status = 'pending', session_id = null, provider_ref = null where id = $1`,
+            [id],
+          ),
         recipients: async () =>
           (
             await db.query(
@@ -53,7 +63,6 @@ export const describePayouts = (current, {deposit, settle}) =>
       await payFrom('card', 'card@example.com');
       await payFrom('neteller', 'first@example.com');
       await payFrom('neteller', 'second@example.com');
-      const {server, account} = current();
       const wallets = await server.parts.payments.payouts.walletsOf(
         server.parts.db,
         account.user.id,
@@ -69,20 +78,49 @@ export const describePayouts = (current, {deposit, settle}) =>
       assert.deepEqual(await payout.recipients(), ['first@example.com']);
     });
 
-    for (const [lost, isExecuted, expected] of [
-      ['reply', true, 1],
-      ['request', false, 2],
-    ]) {
-      test(`whose ${lost} is lost stays locked, then is sent with ${expected} transfer call(s)`, async t => {
-        await payFrom('skrill', 'payer@example.com');
-        const payout = await start('skrill');
-        const transfers = breakFirstTransfer(t, {isExecuted});
-        assert.equal((await payout.drive()).status, 'pending');
-        assert.equal(await payout.hasStarted(), true);
-        assert.equal((await payout.drive()).status, 'sent');
-        assert.equal(transfers(), expected);
-      });
+    /** A payout whose first transfer got no answer. */
+    async function unanswered(t, {isExecuted}) {
+      await payFrom('skrill', 'payer@example.com');
+      const payout = await start('skrill');
+      const transfers = breakFirstTransfer(t, {isExecuted});
+      assert.equal((await payout.drive()).status, 'pending');
+      assert.equal(await payout.hasStarted(), true);
+      return {...payout, transfers};
     }
+
+    test('whose reply is lost is found by asking Skrill', async t => {
+      const payout = await unanswered(t, {isExecuted: true});
+      assert.equal((await payout.drive()).status, 'sent');
+      assert.equal(payout.transfers(), 1);
+    });
+
+    test('whose request is lost is tried again only once its session has lapsed', async t => {
+      const payout = await unanswered(t, {isExecuted: false});
+      assert.equal((await payout.drive()).status, 'pending');
+      assert.equal(payout.transfers(), 1);
+      await payout.lapse();
+      assert.equal((await payout.drive()).status, 'sent');
+      assert.equal(payout.transfers(), 2);
+    });
+
+    test('stays locked when a second attempt is refused, since the first may have paid', async t => {
+      const payout = await unanswered(t, {isExecuted: false});
+      await server.parts.db.query(
+        `update payout_wallets set email = 'closed@example.com' where user_id = $1`,
+        [account.user.id],
+      );
+      await payout.lapse();
+      assert.equal((await payout.drive()).status, 'pending');
+      assert.equal(await payout.hasStarted(), true);
+    });
+
+    test('that a restored database has forgotten is recognised, not paid again', async () => {
+      await payFrom('skrill', 'payer@example.com');
+      const payout = await start('skrill');
+      const sent = await payout.drive();
+      await payout.forget();
+      assert.deepEqual(await payout.drive(), sent);
+    });
 
     test('that Skrill refuses has not started', async () => {
       await payFrom('skrill', 'closed@example.com');

@@ -187,6 +187,7 @@ describe('the client', () => {
     assert.equal(sent.password, '5f4dcc3b5aa765d61d8327deb882cf99');
     for (reply of [
       '401\t\tCannot log in\n',
+      '403 Forbidden',
       '<html>Busy</html>',
       '200\t\tOK\n',
       '',
@@ -224,7 +225,7 @@ describe('the client', () => {
       'EXECUTION_PENDING',
       'GENERIC_ERROR',
     ].map(errorReply)) {
-      await assert.rejects(skrill.transfer('sid'), SkrillError);
+      await assert.rejects(skrill.transfer('sid'), {name: 'SkrillError'});
     }
     for (reply of [
       'Bad gateway',

@@ -1,94 +1,126 @@
 import assert from 'node:assert/strict';
-import {setTimeout as sleep} from 'node:timers/promises';
+import {after, afterEach, before, beforeEach} from 'node:test';
 import {STATUS_CODES, signatureOf} from '../../src/payments/skrill/protocol.js';
+import {startServer} from '../support/server.js';
 
 export const MINUTE_MS = 60_000;
+/** What €50 by card buys at the held price, and what it is if it buys nothing. */
+export const COINS = {BTC: '0.00080906'};
+export const CASH = {EUR: '50.00'};
 
-/** What the payment tests do again and again, on the server that `current()` gives. */
-export function paymentHelpers(current) {
-  const quote = (account, fiatAmount, payMethod = 'card', pair = 'BTC-EUR') =>
-    account.api.post('/quotes', {pair, side: 'buy', fiatAmount, payMethod});
+export let server;
+export let account;
 
-  const confirm = (account, {token}) =>
-    account.api.post('/orders', {quoteToken: token});
-
-  async function balances(account) {
-    const portfolio = await account.api.get('/portfolio');
-    return Object.fromEntries(
-      portfolio.balances
-        .filter(({available}) => Number(available) !== 0)
-        .map(({asset, available}) => [asset, available]),
-    );
-  }
-
-  /** Posts a report as only someone with the secret word could; resolves with the status. */
-  async function postReport({id}, {secretWord, ...changes} = {}) {
-    const {url, parts} = current();
-    const fields = {
-      merchant_id: parts.settings.skrill.merchantId,
-      transaction_id: id,
-      mb_transaction_id: '1',
-      mb_amount: '50',
-      mb_currency: 'EUR',
-      status: STATUS_CODES.paid,
-      ...changes,
-    };
-    const md5sig = signatureOf(
-      fields,
-      secretWord ?? parts.settings.skrill.secretWord,
-    );
-    const reply = await fetch(`${url}/payments/skrill/reports`, {
-      method: 'POST',
-      body: new URLSearchParams({...fields, md5sig}),
-    });
-    return reply.status;
-  }
-
-  const holdPrice = price =>
-    current().api.post('/sandbox/market', {
-      mode: 'held',
-      prices: {'BTC-EUR': price},
-    });
-
-  return {
-    quote,
-    confirm,
-    balances,
-    postReport,
-    buy: async (account, ...terms) =>
-      confirm(account, await quote(account, ...terms)),
-    deposit: (account, amount, method = 'skrill', asset = 'EUR') =>
-      account.api.post('/deposits', {asset, amount, method}),
-    settle: ({id}, outcome = 'paid', more = {}) =>
-      current().api.post('/sandbox/payments', {
-        reference: id,
-        outcome,
-        ...more,
-      }),
-    holdPrice,
-    /** Moves the server's clock, keeps prices fresh, and runs what has come due. */
-    async passTime(ms) {
-      const {clock, payments} = current().parts;
-      clock.advance(ms);
-      await holdPrice('60000');
-      await payments.recoverLostReports();
-      await payments.expireOverdue();
-    },
-    assertBooksBalance: async () =>
-      assert.deepEqual((await current().ops.get('/ops/audit')).problems, []),
-  };
+export async function newAccount() {
+  account = await server.createUser();
 }
+
+/** One server for all the cases. Each gets a new account, and must leave the books balanced. */
+export function shareServer() {
+  before(async () => {
+    server = await startServer();
+  });
+  after(() => server.stop());
+  beforeEach(async () => {
+    await holdPrice('60000');
+    await newAccount();
+  });
+  afterEach(async () =>
+    assert.deepEqual((await server.ops.get('/ops/audit')).problems, []),
+  );
+}
+
+export const holdPrice = price =>
+  server.api.post('/sandbox/market', {
+    mode: 'held',
+    prices: {'BTC-EUR': price},
+  });
+
+export const quote = (fiatAmount, payMethod = 'card') =>
+  account.api.post('/quotes', {
+    pair: 'BTC-EUR',
+    side: 'buy',
+    fiatAmount,
+    payMethod,
+  });
+export const confirm = ({token}) =>
+  account.api.post('/orders', {quoteToken: token});
+export const buy = async (...terms) => confirm(await quote(...terms));
+export const cancel = ({id}) => account.api.post(`/orders/${id}/cancel`);
+export const orderOf = ({id}) => account.api.get(`/orders/${id}`);
+export const deposit = (amount, method = 'skrill', asset = 'EUR') =>
+  account.api.post('/deposits', {asset, amount, method});
+export const cardLeft = async () =>
+  (await account.api.get('/card-allowance')).remaining;
+
+export const settle = ({id}, outcome = 'paid', more = {}) =>
+  server.api.post('/sandbox/payments', {reference: id, outcome, ...more});
+
+/** The account's rows in one of operations' lists. */
+export const mine = async path =>
+  (await server.ops.get(path)).items.filter(
+    ({userId}) => userId === account.user.id,
+  );
+
+export const heldFor = async () =>
+  (await mine('/ops/suspense')).map(({reason}) => reason);
+
+export async function balances({api} = account) {
+  const portfolio = await api.get('/portfolio');
+  return Object.fromEntries(
+    portfolio.balances
+      .filter(({available}) => Number(available) !== 0)
+      .map(({asset, available}) => [asset, available]),
+  );
+}
+
+export async function assertOutcome(order, status, held) {
+  assert.equal((await orderOf(order)).status, status);
+  assert.deepEqual(await balances(), held);
+}
+
+/** Posts a report as only someone with the secret word could; resolves with the status. */
+export async function postReport({id}, {secretWord, ...changes} = {}) {
+  const {url, parts} = server;
+  const fields = {
+    merchant_id: parts.settings.skrill.merchantId,
+    transaction_id: id,
+    mb_transaction_id: '1',
+    mb_amount: '50',
+    mb_currency: 'EUR',
+    status: STATUS_CODES.paid,
+    ...changes,
+  };
+  const md5sig = signatureOf(
+    fields,
+    secretWord ?? parts.settings.skrill.secretWord,
+  );
+  const reply = await fetch(`${url}/payments/skrill/reports`, {
+    method: 'POST',
+    body: new URLSearchParams({...fields, md5sig}),
+  });
+  return reply.status;
+}
+
+/** Moves the server's clock, keeps prices fresh, and runs what has come due. */
+export async function passTime(ms) {
+  const {clock, payments} = server.parts;
+  clock.advance(ms);
+  await holdPrice('60000');
+  await payments.recoverLostReports();
+  await payments.expireOverdue();
+}
+
+/** Makes the account's payments older. Moving the clock this far would end its sign-in. */
+export const agePayments = interval =>
+  server.parts.db.query(
+    `update payments set created_at = created_at - $2::interval, paid_at = paid_at - $2::interval,
+       next_query_at = next_query_at - $2::interval
+     where user_id = $1`,
+    [account.user.id, interval],
+  );
+
+export const times = (count, call) => Array.from({length: count}, call);
 
 export const refusedWith = (call, code) =>
   assert.rejects(call, new RegExp(code));
-
-/** Waits for an assertion to hold: a job may have claimed the work, and still be doing it. */
-export async function eventually(assertion, triesLeft = 300) {
-  try {
-    await assertion();
-  } catch (error) {
-    if (triesLeft === 0) throw error;
-    await sleep(50);
-    await eventually(assertion, triesLeft - 1);
-  }
-}

@@ -7,7 +7,7 @@ import {test} from 'node:test';
 import {SMTPServer} from 'smtp-server';
 import {apiClient} from '../../../testing/apiClient.js';
 import {passport, selfie, submit} from '../identity/forms.js';
-import {eventually} from '../payments/support.js';
+import {eventually} from '../../../testing/eventually.js';
 import {startServer} from '../support/server.js';
 
 const skip = !process.env.TEST_DATABASE_URL && 'Live mode needs PostgreSQL';

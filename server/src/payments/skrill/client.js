@@ -7,7 +7,8 @@ import {readQueriedReport, readSignedReport} from './report.js';
 const TIMEOUT_MS = 10_000;
 const SESSION_ID = /^\w{32}$/;
 const QUERY_REPLY = /^\s*(\d{3})[^\n]*\n?(.*)/;
-const TRANSACTION_NOT_FOUND = '403';
+// The code alone will not do: a firewall's "403 Forbidden" says nothing about the transaction.
+const TRANSACTION_NOT_FOUND = /^\s*403\b.*not found/i;
 
 /**
  * Errors that prove a transfer did not happen. Skrill's list is partial, so any
@@ -18,13 +19,13 @@ const DEFINITE_REFUSAL =
 
 const xml = new XMLParser({parseTagValue: false, processEntities: false});
 
-/** Skrill gave no usable answer, so nothing is known about what it did. */
+/** A call did not succeed. Unless it is a `PayoutRefused`, nothing is known about what Skrill did. */
 export class SkrillError extends Error {
   name = 'SkrillError';
 }
 
 /** Skrill said no to a payout, and no money moved. The message is Skrill's code. */
-export class PayoutRefused extends Error {
+export class PayoutRefused extends SkrillError {
   name = 'PayoutRefused';
 }
 
@@ -96,7 +97,7 @@ export function createSkrillClient(settings) {
     });
     const [, code, form] = QUERY_REPLY.exec(reply) ?? [];
     if (code === '200') return form.trim();
-    if (code === TRANSACTION_NOT_FOUND) return undefined;
+    if (TRANSACTION_NOT_FOUND.test(reply)) return undefined;
     throw new SkrillError(
       `The query interface answered ${code ?? 'without a code'}`,
     );

@@ -1,0 +1,76 @@
+import assert from 'node:assert/strict';
+import {describe, test} from 'node:test';
+import {eventually} from '../../../testing/eventually.js';
+import {
+  COINS,
+  account,
+  agePayments,
+  assertOutcome,
+  buy,
+  deposit,
+  mine,
+  refusedWith,
+  server,
+  settle,
+} from './support.js';
+
+export const describeChargebacks = () =>
+  describe('a chargeback', () => {
+    const losses = async () =>
+      (await mine('/ops/chargebacks')).map(({isLoss}) => isLoss);
+
+    test('is a loss, listed once, and freezes the user', async () => {
+      const order = await buy('50');
+      await settle(order);
+      await settle(order, 'chargeback', {delivery: 'repeated'});
+      assert.deepEqual(await losses(), [true]);
+      await assertOutcome(order, 'filled', COINS);
+      await refusedWith(deposit('10'), 'account_frozen');
+    });
+
+    test('whose report is lost is found by asking Skrill, months later', async () => {
+      const order = await buy('50');
+      await settle(order);
+      const askAfter = async interval => {
+        await agePayments(interval);
+        await server.parts.payments.recoverLostChargebacks();
+      };
+      await askAfter('150 days');
+      await settle(order, 'chargeback', {delivery: 'dropped'});
+      await askAfter('7 days');
+      await eventually(async () => assert.deepEqual(await losses(), [true]));
+      assert.equal((await account.api.get('/me')).frozen, true);
+    });
+
+    test('is no longer asked about after 180 days', async () => {
+      const order = await buy('50');
+      await settle(order);
+      await agePayments('180 days');
+      await server.parts.payments.recoverLostChargebacks();
+      await eventually(async () =>
+        assert.deepEqual(
+          await server.parts.db.one(
+            'select status, next_query_at from payments where id = $1',
+            [order.id],
+          ),
+          {status: 'paid', nextQueryAt: null},
+        ),
+      );
+    });
+
+    test('that overtakes its payment leaves nothing to credit', async () => {
+      const order = await buy('50');
+      await settle(order, 'chargeback');
+      await settle(order);
+      assert.deepEqual(await losses(), [false]);
+      await assertOutcome(order, 'failed', {});
+    });
+
+    test('of held money takes it out of suspense', async () => {
+      const order = await buy('50');
+      await settle(order, 'paid', {amount: '40'});
+      await settle(order, 'chargeback', {amount: '40'});
+      assert.deepEqual(await losses(), [false]);
+      assert.deepEqual(await mine('/ops/suspense'), []);
+    });
+  });
