@@ -3,6 +3,8 @@ import {XMLParser} from 'fast-xml-parser';
 
 const TIMEOUT_MS = 15_000;
 const REFRESH_AFTER_MS = 3_600_000;
+// Frankfurt's day starts before UTC's, and clocks differ.
+const MOST_AHEAD_MS = 24 * 3_600_000;
 const DATE = /^\d{4}-\d\d-\d\d$/;
 const DECIMAL = new RegExp(DECIMAL_PATTERN);
 
@@ -42,7 +44,13 @@ export function createRateRefresher({url, clock, storeRates}) {
   let fetchedAtMs = -Infinity;
   return async () => {
     if (clock.now() - fetchedAtMs < REFRESH_AFTER_MS) return;
-    await storeRates(await fetchEcbRates(url));
+    const rates = await fetchEcbRates(url);
+    // The latest date wins, so a rate from the future would hide every real one until then.
+    const early = rates.find(
+      ({date}) => Date.parse(date) > clock.now() + MOST_AHEAD_MS,
+    );
+    if (early) throw new Error(`The ECB file has a rate for ${early.date}`);
+    await storeRates(rates);
     fetchedAtMs = clock.now();
   };
 }
