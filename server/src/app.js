@@ -11,7 +11,6 @@ import {setUpActionLog} from './operations/actionLog.js';
 import {setUpMetrics} from './operations/metrics.js';
 import {setUpPayments} from './payments/index.js';
 import {createHttpServer} from './platform/http/index.js';
-import {addRateLimit} from './platform/http/protections.js';
 import {setUpPortfolio} from './portfolio/index.js';
 import {setUpSupport} from './support/index.js';
 import {setUpTrading} from './trading/index.js';
@@ -19,7 +18,6 @@ import {setUpTrading} from './trading/index.js';
 /** Builds the exchange. A feature may use the `parts` that those above it have added. */
 export async function buildApp(parts) {
   const app = await createHttpServer(parts);
-  await addRateLimit(app, parts);
   setUpActionLog(app, parts);
   setUpMetrics(app, parts);
   parts.accounts = await setUpAccounts(app, parts);

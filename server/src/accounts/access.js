@@ -54,7 +54,9 @@ export function guardRoutes(app, {settings}, {sessions, transport}) {
   // The rate limit runs between these two, so that it also counts those who are refused.
   app.addHook('onRequest', identify);
   app.addHook('preParsing', (request, reply, body, done) => {
-    guards[accessOf(request)](request);
+    const access = accessOf(request);
+    if (access !== 'public') reply.header('cache-control', 'no-store');
+    guards[access](request);
     done();
   });
 }

@@ -119,9 +119,11 @@ export function createSessions({db, clock, bus, secrets}, jwt) {
 
   const findUserOfSession = batched(async sessionIds => {
     const rows = await db.query(
-      `SELECT session_id, ${USER_COLUMNS} FROM unnest($1::uuid[]) AS session_id
-       JOIN users ON users.id = (SELECT user_id FROM sessions WHERE id = session_id)`,
-      [sessionIds],
+      `SELECT session_id, account.* FROM json_array_elements_text($1::text::json) AS session_id, LATERAL (
+         SELECT ${USER_COLUMNS} FROM users
+         WHERE id = (SELECT user_id FROM sessions WHERE id = session_id::uuid) LIMIT 1
+       ) AS account`,
+      [JSON.stringify(sessionIds)],
     );
     return sessionIds.map(id => rows.find(row => row.sessionId === id));
   });

@@ -23,7 +23,7 @@ function withFeeNoted(legs) {
   const payer =
     customers.find(({asset}) => asset === fee.asset) ?? customers[0];
   return legs.map(leg =>
-    leg === payer ? {...leg, fee: fee.amount, feeAsset: fee.asset} : leg,
+    leg === payer ? {fee: fee.amount, feeAsset: fee.asset, ...leg} : leg,
   );
 }
 

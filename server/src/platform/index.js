@@ -1,22 +1,16 @@
-import {pino} from 'pino';
 import {createBus} from './bus.js';
 import {createClock} from './clock.js';
 import {openDatabase} from './database/index.js';
 import {createJobs} from './jobs.js';
+import {createLog} from './log.js';
 import {createMail} from './mail.js';
 import {openSecrets} from './secrets.js';
 
 const VACUUM_EVERY_MS = 10 * 60_000;
 
-// Queries, headers and the database's error details can hold personal data.
-const serializers = {
-  req: ({method, routeOptions}) => ({method, route: routeOptions.url}),
-  err: ({name, code, message, stack}) => ({name, code, message, stack}),
-};
-
 /** The parts that every feature builds on. */
 export async function openPlatform(settings) {
-  const log = pino({level: settings.logLevel, serializers});
+  const log = createLog(settings);
   const db = await openDatabase({settings, log});
   const clock = createClock();
   const jobs = createJobs({log});

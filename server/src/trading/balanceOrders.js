@@ -42,7 +42,7 @@ export function createBalanceOrders({db, clock, tellUser}, orders) {
   }
 
   async function place(quote, user) {
-    const createdAt = new Date(clock.now());
+    const createdAt = new Date(clock.now()).toISOString();
     const endings = endingsOf(quote);
     const notificationId = newId();
     const {outcome, changed} = await write({
@@ -58,12 +58,12 @@ export function createBalanceOrders({db, clock, tellUser}, orders) {
 
     const {failReason, title, body} = endings[outcome];
     const order = orderOf({
-      ...quote,
       avgPrice: quote.price,
       status: outcome,
       failReason,
       createdAt,
       filledAt: outcome === 'filled' ? createdAt : null,
+      ...quote,
     });
     const notification = notificationOf(
       {

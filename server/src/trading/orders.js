@@ -1,7 +1,11 @@
+import {PAIRS} from '@exchange/core/assets';
 import {MAX as MAX_ID} from 'uuid';
 import {failedNews, filledNews} from './orderNews.js';
 import {orderOf} from './orderRows.js';
 import {tradePosting} from './tradePosting.js';
+
+const pairsWith = asset =>
+  PAIRS.filter(pair => pair.split('-').includes(asset));
 
 /** Reads orders, and keeps the books of those that wait for a payment. */
 export function createOrders({
@@ -29,10 +33,10 @@ export function createOrders({
   ) {
     const rows = await db.query(
       `SELECT * FROM orders
-       WHERE user_id = $1 AND ($2::text IS NULL OR $2 = ANY(string_to_array(pair, '-')))
+       WHERE user_id = $1 AND ($2::text[] IS NULL OR pair = ANY($2))
          AND ($3::text IS NULL OR status = $3) AND id < $4
        ORDER BY id DESC LIMIT $5`,
-      [userId, asset, status, cursor, limit + 1],
+      [userId, asset && pairsWith(asset), status, cursor, limit + 1],
     );
     return payments.attach(db, rows.map(orderOf));
   }

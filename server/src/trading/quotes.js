@@ -1,15 +1,15 @@
-import {decimalsOf, splitPair} from '@exchange/core/assets';
+import {splitPair} from '@exchange/core/assets';
 import {
   INSUFFICIENT_BALANCE,
   QUOTE_LIFETIME_MS,
   fundsNeeded,
   orderProblem,
 } from '@exchange/core/limits';
-import {Decimal, fitsDecimals} from '@exchange/core/money';
 import {priceTrade} from '@exchange/core/pricing';
 import {v7 as newId} from 'uuid';
 import {batched} from '../platform/database/batched.js';
 import {ApiError} from '../platform/errors.js';
+import {assertAmount} from '../platform/schemas.js';
 import {inEuros} from './inEuros.js';
 import {createQuoteTokens} from './quoteTokens.js';
 
@@ -35,12 +35,7 @@ function assertWellFormed(request) {
   const field = amountFieldOf(request);
   const {asset, currency} = splitPair(pair);
   const unit = field === 'amount' ? asset : currency;
-  if (Decimal(request[field]).isZero() || !fitsDecimals(request[field], unit)) {
-    throw invalid(
-      `Give an amount above zero, with at most ${decimalsOf(unit)} decimals.`,
-      field,
-    );
-  }
+  assertAmount({asset: unit, amount: request[field]}, field);
   if (side === 'sell' && payMethod !== 'balance') {
     throw invalid('A sale is paid into your cash balance.', 'payMethod');
   }
@@ -66,15 +61,19 @@ export function createQuotes({db, clock, secrets, market, payments}) {
     const {pair, side, payMethod, amount, fiatAmount} = request;
     const {asset, currency} = splitPair(pair);
     market.assertTradable(asset);
-    const expiresAt = new Date(clock.now() + QUOTE_LIFETIME_MS);
+    const expiresAt = new Date(clock.now() + QUOTE_LIFETIME_MS).toISOString();
     const price = market.freshPrice(pair);
-    const terms = {pair, side, payMethod};
-    const trade = {
-      ...terms,
-      ...priceTrade({...terms, price, amount, fiatAmount}),
+    const quote = {
+      id: newId(),
+      userId,
+      pair,
+      side,
+      payMethod,
+      expiresAt,
+      ...priceTrade({pair, side, payMethod, price, amount, fiatAmount}),
     };
 
-    const problem = orderProblem(trade) ?? (await fundsProblem(userId, trade));
+    const problem = orderProblem(quote) ?? (await fundsProblem(userId, quote));
     if (problem) {
       throw new ApiError(
         422,
@@ -84,20 +83,14 @@ export function createQuotes({db, clock, secrets, market, payments}) {
       );
     }
     if (payMethod === 'card') {
-      await payments.cardCap.check(db, {userId, amount: trade.total, currency});
+      await payments.cardCap.check(db, {userId, amount: quote.total, currency});
     }
 
-    const quote = {
-      id: newId(),
-      userId,
-      ...trade,
-      ...inEuros(trade, currency, market.rate()?.GBP),
-      expiresAt,
-    };
+    Object.assign(quote, inEuros(quote, currency, market.rate()?.GBP));
     return {
-      ...quote,
       token: tokens.sign(quote),
       expiresInMs: QUOTE_LIFETIME_MS,
+      ...quote,
     };
   }
 

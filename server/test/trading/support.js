@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-export const BUY = {pair: 'BTC-EUR', side: 'buy', amount: '0.001'};
+const BUY = {pair: 'BTC-EUR', side: 'buy', amount: '0.001'};
 
 export const quote = ({api}, terms) => api.post('/quotes', {...BUY, ...terms});
 

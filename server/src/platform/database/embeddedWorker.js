@@ -14,8 +14,8 @@ const ACTIONS = {
 parentPort.on('message', async request => {
   try {
     parentPort.postMessage({rows: await ACTIONS[request.action](request)});
-  } catch ({message, code, constraint}) {
-    parentPort.postMessage({error: {message, code, constraint}});
+  } catch ({message, code, constraint, severity}) {
+    parentPort.postMessage({error: {message, code, constraint, severity}});
   }
 });
 parentPort.postMessage('ready');

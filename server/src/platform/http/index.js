@@ -1,7 +1,7 @@
 import swagger from '@fastify/swagger';
 import Fastify, {LogController} from 'fastify';
 import {addLoadShedding} from './overload.js';
-import {addSecurityHeaders} from './protections.js';
+import {addRateLimit, addSecurityHeaders} from './protections.js';
 import {addRefusals} from './refusals.js';
 import {addValidation} from './validation.js';
 import {addWebApp} from './webApp.js';
@@ -19,8 +19,9 @@ export async function createHttpServer(parts) {
     trustProxy: settings.trustProxy,
   });
   addValidation(app);
-  addRefusals(app);
   addSecurityHeaders(app);
+  await addRateLimit(app, parts);
+  addRefusals(app);
   await addLoadShedding(app);
   await app.register(swagger, {
     openapi: {
@@ -52,8 +53,16 @@ export async function createHttpServer(parts) {
     app.server.keepAliveTimeout = 1;
   });
 
-  const open = {config: {access: 'public', rateLimit: false}};
-  app.get('/health', open, () => ({status: 'ok', mode: settings.mode}));
-  app.get('/openapi.json', open, () => app.swagger());
+  const config = {access: 'public', rateLimit: false};
+  app.get(
+    '/health',
+    {config, schema: {summary: 'Whether this server is ready'}},
+    () => ({status: 'ok', mode: settings.mode}),
+  );
+  app.get(
+    '/openapi.json',
+    {config, schema: {summary: 'This description of the API'}},
+    () => app.swagger(),
+  );
   return app;
 }

@@ -51,7 +51,7 @@ export function addRefusals(app) {
       .type('application/json')
       .send(JSON.stringify({error: {code, message, field}}));
   });
-  app.setNotFoundHandler(() => {
+  app.setNotFoundHandler({preValidation: app.rateLimit()}, () => {
     throw new ApiError(404, 'not_found', 'There is nothing at this address.');
   });
 }
