@@ -3,11 +3,14 @@ import multipart from '@fastify/multipart';
 import {createChecker} from './check/index.js';
 import {createCheckQueue} from './checkQueue.js';
 import {createPhotoStore} from './photos.js';
+import {enforceRetention} from './retention.js';
 import {addStaffRoutes} from './staffRoutes.js';
 import {createSubmissions} from './submissions.js';
 import {MULTIPART_OPTIONS, readUpload} from './upload.js';
 
 const CHECK_EVERY_MS = 500;
+// A form that is refused uses up no submission, but decoding its photos is costly.
+const MOST_UPLOADS_A_MINUTE = 20;
 
 export function setUpIdentity(app, parts) {
   const {settings, clock, db, jobs, secrets} = parts;
@@ -22,6 +25,7 @@ export function setUpIdentity(app, parts) {
     createCheckQueue(parts, {checker, photoStore, submissions, documentSecret}),
   );
   app.addHook('preClose', async () => checker.close());
+  enforceRetention(parts);
 
   app.get(
     '/kyc',
@@ -35,6 +39,9 @@ export function setUpIdentity(app, parts) {
     uploads.post(
       '/kyc',
       {
+        config: {rateLimit: {max: MOST_UPLOADS_A_MINUTE}},
+        // At trace level the multipart parser would log every header, the access token among them.
+        logSerializers: {busboyOptions: () => undefined},
         schema: {
           summary: 'Submit details and photos for verification',
           description:
@@ -43,6 +50,7 @@ export function setUpIdentity(app, parts) {
         },
       },
       async (request, reply) => {
+        await submissions.assertMaySubmit(db, request.user);
         const upload = await readUpload(request, calendarDay(clock.now()));
         const submission = await submissions.submit(request.user.id, upload);
         return reply.code(202).send(submission);

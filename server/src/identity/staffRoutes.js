@@ -2,29 +2,29 @@ import {PHOTOS, tidyText} from '@exchange/core/identity';
 import {lockUser} from '../accounts/users.js';
 import {ApiError} from '../platform/errors.js';
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
+import {object, text} from '../platform/schemas.js';
 import {COLUMNS} from './submissions.js';
 
 const STAFF_VIEW = `SELECT ${COLUMNS}, note,
   (SELECT email FROM users WHERE users.id = user_id) AS email
   FROM kyc_submissions`;
 
-const extend = (schema, properties) => ({
-  ...schema,
-  properties: {...schema.properties, ...properties},
-});
 const forStaff = (summary, schema) => ({
   config: {access: 'ops'},
   schema: {summary, params: ID_PARAMS, ...schema},
 });
 
-const DECISION = {
-  type: 'object',
-  required: ['status'],
-  properties: {
-    status: {type: 'string', enum: ['verified', 'rejected']},
-    reason: {type: 'string', maxLength: 300},
+const LIST_QUERY = object(
+  {},
+  {
+    ...PAGE_QUERY,
+    status: {enum: ['pending', 'verified', 'rejected'], default: 'pending'},
   },
-};
+);
+const DECISION = object(
+  {status: {enum: ['verified', 'rejected']}},
+  {reason: text(300)},
+);
 
 export function addStaffRoutes(app, {db}, {submissions, photoStore}) {
   async function find(source, id) {
@@ -40,16 +40,7 @@ export function addStaffRoutes(app, {db}, {submissions, photoStore}) {
       config: {access: 'ops'},
       schema: {
         summary: 'List verification submissions',
-        querystring: extend(
-          {type: 'object', properties: PAGE_QUERY},
-          {
-            status: {
-              type: 'string',
-              enum: ['pending', 'verified', 'rejected'],
-              default: 'pending',
-            },
-          },
-        ),
+        querystring: LIST_QUERY,
       },
     },
     async ({query: {status, cursor = null, limit}}) =>
@@ -69,8 +60,9 @@ export function addStaffRoutes(app, {db}, {submissions, photoStore}) {
   app.get(
     '/ops/kyc/:id/photos/:name',
     forStaff('A photo from a submission', {
-      params: extend(ID_PARAMS, {
-        name: {type: 'string', enum: Object.keys(PHOTOS)},
+      params: object({
+        ...ID_PARAMS.properties,
+        name: {enum: Object.keys(PHOTOS)},
       }),
     }),
     async ({params, log}, reply) => {

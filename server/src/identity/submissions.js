@@ -1,7 +1,6 @@
-import {ACCOUNT_FROZEN} from '@exchange/core/accounts';
 import {MAX_SUBMISSIONS_PER_DAY} from '@exchange/core/identity';
 import {v7 as newId} from 'uuid';
-import {lockUser} from '../accounts/users.js';
+import {assertActive, lockUser} from '../accounts/users.js';
 import {ApiError} from '../platform/errors.js';
 
 const HOUR_MS = 3_600_000;
@@ -38,8 +37,7 @@ export function createSubmissions(
   }
 
   async function assertMaySubmit(source, user) {
-    if (user.frozen)
-      throw new ApiError(403, ACCOUNT_FROZEN.code, ACCOUNT_FROZEN.message);
+    assertActive(user);
     if (user.kycStatus === 'verified') {
       throw new ApiError(
         409,
@@ -127,5 +125,5 @@ export function createSubmissions(
       });
   }
 
-  return {latest, submit, record};
+  return {latest, assertMaySubmit, submit, record};
 }

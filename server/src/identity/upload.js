@@ -10,6 +10,9 @@ import sharp from 'sharp';
 import {ApiError} from '../platform/errors.js';
 
 const LONGEST_SIDE = 2000;
+const MEGABYTE = 2 ** 20;
+const MOST_FILES = Object.keys(PHOTOS).length;
+const LARGEST_UPLOAD_MEGABYTES = MOST_FILES * MAX_PHOTO_MEGABYTES + 1;
 
 const invalidRequest = (message, field) =>
   new ApiError(400, 'invalid_request', message, field);
@@ -18,8 +21,8 @@ export const MULTIPART_OPTIONS = {
   // An oversized file is cut short, and refused below with its field's name.
   throwFileSizeLimit: false,
   limits: {
-    fileSize: MAX_PHOTO_MEGABYTES * 2 ** 20,
-    files: Object.keys(PHOTOS).length,
+    fileSize: MAX_PHOTO_MEGABYTES * MEGABYTE,
+    files: MOST_FILES,
     fieldSize: 1024,
     parts: 20,
   },
@@ -65,6 +68,16 @@ async function cleanPhoto(name, {bytes, truncated}) {
 async function readParts(request) {
   if (!request.isMultipart())
     throw invalidRequest('Send the form and its photos as multipart/form-data');
+  if (
+    Number(request.headers['content-length']) >
+    LARGEST_UPLOAD_MEGABYTES * MEGABYTE
+  ) {
+    throw new ApiError(
+      413,
+      'invalid_request',
+      `This upload is too large. Each photo may be ${MAX_PHOTO_MEGABYTES} MB.`,
+    );
+  }
   const texts = new Map();
   const files = new Map();
   try {

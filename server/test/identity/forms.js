@@ -1,4 +1,6 @@
-const DETAILS = {
+import sharp from 'sharp';
+
+export const DETAILS = {
   legalName: 'Anna Müller',
   dob: '2000-01-01',
   addressLine: '1 Example Street',
@@ -22,18 +24,27 @@ export const passport = (server, changes) =>
 
 export const selfie = (server, kind) => specimen(server, 'selfie', {kind});
 
+/** The form with these photos, and any changes to valid details. */
+export function formOf(fields) {
+  const form = new FormData();
+  for (const [name, value] of Object.entries({...DETAILS, ...fields})) {
+    form.append(name, Buffer.isBuffer(value) ? new Blob([value]) : value);
+  }
+  return form;
+}
+
+export const blankPhoto = (width, height) =>
+  sharp({create: {width, height, channels: 3, background: 'white'}})
+    .jpeg()
+    .toBuffer();
+
 /** Sends the form, with these changes to a valid one, and gives `{status, body}`. */
 export async function submit(server, account, changes = {}) {
-  const fields = {
-    ...DETAILS,
+  const body = formOf({
     document: await passport(server),
     selfie: await selfie(server, 'match'),
     ...changes,
-  };
-  const body = new FormData();
-  for (const [name, value] of Object.entries(fields)) {
-    body.append(name, Buffer.isBuffer(value) ? new Blob([value]) : value);
-  }
+  });
   const reply = await fetch(`${server.url}/kyc`, {
     method: 'POST',
     headers: {authorization: `Bearer ${account.accessToken}`},

@@ -7,7 +7,7 @@ import {setTimeout} from 'node:timers/promises';
 import sharp from 'sharp';
 import {apiClient} from '../../../testing/apiClient.js';
 import {launchServer} from '../../../testing/launchServer.js';
-import {passport, selfie, submit} from './forms.js';
+import {blankPhoto, passport, selfie, submit} from './forms.js';
 
 const skip =
   process.env.TEST_DATABASE_URL &&
@@ -151,11 +151,7 @@ describe('verification', {skip, timeout: 240_000}, () => {
   test('bad input is refused by field, and uses up no submission', async () => {
     const account = await newcomer();
     const jpeg = await selfie(server, 'match');
-    const vast = await sharp({
-      create: {width: 8000, height: 7000, channels: 3, background: 'white'},
-    })
-      .jpeg()
-      .toBuffer();
+    const vast = await blankPhoto(8000, 7000);
     const refusals = [
       ['dob', `${new Date().getFullYear() - 17}-01-01`, /at least 18/],
       ['dob', '31/02/1990', /real date/],
