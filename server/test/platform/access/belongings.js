@@ -1,0 +1,82 @@
+import {generateKeyPairSync, randomUUID, sign} from 'node:crypto';
+import {approvalText} from '@exchange/core/withdrawals';
+import {
+  PASSWORD,
+  call,
+  latestToken,
+  server,
+  trader,
+} from '../../accounts/support.js';
+import {BITCOIN} from '../../custody/support.js';
+
+export const DEPOSIT = {asset: 'EUR', amount: '20', method: 'card'};
+export const WITHDRAWAL = {asset: 'BTC', amount: '0.01', address: BITCOIN};
+export const SWEEP = {assets: ['DOGE'], currency: 'EUR'};
+export const BUY = {pair: 'BTC-EUR', side: 'buy', fiatAmount: '50'};
+export const FUNDS = {EUR: '500.00', BTC: '1', DOGE: '1'};
+
+/** Enrols a biometric key, and gives its approval of a withdrawal. */
+async function approvalBy({api}) {
+  const {publicKey, privateKey} = generateKeyPairSync('rsa', {
+    modulusLength: 2048,
+  });
+  await api.put('/biometric-key', {
+    publicKey: publicKey
+      .export({format: 'der', type: 'spki'})
+      .toString('base64'),
+    password: PASSWORD,
+  });
+  const {challenge} = await api.post('/biometric-key/challenge');
+  const text = Buffer.from(approvalText(challenge, WITHDRAWAL));
+  return {
+    challenge,
+    signature: sign('sha256', text, privateKey).toString('base64'),
+  };
+}
+
+/** A customer who has one of everything. `ids` and `keys` hold what names each thing. */
+export async function customerWithEverything() {
+  const account = await trader(FUNDS);
+  const {api, user} = account;
+  const keys = {idempotency: randomUUID(), device: randomUUID()};
+  const create = (path, body) =>
+    call(`POST ${path}`, {
+      as: account,
+      body,
+      headers: {'idempotency-key': keys.idempotency},
+    });
+
+  await api.post('/auth/resend-confirmation');
+  keys.emailLink = await latestToken(account);
+  await api.post('/device-tokens', {token: keys.device, platform: 'ios'});
+  keys.quote = (await api.post('/quotes', {...BUY, payMethod: 'card'})).token;
+  const things = {
+    user,
+    order: await create('/orders', {quoteToken: keys.quote}),
+    deposit: await create('/deposits', DEPOSIT),
+    withdrawal: await create('/withdrawals', {
+      ...WITHDRAWAL,
+      password: PASSWORD,
+    }),
+    sweep: await create('/sweeps', SWEEP),
+    alert: await create('/alerts', {
+      pair: 'BTC-EUR',
+      direction: 'above',
+      price: '900000',
+    }),
+    ticket: await create('/tickets', {
+      subject: 'A question',
+      body: 'Where is my statement?',
+    }),
+  };
+  await server.ops.post(`/ops/tickets/${things.ticket.id}/replies`, {
+    body: 'Under History.',
+  });
+  [things.notification] = (await api.get('/notifications')).items;
+  keys.approval = await approvalBy(account);
+
+  const ids = Object.fromEntries(
+    Object.entries(things).map(([kind, {id}]) => [kind, id]),
+  );
+  return {...account, ids, keys};
+}

@@ -1,0 +1,169 @@
+import assert from 'node:assert/strict';
+import {before, describe, test} from 'node:test';
+import {PASSWORD, call, server, trader} from '../../accounts/support.js';
+import {
+  DEPOSIT,
+  FUNDS,
+  SWEEP,
+  WITHDRAWAL,
+  customerWithEverything,
+} from './belongings.js';
+import {readRoutes} from './routes.js';
+
+const inPath = (kind, body) => ({
+  id: [404, ({ids}) => ({id: ids[kind], body})],
+});
+const asCursor = {
+  cursor: [200, ({ids}) => ({query: `?cursor=${ids.notification}`})],
+};
+/** A key is its user's own, so a stranger who sends it makes something new. */
+const withKey = body => ({
+  'idempotency-key': [
+    201,
+    ({keys}) => ({body, headers: {'idempotency-key': keys.idempotency}}),
+  ],
+});
+
+/**
+ * Every customer route. For each input that can name something of a user's, the status
+ * that a stranger gets, and the request in which the stranger names the owner's.
+ */
+const ATTEMPTS = {
+  'GET /me': {},
+  'PATCH /me': {},
+  'DELETE /me': {},
+  'POST /auth/confirm-email': {
+    token: [400, ({keys}) => ({body: {token: keys.emailLink}})],
+  },
+  'POST /auth/resend-confirmation': {},
+  'GET /kyc': {},
+  'POST /kyc': {},
+  'GET /notifications': asCursor,
+  'POST /notifications/read': {
+    ids: [404, ({ids}) => ({body: {ids: [ids.notification]}})],
+  },
+  'POST /device-tokens': {
+    token: [200, ({keys}) => ({body: {token: keys.device, platform: 'ios'}})],
+  },
+  'GET /portfolio': {},
+  'GET /portfolio/history': {},
+  'GET /statement.csv': {},
+  'GET /sweeps/preview': {},
+  'POST /sweeps': withKey(SWEEP),
+  'POST /quotes': {},
+  'POST /orders': {
+    quoteToken: [404, ({keys}) => ({body: {quoteToken: keys.quote}})],
+  },
+  'GET /orders': asCursor,
+  'GET /orders/{id}': inPath('order'),
+  'POST /orders/{id}/cancel': inPath('order'),
+  'GET /card-allowance': {},
+  'POST /deposits': withKey(DEPOSIT),
+  'GET /deposits': asCursor,
+  'GET /deposits/{id}': inPath('deposit'),
+  'POST /deposits/{id}/cancel': inPath('deposit'),
+  'GET /deposit-addresses/{asset}': {},
+  'POST /withdrawals': {
+    ...withKey({...WITHDRAWAL, password: PASSWORD}),
+    challenge: [403, ({keys}) => ({body: {...WITHDRAWAL, ...keys.approval}})],
+  },
+  'GET /withdrawals': asCursor,
+  'GET /withdrawals/{id}': inPath('withdrawal'),
+  'GET /payout-wallets': {},
+  'GET /biometric-key': {},
+  'PUT /biometric-key': {},
+  'POST /biometric-key/challenge': {},
+  'POST /alerts': {},
+  'GET /alerts': asCursor,
+  'GET /alerts/{id}': inPath('alert'),
+  'PATCH /alerts/{id}': inPath('alert', {price: '800000'}),
+  'DELETE /alerts/{id}': inPath('alert'),
+  'POST /tickets': {},
+  'GET /tickets': asCursor,
+  'POST /tickets/{id}/replies': inPath('ticket', {body: 'Any news?'}),
+};
+
+const NAMES_A_THING =
+  /(^id|Id|[tT]oken)s?$|^(challenge|reference|idempotency-key)$/;
+const UUID_SCHEMA = /uuid|\{12\}/;
+const takesAnId = ([name, schema]) =>
+  NAMES_A_THING.test(name) || UUID_SCHEMA.test(JSON.stringify(schema));
+
+export const describeOwnership = () =>
+  describe('another user’s id', () => {
+    let routes, owner, stranger;
+    before(async () => {
+      await server.api.post('/sandbox/market', {mode: 'held'});
+      routes = (await readRoutes()).customer;
+      owner = await customerWithEverything();
+      stranger = await trader(FUNDS);
+    });
+
+    const attempts = Object.entries(ATTEMPTS).flatMap(([name, inputs]) =>
+      Object.entries(inputs).map(([input, [status, requestOf]]) => ({
+        label: `${name} with ${input}`,
+        status,
+        send(as) {
+          const {id, query = '', ...request} = requestOf(owner);
+          return call(name.replace('{id}', id) + query, {as, ...request});
+        },
+      })),
+    );
+
+    function assertHidesOwner({text}, label) {
+      for (const [kind, id] of Object.entries(owner.ids))
+        assert.ok(!text.includes(id), `${label} shows the owner’s ${kind}`);
+    }
+
+    const ownersLists = () =>
+      Promise.all(
+        routes
+          .filter(({inputs}) => inputs.some(([name]) => name === 'cursor'))
+          .map(async ({name}) => (await call(name, {as: owner})).items),
+      );
+
+    test('is tried on every customer route, in every input that takes one', () => {
+      const documented = routes.map(({name, inputs}) => [
+        name,
+        inputs
+          .filter(takesAnId)
+          .map(([input]) => input)
+          .sort(),
+      ]);
+      const tried = Object.entries(ATTEMPTS).map(([name, inputs]) => [
+        name,
+        Object.keys(inputs).sort(),
+      ]);
+      assert.deepEqual(
+        Object.fromEntries(tried),
+        Object.fromEntries(documented),
+      );
+    });
+
+    test('is in no reply to a stranger', async () => {
+      for (const {name} of routes.filter(route =>
+        /^GET [^{]+$/.test(route.name),
+      )) {
+        const reply = await call(`${name}?currency=EUR`, {as: stranger});
+        assert.equal(reply.status, 200, name);
+        assertHidesOwner(reply, name);
+      }
+    });
+
+    test('gets a stranger nothing, and changes nothing of the owner’s', async () => {
+      const lists = await ownersLists();
+      for (const {label, status, send} of attempts) {
+        const reply = await send(stranger);
+        assert.equal(reply.status, status, `${label}: ${reply.text}`);
+        assertHidesOwner(reply, label);
+      }
+      assert.deepEqual(await ownersLists(), lists);
+    });
+
+    test('works for its owner, in the same requests', async () => {
+      for (const {label, send} of attempts) {
+        const {status, text} = await send(owner);
+        assert.ok(status < 300, `${label}: ${text}`);
+      }
+    });
+  });
