@@ -2,7 +2,7 @@ import {COUNTRY_CODES} from './countries.js';
 
 export const MIN_PASSWORD_LENGTH = 10;
 export const MAX_PASSWORD_LENGTH = 200;
-export const MAX_EMAIL_LENGTH = 254;
+const MAX_EMAIL_LENGTH = 254;
 
 export const KYC_STATUSES = ['none', 'pending', 'verified', 'rejected'];
 export const NOTIFICATION_TYPES = [

@@ -4,7 +4,7 @@ import {assetOf} from './assets.js';
 
 /** Leaves room for a payment link with a label and a Lightning invoice. */
 export const MAX_ADDRESS_TEXT_LENGTH = 2000;
-export const MAX_MEMO_BYTES = 256;
+const MAX_MEMO_BYTES = 256;
 
 const LONGEST_ADDRESS = 130;
 const LARGEST_TAG = 4294967295;

@@ -7,10 +7,10 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 export const PRICE_STALE_AFTER_MS = 30_000;
 
 export const MIN_ORDER_TOTAL = '10.00';
-export const MAX_ORDER_TOTAL = '1000000.00';
-export const MIN_DEPOSIT = '1.00';
+const MAX_ORDER_TOTAL = '1000000.00';
+const MIN_DEPOSIT = '1.00';
 /** Bounds one deposit, and one buy by e-wallet. */
-export const MAX_PROVIDER_PAYMENT = '50000.00';
+const MAX_PROVIDER_PAYMENT = '50000.00';
 export const DAILY_CARD_CAP_EUR = '5000.00';
 
 export const PAYMENT_WINDOW_MS = 5 * 60_000;

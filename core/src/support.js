@@ -1,5 +1,5 @@
-export const MAX_SUBJECT_LENGTH = 120;
-export const MAX_MESSAGE_LENGTH = 4000;
+const MAX_SUBJECT_LENGTH = 120;
+const MAX_MESSAGE_LENGTH = 4000;
 
 const textProblem = (whenEmpty, most) => text => {
   const {length} = [...text.trim()];

@@ -3,7 +3,7 @@ import {test} from 'node:test';
 import fc from 'fast-check';
 import {ALL_SYMBOLS, decimalsOf} from '../src/assets.js';
 import {formatAmount, formatFiat, formatPrice} from '../src/format.js';
-import {DECIMAL_PATTERN, Decimal} from '../src/money.js';
+import {DECIMAL_PATTERN, Decimal, fitsDecimals} from '../src/money.js';
 import {parseAmount} from '../src/parseAmount.js';
 
 const SEEDED = {seed: 20270106, numRuns: 2000};
@@ -34,15 +34,50 @@ test('what is not an amount of this asset is refused', () => {
 });
 
 test('any text gives an error or an amount that the API takes', () => {
-  const texts = fc.string({
-    unit: fc.constantFrom(..."0123456789.,' €-e"),
-    maxLength: 30,
-  });
+  const texts = fc.oneof(
+    fc.string({unit: fc.constantFrom(..."0123456789.,' €-e"), maxLength: 30}),
+    fc.string({
+      unit: fc.constantFrom(...'019.,\u00a0\u202f\n’٣５'),
+      maxLength: 12,
+    }),
+    fc.string({unit: 'binary', maxLength: 100}),
+  );
   fc.assert(
     fc.property(texts, fc.constantFrom(...ALL_SYMBOLS), (text, asset) => {
       const {value, error} = parseAmount(text, asset);
-      assert.ok(error || new RegExp(DECIMAL_PATTERN).test(value));
+      if (error) return;
+      assert.match(value, new RegExp(DECIMAL_PATTERN));
+      assert.ok(Decimal(value).gt(0) && fitsDecimals(value, asset));
     }),
+    SEEDED,
+  );
+});
+
+test('cash written in any of Europe’s notations is read as itself', () => {
+  const marks = fc.constantFrom(
+    ',.',
+    '.,',
+    ' ,',
+    ' .',
+    '\u00a0,',
+    '\u202f,',
+    "'.",
+    '’.',
+  );
+  fc.assert(
+    fc.property(
+      fc.bigInt(1n, 10n ** 14n),
+      marks,
+      (cents, [groupSeparator, decimalSeparator]) => {
+        const amount = Decimal(String(cents)).shiftedBy(-2);
+        const text = amount.toFormat(2, {
+          groupSeparator,
+          decimalSeparator,
+          groupSize: 3,
+        });
+        assert.deepEqual(parseAmount(text, 'EUR'), {value: amount.toFixed()});
+      },
+    ),
     SEEDED,
   );
 });
