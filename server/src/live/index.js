@@ -5,7 +5,6 @@ import {CLOSE, createClients} from './clients.js';
 import {createPriceBroadcast} from './priceBroadcast.js';
 import {createStreams} from './streams.js';
 
-const MOST_SOCKETS = 20_000;
 const LARGEST_FRAME_BYTES = 4096;
 const MOST_MESSAGES_A_BEAT = 20;
 const PING_AFTER_BEATS = 3;
@@ -23,7 +22,7 @@ function tokenIn(data) {
 
 /** The WebSocket: prices for everyone, and each user's own frames. */
 export async function setUpLive(app, parts) {
-  const {log, clock, bus, market, accounts} = parts;
+  const {settings, log, clock, bus, market, accounts} = parts;
   const clients = createClients();
   const prices = createPriceBroadcast({clients, market, clock});
   const streams = createStreams({
@@ -81,7 +80,7 @@ export async function setUpLive(app, parts) {
         tags: ['market'],
       },
       async preValidation() {
-        if (clients.all.size < MOST_SOCKETS) return;
+        if (clients.all.size < settings.maxSockets) return;
         throw new ApiError(
           503,
           'overloaded',
