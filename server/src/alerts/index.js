@@ -1,9 +1,9 @@
 import {ALERT_DIRECTIONS} from '@exchange/core/alerts';
-import {PAIRS} from '@exchange/core/assets';
 import {v7 as newId} from 'uuid';
-import {POSITIVE_PRICE} from '../market/schemas.js';
+import {PAIR, POSITIVE_PRICE} from '../market/schemas.js';
 import {ApiError} from '../platform/errors.js';
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
+import {object} from '../platform/schemas.js';
 import {fireAlerts, tellOwners} from './firing.js';
 import {
   deleteAlert,
@@ -17,7 +17,7 @@ import {
 const SWEEP_EVERY_MS = 5_000;
 
 const TERMS = {
-  pair: {type: 'string', enum: PAIRS},
+  pair: PAIR,
   direction: {type: 'string', enum: ALERT_DIRECTIONS},
   price: POSITIVE_PRICE,
 };
@@ -56,7 +56,7 @@ export function setUpAlerts(app, parts) {
   app.get(
     '/alerts',
     route('List price alerts', {
-      querystring: {type: 'object', properties: PAGE_QUERY},
+      querystring: object({}, PAGE_QUERY),
     }),
     async ({user, query}) =>
       pageOf(await listAlerts(db, user.id, query), query.limit),
@@ -65,7 +65,7 @@ export function setUpAlerts(app, parts) {
   app.post(
     '/alerts',
     route('Create a price alert', {
-      body: {type: 'object', properties: TERMS, required: Object.keys(TERMS)},
+      body: object(TERMS),
     }),
     ({user, body}, reply) => {
       const alert = {...body, id: newId(), createdAt: new Date(clock.now())};
@@ -84,7 +84,7 @@ export function setUpAlerts(app, parts) {
     '/alerts/:id',
     route('Edit, re-arm or switch off a price alert', {
       params: ID_PARAMS,
-      body: {type: 'object', properties: {...TERMS, active: {type: 'boolean'}}},
+      body: object({}, {...TERMS, active: {type: 'boolean'}}),
     }),
     ({user, params, body}) =>
       change(user, (tx, userId) => updateAlert(tx, userId, params.id, body)),

@@ -3,6 +3,8 @@ import {formatAmount} from '@exchange/core/format';
 import {negate} from '@exchange/core/money';
 import {depositOf} from '../funding/depositRows.js';
 
+const SUSPENSE_PREFIX = 'transfer:';
+
 /** How a transfer in each status appears to its owner. */
 const APPEARANCES = {
   pending: {
@@ -39,7 +41,7 @@ export function createCoinDeposits({
     const place = memo === null ? address : `${address} with memo ${memo}`;
     const owner = userId ? 'whose account is deleted' : 'which has no owner';
     return payments.suspense.hold(tx, {
-      reference: `transfer:${id}`,
+      reference: SUSPENSE_PREFIX + id,
       reason: `Transaction ${txHash} went to ${place}, ${owner}`,
       userId,
       asset,
@@ -48,14 +50,14 @@ export function createCoinDeposits({
     });
   }
 
-  const credit = (tx, {id, userId, asset, amount}) =>
+  const credit = (tx, {id, userId, asset, amount}, from = 'chain') =>
     ledger.post(tx, {
       userId,
       type: 'deposit',
       reference: id,
       priceEur: market.lastPrice(pairOf(asset, 'EUR')),
       legs: [
-        {account: 'chain', asset, amount: negate(amount)},
+        {account: from, asset, amount: negate(amount)},
         {account: 'available', asset, amount},
       ],
     });
@@ -102,5 +104,15 @@ export function createCoinDeposits({
     if (hasOwner) await show(tx, transfer);
   }
 
-  return {follow};
+  /** Turns coins in suspense into a deposit of `owner`, who has shown staff that they sent them. */
+  async function giveTo(tx, {reference}, owner) {
+    const transfer = await tx.one(
+      'UPDATE incoming_transfers SET user_id = $2 WHERE id = $1 RETURNING *',
+      [reference.slice(SUSPENSE_PREFIX.length), owner.id],
+    );
+    await credit(tx, transfer, 'suspense');
+    await show(tx, transfer);
+  }
+
+  return {follow, giveTo};
 }

@@ -5,7 +5,7 @@ import {PAYOUT_METHODS} from '@exchange/core/withdrawals';
 import {IDEMPOTENCY_HEADERS} from '../platform/idempotency.js';
 import {ApiError} from '../platform/errors.js';
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
-import {AMOUNT, nullable, object, text} from './schemas.js';
+import {DECIMAL, nullable, object, text} from '../platform/schemas.js';
 import {withdrawalOf} from './withdrawalRows.js';
 
 const PASSWORD = text(MAX_PASSWORD_LENGTH);
@@ -16,7 +16,7 @@ const NEW_WITHDRAWAL = {
   headers: IDEMPOTENCY_HEADERS,
   body: {
     ...object(
-      {asset: {enum: ALL_SYMBOLS}, amount: AMOUNT},
+      {asset: {enum: ALL_SYMBOLS}, amount: DECIMAL},
       {
         address: text(MAX_ADDRESS_TEXT_LENGTH),
         memo: nullable(text(1000)),

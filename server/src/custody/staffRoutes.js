@@ -1,10 +1,11 @@
 import {CRYPTO_SYMBOLS} from '@exchange/core/assets';
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
-import {AMOUNT, TX_HASH, nullable, object, text} from './schemas.js';
+import {DECIMAL, nullable, object, text} from '../platform/schemas.js';
 import {staffViewOf} from './withdrawalRows.js';
 
 const COIN = {enum: CRYPTO_SYMBOLS};
 const ADDRESS = text(200);
+const TX_HASH = {type: 'string', pattern: '^[A-Za-z0-9_-]{1,128}$'};
 
 const forStaff = (summary, schema) => ({
   config: {access: 'ops'},
@@ -37,7 +38,7 @@ export function addStaffRoutes(
         {
           asset: COIN,
           address: ADDRESS,
-          amount: AMOUNT,
+          amount: DECIMAL,
           txHash: TX_HASH,
           status: {enum: ['pending', 'confirmed', 'dropped']},
         },
@@ -95,7 +96,7 @@ export function addStaffRoutes(
   app.post(
     '/ops/reserves',
     forStaff('Record a count of the coins held', {
-      body: object({asset: COIN, cold: AMOUNT, hot: AMOUNT}),
+      body: object({asset: COIN, cold: DECIMAL, hot: DECIMAL}),
     }),
     ({body}) => reserves.record(body),
   );

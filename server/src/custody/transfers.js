@@ -4,7 +4,7 @@ import {Decimal} from '@exchange/core/money';
 import {v7 as newId} from 'uuid';
 import {lockUser} from '../accounts/users.js';
 import {ApiError} from '../platform/errors.js';
-import {assertAmount} from './schemas.js';
+import {assertAmount} from '../platform/schemas.js';
 
 /** What a report may turn each status into. Reports come late and repeated, so others are ignored. */
 const NEXT_STATUSES = {

@@ -1,4 +1,3 @@
-import {tradingProblem} from '@exchange/core/accounts';
 import {isFiat} from '@exchange/core/assets';
 import {roundAmount} from '@exchange/core/money';
 import {
@@ -8,9 +7,9 @@ import {
   withdrawalFee,
 } from '@exchange/core/withdrawals';
 import {v7 as newId} from 'uuid';
-import {lockUser} from '../accounts/users.js';
+import {assertMayTrade, lockUser} from '../accounts/users.js';
 import {ApiError} from '../platform/errors.js';
-import {assertAmount} from './schemas.js';
+import {assertAmount} from '../platform/schemas.js';
 
 const invalid = (message, field) =>
   new ApiError(400, 'invalid_request', message, field);
@@ -22,11 +21,6 @@ const refusal = ({code, message}, field) =>
 /** What makes two requests the same. The password or signature is no part of it. */
 const fingerprintOf = ({asset, amount, address, memo, method}) =>
   JSON.stringify([asset, roundAmount(amount, asset), address, memo, method]);
-
-function assertMayWithdraw(user) {
-  const problem = tradingProblem(user);
-  if (problem) throw new ApiError(403, problem.code, problem.message);
-}
 
 /** Takes customers' withdrawals: once for each Idempotency-Key, and only when confirmed. */
 export function createWithdrawalRequests({
@@ -63,7 +57,7 @@ export function createWithdrawalRequests({
   /** Everything that can be checked before the user is locked, the slow password last. */
   async function vet(user, body) {
     const {asset, amount, password, signature} = body;
-    assertMayWithdraw(user);
+    assertMayTrade(user);
     const destination = isFiat(asset)
       ? await walletDestination(user.id, body)
       : await coinDestination(body);
@@ -123,7 +117,7 @@ export function createWithdrawalRequests({
     const locked = await lockUser(tx, user.id);
     const raced = await firstResult(tx, user.id, key, body);
     if (raced) return raced;
-    assertMayWithdraw(locked);
+    assertMayTrade(locked);
     if (
       body.signature &&
       !(await biometricKeys.approves(tx, sessionId, body))

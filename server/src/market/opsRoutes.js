@@ -1,20 +1,29 @@
-import {CRYPTO_SYMBOLS, PAIRS} from '@exchange/core/assets';
+import {CRYPTO_SYMBOLS} from '@exchange/core/assets';
 import {CANDLE_INTERVALS, candleProblem} from '@exchange/core/candles';
 import {ApiError} from '../platform/errors.js';
+import {DECIMAL, TIME, object} from '../platform/schemas.js';
 import {barOfCandle} from './intake.js';
 import {MAX_IMPORTED_CANDLES, MAX_TICKS_A_REQUEST} from './limits.js';
-import {DECIMAL, POSITIVE_PRICE} from './schemas.js';
+import {INTERVAL, PAIR, POSITIVE_PRICE} from './schemas.js';
 
-const LARGEST_BODY_BYTES = 1024 * 1024;
+const BOOLEAN = {type: 'boolean'};
+const TICK = object(
+  {pair: PAIR, price: POSITIVE_PRICE, ts: TIME},
+  {volume: DECIMAL},
+);
+const CANDLE = object(
+  {
+    pair: PAIR,
+    interval: INTERVAL,
+    openTime: TIME,
+    open: POSITIVE_PRICE,
+    high: POSITIVE_PRICE,
+    low: POSITIVE_PRICE,
+    close: POSITIVE_PRICE,
+  },
+  {volume: DECIMAL},
+);
 
-const pair = {type: 'string', enum: PAIRS};
-const time = {type: 'string', format: 'date-time'};
-
-const object = (properties, optional = []) => ({
-  type: 'object',
-  properties,
-  required: Object.keys(properties).filter(name => !optional.includes(name)),
-});
 const list = (items, maxItems) => ({
   type: 'array',
   items,
@@ -24,26 +33,8 @@ const list = (items, maxItems) => ({
 
 const opsRoute = (summary, schema) => ({
   config: {access: 'ops'},
-  bodyLimit: LARGEST_BODY_BYTES,
   schema: {summary, tags: ['operations'], ...schema},
 });
-
-const tick = object({pair, price: POSITIVE_PRICE, volume: DECIMAL, ts: time}, [
-  'volume',
-]);
-const candle = object(
-  {
-    pair,
-    interval: {type: 'string', enum: Object.keys(CANDLE_INTERVALS)},
-    openTime: time,
-    open: POSITIVE_PRICE,
-    high: POSITIVE_PRICE,
-    low: POSITIVE_PRICE,
-    close: POSITIVE_PRICE,
-    volume: DECIMAL,
-  },
-  ['volume'],
-);
 
 const invalid = (field, reason) =>
   new ApiError(400, 'invalid_request', reason, field);
@@ -52,7 +43,7 @@ export function addOpsRoutes(app, {db, clock, market, editor}) {
   app.post(
     '/ops/prices',
     opsRoute('Take in prices', {
-      body: object({ticks: list(tick, MAX_TICKS_A_REQUEST)}),
+      body: object({ticks: list(TICK, MAX_TICKS_A_REQUEST)}),
     }),
     async ({body: {ticks}}) => {
       const report = await db.transaction(tx => market.takeTicks(tx, ticks));
@@ -66,11 +57,8 @@ export function addOpsRoutes(app, {db, clock, market, editor}) {
     '/ops/candles',
     opsRoute('Import past candles', {
       body: object(
-        {
-          candles: list(candle, MAX_IMPORTED_CANDLES),
-          replace: {type: 'boolean'},
-        },
-        ['replace'],
+        {candles: list(CANDLE, MAX_IMPORTED_CANDLES)},
+        {replace: BOOLEAN},
       ),
     }),
     async ({body: {candles, replace}}) => {
@@ -98,7 +86,7 @@ export function addOpsRoutes(app, {db, clock, market, editor}) {
   app.post(
     '/ops/trading',
     opsRoute('Pause or resume all trading', {
-      body: object({paused: {type: 'boolean'}}),
+      body: object({paused: BOOLEAN}),
     }),
     async ({body}) => {
       await editor.setPaused(body.paused);
@@ -110,7 +98,7 @@ export function addOpsRoutes(app, {db, clock, market, editor}) {
     '/ops/assets/:symbol',
     opsRoute('Disable or enable trading in an asset', {
       params: object({symbol: {type: 'string', enum: CRYPTO_SYMBOLS}}),
-      body: object({enabled: {type: 'boolean'}}),
+      body: object({enabled: BOOLEAN}),
     }),
     async ({params, body}) => {
       await editor.setEnabled(params.symbol, body.enabled);

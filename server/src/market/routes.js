@@ -2,13 +2,14 @@ import {
   ASSETS,
   CRYPTO_SYMBOLS,
   CURRENCIES,
-  PAIRS,
   pairOf,
 } from '@exchange/core/assets';
-import {CANDLE_INTERVALS, MAX_CANDLES} from '@exchange/core/candles';
+import {MAX_CANDLES} from '@exchange/core/candles';
 import {LRUCache} from 'lru-cache';
 import {ApiError} from '../platform/errors.js';
+import {object} from '../platform/schemas.js';
 import {listCandles, listSparklines} from './candles.js';
+import {INTERVAL, PAIR} from './schemas.js';
 
 const SPARKLINES_KEPT_MS = 5_000;
 
@@ -43,31 +44,32 @@ export function addPublicRoutes(app, {db, clock, market}) {
 
   app.get(
     '/candles',
-    publicRoute('A pair’s newest candles, oldest first', {
-      type: 'object',
-      required: ['pair', 'interval'],
-      properties: {
-        pair: {type: 'string', enum: PAIRS},
-        interval: {type: 'string', enum: Object.keys(CANDLE_INTERVALS)},
-        limit: {
-          type: 'integer',
-          minimum: 1,
-          maximum: MAX_CANDLES,
-          default: MAX_CANDLES,
+    publicRoute(
+      'A pair’s newest candles, oldest first',
+      object(
+        {pair: PAIR, interval: INTERVAL},
+        {
+          limit: {
+            type: 'integer',
+            minimum: 1,
+            maximum: MAX_CANDLES,
+            default: MAX_CANDLES,
+          },
         },
-      },
-    }),
+      ),
+    ),
     async ({query}) => ({items: await listCandles(db, query)}),
   );
 
   app.get(
     '/sparklines',
-    publicRoute('Each pair’s half-hourly prices over the last day', {
-      type: 'object',
-      properties: {
-        currency: {type: 'string', enum: CURRENCIES, default: 'EUR'},
-      },
-    }),
+    publicRoute(
+      'Each pair’s half-hourly prices over the last day',
+      object(
+        {},
+        {currency: {type: 'string', enum: CURRENCIES, default: 'EUR'}},
+      ),
+    ),
     async ({query}) => ({items: await sparklines.fetch(query.currency)}),
   );
 

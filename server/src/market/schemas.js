@@ -1,6 +1,9 @@
+import {PAIRS} from '@exchange/core/assets';
+import {CANDLE_INTERVALS} from '@exchange/core/candles';
 import {DECIMAL_PATTERN} from '@exchange/core/money';
 
-export const DECIMAL = {type: 'string', pattern: DECIMAL_PATTERN};
+export const PAIR = {type: 'string', enum: PAIRS};
+export const INTERVAL = {type: 'string', enum: Object.keys(CANDLE_INTERVALS)};
 
 /** A decimal with a digit other than zero in it. */
 export const POSITIVE_PRICE = {

@@ -1,23 +1,19 @@
 import {v7 as newId} from 'uuid';
 import {findUser} from '../accounts/users.js';
+import {ApiError} from '../platform/errors.js';
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
+import {object, text} from '../platform/schemas.js';
 import {notificationOf} from './rows.js';
 
-const READ_BODY = {
-  type: 'object',
-  properties: {
-    ids: {type: 'array', maxItems: 100, items: ID_PARAMS.properties.id},
-  },
-};
+const READ_BODY = object(
+  {},
+  {ids: {type: 'array', maxItems: 100, items: ID_PARAMS.properties.id}},
+);
 
-const DEVICE_BODY = {
-  type: 'object',
-  required: ['token', 'platform'],
-  properties: {
-    token: {type: 'string', minLength: 1, maxLength: 1000},
-    platform: {type: 'string', minLength: 1, maxLength: 40},
-  },
-};
+const DEVICE_BODY = object({
+  token: {...text(1000), minLength: 1},
+  platform: {...text(40), minLength: 1},
+});
 
 export function setUpNotifications(app, {db, clock, tellUser}) {
   const now = () => new Date(clock.now());
@@ -30,12 +26,21 @@ export function setUpNotifications(app, {db, clock, tellUser}) {
     return count;
   }
 
+  async function assertOwn(userId, ids) {
+    const foreign = await db.one(
+      'SELECT unnest($2::uuid[]) EXCEPT SELECT id FROM notifications WHERE user_id = $1 AND id = ANY($2)',
+      [userId, ids],
+    );
+    if (foreign)
+      throw new ApiError(404, 'not_found', 'There is no such notification.');
+  }
+
   app.get(
     '/notifications',
     {
       schema: {
         summary: 'The inbox',
-        querystring: {type: 'object', properties: PAGE_QUERY},
+        querystring: object({}, PAGE_QUERY),
       },
     },
     async ({user, query: {cursor = null, limit}}) => {
@@ -61,6 +66,7 @@ export function setUpNotifications(app, {db, clock, tellUser}) {
       },
     },
     async ({user, body: {ids = null}}) => {
+      if (ids) await assertOwn(user.id, ids);
       await db.query(
         `UPDATE notifications SET read = true
          WHERE user_id = $1 AND NOT read AND ($2::uuid[] IS NULL OR id = ANY($2))`,

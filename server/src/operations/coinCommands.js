@@ -11,8 +11,8 @@ import {
   send,
   statusOption,
 } from './actions.js';
-import {readAddressFile} from './addressFile.js';
 import {callOps} from './client.js';
+import {readAddressFile} from './input/addressFile.js';
 
 const ADDRESSES_PER_REQUEST = 100;
 

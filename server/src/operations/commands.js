@@ -1,10 +1,9 @@
 import {Command} from 'commander';
-import {addPriceCommands} from '../market/commands.js';
 import {check} from './actions.js';
 import {addCashCommands} from './cashCommands.js';
-import {callOps} from './client.js';
 import {addCoinCommands} from './coinCommands.js';
 import {addCustomerCommands} from './customerCommands.js';
+import {addPriceCommands} from './priceCommands.js';
 
 /** `crypto-exchange ops`: every staff route, as a command. */
 export function opsCommand() {
@@ -14,7 +13,7 @@ export function opsCommand() {
   addCustomerCommands(ops);
   addCoinCommands(ops);
   addCashCommands(ops);
-  addPriceCommands(ops, callOps);
+  addPriceCommands(ops);
   ops
     .command('audit')
     .description('check the books; fails if they do not balance')

@@ -8,6 +8,10 @@ export function addCustomerCommands(ops) {
     ops.command('verifications').description('decide unclear identity checks'),
   );
   addTicketCommands(ops.command('tickets').description('answer customers'));
+  ops
+    .command('customer <email-or-id>')
+    .description('show a customer, with their id and balances')
+    .action(who => send('GET', path`/ops/customer?who=${who}`));
   for (const [name, frozen, description] of [
     [
       'freeze',

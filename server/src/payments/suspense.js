@@ -70,7 +70,7 @@ export function createSuspense({db, clock, ledger, notifications}) {
     return Boolean(item?.resolution);
   }
 
-  async function credit(tx, item, user) {
+  async function creditCash(tx, item, user) {
     const {asset, amount} = item;
     if (
       !isFiat(asset) ||
@@ -93,6 +93,13 @@ export function createSuspense({db, clock, ledger, notifications}) {
       title: 'Payment credited',
       body: `${formatFiat(amount, asset)} was added to your cash balance.`,
     });
+  }
+
+  /** How an item is credited, by where it came from. Custody adds `chain`. */
+  const creditors = {provider: creditCash};
+
+  async function credit(tx, item, user) {
+    await creditors[item.source](tx, item, user);
     return close(tx, item, `credited to ${user.id}`);
   }
 
@@ -115,5 +122,5 @@ export function createSuspense({db, clock, ledger, notifications}) {
       throw conflict('already_decided', `This was already ${item.resolution}.`);
     });
 
-  return {hold, takeBack, resolve};
+  return {hold, takeBack, resolve, creditors};
 }

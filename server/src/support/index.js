@@ -1,19 +1,15 @@
 import {messageProblem, subjectProblem} from '@exchange/core/support';
 import {ApiError} from '../platform/errors.js';
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
+import {object} from '../platform/schemas.js';
+import {addCustomerLookup} from './customerLookup.js';
 import {helpPage} from './helpPage.js';
 import {createTickets} from './tickets.js';
 
 const HELP_PATH = '/help';
 const PROBLEM_BY_FIELD = {subject: subjectProblem, body: messageProblem};
 
-const textFields = (...required) => ({
-  type: 'object',
-  required,
-  properties: Object.fromEntries(
-    required.map(name => [name, {type: 'string'}]),
-  ),
-});
+const TEXT = {type: 'string'};
 
 function textOf(request, field) {
   const problem = PROBLEM_BY_FIELD[field](request.body[field]);
@@ -21,17 +17,18 @@ function textOf(request, field) {
   return request.body[field].trim();
 }
 
-const LIST_QUERY = {
-  type: 'object',
-  properties: {...PAGE_QUERY, status: {enum: ['open', 'answered', 'closed']}},
-};
-const REPLY = {params: ID_PARAMS, body: textFields('body')};
+const LIST_QUERY = object(
+  {},
+  {...PAGE_QUERY, status: {enum: ['open', 'answered', 'closed']}},
+);
+const REPLY = {params: ID_PARAMS, body: object({body: TEXT})};
 
 export function setUpSupport(app, parts) {
   const tickets = createTickets(parts);
   addHelpRoutes(app, parts.settings);
   addCustomerRoutes(app, tickets);
   addStaffRoutes(app, tickets);
+  addCustomerLookup(app, parts);
 }
 
 function addHelpRoutes(app, {supportEmail}) {
@@ -56,7 +53,7 @@ function addCustomerRoutes(app, tickets) {
     {
       schema: {
         summary: 'Write to support',
-        body: textFields('subject', 'body'),
+        body: object({subject: TEXT, body: TEXT}),
       },
     },
     (request, reply) => {

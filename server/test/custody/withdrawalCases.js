@@ -13,6 +13,22 @@ import {
 
 const SOME_BITCOIN = {asset: 'BTC', amount: '0.01', address: BITCOIN};
 
+function newBiometricKey() {
+  const {publicKey, privateKey} = generateKeyPairSync('rsa', {
+    modulusLength: 2048,
+  });
+  const der = publicKey.export({type: 'spki', format: 'der'});
+  return {publicKey: der.toString('base64'), privateKey};
+}
+
+/** A withdrawal of `SOME_BITCOIN`, signed as a phone signs it. */
+async function approve(api, privateKey) {
+  const {challenge} = await api.post('/biometric-key/challenge');
+  const text = Buffer.from(approvalText(challenge, SOME_BITCOIN));
+  const signature = sign('sha256', text, privateKey).toString('base64');
+  return {...SOME_BITCOIN, password: undefined, challenge, signature};
+}
+
 export function withdrawalCases(server) {
   const holder = () =>
     server.createUser({
@@ -155,10 +171,7 @@ export function withdrawalCases(server) {
   test('a biometric signature approves one withdrawal, once, for one sign-in', async () => {
     const account = await holder();
     const {api, password, user} = account;
-    const keys = generateKeyPairSync('rsa', {modulusLength: 2048});
-    const publicKey = keys.publicKey
-      .export({type: 'spki', format: 'der'})
-      .toString('base64');
+    const {publicKey, privateKey} = newBiometricKey();
     await refuses(
       api.put('/biometric-key', {publicKey, password: 'a wrong one'}),
       403,
@@ -171,10 +184,7 @@ export function withdrawalCases(server) {
     );
     await api.put('/biometric-key', {publicKey, password});
 
-    const {challenge} = await api.post('/biometric-key/challenge');
-    const text = Buffer.from(approvalText(challenge, SOME_BITCOIN));
-    const signature = sign('sha256', text, keys.privateKey).toString('base64');
-    const signed = {...SOME_BITCOIN, password: undefined, challenge, signature};
+    const signed = await approve(api, privateKey);
     const elsewhere = await server.api.post('/auth/login', {
       email: user.email,
       password,
@@ -190,5 +200,47 @@ export function withdrawalCases(server) {
       await apiClient(server.url, elsewhere.accessToken).get('/biometric-key'),
       {enrolled: false},
     );
+  });
+
+  test('a biometric key ends with a sign-out or a password reset', async () => {
+    const {user, password} = await holder();
+    const {email} = user;
+    const {publicKey, privateKey} = newBiometricKey();
+    async function signInAndApprove() {
+      const session = await server.api.post('/auth/login', {email, password});
+      const api = apiClient(server.url, session.accessToken);
+      await api.put('/biometric-key', {publicKey, password});
+      return {session, signed: await approve(api, privateKey)};
+    }
+    const keysLeft = async () =>
+      (
+        await server.parts.db.query(
+          'select from biometric_keys where public_key = $1',
+          [publicKey],
+        )
+      ).length;
+    const [phone, tablet] = [
+      await signInAndApprove(),
+      await signInAndApprove(),
+    ];
+
+    await server.api.post('/auth/logout', {
+      refreshToken: phone.session.refreshToken,
+    });
+    assert.equal(await keysLeft(), 1);
+    assert.equal((await withdraw(phone.session, phone.signed)).status, 401);
+    assert.equal((await withdraw(tablet.session, phone.signed)).status, 403);
+
+    await server.parts.db.query(
+      'update users set email_confirmed = true where id = $1',
+      [user.id],
+    );
+    await server.api.post('/auth/forgot-password', {email});
+    const [letter] = (await server.api.get(`/sandbox/mail?to=${email}`)).items;
+    const [, token] = letter.text.match(/token=(\S+)/);
+    await server.api.post('/auth/reset-password', {token, password});
+    assert.equal(await keysLeft(), 0);
+    const renewed = await server.api.post('/auth/login', {email, password});
+    assert.equal((await withdraw(renewed, tablet.signed)).status, 403);
   });
 }

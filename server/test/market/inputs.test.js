@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import {Readable} from 'node:stream';
 import {describe, test} from 'node:test';
-import {readCandleCsv} from '../../src/market/candleCsv.js';
-import {pipeTicks} from '../../src/market/pipeTicks.js';
-import {readTickLine} from '../../src/market/tickLines.js';
+import {readCandleCsv} from '../../src/operations/input/candleCsv.js';
+import {readTickLine} from '../../src/operations/input/tickLines.js';
+import {pipeTicks} from '../../src/operations/pipeTicks.js';
 
 const NOW_MS = Date.parse('2027-02-01T00:00:00Z');
 const TS = '2027-01-13T09:00:00.000Z';
@@ -32,6 +32,8 @@ describe('a candle file', () => {
     'from a German spreadsheet': `\ufeffKurse\r\n\r\nDate;Open;High;Low;Close;Volume\r\n;;;;;\r\n13.01.2027 09:00;60.000,50;61.000;59.000,25;60.500;1,234\r\n`,
     'from an American one': `${HEADER}\n1/13/27 9:00 AM,"€60,000.50","61,000","59,000.25",6.05E+04,1.234`,
     'with tabs and Unix times': `Symbol\tOpen Time\tClose\tLow\tHigh\tOpen\tVolume (BTC)\nbtc/eur\t1799830800000\t60500\t59000.25\t61000\t60000.5\t1.234`,
+    'with the date and the time apart': `Date,Time,Open,High,Low,Close,Vol\n2027.01.13,09:00,60000.5,61000,59000.25,60500,1.234`,
+    'with the volume in cash too': `date,open,high,low,close,Volume EUR,Volume BTC\n${TS},60000.5,61000,59000.25,60500,74657,1.234`,
     'with a time zone': `${HEADER}\n13 Jan 2027 10:00 +01:00,60000.5,61000,59000.25,60500,1.234`,
   })) {
     test(`is read ${name}`, () => {
@@ -74,6 +76,16 @@ describe('a candle file', () => {
     );
   });
 
+  test('is refused where a heading names another unit', () => {
+    const reasonWith = header =>
+      read(`${header}\n${TS},5,6,4,5,1`).problems[0].reason;
+    assert.match(
+      reasonWith(HEADER.replace('open', 'Open (USD)')),
+      /in USD, not EUR/,
+    );
+    assert.match(reasonWith(`${HEADER}_eur`), /in EUR, not BTC/);
+  });
+
   test('must name its columns', () => {
     assert.throws(() => read(`${TS},5,6,4,5,1`), /No header row/);
     assert.throws(() => read(HEADER, {pair: undefined}), /pass --pair/);
@@ -94,6 +106,13 @@ describe('a piped feed', () => {
       volume: '0.00000015',
       ts: TS,
     });
+  });
+
+  test('keeps the source’s own time, whatever it is called', () => {
+    for (const name of ['timestamp', 'Time']) {
+      const text = JSON.stringify({Pair: 'BTC-EUR', Price: 1, [name]: TS});
+      assert.equal(readTickLine(text).value.ts, TS);
+    }
   });
 
   test('carries on past bad lines, naming each', async () => {

@@ -17,16 +17,21 @@ export function readTickLine(line) {
   if (line.length > LONGEST_LINE) return {error: 'The line is too long'};
   let fields;
   try {
-    fields = {...parseKeepingDigits(line)};
+    fields = Object.fromEntries(
+      Object.entries({...parseKeepingDigits(line)}).map(([name, value]) => [
+        name.toLowerCase(),
+        value,
+      ]),
+    );
   } catch {
-    return {error: 'The line is not JSON'};
+    return {error: 'The line is not JSON. Print one object a line'};
   }
   const read = (name, reader, options) =>
     typeof fields[name] === 'string'
       ? reader(fields[name].trim(), options)
       : {error: 'It is missing'};
   // Only a source with no times of its own may leave them to us.
-  fields.ts ??= new Date().toISOString();
+  fields.ts ??= fields.timestamp ?? fields.time ?? new Date().toISOString();
   fields.volume ??= '0';
   return allOf({
     pair: read('pair', readPair),
