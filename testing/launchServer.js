@@ -90,9 +90,10 @@ export async function launchServer(
     callOff();
     return removeFolder(folder);
   });
+  /** Resolves with the exit code. */
   const endWith = signal => async () => {
     child.kill(signal);
-    await exited;
+    return (await exited)[0];
   };
 
   const url = await addressOf(child);

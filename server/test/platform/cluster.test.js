@@ -1,25 +1,50 @@
 import assert from 'node:assert/strict';
-import {once} from 'node:events';
+import {readdirSync} from 'node:fs';
 import {after, before, describe, test} from 'node:test';
-import {WebSocket} from 'ws';
+import {Decimal} from '@exchange/core/money';
+import {apiClient} from '../../../testing/apiClient.js';
+import {eventually} from '../../../testing/eventually.js';
+import {launchServer} from '../../../testing/launchServer.js';
+import {lockUser} from '../../src/accounts/users.js';
+import {tellOwners} from '../../src/alerts/firing.js';
+import {connect} from '../market/support.js';
 import {createDatabase, startServer} from '../support/server.js';
 
 const skip = !process.env.TEST_DATABASE_URL && 'Only PostgreSQL can be shared';
+const MIGRATIONS = new URL('../../migrations', import.meta.url);
+const BUY = {pair: 'BTC-EUR', side: 'buy', fiatAmount: '50'};
 
-describe('two servers on one database', {skip, timeout: 120_000}, () => {
-  let database;
-  let first;
-  let second;
+describe('two servers on one database', {skip}, () => {
+  let database, first, second, db;
   before(async () => {
     database = await createDatabase();
     [first, second] = await Promise.all([
       startServer(database.settings),
       startServer(database.settings),
     ]);
+    ({db} = first.parts);
   });
   after(async () => {
     await Promise.all([first.stop(), second.stop()]);
     await database.remove();
+  });
+
+  const onBoth = work => Promise.all([first, second].map(work));
+  const setMarket = mode =>
+    first.api.post('/sandbox/market', {mode, prices: {'BTC-EUR': '60000'}});
+  const tickAt = price => ({
+    ticks: [
+      {pair: 'BTC-EUR', price, volume: '7', ts: new Date().toISOString()},
+    ],
+  });
+  const inboxOf = async ({api}, wanted) =>
+    (await api.get('/notifications')).items.filter(({type}) => type === wanted);
+
+  test('started together, they apply each migration once', async () => {
+    const applied = await db.query(
+      'select from schemaversion where version > 0',
+    );
+    assert.equal(applied.length, readdirSync(MIGRATIONS).length);
   });
 
   test('an event too large for one notification arrives whole', async () => {
@@ -31,38 +56,125 @@ describe('two servers on one database', {skip, timeout: 120_000}, () => {
     assert.deepEqual(await received, message);
   });
 
-  test('a change on one reaches a socket on the other', async () => {
-    const {api, accessToken} = await first.createUser();
-    const socket = new WebSocket(`${second.url.replace('http', 'ws')}/live`);
-    const frameOf = type =>
-      new Promise(resolve =>
-        socket.on(
-          'message',
-          data => JSON.parse(data).type === type && resolve(JSON.parse(data)),
-        ),
-      );
-    await once(socket, 'open');
-    socket.send(JSON.stringify({type: 'auth', token: accessToken}));
-    await frameOf('authenticated');
-    const changed = frameOf('user');
+  test('a change, a pause and a sign-out on one reach a socket on the other', async () => {
+    const {api, accessToken, refreshToken} = await first.createUser();
+    const socket = await connect(second.url, accessToken);
     await api.patch('/me', {displayCurrency: 'GBP'});
-    assert.equal((await changed).user.displayCurrency, 'GBP');
-    socket.close();
+    assert.equal((await socket.next('user')).user.displayCurrency, 'GBP');
+    for (const paused of [true, false]) {
+      await first.ops.post('/ops/trading', {paused});
+      await socket.next('market', frame => frame.paused === paused);
+    }
+    await first.api.post('/auth/logout', {refreshToken});
+    await socket.next('unauthenticated');
   });
 
-  test('a lost listening connection heals, and says so', async () => {
-    const healed = [first, second].map(
-      ({parts}) => new Promise(resolve => parts.bus.onReconnect(resolve)),
+  test('a tick that both receive enters the candles once', async () => {
+    await setMarket('silent');
+    const volumeIn = async interval =>
+      (
+        await db.one(
+          `select sum(volume) from candles where pair = 'BTC-EUR' and interval = $1`,
+          [interval],
+        )
+      ).sum;
+    const volumes = () => Promise.all(['5m', '1h', '4h', '1d'].map(volumeIn));
+    const earlier = await volumes();
+    const tick = tickAt('60100');
+    await onBoth(({ops}) => ops.post('/ops/prices', tick));
+    assert.deepEqual(
+      (await volumes()).map((now, n) =>
+        Decimal(now).minus(earlier[n]).toFixed(),
+      ),
+      ['7', '7', '7', '7'],
     );
-    await first.parts.db.query(
+  });
+
+  test('an alert that both meet fires once', async () => {
+    await setMarket('silent');
+    const ann = await first.createUser();
+    await ann.api.post('/alerts', {
+      pair: 'BTC-EUR',
+      direction: 'above',
+      price: '61000',
+    });
+    const socket = await connect(second.url, ann.accessToken);
+    await onBoth(({ops}, n) => ops.post('/ops/prices', tickAt(`6100${n}`)));
+    await onBoth(({parts}) => tellOwners(parts));
+    await socket.next('notification');
+    assert.equal((await inboxOf(ann, 'alert')).length, 1);
+  });
+
+  test('an unpaid order that both expire fails once', async () => {
+    await setMarket('held');
+    const ann = await first.createUser();
+    const {token} = await ann.api.post('/quotes', {...BUY, payMethod: 'card'});
+    const {id} = await ann.api.post('/orders', {quoteToken: token});
+    await db.query(`update payments set expires_at = 'epoch' where id = $1`, [
+      id,
+    ]);
+    await onBoth(({parts}) => parts.payments.expireOverdue());
+    assert.equal((await ann.api.get(`/orders/${id}`)).status, 'failed');
+    assert.equal((await inboxOf(ann, 'order')).length, 1);
+  });
+
+  test('wrong passwords add up across them', async () => {
+    const {user, password} = await first.createUser();
+    const signIn = ({api}, typed) =>
+      api.post('/auth/login', {email: user.email, password: typed});
+    for (let round = 0; round < 5; round++)
+      await onBoth(server =>
+        assert.rejects(signIn(server, 'not this one'), {status: 401}),
+      );
+    await onBoth(server =>
+      assert.rejects(signIn(server, password), {status: 429}),
+    );
+  });
+
+  test('SIGTERM refuses new work, finishes an order under way, and exits cleanly', async t => {
+    await setMarket('held');
+    const third = await launchServer(database.settings);
+    t.after(third.kill);
+    const {user, accessToken} = await first.createUser({
+      balances: {EUR: '50.00'},
+    });
+    const api = apiClient(third.url, accessToken);
+    const leaving = await connect(third.url, accessToken);
+    const staying = await connect(second.url, accessToken);
+    const {token} = await api.post('/quotes', BUY);
+
+    // Holding the user's lock keeps the order under way for as long as we need.
+    const {placing, exiting} = await db.transaction(async tx => {
+      await lockUser(tx, user.id);
+      const order = api.post('/orders', {quoteToken: token});
+      await eventually(async () =>
+        assert.ok(
+          await db.one(
+            `select from pg_stat_activity where datname = current_database()
+             and wait_event_type = 'Lock' and query like '%place_balance_order%'`,
+          ),
+        ),
+      );
+      const exit = third.stop();
+      await leaving.closed;
+      await assert.rejects(third.api.get('/health'));
+      return {placing: order, exiting: exit};
+    });
+
+    assert.equal((await placing).status, 'filled');
+    assert.equal((await staying.next('order')).order.status, 'filled');
+    assert.equal(await exiting, 0);
+  });
+
+  test('after losing every connection they heal, and tell clients to refetch', async () => {
+    const {api, accessToken} = await first.createUser();
+    const sockets = await onBoth(({url}) => connect(url, accessToken));
+    await db.query(
       `select pg_terminate_backend(pid) from pg_stat_activity
-       where datname = current_database() and query like 'listen %'`,
+       where datname = current_database() and pid <> pg_backend_pid()`,
     );
-    await Promise.all(healed);
-    const received = new Promise(resolve =>
-      second.parts.bus.subscribe('later', resolve),
-    );
-    first.parts.bus.publish('later', 'heard');
-    assert.equal(await received, 'heard');
+    for (const socket of sockets) await socket.next('refetch');
+    await api.patch('/me', {displayCurrency: 'GBP'});
+    for (const socket of sockets) await socket.next('user');
   });
 });

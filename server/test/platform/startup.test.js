@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
-import {after, before, test} from 'node:test';
+import {after, before, describe, test} from 'node:test';
 import {apiClient} from '../../../testing/apiClient.js';
+import {eventually} from '../../../testing/eventually.js';
+import {fireAlerts} from '../../src/alerts/firing.js';
 import {createDatabase, startServer} from '../support/server.js';
 
 let database;
@@ -44,16 +46,65 @@ test('faults make a route fail, refuse, or do its work and lose the reply', asyn
   assert.equal((await api.get('/portfolio')).currency, 'GBP');
 });
 
-test('accounts and balances are kept across a restart', async () => {
-  const {user, password} = await server.createUser({balances: {EUR: '12.34'}});
-  await server.stop();
-  server = await startServer(database.settings);
-  const {accessToken} = await server.api.post('/auth/login', {
-    email: user.email,
-    password,
+describe('after a restart', () => {
+  const CANDLES = '/candles?pair=BTC-EUR&interval=5m';
+  const tick = price =>
+    server.ops.post('/ops/prices', {
+      ticks: [{pair: 'BTC-EUR', price, ts: new Date().toISOString()}],
+    });
+  let api, candles;
+
+  before(async () => {
+    await server.api.post('/sandbox/market', {
+      mode: 'silent',
+      prices: {'BTC-EUR': '60000'},
+    });
+    const account = await server.createUser({balances: {EUR: '12.34'}});
+    for (const price of ['61000', '62000'])
+      await account.api.post('/alerts', {
+        pair: 'BTC-EUR',
+        direction: 'above',
+        price,
+      });
+    candles = await server.api.get(CANDLES);
+
+    // The server dies between firing the first alert and telling its owner.
+    const {db, jobs} = server.parts;
+    await jobs.stop();
+    await fireAlerts(db, [{pair: 'BTC-EUR', price: '61000'}], new Date());
+    await db.query(
+      `insert into candles select 'ETH-EUR', name, '2020-01-01Z', 1, 1, 1, 1, 0
+       from unnest(array['5m', '1h', '4h']) as name`,
+    );
+    await server.stop();
+    server = await startServer(database.settings);
+    api = apiClient(server.url, account.accessToken);
   });
-  assert.equal(
-    (await apiClient(server.url, accessToken).get('/portfolio')).total,
-    '12.34',
-  );
+
+  test('sign-ins, balances, prices and candles are as they were', async () => {
+    assert.equal((await api.get('/portfolio')).total, '12.34');
+    assert.equal(server.parts.market.lastPrice('BTC-EUR'), '60000');
+    assert.deepEqual(await api.get(CANDLES), candles);
+  });
+
+  test('candles past their keeping are removed', () =>
+    eventually(async () =>
+      assert.deepEqual(
+        await server.parts.db.query(
+          `select interval from candles where open_time = '2020-01-01Z'`,
+        ),
+        [],
+      ),
+    ));
+
+  test('a fired alert is still sent, and a waiting one still fires', async () => {
+    const titles = async () =>
+      (await api.get('/notifications')).items.map(({title}) => title);
+    const [first, second] = ['BTC above €61,000.00', 'BTC above €62,000.00'];
+    await eventually(async () => assert.deepEqual(await titles(), [first]));
+    await tick('62000');
+    await eventually(async () =>
+      assert.deepEqual(await titles(), [second, first]),
+    );
+  });
 });
