@@ -98,5 +98,16 @@ export function describeIdentityRecords() {
         assert.deepEqual(await keptAfter(beyond, stayer), [1, 2]);
       });
     }
+
+    test('of a user who held funds are kept although staff later rejected them', async () => {
+      const leaver = await applicant('rejected');
+      await server.parts.db.query(
+        `insert into balances (user_id, asset, available, locked, version, realised_profit, fees_paid, updated_at)
+         values ($1, 'EUR', 0, 0, 2, 0, 0, now())`,
+        [leaver.user.id],
+      );
+      await remove(leaver);
+      assert.deepEqual(await keptAfter('4 years', leaver), [1, 2]);
+    });
   });
 }

@@ -20,6 +20,7 @@ import {DETAILS, blankPhoto, formOf} from '../../identity/forms.js';
 import {connect} from '../../market/support.js';
 import {DEPOSIT, customerWithEverything} from './belongings.js';
 
+const PROJECT_PATH = new URL('../../../..', import.meta.url).pathname;
 const CLIENT_ADDRESS = '198.51.100.77';
 const PRIVATE_WORDS = 'something private';
 /** An e-mail address, an access token, a password's hash, and a signature or secret in hex. */
@@ -37,7 +38,8 @@ function recordLog(t) {
 
 function assertClean(log, secrets = []) {
   const {opsToken, skrill} = server.parts.settings;
-  const lines = log.split('\n');
+  // Stack traces hold the checkout's path, which may look like anything.
+  const lines = log.replaceAll(PROJECT_PATH, '').split('\n');
   const everSecret = [
     opsToken,
     skrill.secretWord,
