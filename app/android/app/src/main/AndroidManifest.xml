@@ -8,6 +8,14 @@
     <uses-feature android:name="android.hardware.camera" android:required="false" />
     <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
 
+    <!-- The web view opens the help page's e-mail link only if it can see a mail app. -->
+    <queries>
+        <intent>
+            <action android:name="android.intent.action.VIEW" />
+            <data android:scheme="mailto" />
+        </intent>
+    </queries>
+
     <!-- React Native's Gradle plugin allows cleartext traffic in debug builds only. -->
     <application
       android:name=".MainApplication"
