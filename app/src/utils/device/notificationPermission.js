@@ -4,15 +4,18 @@ import {
   RESULTS,
 } from 'react-native-permissions';
 
+let hasAsked = false;
+
 /** 'granted', 'denied', or 'undetermined' while the user can still be asked. */
 export async function notificationPermission() {
   const {status} = await checkNotifications();
-  // The library's "denied" means not granted yet; a final refusal is "blocked".
-  if (status === RESULTS.DENIED) return 'undetermined';
-  return status === RESULTS.GRANTED ? 'granted' : 'denied';
+  if (status === RESULTS.GRANTED) return 'granted';
+  // The library's "denied" means not asked yet, but on Android a refusal reads the same.
+  return status === RESULTS.DENIED && !hasAsked ? 'undetermined' : 'denied';
 }
 
 export async function requestNotificationPermission() {
-  const {status} = await requestNotifications(['alert', 'sound']);
-  return status === RESULTS.GRANTED ? 'granted' : 'denied';
+  await requestNotifications(['alert', 'sound']);
+  hasAsked = true;
+  return notificationPermission();
 }

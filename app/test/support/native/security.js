@@ -1,4 +1,5 @@
 import {generateKeyPairSync, sign} from 'node:crypto';
+import {Platform} from 'react-native';
 import {phone} from '../phone';
 
 export const keychain = {
@@ -62,6 +63,11 @@ export const permissions = {
     UNAVAILABLE: 'unavailable',
   },
   request,
-  checkNotifications: async () => ({status: phone.permissions.notifications}),
+  async checkNotifications() {
+    const status = phone.permissions.notifications;
+    // Android tells that a refusal is final only in answer to a request.
+    const isHidden = Platform.OS === 'android' && status === 'blocked';
+    return {status: isHidden ? 'denied' : status};
+  },
   requestNotifications: async () => ({status: await request('notifications')}),
 };
