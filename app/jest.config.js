@@ -31,12 +31,7 @@ const project = platform => ({
     'material-design-icons$':
       '@react-native-vector-icons/material-design-icons/static',
   },
-  transform: {
-    '^.+\\.(js|ts|tsx)$': [
-      'babel-jest',
-      {configFile: require.resolve('./babel.config.js')},
-    ],
-  },
+  transform: {'^.+\\.(js|ts|tsx)$': '<rootDir>/test/support/transform.js'},
   transformIgnorePatterns: [
     `node_modules/(?!${UNCOMPILED.join('|')})`,
     '/testing/',

@@ -1,5 +1,15 @@
-import {AppState, Dimensions, Linking} from 'react-native';
+import {
+  AppState,
+  Dimensions,
+  Linking,
+  Platform,
+  ReactNativeVersion,
+} from 'react-native';
 import {phone} from '../phone';
+
+// The preset claims version 1000, for which React Navigation uses a deprecated API.
+const {major, minor, patch} = ReactNativeVersion;
+Platform.constants.reactNativeVersion = {major, minor, patch};
 
 const display = {width: 390, height: 844, scale: 3, fontScale: 1};
 Dimensions.set({window: display, screen: display});
