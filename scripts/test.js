@@ -1,86 +1,44 @@
 // npm test [-- step ...]
-import {prepareDataTemplate} from '../testing/launchServer.js';
-import {findPostgres, startPostgres} from '../testing/postgres.js';
-import {ensureBrowser} from './support/browser.js';
+import {availableParallelism} from 'node:os';
 import {ensureDependencies} from './support/dependencies.js';
-import {announce, chosenNames, filesIn, runTool} from './support/run.js';
-import {
-  asOneTest,
-  jestTests,
-  nodeTests,
-  playwrightTests,
-} from './support/testRunners.js';
-import {ensureWebApp} from './support/webApp.js';
+import {announce, chosenNames} from './support/run.js';
+import {asOneTest} from './support/testRunners.js';
 
-const testsIn = folder => filesIn(folder, '.test.js');
+ensureDependencies();
+const {STEPS} = await import('./support/testSteps.js');
+const names = chosenNames(Object.keys(STEPS));
 
-async function withPostgres(runTests) {
-  if (process.env.TEST_DATABASE_URL) return runTests({});
-  if (!findPostgres()) {
-    console.log(
-      'SKIPPED: PostgreSQL is not installed. Install it, or set TEST_DATABASE_URL.',
-    );
-    return {isOk: true, passed: 0, failed: 0, skipped: 1};
-  }
-  const cluster = await startPostgres({fsync: 'off'});
-  try {
-    return runTests({TEST_DATABASE_URL: cluster.url});
-  } finally {
-    await cluster.stop();
-  }
-}
-
-async function withDataTemplate(runTests) {
-  const removeTemplate = await prepareDataTemplate();
-  try {
-    return runTests();
-  } finally {
-    await removeTemplate();
-  }
-}
-
-const STEPS = {
-  lint: () => asOneTest(runTool('eslint', ['--max-warnings=0', '.'])),
-  format: () => asOneTest(runTool('prettier', ['--check', '.'])),
-  core: () => nodeTests(testsIn('core/test')),
-  server: () =>
-    nodeTests(testsIn('server/test'), {TEST_DATABASE_URL: undefined}),
-  postgres: () => withPostgres(env => nodeTests(testsIn('server/test'), env)),
-  chaos: () => nodeTests(testsIn('testing/chaos')),
-  app: () => withDataTemplate(jestTests),
-  phones: () => nodeTests(testsIn('testing/phones')),
-  async browser() {
-    ensureWebApp();
-    return (await ensureBrowser())
-      ? withDataTemplate(playwrightTests)
-      : asOneTest(false);
-  },
-  package() {
-    ensureWebApp();
-    return nodeTests(testsIn('testing/package'));
-  },
-};
+// Two steps with a worker each keep two cores busier than one step with two workers does: neither
+// waits for the other's last file, and no code is compiled twice.
+const cores = availableParallelism();
+const stepsAtOnce = Math.min(cores, names.length, 2);
+// Each worker runs a server with its database, so memory runs out before a large machine's cores do.
+const workers = Math.floor(Math.min(cores, 4) / stepsAtOnce);
 
 async function runStep(name) {
   announce(`Testing: ${name}`);
   const startedAt = Date.now();
+  let result;
   try {
-    return {
-      name,
-      ...(await STEPS[name]()),
-      seconds: Math.round((Date.now() - startedAt) / 1000),
-    };
+    result = await STEPS[name]({name, workers});
   } catch (error) {
     console.error(error);
-    return {name, ...asOneTest(false), seconds: 0};
+    result = asOneTest(false);
   }
+  return {
+    name,
+    ...result,
+    seconds: Math.round((Date.now() - startedAt) / 1000),
+  };
 }
 
-const names = chosenNames(Object.keys(STEPS));
-ensureDependencies();
-
+const waiting = [...names];
 const results = [];
-for (const name of names) results.push(await runStep(name));
+await Promise.all(
+  Array.from({length: stepsAtOnce}, async () => {
+    while (waiting.length > 0) results.push(await runStep(waiting.shift()));
+  }),
+);
 
 announce('Summary');
 for (const {name, isOk, passed, failed, skipped, seconds} of results) {

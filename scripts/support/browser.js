@@ -1,6 +1,6 @@
 import {existsSync} from 'node:fs';
 import {findBrowser} from '../../testing/programs.js';
-import {announce, run, runTool} from './run.js';
+import {announce, run, toolPath} from './run.js';
 
 const canUseApt = () =>
   process.getuid?.() === 0 && existsSync('/etc/debian_version');
@@ -22,5 +22,5 @@ export async function ensureBrowser() {
   );
   return canUseApt()
     ? installWithApt()
-    : runTool('playwright', ['install', 'chromium']);
+    : run(toolPath('playwright'), ['install', 'chromium']);
 }

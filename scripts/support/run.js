@@ -1,6 +1,8 @@
-import {spawnSync} from 'node:child_process';
+import {spawn, spawnSync} from 'node:child_process';
+import {once} from 'node:events';
 import {readdirSync} from 'node:fs';
 import path from 'node:path';
+import {createInterface} from 'node:readline';
 
 export const ROOT = path.resolve(import.meta.dirname, '../..');
 
@@ -12,22 +14,34 @@ export function fail(message) {
   process.exit(1);
 }
 
+const optionsFor = (program, env) => ({
+  cwd: ROOT,
+  env: {...process.env, ...env},
+  // On Windows, npm and the tools that it installs are batch files.
+  shell: process.platform === 'win32' && program !== process.execPath,
+});
+
 /** Runs a program in the repository's root with its output shown, and says whether it succeeded. */
-export function run(program, args, env) {
-  const {status} = spawnSync(program, args, {
-    cwd: ROOT,
-    env: {...process.env, ...env},
-    stdio: 'inherit',
-    // On Windows, npm and the tools that it installs are batch files.
-    shell: process.platform === 'win32' && program !== process.execPath,
+export const run = (program, args, env) =>
+  spawnSync(program, args, {...optionsFor(program, env), stdio: 'inherit'})
+    .status === 0;
+
+/** The same beside other work, with a label before each line. */
+export async function runLabelled(label, program, args, env) {
+  const child = spawn(program, args, {
+    ...optionsFor(program, env),
+    stdio: ['ignore', 'pipe', 'pipe'],
   });
+  for (const input of [child.stdout, child.stderr]) {
+    createInterface({input}).on('line', line =>
+      console.log(`${label.padEnd(8)} | ${line}`),
+    );
+  }
+  const [status] = await once(child, 'close');
   return status === 0;
 }
 
-export const runNode = (args, env) => run(process.execPath, args, env);
-
-export const runTool = (name, args, env) =>
-  run(path.join(ROOT, 'node_modules/.bin', name), args, env);
+export const toolPath = name => path.join(ROOT, 'node_modules/.bin', name);
 
 /** The files at any depth under a folder of the repository, in order, relative to its root. */
 export const filesIn = (folder, ending = '') =>

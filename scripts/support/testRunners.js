@@ -1,11 +1,10 @@
-// Each runner shows its tool's own output and returns {isOk, passed, failed, skipped}.
-import {existsSync, mkdtempSync, readFileSync, rmSync} from 'node:fs';
-import {availableParallelism, tmpdir} from 'node:os';
+// Each runner takes a step's {name, workers}, shows its tool's own output under that name
+// and resolves with {isOk, passed, failed, skipped}.
+import {existsSync} from 'node:fs';
+import {mkdtemp, readFile, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
 import path from 'node:path';
-import {runNode, runTool} from './run.js';
-
-// Each worker runs a server with its database, so memory runs out before a large machine's cores do.
-const WORKERS = Math.min(availableParallelism(), 4);
+import {filesIn, runLabelled, toolPath} from './run.js';
 
 /** The result of something that counts as one test. */
 export const asOneTest = isOk => ({
@@ -15,36 +14,41 @@ export const asOneTest = isOk => ({
   skipped: 0,
 });
 
-function withReport(start, count) {
-  const folder = mkdtempSync(path.join(tmpdir(), 'exchange-report-'));
+export const check = async ({name}, tool, args, env) =>
+  asOneTest(await runLabelled(name, toolPath(tool), args, env));
+
+async function withReport(start, count) {
+  const folder = await mkdtemp(path.join(tmpdir(), 'exchange-report-'));
   const file = path.join(folder, 'report');
-  const isOk = start(file);
+  const isOk = await start(file);
   const counts = existsSync(file)
-    ? count(readFileSync(file, 'utf8'))
+    ? count(await readFile(file, 'utf8'))
     : asOneTest(false);
-  rmSync(folder, {recursive: true});
+  await rm(folder, {recursive: true});
   // A tool can fail outside any test, as when a file does not load.
-  return {isOk, ...counts, failed: Math.max(counts.failed, Number(!isOk))};
+  return {...counts, isOk, failed: Math.max(counts.failed, Number(!isOk))};
 }
 
-export const nodeTests = (files, env) =>
+export const nodeTests = ({name, workers}, folder, env) =>
   withReport(
     file =>
-      runNode(
+      runLabelled(
+        name,
+        process.execPath,
         [
           '--test',
-          `--test-concurrency=${WORKERS}`,
+          `--test-concurrency=${workers}`,
           '--test-reporter=spec',
           '--test-reporter-destination=stdout',
           '--test-reporter=tap',
           `--test-reporter-destination=${file}`,
-          ...files,
+          ...filesIn(folder, '.test.js'),
         ],
         env,
       ),
     tap => {
-      const total = name =>
-        Number(tap.match(new RegExp(`^# ${name} (\\d+)$`, 'm'))?.[1] ?? 0);
+      const total = kind =>
+        Number(tap.match(new RegExp(`^# ${kind} (\\d+)$`, 'm'))?.[1] ?? 0);
       return {
         passed: total('pass'),
         failed: total('fail') + total('cancelled'),
@@ -53,18 +57,19 @@ export const nodeTests = (files, env) =>
     },
   );
 
-export const jestTests = () =>
+export const jestTests = ({name, workers}, env) =>
   withReport(
     file =>
-      runTool(
-        'jest',
+      runLabelled(
+        name,
+        toolPath('jest'),
         [
           '--config=app/jest.config.js',
-          `--maxWorkers=${WORKERS}`,
+          `--maxWorkers=${workers}`,
           '--json',
           `--outputFile=${file}`,
         ],
-        {NODE_ENV: 'test'},
+        {...env, NODE_ENV: 'test'},
       ),
     json => {
       const {numPassedTests, numFailedTests, numPendingTests} =
@@ -77,13 +82,14 @@ export const jestTests = () =>
     },
   );
 
-export const playwrightTests = () =>
+export const playwrightTests = ({name, workers}, env) =>
   withReport(
     file =>
-      runTool(
-        'playwright',
-        ['test', `--workers=${WORKERS}`, '--reporter=list,json'],
-        {PLAYWRIGHT_JSON_OUTPUT_FILE: file},
+      runLabelled(
+        name,
+        toolPath('playwright'),
+        ['test', `--workers=${workers}`, '--reporter=list,json'],
+        {...env, PLAYWRIGHT_JSON_OUTPUT_FILE: file},
       ),
     json => {
       const {expected, unexpected, skipped} = JSON.parse(json).stats;

@@ -2,7 +2,7 @@ import {createHash} from 'node:crypto';
 import {existsSync, readFileSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {ensureDependencies} from './dependencies.js';
-import {announce, fail, filesIn, ROOT, runTool} from './run.js';
+import {announce, fail, filesIn, ROOT, run, toolPath} from './run.js';
 
 const DEFAULT_WEB_DIR = path.join('app', 'web', 'dist');
 const SOURCE_FOLDERS = [
@@ -38,9 +38,13 @@ export function ensureWebApp() {
 
   announce('Building the web app');
   if (
-    !runTool('vite', ['build', '--config', VITE_CONFIG, '--logLevel', 'warn'], {
-      NODE_ENV: 'production',
-    })
+    !run(
+      toolPath('vite'),
+      ['build', '--config', VITE_CONFIG, '--logLevel', 'warn'],
+      {
+        NODE_ENV: 'production',
+      },
+    )
   ) {
     fail('The web app could not be built: see above.');
   }

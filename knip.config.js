@@ -1,0 +1,29 @@
+import {transformWithOxc} from 'vite';
+
+const withoutJsx = async (source, file) =>
+  (await transformWithOxc(source, file, {lang: 'jsx'})).code;
+
+export default {
+  // Knip reads JSX only in .jsx files, and React Native keeps it in .js.
+  compilers: {js: withoutJsx},
+  workspaces: {
+    '.': {
+      entry: [
+        'bench/*.bench.js',
+        'bench/support/{bareSocketServer,socketCrowd}.js',
+        'scripts/support/coreResolver.cjs',
+        'server/src/identity/check/worker.js',
+        '{server/test,testing}/**/*.test.js',
+      ],
+      // face-api loads it without declaring it.
+      ignoreDependencies: ['@tensorflow/tfjs-backend-wasm'],
+    },
+    core: {entry: ['test/*.test.js'], includeEntryExports: true},
+    app: {
+      entry: ['**/*.web.js', 'web/{main,serviceWorker}.js'],
+      // Reached through an alias, and by file name.
+      ignoreDependencies: ['react-native-web', 'source-sans'],
+      ignoreBinaries: ['adb'],
+    },
+  },
+};
