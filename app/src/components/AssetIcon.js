@@ -12,7 +12,7 @@ import {
 } from '../styles';
 import {CoinGlyph, hasGlyph} from './CoinGlyph';
 import {Gradient} from './Gradient';
-import {IconDisc} from './Icon';
+import {Disc, IconDisc} from './Icon';
 import {Text} from './Text';
 
 const CURRENCY_ICONS = {EUR: 'currency-eur', GBP: 'currency-gbp'};
@@ -23,16 +23,12 @@ export const AssetIcon = memo(function AssetIcon({
   size = sizes.disc,
   inverted,
 }) {
-  const styles = useStyles();
   const {colors} = useTheme();
   if (isFiat(asset))
     return <IconDisc name={CURRENCY_ICONS[asset]} size={size} />;
   const ink = inverted ? assetColor(asset) : colors.white;
-  const backgroundColor = inverted ? colors.white : discColor(asset);
   return (
-    <View
-      aria-hidden
-      style={[styles.disc, {width: size, height: size, backgroundColor}]}>
+    <Disc size={size} fill={inverted ? colors.white : discColor(asset)}>
       {hasGlyph(asset) ? (
         <CoinGlyph asset={asset} size={size} color={ink} />
       ) : (
@@ -43,7 +39,7 @@ export const AssetIcon = memo(function AssetIcon({
           {asset}
         </Text>
       )}
-    </View>
+    </Disc>
   );
 });
 
@@ -82,11 +78,6 @@ export function AssetCard({
 }
 
 const useStyles = makeStyles(() => ({
-  disc: {
-    borderRadius: radius.pill,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   card: {padding: space.l, borderRadius: radius.card, overflow: 'hidden'},
   watermark: {position: 'absolute', right: -26, bottom: -32, opacity: 0.13},
 }));

@@ -4,13 +4,25 @@ import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-export function Chip({label, selected, icon, trailingIcon, style, ...props}) {
+/** A `quiet` chip is outlined when selected, so as not to rival a main button. */
+export function Chip({
+  label,
+  selected,
+  quiet,
+  icon,
+  trailingIcon,
+  style,
+  ...props
+}) {
   const styles = useStyles();
   const resting = props.disabled ? 'disabled' : 'text';
-  const ink = selected ? 'onPrimary' : resting;
+  const [chosenInk, chosenStyle] = quiet
+    ? ['link', styles.outlined]
+    : ['onPrimary', styles.selected];
+  const ink = selected ? chosenInk : resting;
   return (
     <Touchable label={label} style={[styles.target, style]} {...props}>
-      <View style={[styles.chip, selected && styles.selected]}>
+      <View style={[styles.chip, selected && chosenStyle]}>
         {icon && <Icon name={icon} size={size.smallIcon} color={ink} />}
         <Text variant="label" color={ink}>
           {label}
@@ -68,4 +80,8 @@ const useStyles = makeStyles(({colors}) => ({
     backgroundColor: colors.well,
   },
   selected: {backgroundColor: colors.primary},
+  outlined: {
+    backgroundColor: colors.tint,
+    boxShadow: `inset 0 0 0 1.5px ${colors.link}`,
+  },
 }));

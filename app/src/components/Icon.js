@@ -1,6 +1,6 @@
 import MaterialIcon from '@react-native-vector-icons/material-design-icons';
-import {View} from 'react-native';
-import {makeStyles, radius, size as sizes, useTheme} from '../styles';
+import {StyleSheet, View} from 'react-native';
+import {radius, size as sizes, useTheme} from '../styles';
 
 /** Decoration only: the control around an icon carries the label. */
 export function Icon({name, size = sizes.icon, color = 'text', style}) {
@@ -16,22 +16,33 @@ export function Icon({name, size = sizes.icon, color = 'text', style}) {
   );
 }
 
-export function IconDisc({name, size = sizes.disc, color = 'link', fill}) {
-  const styles = useStyles();
+/** A filled circle around an icon or a mark. */
+export const Disc = ({size, fill, children}) => (
+  <View
+    aria-hidden
+    style={[styles.disc, {width: size, height: size, backgroundColor: fill}]}>
+    {children}
+  </View>
+);
+
+export function IconDisc({
+  name,
+  size = sizes.disc,
+  color = 'link',
+  fill = 'tint',
+}) {
   const {colors} = useTheme();
-  const shape = {width: size, height: size};
   return (
-    <View
-      style={[styles.disc, shape, {backgroundColor: colors[fill ?? 'tint']}]}>
+    <Disc size={size} fill={colors[fill]}>
       <Icon name={name} size={Math.round(size * 0.56)} color={color} />
-    </View>
+    </Disc>
   );
 }
 
-const useStyles = makeStyles(() => ({
+const styles = StyleSheet.create({
   disc: {
     borderRadius: radius.pill,
     alignItems: 'center',
     justifyContent: 'center',
   },
-}));
+});

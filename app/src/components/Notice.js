@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {makeStyles, radius, size, space, useTheme} from '../styles';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -15,10 +16,12 @@ export function Notice({tone = 'info', title, children, action, icon, style}) {
   const styles = useStyles();
   const {colors} = useTheme();
   const {ink, fill} = TONES[tone];
+  const isResult = tone === 'error' || tone === 'success';
+  const words = [title, children].filter(part => typeof part === 'string');
+  useAnnouncement(isResult && words.join('. '));
   return (
     <View
-      role={tone === 'error' ? 'alert' : undefined}
-      aria-live={tone === 'error' ? 'assertive' : 'polite'}
+      role={isResult ? 'alert' : 'status'}
       style={[styles.notice, {backgroundColor: colors[fill]}, style]}>
       <Icon name={icon ?? TONES[tone].icon} size={20} color={ink} />
       <View style={styles.words}>

@@ -1,3 +1,4 @@
+import {Children, Fragment} from 'react';
 import {View} from 'react-native';
 import {makeStyles, radius, space, useIsWide} from '../styles';
 import {Text} from './Text';
@@ -27,6 +28,18 @@ export const Stack = ({gap = space.m, style, ...props}) => (
 export function Divider({style}) {
   return <View style={[useStyles().divider, style]} />;
 }
+
+/** A short list with a hairline between its rows. */
+export const Divided = ({children}) => (
+  <View>
+    {Children.toArray(children).map((child, at) => (
+      <Fragment key={child.key}>
+        {at > 0 && <Divider />}
+        {child}
+      </Fragment>
+    ))}
+  </View>
+);
 
 export function Card({style, ...props}) {
   return <View style={[useStyles().card, style]} {...props} />;

@@ -1,6 +1,13 @@
 import {View} from 'react-native';
 import {Switch} from 'react-native-paper';
-import {makeStyles, radius, size, space, useTheme} from '../styles';
+import {
+  makeStyles,
+  radius,
+  size,
+  space,
+  useTextScale,
+  useTheme,
+} from '../styles';
 import {CopyButton} from './CopyButton';
 import {Icon} from './Icon';
 import {Row} from './layout';
@@ -11,6 +18,9 @@ import {Touchable} from './Touchable';
 const textOr = (content, props) =>
   typeof content === 'string' ? <Text {...props}>{content}</Text> : content;
 
+const LEAST_ROOM_FOR_WORDS = 96;
+
+/** `right` moves below the words when it would leave them too little room. */
 export function ListRow({
   left,
   title,
@@ -23,14 +33,21 @@ export function ListRow({
   ...props
 }) {
   const styles = useStyles();
+  const flexBasis = LEAST_ROOM_FOR_WORDS * useTextScale();
   const content = (
     <>
       {left}
-      <View style={styles.words}>
-        {textOr(title, {weight: 'semibold'})}
-        {textOr(detail, {variant: 'small', color: 'muted'})}
+      <View style={styles.middle}>
+        <View style={[styles.words, {flexBasis}]}>
+          {textOr(title, {weight: 'semibold'})}
+          {textOr(detail, {variant: 'small', color: 'muted'})}
+        </View>
+        {Boolean(right) && (
+          <View style={styles.right}>
+            {textOr(right, {weight: 'semibold', align: 'right'})}
+          </View>
+        )}
       </View>
-      {textOr(right, {weight: 'semibold', align: 'right'})}
       {chevron && <Icon name="chevron-right" color="muted" />}
     </>
   );
@@ -80,7 +97,8 @@ export function ValueRow({label, value, strong, color, copy}) {
     <Row justify="space-between" wrap style={styles.value}>
       <Text
         variant={strong ? 'section' : 'body'}
-        color={strong ? 'text' : 'muted'}>
+        color={strong ? 'text' : 'muted'}
+        style={styles.shrinks}>
         {label}
       </Text>
       <Row gap={0} style={styles.figure}>
@@ -111,7 +129,15 @@ const useStyles = makeStyles(({colors}) => ({
     gap: space.m,
     paddingVertical: space.s,
   },
-  words: {flex: 1},
+  middle: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.s,
+  },
+  words: {flexGrow: 1, flexShrink: 1},
+  right: {marginLeft: 'auto', maxWidth: '100%'},
   choice: {
     paddingHorizontal: space.m,
     borderWidth: 1,

@@ -12,6 +12,7 @@ import {savedRequestsSlice} from './savedRequests';
 import {sessionSlice} from './session';
 import {tradeSlice} from './trade';
 import {verificationSlice} from './verification';
+import {valueHistorySlice} from './valueHistory';
 
 export const slices = [
   appLockSlice,
@@ -24,6 +25,7 @@ export const slices = [
   savedRequestsSlice,
   sessionSlice,
   tradeSlice,
+  valueHistorySlice,
   verificationSlice,
 ];
 

@@ -4,7 +4,6 @@ import {dayChange} from '@exchange/core/performance';
 import {amountHeld, inCurrency, valuePortfolio} from '@exchange/core/portfolio';
 import {createSelector} from '@reduxjs/toolkit';
 import {plainError, request} from '../utils/api';
-import {api} from './api';
 import {defineSlice} from './defineSlice';
 import {frameReceived} from './events';
 import {selectRate, selectTickers} from './market';
@@ -95,18 +94,3 @@ export const selectValuation = createSelector(
 
 export const totalOf = (balances, field) =>
   sum(balances.map(balance => balance[field] ?? 0)).toFixed();
-
-export const {useValueHistoryQuery} = api.injectEndpoints({
-  endpoints: build => ({
-    // The server answers in the display currency, which is part of the cache key.
-    valueHistory: build.query({
-      query: ({range}) => ({url: '/portfolio/history', params: {range}}),
-      transformResponse: ({currency, items}) => ({
-        currency,
-        points: items
-          .filter(({value}) => value !== null)
-          .map(({time, value}) => ({time: Date.parse(time), value})),
-      }),
-    }),
-  }),
-});

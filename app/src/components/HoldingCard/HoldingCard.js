@@ -1,6 +1,14 @@
 import {assetOf, pairOf} from '@exchange/core/assets';
 import {memo} from 'react';
-import {AssetCard, AssetIcon, ChangePill, Row, Text, Touchable} from '..';
+import {
+  AssetCard,
+  AssetIcon,
+  ChangePill,
+  Figure,
+  Row,
+  Text,
+  Touchable,
+} from '..';
 import {useVisibleSelector} from '../../hooks/useVisibleSelector';
 import {selectTicker} from '../../store/market';
 import {makeStyles, radius, size, space} from '../../styles';
@@ -12,6 +20,7 @@ export const HoldingCard = memo(function HoldingCard({
   currency,
   value,
   amount,
+  hasIcon,
 }) {
   const styles = useStyles();
   const {name, tradable} = assetOf(asset);
@@ -25,17 +34,20 @@ export const HoldingCard = memo(function HoldingCard({
       style={styles.tile}>
       <AssetCard asset={asset} style={styles.card}>
         <Row justify="space-between" gap={space.xs} wrap>
-          <Row gap={6}>
-            <AssetIcon asset={asset} size={size.icon} inverted />
+          <Row gap={space.xs}>
+            {hasIcon && <AssetIcon asset={asset} size={size.icon} inverted />}
             <Text weight="bold" color="white">
               {asset}
             </Text>
           </Row>
           {change !== undefined && <ChangePill percent={change} kind="card" />}
         </Row>
-        <Text variant="title" color="white" style={styles.value}>
-          {value}
-        </Text>
+        <Figure
+          variant="title"
+          color="white"
+          text={value}
+          style={styles.value}
+        />
         <Row justify="space-between" gap={space.xs} wrap>
           <Text variant="small" color="white" style={styles.amount}>
             {amount}
@@ -55,7 +67,7 @@ const useStyles = makeStyles(({colors}) => ({
   tile: {flex: 1, borderRadius: radius.card},
   card: {flexGrow: 1, minHeight: size.assetCard, padding: space.m},
   value: {marginTop: 'auto', paddingTop: space.xs},
-  amount: {flexShrink: 1},
+  amount: {flexShrink: 1, minWidth: 0},
   tag: {
     paddingHorizontal: 6,
     overflow: 'hidden',

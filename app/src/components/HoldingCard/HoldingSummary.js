@@ -3,23 +3,19 @@ import {fromEur} from '@exchange/core/money';
 import {unrealisedProfit} from '@exchange/core/performance';
 import {amountHeld} from '@exchange/core/portfolio';
 import {View} from 'react-native';
-import {AssetCard, Row, Text, Touchable} from '..';
+import {AssetCard, ChangePill, Row, Text, Touchable} from '..';
 import {UNKNOWN, useValuation} from '../../hooks/useValuation';
 import {makeStyles, space} from '../../styles';
 import {goTo} from '../../utils/navigation';
 
-function Figure({label, value, align}) {
-  return (
-    <View>
-      <Text variant="small" color="white" align={align}>
-        {label}
-      </Text>
-      <Text weight="semibold" color="white" align={align}>
-        {value}
-      </Text>
-    </View>
-  );
-}
+const Fact = ({label, children, style}) => (
+  <View style={[{maxWidth: '100%'}, style]}>
+    <Text variant="small" color="white">
+      {label}
+    </Text>
+    {children}
+  </View>
+);
 
 function averageCostText({averageCost}, {convert, currency, gbpRate}) {
   if (convert(averageCost) === null) return UNKNOWN;
@@ -43,7 +39,7 @@ export function HoldingSummary({asset, isLink = true}) {
         My holding
       </Text>
       <Row justify="space-between" align="baseline" wrap>
-        <Text variant="headline" color="white">
+        <Text variant="headline" color="white" style={styles.amount}>
           {value}
         </Text>
         <Text weight="semibold" color="white" style={styles.amount}>
@@ -52,16 +48,21 @@ export function HoldingSummary({asset, isLink = true}) {
       </Row>
       <View style={styles.rule} />
       <Row justify="space-between" wrap>
-        <Figure
-          label="Average cost"
-          value={averageCostText(holding, valuation)}
-        />
+        <Fact label="Average cost">
+          <Text weight="semibold" color="white">
+            {averageCostText(holding, valuation)}
+          </Text>
+        </Fact>
         {profit && (
-          <Figure
-            align="right"
+          <Fact
             label={`Return on ${showEur(profit.from)}`}
-            value={showChange(profit)}
-          />
+            style={styles.profit}>
+            <ChangePill
+              kind="white"
+              percent={profit.percent}
+              text={showChange(profit)}
+            />
+          </Fact>
         )}
       </Row>
     </AssetCard>
@@ -77,7 +78,8 @@ export function HoldingSummary({asset, isLink = true}) {
 }
 
 const useStyles = makeStyles(({colors}) => ({
-  amount: {flexShrink: 1},
+  amount: {flexShrink: 1, minWidth: 0},
+  profit: {alignItems: 'flex-end'},
   rule: {
     height: 1,
     marginVertical: space.m,

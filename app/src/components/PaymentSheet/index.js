@@ -1,5 +1,7 @@
 import {METHOD_NAMES} from '@exchange/core/pricing';
 import {useState} from 'react';
+import {View} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {ErrorState, Sheet} from '..';
 import WebPage from '../WebPage';
 import {checkoutAddress} from './checkoutAddress';
@@ -16,6 +18,10 @@ const NOT_LOADED = {
  */
 export function PaymentSheet({payment, method, onClose}) {
   const [hasFailed, setHasFailed] = useState(false);
+  // The sheet makes room only for fields of its own, not for those of a web page.
+  const keyboardHeight = useKeyboardState(({isVisible, height}) =>
+    isVisible ? height : 0,
+  );
   const title =
     method === 'card' ? 'Pay by card' : `Pay with ${METHOD_NAMES[method]}`;
 
@@ -38,6 +44,7 @@ export function PaymentSheet({payment, method, onClose}) {
           onError={() => setHasFailed(true)}
         />
       )}
+      <View style={{height: keyboardHeight}} />
     </Sheet>
   );
 }

@@ -12,7 +12,12 @@ export function Scroller({onRefresh, refreshing = false, onBar, ...props}) {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={
-        onRefresh && <RefreshControl {...{onRefresh, refreshing, tintColor}} />
+        onRefresh && (
+          <RefreshControl
+            {...{onRefresh, refreshing, tintColor}}
+            colors={[colors.primary]}
+          />
+        )
       }
       {...props}
     />

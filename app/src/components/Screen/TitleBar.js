@@ -33,6 +33,7 @@ export function TitleBar({title, logo, actions, bell, eye}) {
         <Text
           heading
           level={1}
+          modest
           variant={isWide ? 'headline' : 'title'}
           color={isWide ? 'text' : 'onBar'}
           style={styles.title}>
@@ -40,7 +41,10 @@ export function TitleBar({title, logo, actions, bell, eye}) {
         </Text>
         {isSandbox && (
           <View style={[styles.badge, isWide && styles.wideBadge]}>
-            <Text variant="caption" color={isWide ? 'warning' : 'barWarning'}>
+            <Text
+              variant="caption"
+              modest
+              color={isWide ? 'warning' : 'barWarning'}>
               Sandbox
             </Text>
           </View>

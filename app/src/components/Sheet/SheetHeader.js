@@ -1,7 +1,11 @@
 import {View} from 'react-native';
-import {makeStyles, size, space} from '../../styles';
+import {makeStyles, radius, size, space} from '../../styles';
 import {IconButton} from '../Button';
 import {Text} from '../Text';
+
+export function Handle() {
+  return <View style={useStyles().handle} />;
+}
 
 export function SheetHeader({title, onBack, onClose, locked, alignLeft}) {
   const styles = useStyles();
@@ -20,6 +24,7 @@ export function SheetHeader({title, onBack, onClose, locked, alignLeft}) {
       <Text
         variant="section"
         heading
+        modest
         align={alignLeft ? 'left' : 'center'}
         style={styles.title}>
         {title}
@@ -35,7 +40,16 @@ export function SheetHeader({title, onBack, onClose, locked, alignLeft}) {
   );
 }
 
-const useStyles = makeStyles(() => ({
+const useStyles = makeStyles(({colors}) => ({
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: space.s,
+    borderRadius: radius.pill,
+    backgroundColor: colors.outline,
+    opacity: 0.5,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,22 +1,57 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import {useCallback, useEffect, useRef} from 'react';
-import {BackHandler, View} from 'react-native';
+import {useCallback, useEffect, useLayoutEffect, useRef} from 'react';
+import {BackHandler, StyleSheet, View} from 'react-native';
+import {Portal} from 'react-native-paper';
+import Animated, {FadeOut} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {SheetHeader} from './SheetHeader';
+import {useIsCovered} from './layers';
+import {Handle, SheetHeader} from './SheetHeader';
 import {TOP_GAP, useSheetStyles} from './styles';
 
 const FULL_HEIGHT = ['100%'];
+const LEAVING = FadeOut.duration(150);
 
 /**
  * A bottom sheet. A `tall` one keeps its height and its footer in place; others
  * fit their content. `locked` stops it closing while a request runs.
+ *
+ * It is on screen exactly as long as it is mounted. The library's modal is not:
+ * one that is unmounted before it starts to open stays up, with no owner.
  */
 export const Sheet = ({visible = true, ...props}) =>
-  visible ? <OpenSheet {...props} /> : null;
+  visible ? (
+    <Portal>
+      <OpenSheet {...props} />
+    </Portal>
+  ) : null;
+
+/** A function that keeps its identity, and calls the newest `handler`. */
+function useSteady(handler) {
+  const newest = useRef(handler);
+  useLayoutEffect(() => {
+    newest.current = handler;
+  });
+  return useCallback(() => newest.current(), []);
+}
+
+/** Listeners are asked last first, so adding this one only once keeps sheets in order. */
+function useBackButton(handler) {
+  const onPress = useSteady(handler);
+  useEffect(() => {
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      onPress();
+      return true;
+    });
+    return () => listener.remove();
+  }, [onPress]);
+}
+
+const Surface = ({style}) => (
+  <View style={[style, useSheetStyles().surface]} pointerEvents="none" />
+);
 
 function OpenSheet({
   title,
@@ -30,84 +65,78 @@ function OpenSheet({
 }) {
   const styles = useSheetStyles();
   const insets = useSafeAreaInsets();
-  const modal = useRef(null);
-  const isMounted = useRef(false);
-
-  useEffect(() => {
-    isMounted.current = true;
-    modal.current.present();
-    return () => {
-      isMounted.current = false;
-    };
-  }, []);
-
-  useEffect(() => {
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      if (!locked) (onBack ?? onClose)();
-      return true;
-    });
-    return () => listener.remove();
-  }, [locked, onBack, onClose]);
+  const isCovered = useIsCovered();
+  const close = useSteady(() => locked || onClose());
+  const goBack = () => locked || (onBack ?? onClose)();
+  useBackButton(goBack);
 
   const backdrop = useCallback(
     props => (
       <BottomSheetBackdrop
         {...props}
+        accessible={false}
         appearsOnIndex={0}
         disappearsOnIndex={-1}
         opacity={0.6}
-        pressBehavior={locked ? 'none' : 'close'}
+        // The sheet stays at its one stop: closing it is for its owner to do.
+        pressBehavior={0}
+        onPress={close}
       />
     ),
-    [locked],
+    [close],
   );
 
   const fitsContent = scroll && !tall;
-  const Body = scroll ? BottomSheetScrollView : View;
-  const frame = (
-    <View
-      role="dialog"
-      aria-modal
-      aria-label={title}
-      style={[!fitsContent && styles.fill, {paddingBottom: insets.bottom}]}>
+  const frame = body => (
+    <View style={[!fitsContent && styles.fill, {paddingBottom: insets.bottom}]}>
       <SheetHeader {...{title, onBack, onClose, locked}} />
-      {!fitsContent ? (
-        <Body
-          style={styles.fill}
-          contentContainerStyle={styles.body}
-          keyboardShouldPersistTaps="handled">
-          {children}
-        </Body>
-      ) : (
-        <View style={styles.body}>{children}</View>
-      )}
+      {body}
       {footer && <View style={styles.footer}>{footer}</View>}
     </View>
   );
 
+  function content() {
+    if (!scroll) return frame(<View style={styles.fill}>{children}</View>);
+    if (tall) {
+      return frame(
+        <Scroller style={styles.fill} contentContainerStyle={styles.body}>
+          {children}
+        </Scroller>,
+      );
+    }
+    // The library takes the sheet's height from its scroller, so all is inside.
+    return (
+      <Scroller>{frame(<View style={styles.body}>{children}</View>)}</Scroller>
+    );
+  }
+
   return (
-    <BottomSheetModal
-      ref={modal}
-      accessible={false}
-      stackBehavior="push"
-      topInset={insets.top + TOP_GAP}
-      snapPoints={fitsContent ? undefined : FULL_HEIGHT}
-      enableDynamicSizing={fitsContent}
-      enablePanDownToClose={!locked}
-      enableContentPanningGesture={scroll}
-      keyboardBlurBehavior="restore"
-      backdropComponent={backdrop}
-      backgroundStyle={styles.surface}
-      handleIndicatorStyle={styles.handle}
-      // It also reports the dismissal that follows being unmounted.
-      onDismiss={() => isMounted.current && onClose()}>
-      {fitsContent ? (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          {frame}
-        </BottomSheetScrollView>
-      ) : (
-        frame
-      )}
-    </BottomSheetModal>
+    <Animated.View
+      role="dialog"
+      aria-label={title}
+      aria-hidden={isCovered}
+      onAccessibilityEscape={goBack}
+      exiting={LEAVING}
+      style={StyleSheet.absoluteFill}>
+      <BottomSheet
+        accessible={false}
+        topInset={insets.top + TOP_GAP}
+        snapPoints={fitsContent ? undefined : FULL_HEIGHT}
+        enableDynamicSizing={fitsContent}
+        enablePanDownToClose={!locked}
+        enableContentPanningGesture={scroll}
+        keyboardBlurBehavior="restore"
+        enableBlurKeyboardOnGesture
+        backdropComponent={backdrop}
+        backgroundComponent={Surface}
+        handleComponent={Handle}
+        onClose={onClose}>
+        {content()}
+      </BottomSheet>
+    </Animated.View>
   );
 }
+
+const Scroller = props => (
+  <BottomSheetScrollView keyboardShouldPersistTaps="handled" {...props} />
+);

@@ -1,20 +1,58 @@
-import {useEffect, useState} from 'react';
-import {Modal, ScrollView, View} from 'react-native';
+import {useLayoutEffect, useRef} from 'react';
+import {createPortal} from 'react-dom';
+import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {makeStyles, radius, size, space, useIsWide} from '../../styles';
-import {SheetHeader} from './SheetHeader';
+import {Handle, SheetHeader} from './SheetHeader';
 import {TOP_GAP, useSheetStyles} from './styles';
 
 const STILL = window.matchMedia('(prefers-reduced-motion: reduce)').matches;
+const WHOLE_WINDOW = {
+  display: 'flex',
+  width: '100%',
+  height: '100%',
+  maxWidth: 'none',
+  maxHeight: 'none',
+  padding: 0,
+  border: 0,
+  overflow: 'hidden',
+  background: 'none',
+};
 
-/** In a browser the sheet is a dialog: it holds the focus, and Escape closes it. */
 export const Sheet = ({visible = true, ...props}) =>
   visible ? <OpenSheet {...props} /> : null;
 
-/** Modal notes the focus too late when a field in the sheet takes it at once. */
-function useFocusReturn() {
-  const [opener] = useState(() => document.activeElement);
-  useEffect(() => () => queueMicrotask(() => opener.focus()), [opener]);
+/** The browser's own: it makes the page inert, and gives the focus back at the end. */
+function Dialog({label, onRequestClose, children}) {
+  const ref = useRef(null);
+  useLayoutEffect(() => {
+    const dialog = ref.current;
+    dialog.showModal();
+    return () => dialog.close();
+  }, []);
+
+  function cancel(event) {
+    event.preventDefault();
+    event.stopPropagation();
+    onRequestClose();
+  }
+
+  // A second Escape cannot be prevented, but only the owner may close a sheet.
+  function reopen({target}) {
+    if (target === ref.current) target.showModal();
+  }
+
+  return createPortal(
+    <dialog
+      ref={ref}
+      aria-label={label}
+      onCancel={cancel}
+      onClose={reopen}
+      style={WHOLE_WINDOW}>
+      {children}
+    </dialog>,
+    document.body,
+  );
 }
 
 function OpenSheet({
@@ -27,7 +65,6 @@ function OpenSheet({
   scroll = true,
   children,
 }) {
-  useFocusReturn();
   const sheet = useSheetStyles();
   const styles = useStyles();
   const isWide = useIsWide();
@@ -35,7 +72,7 @@ function OpenSheet({
   const close = () => locked || onClose();
   const Body = scroll ? ScrollView : View;
   return (
-    <Modal transparent aria-label={title} onRequestClose={close}>
+    <Dialog label={title} onRequestClose={close}>
       <View style={[styles.stage, isWide && styles.centred]}>
         <View style={styles.scrim} onClick={close} />
         <View
@@ -46,7 +83,7 @@ function OpenSheet({
             (tall || !scroll) && styles.tall,
             isWide && styles.dialog,
           ]}>
-          {!isWide && <View style={sheet.handle} />}
+          {!isWide && <Handle />}
           <SheetHeader {...{title, onBack, onClose, locked}} />
           <Body
             style={styles.body}
@@ -56,7 +93,7 @@ function OpenSheet({
           {footer && <View style={sheet.footer}>{footer}</View>}
         </View>
       </View>
-    </Modal>
+    </Dialog>
   );
 }
 
@@ -84,10 +121,13 @@ const useStyles = makeStyles(({colors}) => ({
     width: '100%',
     maxWidth: size.form,
     flexShrink: 1,
-    paddingTop: space.s,
     ...arrivesFrom({transform: 'translateY(48px)'}),
   },
   tall: {flexGrow: 1, maxHeight: 820},
-  dialog: {maxWidth: size.dialog, borderRadius: radius.sheet},
+  dialog: {
+    maxWidth: size.dialog,
+    paddingTop: space.s,
+    borderRadius: radius.sheet,
+  },
   body: {flexGrow: 1, flexShrink: 1},
 }));

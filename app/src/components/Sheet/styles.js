@@ -9,14 +9,6 @@ export const useSheetStyles = makeStyles(({colors}) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  handle: {
-    alignSelf: 'center',
-    width: 36,
-    height: 4,
-    borderRadius: radius.pill,
-    backgroundColor: colors.outline,
-    opacity: 0.5,
-  },
   fill: {flex: 1},
   body: {
     flexGrow: 1,

@@ -7,7 +7,7 @@ import {useOpenTrade} from '../../hooks/useOpenTrade';
 import {selectIsOffline} from '../../store/connection';
 import {selectIsEnabled} from '../../store/market';
 import {selectIsSignedIn} from '../../store/session';
-import {space} from '../../styles';
+import {space, useTextScale} from '../../styles';
 import {goTo} from '../../utils/navigation';
 import {AlertSheet} from '../Alerts/AlertSheet';
 
@@ -34,8 +34,8 @@ export function Actions({pair}) {
     disabled: isOffline,
     onPress: () => (isSignedIn ? setIsSettingAlert(true) : goTo('SignIn')),
   };
-  const {width, fontScale} = useWindowDimensions();
-  const isCramped = width / fontScale < ROOM_FOR_THREE_BUTTONS;
+  const {width} = useWindowDimensions();
+  const isCramped = width / useTextScale() < ROOM_FOR_THREE_BUTTONS;
   return (
     <Stack gap={space.s}>
       {!(tradable && isEnabled) && (

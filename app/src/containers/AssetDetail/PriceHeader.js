@@ -2,8 +2,8 @@ import {splitPair} from '@exchange/core/assets';
 import {formatPercent, formatPrice} from '@exchange/core/format';
 import {Decimal} from '@exchange/core/money';
 import {percentChange} from '@exchange/core/tickers';
-import {StyleSheet, View, useWindowDimensions} from 'react-native';
-import {AssetIcon, ChangePill, Row, Tag, Text} from '../../components';
+import {StyleSheet, View} from 'react-native';
+import {AssetIcon, ChangePill, Figure, Row, Tag, Text} from '../../components';
 import {LiveMarker} from '../../components/LiveMarker';
 import {space} from '../../styles';
 
@@ -13,14 +13,11 @@ const PERIODS = {
   '1M': 'past month',
   '1Y': 'past year',
 };
-const ROOM_FOR_A_DIGIT = 30;
 
 /** The last price, and its change since `startPrice` began the range. */
 export function PriceHeader({pair, last, startPrice, range, isHoldOnly}) {
   const {asset, currency} = splitPair(pair);
-  const {width, fontScale} = useWindowDimensions();
   const price = last ? formatPrice(last, currency) : '–';
-  const fitsLarge = price.length * ROOM_FOR_A_DIGIT * fontScale <= width;
   return (
     <Row style={styles.header}>
       <View style={styles.figures}>
@@ -31,7 +28,7 @@ export function PriceHeader({pair, last, startPrice, range, isHoldOnly}) {
           <LiveMarker pair={pair} />
           {isHoldOnly && <Tag label="Hold only" />}
         </Row>
-        <Text variant={fitsLarge ? 'total' : 'headline'}>{price}</Text>
+        <Figure variant="total" text={price} />
         <Row gap={space.s} wrap style={styles.change}>
           {last && startPrice && (
             <>

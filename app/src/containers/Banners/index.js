@@ -1,27 +1,40 @@
 import {useEffect} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
-import {IconButton, IconDisc, ListRow} from '../../components';
+import {IconButton, IconDisc, ListRow, Text} from '../../components';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {bannersDismissed, selectBanners} from '../../store/notifications';
 import {selectHidesBalances} from '../../store/preferences';
-import {makeStyles, radius, size, space} from '../../styles';
+import {selectIsTradeOpen} from '../../store/trade';
+import {makeStyles, radius, size, space, useIsWide} from '../../styles';
 import {goTo} from '../../utils/navigation';
 import {iconOf, openSubject} from '../Inbox/subjects';
 
 const SHOWN_FOR_MS = 6_000;
 
-/** The newest push, over whatever screen is open. Those it replaced are in the inbox. */
+/** Clears the tab bar, and a screen's row of buttons. */
+const FOOTER_HEIGHT = size.button + space.xl + space.s;
+
+/**
+ * The newest push, low on the screen so that it hides neither the header nor the
+ * total. Those it replaced are in the inbox.
+ */
 export default function Banners() {
   const styles = useStyles();
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
   const hidesAmounts = useSelector(selectHidesBalances);
-  const [newest, ...earlier] = useSelector(selectBanners);
+  const isWide = useIsWide();
+  // The trade sheet would hide it, so it waits for that to close.
+  const isHeld = useSelector(selectIsTradeOpen) && !isWide;
+  const banners = useSelector(selectBanners);
+  const [newest, ...earlier] = isHeld ? [] : banners;
+  const bottom = insets.bottom + FOOTER_HEIGHT + (isWide ? space.xl : 0);
+  useAnnouncement(newest?.title);
 
   useEffect(() => {
     if (!newest) return undefined;
-    AccessibilityInfo.announceForAccessibility(newest.title);
     const timer = setTimeout(() => dispatch(bannersDismissed()), SHOWN_FOR_MS);
     return () => clearTimeout(timer);
   }, [dispatch, newest]);
@@ -36,14 +49,24 @@ export default function Banners() {
 
   const more = earlier.length > 0 ? ` · ${earlier.length} more` : '';
   return (
-    <View role="status" style={[styles.stage, {top: insets.top + space.xs}]}>
+    <View role="status" style={[styles.stage, {bottom}]}>
       {newest && (
         <View style={styles.banner}>
           <ListRow
             label={`Notification: ${newest.title}${more}`}
             left={<IconDisc name={iconOf(newest)} />}
-            title={newest.title + more}
-            detail={hidesAmounts ? undefined : newest.body}
+            title={
+              <Text modest weight="semibold">
+                {newest.title + more}
+              </Text>
+            }
+            detail={
+              !hidesAmounts && (
+                <Text modest variant="small" color="muted" numberOfLines={3}>
+                  {newest.body}
+                </Text>
+              )
+            }
             onPress={open}
             style={styles.message}
           />
@@ -77,7 +100,7 @@ const useStyles = makeStyles(({colors}) => ({
     borderColor: colors.hairline,
     borderRadius: radius.card,
     backgroundColor: colors.card,
-    boxShadow: `0 4px 16px ${colors.scrim}`,
+    boxShadow: `0 6px 20px -6px ${colors.scrim}`,
   },
   message: {flex: 1},
 }));

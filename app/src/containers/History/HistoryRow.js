@@ -43,6 +43,6 @@ export const HistoryRow = memo(function HistoryRow({kind, item, isUnderDay}) {
 });
 
 const styles = StyleSheet.create({
-  outcome: {alignItems: 'flex-end', maxWidth: '50%'},
+  outcome: {alignItems: 'flex-end'},
   figure: {maxWidth: '100%'},
 });

@@ -1,6 +1,6 @@
-import {formatAmount} from '@exchange/core/format';
 import {Decimal} from '@exchange/core/money';
 import {useMask} from '../../hooks/useMask';
+import {formatShortAmount} from '../../utils/amounts';
 import {KINDS} from './kinds';
 
 /** An entry in words. Its `figure` has a sign only once the money has moved. */
@@ -8,10 +8,12 @@ export function useSummary(kind, item) {
   const mask = useMask();
   const {action, asset, quantity, notes, change, unit, isSettled} =
     KINDS[kind].summarise(item);
-  const [digits] = quantity ? formatAmount(quantity, asset).split(' ') : [];
+  const [digits] = quantity
+    ? formatShortAmount(quantity, asset).split(' ')
+    : [];
   const figure = isSettled
-    ? formatAmount(change, unit, {signed: true})
-    : formatAmount(Decimal(change).abs(), unit);
+    ? formatShortAmount(change, unit, {signed: true})
+    : formatShortAmount(Decimal(change).abs(), unit);
   return {
     title: [action, digits && mask(digits), asset].filter(Boolean).join(' '),
     figure: mask(figure),

@@ -3,16 +3,16 @@ import {StyleSheet} from 'react-native';
 import {
   AssetIcon,
   Card,
+  Figure,
   Notice,
+  Receipt,
   Stack,
   StatusLabel,
-  Text,
   ValueRow,
 } from '../../components';
 import {useMask} from '../../hooks/useMask';
 import {space} from '../../styles';
 import {useSummary} from '../History/useSummary';
-import {Receipt} from '../Trade/Receipt';
 import {FIGURES} from './figures';
 
 const ICON_SIZE = 56;
@@ -28,11 +28,15 @@ export function Entry({kind, item}) {
   const reason = item.failReason ?? item.rejectReason;
   return (
     <>
-      <Stack gap={space.xs} aria-live="polite" style={styles.headline}>
+      <Stack gap={space.xs} role="status" style={styles.headline}>
         <AssetIcon asset={asset} size={ICON_SIZE} />
-        <Text variant="headline" heading align="center" style={styles.title}>
-          {title}
-        </Text>
+        <Figure
+          variant="headline"
+          heading
+          align="center"
+          text={title}
+          style={styles.title}
+        />
         <StatusLabel status={item.status} />
       </Stack>
       {reason && <Notice tone="warning">{reason}</Notice>}
@@ -54,6 +58,6 @@ export function Entry({kind, item}) {
 
 const styles = StyleSheet.create({
   headline: {alignItems: 'center', paddingVertical: space.s},
-  title: {maxWidth: '100%'},
+  title: {alignSelf: 'stretch'},
   facts: {paddingVertical: space.s},
 });

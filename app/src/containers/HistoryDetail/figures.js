@@ -27,7 +27,7 @@ function orderFigures(order, mask) {
     total: {label: isBuy ? 'Total' : 'Proceeds', total: cash(total)},
     facts: [
       {
-        label: isBuy ? 'Pay with' : 'Paid into',
+        label: isBuy ? 'Payment method' : 'Paid into',
         value: METHOD_NAMES[order.payMethod],
       },
       moment('Placed', order.createdAt),

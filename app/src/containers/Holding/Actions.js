@@ -1,21 +1,39 @@
 import {assetOf} from '@exchange/core/assets';
 import {Decimal} from '@exchange/core/money';
 import {useSelector} from 'react-redux';
-import {Button, Row} from '../../components';
+import {Button, IconDisc, ListRow, Row} from '../../components';
 import {useAccountGate} from '../../hooks/useAccountGate';
 import {useOpenTrade} from '../../hooks/useOpenTrade';
 import {selectIsEnabled} from '../../store/market';
 import {selectBalance} from '../../store/portfolio';
 import {goTo} from '../../utils/navigation';
 
+const useHasNone = asset =>
+  useSelector(state =>
+    Decimal(selectBalance(state, asset)?.available ?? 0).isZero(),
+  );
+
+/** For a coin that can be traded, whose footer has no room for a fourth button. */
+export function WithdrawRow({asset}) {
+  const {offline, guard} = useAccountGate();
+  if (useHasNone(asset) || offline) return null;
+  return (
+    <ListRow
+      chevron
+      left={<IconDisc name="tray-arrow-up" />}
+      title={`Withdraw ${asset}`}
+      detail="To a wallet of your own"
+      onPress={guard(() => goTo('Withdraw', {asset}))}
+    />
+  );
+}
+
 /** Deposit, Sell and Buy; Withdraw instead for what cannot be traded. */
 export function Actions({asset}) {
   const {offline, guard} = useAccountGate();
   const openTrade = useOpenTrade();
   const isEnabled = useSelector(state => selectIsEnabled(state, asset));
-  const hasNone = useSelector(state =>
-    Decimal(selectBalance(state, asset)?.available ?? 0).isZero(),
-  );
+  const hasNone = useHasNone(asset);
   const trades = [
     {
       label: 'Sell',

@@ -1,9 +1,8 @@
 import {isFiat} from '@exchange/core/assets';
-import {ErrorState, Loading, Section, Text} from '../../components';
+import {ErrorState, Loading, Section, SeeAll, Text} from '../../components';
 import {useHistoryInfiniteQuery} from '../../store/history';
 import {goTo} from '../../utils/navigation';
 import {ActivityRows, entriesOf} from '../Home/ActivityRows';
-import {SeeAll} from '../Home/SeeAll';
 
 const SHOWN_COUNT = 10;
 

@@ -3,21 +3,23 @@ import {formatAmount} from '@exchange/core/format';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Empty, Screen, Section, ValueRow} from '../../components';
+import {BalancesNotLoaded} from '../../components/BalancesNotLoaded';
 import {HoldingSummary} from '../../components/HoldingCard';
 import {LockedFunds} from '../../components/LockedFunds';
 import {MarketRow} from '../../components/MarketRow';
 import {Performance} from '../../components/Performance';
 import {useMask} from '../../hooks/useMask';
+import {useRefresh} from '../../hooks/useRefresh';
 import {selectBalance, selectHasPortfolio} from '../../store/portfolio';
 import {selectDisplayCurrency} from '../../store/session';
 import {goTo} from '../../utils/navigation';
-import {NotLoaded} from '../Home/NotLoaded';
-import {Actions} from './Actions';
+import {Actions, WithdrawRow} from './Actions';
 import {Activity} from './Activity';
 
 export default function Holding({route}) {
   const asset = route.params.asset.toUpperCase();
   const isLoaded = useSelector(selectHasPortfolio);
+  const refresh = useRefresh();
   if (!assetOf(asset)) {
     return (
       <Screen title="Holdings">
@@ -34,8 +36,9 @@ export default function Holding({route}) {
       title={assetOf(asset).name}
       eye
       cards
+      {...refresh}
       footer={<Actions asset={asset} />}>
-      {isLoaded ? <Figures asset={asset} /> : <NotLoaded />}
+      {isLoaded ? <Figures asset={asset} /> : <BalancesNotLoaded />}
       <Activity asset={asset} />
     </Screen>
   );
@@ -62,6 +65,7 @@ function Figures({asset}) {
             strong={!isCoin}
             value={mask(formatAmount(balance?.available ?? 0, asset))}
           />
+          {assetOf(asset).tradable && <WithdrawRow asset={asset} />}
         </View>
       </Section>
       {isCoin && balance && <Performance asset={asset} />}

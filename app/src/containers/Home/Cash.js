@@ -1,10 +1,8 @@
 import {CURRENCIES, FIAT} from '@exchange/core/assets';
-import {formatFiat} from '@exchange/core/format';
+import {formatFiat, formatPrice} from '@exchange/core/format';
 import {Decimal} from '@exchange/core/money';
 import {amountHeld} from '@exchange/core/portfolio';
-import {Fragment} from 'react';
-import {View} from 'react-native';
-import {AssetIcon, Divider, ListRow, Section} from '../../components';
+import {AssetIcon, Divided, ListRow, Section} from '../../components';
 import {useValuation} from '../../hooks/useValuation';
 import {totalOf} from '../../store/portfolio';
 import {goTo} from '../../utils/navigation';
@@ -16,7 +14,7 @@ function describe(balance, {currency, gbpRate, mask}) {
   }
   if (asset === currency) return 'Available to trade';
   const amount = mask(formatFiat(amountHeld(balance), asset));
-  return gbpRate ? `${amount} · €1 = £${gbpRate}` : amount;
+  return gbpRate ? `${amount} · €1 = ${formatPrice(gbpRate, 'GBP')}` : amount;
 }
 
 /** The currencies held, and always the display currency. */
@@ -34,21 +32,19 @@ export function Cash({style}) {
       title="Cash"
       aside={rows.length > 1 ? show(totalOf(rows, 'value')) : undefined}
       style={style}>
-      <View>
-        {rows.map((balance, at) => (
-          <Fragment key={balance.asset}>
-            {at > 0 && <Divider />}
-            <ListRow
-              left={<AssetIcon asset={balance.asset} />}
-              title={FIAT[balance.asset].name}
-              detail={describe(balance, valuation)}
-              right={show(balance.value)}
-              label={`${FIAT[balance.asset].name} balance, ${show(balance.value)}`}
-              onPress={() => goTo('Holding', {asset: balance.asset})}
-            />
-          </Fragment>
+      <Divided>
+        {rows.map(balance => (
+          <ListRow
+            key={balance.asset}
+            left={<AssetIcon asset={balance.asset} />}
+            title={FIAT[balance.asset].name}
+            detail={describe(balance, valuation)}
+            right={show(balance.value)}
+            label={`${FIAT[balance.asset].name} balance, ${show(balance.value)}`}
+            onPress={() => goTo('Holding', {asset: balance.asset})}
+          />
         ))}
-      </View>
+      </Divided>
     </Section>
   );
 }

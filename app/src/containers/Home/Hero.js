@@ -1,18 +1,22 @@
 import {assetOf} from '@exchange/core/assets';
 import {tradingProblem} from '@exchange/core/accounts';
+import {format} from 'date-fns';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {Button, ChangePill, Row, Stack, Text} from '../../components';
+import {Button, ChangePill, Figure, Row, Stack, Text} from '../../components';
 import {describeTime} from '../../components/LineChart/geometry';
 import {useAccountGate} from '../../hooks/useAccountGate';
 import {useOpenTrade} from '../../hooks/useOpenTrade';
 import {UNKNOWN, useValuation} from '../../hooks/useValuation';
+import {selectIsOffline, selectLastUpdatedAt} from '../../store/connection';
 import {selectIsStale} from '../../store/market';
 import {selectHasPortfolio} from '../../store/portfolio';
 import {selectUser} from '../../store/session';
+import {FIRST_RANGE} from '../../store/valueHistory';
 import {space, useIsWide} from '../../styles';
 import {goTo} from '../../utils/navigation';
+import {Standing} from './Standing';
 import {ValueChart} from './ValueChart';
 
 /** The total, its chart and the three things that people come to do. */
@@ -20,7 +24,7 @@ export function Hero() {
   const isWide = useIsWide();
   const isLoaded = useSelector(selectHasPortfolio);
   const valuation = useValuation();
-  const [range, setRange] = useState('1D');
+  const [range, setRange] = useState(FIRST_RANGE);
   const [point, setPoint] = useState(null);
   const {coins, cash, total, show} = valuation;
   const hasFunds = isLoaded && coins.length + cash.length > 0;
@@ -38,6 +42,7 @@ export function Hero() {
           </Text>
           <Total text={isLoaded ? show(point?.value ?? total) : UNKNOWN} />
           {hasFunds && <Movement valuation={valuation} />}
+          {isLoaded && !hasFunds && <Standing />}
         </View>
         {isWide && actions}
       </Row>
@@ -59,19 +64,22 @@ export function Hero() {
 function Total({text}) {
   const [whole, cents] = text.split('.');
   return (
-    <Text variant="total" color="onBar" testID="total">
-      {whole}
-      {cents && (
-        <Text variant="headline" color="onBarMuted">
-          .{cents}
-        </Text>
-      )}
-    </Text>
+    <Figure
+      variant="total"
+      color="onBar"
+      text={whole}
+      tail={cents && `.${cents}`}
+      tailColor="onBarMuted"
+      testID="total"
+    />
   );
 }
 
 function Movement({valuation: {day, coins, incomplete, showChange}}) {
   const isStale = useSelector(selectIsStale);
+  const offlineSince = useSelector(
+    state => selectIsOffline(state) && selectLastUpdatedAt(state),
+  );
   if (incomplete) {
     return (
       <Text variant="label" color="barWarning">
@@ -83,9 +91,15 @@ function Movement({valuation: {day, coins, incomplete, showChange}}) {
   return (
     <Row wrap>
       <ChangePill kind="bar" percent={day.percent} text={showChange(day)} />
-      <Text variant="small" color={isStale ? 'barWarning' : 'onBarMuted'}>
-        {isStale ? '24h, at the last known prices' : '24h'}
-      </Text>
+      {offlineSince ? (
+        <Text
+          variant="small"
+          color="onBarMuted">{`24h to ${format(offlineSince, 'HH:mm')}`}</Text>
+      ) : (
+        <Text variant="small" color={isStale ? 'barWarning' : 'onBarMuted'}>
+          {isStale ? '24h, at the last known prices' : '24h'}
+        </Text>
+      )}
     </Row>
   );
 }
@@ -129,7 +143,7 @@ function Actions({canSell, style}) {
 }
 
 const styles = StyleSheet.create({
-  figures: {flexShrink: 1},
+  figures: {flexGrow: 1, flexShrink: 1, flexBasis: 280},
   gap: {height: space.xs},
-  wideActions: {width: 340},
+  wideActions: {minWidth: 340, maxWidth: '100%'},
 });

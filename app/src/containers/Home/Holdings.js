@@ -1,4 +1,4 @@
-import {formatAmount} from '@exchange/core/format';
+import {MIN_ORDER_TOTAL} from '@exchange/core/limits';
 import {Decimal} from '@exchange/core/money';
 import {amountHeld} from '@exchange/core/portfolio';
 import {useState} from 'react';
@@ -7,24 +7,14 @@ import {Button, Section} from '../../components';
 import {HoldingCard} from '../../components/HoldingCard';
 import {useValuation} from '../../hooks/useValuation';
 import {totalOf} from '../../store/portfolio';
-import {space} from '../../styles';
+import {space, useTextScale} from '../../styles';
+import {formatShortAmount} from '../../utils/amounts';
 import {goTo} from '../../utils/navigation';
 import {Allocation} from './Allocation';
 
 const NARROWEST_CARD = 168;
 const ROOM_FOR_TWO = 280;
-const SMALL_EUR = 10;
-const CARD_DECIMALS = 8;
-
-/** Ether's 18 decimals do not fit a card; the holding's own screen has them all. */
-function shortAmount(coin) {
-  const amount = amountHeld(coin);
-  if (amount.decimalPlaces() <= CARD_DECIMALS) {
-    return formatAmount(amount, coin.asset);
-  }
-  const cut = amount.decimalPlaces(CARD_DECIMALS, Decimal.ROUND_DOWN);
-  return formatAmount(cut, coin.asset).replace(' ', '… ');
-}
+const ROOM_FOR_AN_ICON = 166;
 
 function columnsFor(width) {
   if (width < ROOM_FOR_TWO) return 1;
@@ -35,11 +25,13 @@ export function Holdings() {
   const valuation = useValuation();
   const {coins, currency, mask, show, showEur} = valuation;
   const window = useWindowDimensions();
-  const [width, setWidth] = useState(window.width);
-  const cell = {width: `${100 / columnsFor(width / window.fontScale)}%`};
+  const [width, setWidth] = useState(window.width - space.xl);
+  const room = width / useTextScale();
+  const columns = columnsFor(room);
+  const cell = {width: `${100 / columns}%`};
   const isPriced = ({valueEur}) => valueEur !== null;
   const isSmall = coin =>
-    isPriced(coin) && Decimal(coin.valueEur).lt(SMALL_EUR);
+    isPriced(coin) && Decimal(coin.valueEur).lt(MIN_ORDER_TOTAL);
 
   return (
     <Section
@@ -58,7 +50,8 @@ export function Holdings() {
               asset={coin.asset}
               currency={currency}
               value={coin.value === null ? 'No price' : show(coin.value)}
-              amount={mask(shortAmount(coin))}
+              amount={mask(formatShortAmount(amountHeld(coin), coin.asset))}
+              hasIcon={room / columns >= ROOM_FOR_AN_ICON || columns === 1}
             />
           </View>
         ))}

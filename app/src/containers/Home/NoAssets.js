@@ -1,14 +1,23 @@
 import {pairOf} from '@exchange/core/assets';
-import {Fragment} from 'react';
+import {formatFiat} from '@exchange/core/format';
+import {MIN_ORDER_TOTAL} from '@exchange/core/limits';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {AssetCard, AssetIcon, Divider, Empty, Section} from '../../components';
+import {
+  AssetCard,
+  AssetIcon,
+  Divided,
+  Empty,
+  Row,
+  Section,
+  SeeAll,
+} from '../../components';
+import {LiveMarker} from '../../components/LiveMarker';
 import {MarketRow} from '../../components/MarketRow';
 import {useAccountGate} from '../../hooks/useAccountGate';
 import {selectDisplayCurrency} from '../../store/session';
 import {makeStyles, radius, space} from '../../styles';
 import {goTo} from '../../utils/navigation';
-import {SeeAll} from './SeeAll';
 
 const POPULAR = ['BTC', 'ETH', 'XRP'];
 const FAN = [
@@ -46,12 +55,13 @@ function CardFan() {
 
 export function NoAssets() {
   const {offline, guard} = useAccountGate();
+  const least = formatFiat(MIN_ORDER_TOTAL, useSelector(selectDisplayCurrency));
   return (
     <Section>
       <Empty
         picture={<CardFan />}
         title="No assets yet — add funds to start"
-        detail="Deposit by card, Skrill, Neteller or crypto, or buy straight away with a card."
+        detail={`Deposit by card, Skrill, Neteller or crypto, or buy straight away with a card from ${least}.`}
         action={{
           label: 'Deposit',
           icon: 'tray-arrow-down',
@@ -70,20 +80,27 @@ export function PopularMarkets() {
   return (
     <Section
       title="Markets"
-      aside={<SeeAll what="markets" onPress={() => goTo('Markets')} />}>
-      <View>
-        {POPULAR.map((asset, at) => (
-          <Fragment key={asset}>
-            {at > 0 && <Divider />}
-            <MarketRow pair={pairOf(asset, currency)} onPress={showPair} />
-          </Fragment>
+      aside={
+        <Row justify="space-between" style={useStyles().aside}>
+          <LiveMarker />
+          <SeeAll what="markets" onPress={() => goTo('Markets')} />
+        </Row>
+      }>
+      <Divided>
+        {POPULAR.map(asset => (
+          <MarketRow
+            key={asset}
+            pair={pairOf(asset, currency)}
+            onPress={showPair}
+          />
         ))}
-      </View>
+      </Divided>
     </Section>
   );
 }
 
 const useStyles = makeStyles(({colors}) => ({
+  aside: {flexGrow: 1},
   fan: {width: 116, height: 100},
   card: {
     position: 'absolute',

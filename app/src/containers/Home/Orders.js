@@ -1,8 +1,7 @@
-import {ErrorState, Section, Text} from '../../components';
+import {ErrorState, Section, SeeAll, Text} from '../../components';
 import {useHistoryInfiniteQuery} from '../../store/history';
 import {goTo} from '../../utils/navigation';
 import {ActivityRows, entriesOf} from './ActivityRows';
-import {SeeAll} from './SeeAll';
 
 const RECENT_COUNT = 2;
 const UNPAID = 'awaiting_payment';

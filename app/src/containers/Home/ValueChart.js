@@ -8,7 +8,10 @@ import {LineChart} from '../../components/LineChart';
 import {useVisibleSelector} from '../../hooks/useVisibleSelector';
 import {selectIsOffline} from '../../store/connection';
 import {selectIsLive} from '../../store/market';
-import {useValueHistoryQuery} from '../../store/portfolio';
+import {
+  selectStoredHistory,
+  useValueHistoryQuery,
+} from '../../store/valueHistory';
 import {
   makeStyles,
   radius,
@@ -37,7 +40,8 @@ export function ValueChart({valuation, range, onRange, onSelect}) {
     {range, currency},
     {pollingInterval: isOffline ? 0 : REFRESH_MS},
   );
-  const history = query.currentData;
+  const stored = useSelector(state => selectStoredHistory(state, range));
+  const history = query.currentData ?? (isOffline ? stored : null);
   const points = useMemo(() => {
     if (history?.currency !== currency) return null;
     const last = history.points.at(-1);

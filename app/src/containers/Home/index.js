@@ -1,51 +1,29 @@
-import {useState} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 import {Notice, Screen} from '../../components';
+import {BalancesNotLoaded} from '../../components/BalancesNotLoaded';
+import {useRefresh} from '../../hooks/useRefresh';
 import {selectIsOffline} from '../../store/connection';
-import {pollTickers} from '../../store/market';
-import {
-  fetchPortfolio,
-  selectHasPortfolio,
-  selectPortfolioError,
-} from '../../store/portfolio';
+import {selectHasPortfolio, selectPortfolioError} from '../../store/portfolio';
 import {Hero} from './Hero';
-import {NotLoaded} from './NotLoaded';
 import {Overview} from './Overview';
 
 export default function Home() {
-  const dispatch = useDispatch();
   const isLoaded = useSelector(selectHasPortfolio);
   const error = useSelector(selectPortfolioError);
   const isOffline = useSelector(selectIsOffline);
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refresh() {
-    setIsRefreshing(true);
-    await Promise.allSettled([
-      dispatch(fetchPortfolio()),
-      dispatch(pollTickers()),
-    ]);
-    setIsRefreshing(false);
-  }
+  const refresh = useRefresh();
 
   return (
-    <Screen
-      title="Exchange"
-      eye
-      bell
-      cards
-      hero={<Hero />}
-      onRefresh={refresh}
-      refreshing={isRefreshing}>
+    <Screen title="Exchange" eye bell cards hero={<Hero />} {...refresh}>
       {isLoaded && error && !isOffline && (
         <Notice
           tone="warning"
           title="These balances may be out of date"
-          action={{label: 'Retry', onPress: refresh}}>
+          action={{label: 'Retry', onPress: refresh.onRefresh}}>
           {error.message}
         </Notice>
       )}
-      {isLoaded ? <Overview /> : <NotLoaded />}
+      {isLoaded ? <Overview /> : <BalancesNotLoaded />}
     </Screen>
   );
 }

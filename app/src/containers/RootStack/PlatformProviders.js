@@ -7,4 +7,4 @@ export const InputProviders = ({children}) => (
   </GestureHandlerRootView>
 );
 
-export {BottomSheetModalProvider as SheetProvider} from '@gorhom/bottom-sheet';
+export {SheetProvider} from '../../components/Sheet/layers';

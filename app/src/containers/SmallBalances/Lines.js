@@ -1,14 +1,17 @@
 import {assetOf} from '@exchange/core/assets';
-import {
-  formatAmount,
-  formatFiat,
-  formatPrice,
-  formatRate,
-} from '@exchange/core/format';
+import {formatFiat, formatPrice, formatRate} from '@exchange/core/format';
 import {sum} from '@exchange/core/money';
 import {TRADING_FEE_RATE} from '@exchange/core/pricing';
-import {AssetIcon, Icon, ListRow, Row, Text, ValueRow} from '../../components';
-import {Receipt} from '../Trade/Receipt';
+import {
+  AssetIcon,
+  Icon,
+  ListRow,
+  Receipt,
+  Row,
+  Text,
+  ValueRow,
+} from '../../components';
+import {formatShortAmount} from '../../utils/amounts';
 
 export const totalOf = (items, currency, field = 'total') =>
   formatFiat(sum(items.map(item => item[field])), currency);
@@ -27,7 +30,7 @@ export function Line({
       onPress={onToggle}
       left={<AssetIcon asset={asset} />}
       title={assetOf(asset).name}
-      detail={`${formatAmount(amount, asset)} at ${formatPrice(price, currency)}`}
+      detail={`${formatShortAmount(amount, asset)} at ${formatPrice(price, currency)}`}
       right={
         <Row>
           <Text weight="semibold">{formatFiat(total, currency)}</Text>

@@ -1,13 +1,12 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {useDispatch} from 'react-redux';
-import {Button, Notice, Screen} from '../../components';
+import {Button, Notice, Outcome, Screen} from '../../components';
 import {useAccountGate} from '../../hooks/useAccountGate';
 import {useSavedRequest} from '../../hooks/useSavedRequest';
 import {fetchPortfolio} from '../../store/portfolio';
 import {isRefusal} from '../../store/savedRequests';
 import {goBack} from '../../utils/navigation';
-import {Outcome} from '../Trade/Result/Outcome';
 import {Line, Totals} from './Lines';
 import {Preview} from './Preview';
 

@@ -12,9 +12,9 @@ import {
 import {useAccountGate} from '../../hooks/useAccountGate';
 import {useServerForm} from '../../hooks/useServerForm';
 import {space} from '../../styles';
-import {request} from '../../utils/api';
 import {formatCalendarDay} from '../../utils/dates';
 import {saveTextFile} from '../../utils/device/files';
+import {download} from './download';
 import {
   PERIODS,
   dayProblem,
@@ -28,7 +28,7 @@ const DAY_FIELD = {placeholder: 'DD/MM/YYYY', autoComplete: 'off'};
 
 /** Saves the CSV, and says how that went. */
 async function exportStatement(days) {
-  const text = await request({
+  const text = await download({
     url: '/statement.csv',
     params: days && momentsOf(days),
   });

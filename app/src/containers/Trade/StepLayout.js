@@ -1,5 +1,4 @@
-import {View} from 'react-native';
-import {SheetScroller} from '../../components/Sheet/SheetScroller';
+import {ScrollView, View} from 'react-native';
 import {makeStyles, space} from '../../styles';
 
 /** A step's content, which scrolls on a short screen, over its fixed buttons. */
@@ -7,11 +6,13 @@ export function StepLayout({footer, children}) {
   const styles = useStyles();
   return (
     <>
-      <SheetScroller
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
         style={styles.scroller}
         contentContainerStyle={styles.content}>
         {children}
-      </SheetScroller>
+      </ScrollView>
       <View style={styles.footer}>{footer}</View>
     </>
   );

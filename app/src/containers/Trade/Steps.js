@@ -19,6 +19,7 @@ export function Steps({step}) {
           <View style={[styles.track, at <= reached && styles.done]} />
           <Text
             variant="caption"
+            modest
             align="center"
             color={at === reached ? 'link' : 'muted'}>
             {NAMES[name]}

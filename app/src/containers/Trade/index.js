@@ -33,10 +33,7 @@ const selectIsPlacing = state =>
   selectTrade(state).step === 'quote' &&
   Boolean(selectSavedOrder(state)?.isSending);
 
-/**
- * It reads the store itself: a sheet draws its children a moment after its
- * owner, and a field that lags behind the typing loses digits.
- */
+/** It reads the store itself, so that typing does not draw the whole sheet again. */
 function CurrentStep({docked}) {
   const trade = useSelector(selectTrade);
   const isPlacing = useSelector(selectIsPlacing);

@@ -15,6 +15,7 @@ export {
   openTrade,
   recoverOrder,
   refreshOrder,
+  renewQuote,
   requestQuote,
   selectSavedOrder,
   showOrder,

@@ -19,9 +19,8 @@ const initialState = {
   draft: null,
   /** The body of the quote request that is under way. */
   asking: null,
+  /** After the first, it has a count of `renewals` and the `previousPrice`. */
   quote: null,
-  /** The expired quote that `quote` took the place of. */
-  replaced: null,
   orderId: null,
   order: null,
   isPaying: false,
@@ -80,8 +79,8 @@ export const tradeSlice = defineSlice({
     quoteAsked(state, {payload: body}) {
       Object.assign(state, {asking: body, error: null});
     },
-    quoteArrived(state, {payload: {quote, replaced}}) {
-      Object.assign(state, {step: 'quote', asking: null, quote, replaced});
+    quoteArrived(state, {payload: quote}) {
+      Object.assign(state, {step: 'quote', asking: null, quote});
     },
     failed(state, {payload: error}) {
       if (state.step) Object.assign(state, {asking: null, error});

@@ -47,7 +47,7 @@ export const openTrade =
   };
 
 export const requestQuote =
-  (body, replaced = null) =>
+  (body, lineage = {renewals: 0}) =>
   async (dispatch, getState) => {
     dispatch(quoteAsked(body));
     // The user may have edited the amount, or closed the sheet, in the meantime.
@@ -55,12 +55,20 @@ export const requestQuote =
     try {
       const reply = await request({url: '/quotes', method: 'POST', data: body});
       const runsOutAt = performance.now() + reply.expiresInMs;
-      const quote = {...reply, body, runsOutAt};
-      if (isWanted()) dispatch(quoteArrived({quote, replaced}));
+      const quote = {...reply, ...lineage, body, runsOutAt};
+      if (isWanted()) dispatch(quoteArrived(quote));
     } catch (error) {
       if (isWanted()) dispatch(failed(plainError(error)));
     }
   };
+
+/** Asks for a quote like the one on show. It places nothing. */
+export const renewQuote = () => (dispatch, getState) => {
+  const {quote} = selectTrade(getState());
+  if (!quote) return undefined;
+  const lineage = {renewals: quote.renewals + 1, previousPrice: quote.price};
+  return dispatch(requestQuote(quote.body, lineage));
+};
 
 const showPlaced = order => dispatch => {
   dispatch(resultOpened(order.id));
@@ -73,8 +81,7 @@ const showPlaced = order => dispatch => {
 export const confirmQuote = () => async (dispatch, getState) => {
   const {quote, asking} = selectTrade(getState());
   if (!quote || asking || selectSavedOrder(getState())) return;
-  const renew = () => dispatch(requestQuote(quote.body, quote));
-  if (msLeft(quote) === 0) return renew();
+  if (msLeft(quote) === 0) return dispatch(renewQuote());
   try {
     const body = {quoteToken: quote.token};
     const order = await dispatch(sendSaved('order', {url: '/orders', body}));
@@ -82,7 +89,7 @@ export const confirmQuote = () => async (dispatch, getState) => {
     dispatch(payingChanged(true));
   } catch (error) {
     if (error.code === 'signed_out') return;
-    if (error.code === 'quote_expired') return renew();
+    if (error.code === 'quote_expired') return dispatch(renewQuote());
     if (!isRefusal(error)) dispatch(resultOpened(quote.id));
     dispatch(failed(plainError(error)));
   }

@@ -1,12 +1,13 @@
 import {FIAT} from '@exchange/core/assets';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {IconDisc, Text, Touchable} from '../../../components';
+import {emsOf, useFittedSize} from '../../../components/Figure';
 import {makeStyles, radius, size, space, type, useTheme} from '../../../styles';
 import {afterEdit} from '../amountText';
 import {unitSymbol} from '../estimate';
-import {useFittedSize} from '../useFittedSize';
 
 const UNIT_SCALE = 0.54;
+const ROOM_FOR_UNIT_EMS = 1.8;
 
 /**
  * The big figure. It is a real field, so a hardware keyboard and paste work,
@@ -27,8 +28,8 @@ export function AmountEntry({
   const otherUnit = unit === 'fiat' ? 'crypto' : 'fiat';
   const otherSymbol = unitSymbol({...form, unit: otherUnit});
   const {fontSize, onLayout} = useFittedSize(
-    text.length + 3,
-    type.amount.fontSize,
+    emsOf(text) + ROOM_FOR_UNIT_EMS,
+    'amount',
   );
   const color = isWrong ? 'loss' : 'text';
   const figure = {
@@ -91,7 +92,7 @@ export function AmountEntry({
         }
         style={styles.swap}>
         <IconDisc name="swap-vertical" size={size.target} />
-        <Text variant="caption" color="link" maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" color="link" modest>
           {otherSymbol}
         </Text>
       </Touchable>

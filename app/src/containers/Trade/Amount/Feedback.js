@@ -1,9 +1,11 @@
-import {formatAmount, formatFiat, formatPrice} from '@exchange/core/format';
+import {formatFiat, formatPrice} from '@exchange/core/format';
 import {MIN_ORDER_TOTAL} from '@exchange/core/limits';
 import {View} from 'react-native';
 import {Icon, Row, Text} from '../../../components';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useMask} from '../../../hooks/useMask';
 import {makeStyles, size, space} from '../../../styles';
+import {formatShortAmount} from '../../../utils/amounts';
 
 export const unitPrice = ({asset, currency, price}) =>
   price
@@ -17,7 +19,7 @@ function estimateLine({side, unit, asset, currency, priced}) {
       : 'How much would you like to sell?';
   const other =
     unit === 'fiat'
-      ? formatAmount(priced.amount, asset)
+      ? formatShortAmount(priced.amount, asset)
       : formatFiat(priced.total, currency);
   const isReceived = (side === 'buy') === (unit === 'fiat');
   return `About ${other} ${isReceived ? 'after' : 'including'} fees`;
@@ -27,10 +29,11 @@ function estimateLine({side, unit, asset, currency, priced}) {
 export function Feedback({form, complaint}) {
   const styles = useStyles();
   const mask = useMask();
+  useAnnouncement(complaint);
   const {side, asset, currency, available} = form;
   const context =
     side === 'sell' && available !== undefined
-      ? `You have ${mask(formatAmount(available, asset))} available to sell`
+      ? `You have ${mask(formatShortAmount(available, asset))} available to sell`
       : `${unitPrice(form)} · minimum ${formatFiat(MIN_ORDER_TOTAL, currency)}`;
   return (
     <View style={styles.feedback}>

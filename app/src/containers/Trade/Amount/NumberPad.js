@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 import {Icon, Text, Touchable} from '../../../components';
 import {makeStyles, radius, size} from '../../../styles';
 import {haptic} from '../../../utils/device/haptics';
@@ -12,8 +12,12 @@ const ROWS = [
 ];
 const LABELS = {'.': 'Decimal point', [DELETE_KEY]: 'Delete'};
 
+const ROOM_FOR_TALL_KEYS = 760;
+
 export function NumberPad({onKey, onClear}) {
   const styles = useStyles();
+  const isRoomy = useWindowDimensions().height >= ROOM_FOR_TALL_KEYS;
+  const row = [styles.row, {minHeight: isRoomy ? size.padKey : size.target}];
 
   function press(key) {
     haptic('tap');
@@ -21,9 +25,9 @@ export function NumberPad({onKey, onClear}) {
   }
 
   return (
-    <View role="group" aria-label="Number pad" style={styles.pad}>
+    <View role="group" aria-label="Number pad">
       {ROWS.map(keys => (
-        <View key={keys[0]} style={styles.row}>
+        <View key={keys[0]} style={row}>
           {keys.map(key => (
             <Touchable
               key={key}
@@ -36,10 +40,7 @@ export function NumberPad({onKey, onClear}) {
               {key === DELETE_KEY ? (
                 <Icon name="backspace-outline" />
               ) : (
-                <Text
-                  variant="key"
-                  selectable={false}
-                  maxFontSizeMultiplier={1.3}>
+                <Text variant="key" selectable={false}>
                   {key}
                 </Text>
               )}
@@ -52,11 +53,9 @@ export function NumberPad({onKey, onClear}) {
 }
 
 const useStyles = makeStyles(({colors}) => ({
-  pad: {flexGrow: 2, maxHeight: size.padKey * ROWS.length},
-  row: {flexGrow: 1, flexDirection: 'row'},
+  row: {flexDirection: 'row'},
   key: {
     flex: 1,
-    minHeight: size.target,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.field,

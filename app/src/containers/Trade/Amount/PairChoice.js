@@ -1,5 +1,5 @@
 import {CURRENCIES, TRADABLE_ASSETS, pairOf} from '@exchange/core/assets';
-import {formatAmount, formatPrice} from '@exchange/core/format';
+import {formatPrice} from '@exchange/core/format';
 import {Decimal} from '@exchange/core/money';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
@@ -15,6 +15,7 @@ import {
 import {useMask} from '../../../hooks/useMask';
 import {selectTicker} from '../../../store/market';
 import {makeStyles, radius, size, space} from '../../../styles';
+import {formatShortAmount} from '../../../utils/amounts';
 import {selectAvailable} from '../useDraft';
 
 const ASSET_OPTIONS = assetOptions(TRADABLE_ASSETS.map(({symbol}) => symbol));
@@ -34,7 +35,7 @@ function Held({asset}) {
     <Text variant="small" color="muted">
       {Decimal(held).isZero()
         ? asset
-        : `${mask(formatAmount(held, asset))} available`}
+        : `${mask(formatShortAmount(held, asset))} available`}
     </Text>
   );
 }

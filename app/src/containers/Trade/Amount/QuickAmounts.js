@@ -38,6 +38,7 @@ export function QuickAmounts({form}) {
       {choicesOf(form).map(({label, pinned, disabled}) => (
         <Chip
           key={label}
+          quiet
           label={label}
           disabled={disabled}
           selected={shallowEqual(pinned, form.wanted)}

@@ -1,7 +1,7 @@
 import {formatRate} from '@exchange/core/format';
 import {TRADING_FEE_RATE} from '@exchange/core/pricing';
 import {useEffect, useRef} from 'react';
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {
   AssetIcon,
@@ -11,7 +11,7 @@ import {
   Segmented,
 } from '../../../components';
 import {requestQuote} from '../../../store/trade';
-import {makeStyles, space} from '../../../styles';
+import {makeStyles, space, useTextScale} from '../../../styles';
 import {afterKey} from '../amountText';
 import {unitSymbol} from '../estimate';
 import {PayMethod, cashName} from '../PayMethod';
@@ -28,10 +28,16 @@ const SIDES = [
   {value: 'sell', label: 'Sell'},
 ];
 
+const SIDES_WIDTH = 160;
+/** On a lower screen a fixed pad would leave no room for the amount. */
+const ROOM_FOR_FIXED_PAD = 520;
+
 export function Amount({trade: {draft, asking, error}, docked}) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const input = useRef(null);
+  const isPadFixed = useWindowDimensions().height >= ROOM_FOR_FIXED_PAD;
+  const sidesWidth = SIDES_WIDTH * useTextScale();
   const form = useDraft(draft);
   const {side, asset, currency, unit, text, body, problem, obstacle, change} =
     form;
@@ -49,13 +55,19 @@ export function Amount({trade: {draft, asking, error}, docked}) {
     input.current.focus();
   }
 
+  const pad = !docked && (
+    <NumberPad onKey={pressKey} onClear={() => type('')} />
+  );
   const footer = (
-    <Button
-      label={error && !error.status ? 'Retry' : 'Confirm amount'}
-      onPress={confirm}
-      disabled={!canConfirm}
-      loading={asking !== null}
-    />
+    <>
+      {isPadFixed && pad}
+      <Button
+        label={error && !error.status ? 'Retry' : 'Confirm amount'}
+        onPress={confirm}
+        disabled={!canConfirm}
+        loading={asking !== null}
+      />
+    </>
   );
 
   return (
@@ -66,7 +78,7 @@ export function Amount({trade: {draft, asking, error}, docked}) {
           options={SIDES}
           value={side}
           onChange={chosen => change({side: chosen})}
-          style={styles.sides}
+          style={[styles.sides, {maxWidth: sidesWidth}]}
         />
         <PairChoice {...{asset, currency}} onChange={change} />
       </Row>
@@ -97,12 +109,12 @@ export function Amount({trade: {draft, asking, error}, docked}) {
           detail={`${formatRate(TRADING_FEE_RATE)} fee · ${unitPrice(form)}`}
         />
       )}
-      {!docked && <NumberPad onKey={pressKey} onClear={() => type('')} />}
+      {!isPadFixed && pad}
     </StepLayout>
   );
 }
 
 const useStyles = makeStyles(() => ({
-  sides: {flexGrow: 1, maxWidth: 160},
+  sides: {flexGrow: 1},
   amount: {flexGrow: 1, justifyContent: 'center', marginVertical: -space.xs},
 }));

@@ -7,8 +7,7 @@ import {
   TRADING_FEE_RATE,
   priceTrade,
 } from '@exchange/core/pricing';
-import {Text, ValueRow} from '../../../components';
-import {Receipt} from '../Receipt';
+import {Receipt, Text, ValueRow} from '../../../components';
 
 /** Every line of the quote. */
 export function Breakdown({quote, trade}) {

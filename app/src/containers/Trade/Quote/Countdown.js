@@ -1,11 +1,10 @@
 import {formatPercent, formatPrice} from '@exchange/core/format';
 import {QUOTE_LIFETIME_MS} from '@exchange/core/limits';
 import {Decimal} from '@exchange/core/money';
-import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
 import {ListRow, Notice, Text} from '../../../components';
-import {msLeft} from '../../../store/trade';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {makeStyles, radius, space, useTheme} from '../../../styles';
 
 const RING = 40;
@@ -13,22 +12,7 @@ const STROKE = 4;
 const RING_RADIUS = (RING - STROKE) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
 
-const secondsLeft = quote => Math.ceil(msLeft(quote) / 1000);
-
-/** Renders again each time the quote loses a second. */
-export function useSecondsLeft(quote) {
-  const [wakes, setWakes] = useState(0);
-  const seconds = secondsLeft(quote);
-  useEffect(() => {
-    if (seconds === 0) return undefined;
-    const untilNext = msLeft(quote) - (seconds - 1) * 1000;
-    const timer = setTimeout(() => setWakes(wakes + 1), untilNext);
-    return () => clearTimeout(timer);
-  }, [quote, seconds, wakes]);
-  return seconds;
-}
-
-function Ring({seconds}) {
+function Ring({seconds, color}) {
   const styles = useStyles();
   const {colors} = useTheme();
   const circle = {
@@ -36,7 +20,7 @@ function Ring({seconds}) {
     cy: RING / 2,
     r: RING_RADIUS,
     fill: 'none',
-    stroke: colors.link,
+    stroke: colors[color],
     strokeWidth: STROKE,
   };
   const arc = (CIRCUMFERENCE * seconds * 1000) / QUOTE_LIFETIME_MS;
@@ -52,16 +36,33 @@ function Ring({seconds}) {
           />
         </Svg>
       </View>
-      <Text weight="bold" color="link" allowFontScaling={false}>
+      <Text weight="bold" color={color} allowFontScaling={false}>
         {seconds}
       </Text>
     </View>
   );
 }
 
-export function Countdown({seconds}) {
+function describeMove({previousPrice: from, price: to}, currency) {
+  const percent = Decimal(to).minus(from).div(from).times(100);
+  if (percent.isZero()) return 'The price has not changed.';
+  return `The price ${percent.isNegative() ? 'fell' : 'rose'} from ${formatPrice(from, currency)} to ${formatPrice(to, currency)} (${formatPercent(percent)}).`;
+}
+
+/** How a new quote differs from the one that ran out. It is read out; the seconds are not. */
+function PriceMove({quote, currency}) {
+  const move = describeMove(quote, currency);
+  useAnnouncement(`New quote. ${move}`);
+  return (
+    <Text role="alert" variant="small" weight="semibold" color="warning">
+      {move}
+    </Text>
+  );
+}
+
+export function Countdown({quote, currency, seconds, isRenewing}) {
   const styles = useStyles();
-  if (seconds === 0) {
+  if (seconds === 0 && !isRenewing) {
     return (
       <Notice
         tone="warning"
@@ -72,29 +73,22 @@ export function Countdown({seconds}) {
       </Notice>
     );
   }
+  const isNew = quote.renewals > 0;
+  const held = `held for ${seconds} ${seconds === 1 ? 'second' : 'seconds'}`;
+  const title = isNew ? `New quote, ${held}` : `Price ${held}`;
   return (
     <ListRow
-      left={<Ring seconds={seconds} />}
-      title={`Price held for ${seconds} ${seconds === 1 ? 'second' : 'seconds'}`}
-      detail="After that you get a new quote to confirm"
-      style={styles.countdown}
+      left={<Ring seconds={seconds} color={isNew ? 'warning' : 'link'} />}
+      title={seconds === 0 ? 'Getting a new quote' : title}
+      detail={
+        isNew ? (
+          <PriceMove key={quote.id} quote={quote} currency={currency} />
+        ) : (
+          'After that you get a new quote to confirm'
+        )
+      }
+      style={[styles.countdown, isNew && styles.renewed]}
     />
-  );
-}
-
-/** How a new quote differs from the one that ran out. */
-export function PriceMove({from, to, currency}) {
-  const percent = Decimal(to).minus(from).div(from).times(100);
-  const move = percent.isZero()
-    ? 'The price has not changed.'
-    : `The price ${percent.isNegative() ? 'fell' : 'rose'} from ${formatPrice(from, currency)} to ${formatPrice(to, currency)} (${formatPercent(percent)}).`;
-  return (
-    <Notice
-      tone="warning"
-      icon="refresh"
-      title="New quote: check it and confirm again">
-      {move}
-    </Notice>
   );
 }
 
@@ -105,6 +99,7 @@ const useStyles = makeStyles(({colors}) => ({
     borderRadius: radius.field,
     backgroundColor: colors.tint,
   },
+  renewed: {backgroundColor: colors.warningTint},
   expired: {minHeight: 60},
   ring: {
     width: RING,

@@ -6,9 +6,11 @@ import {
   PAYMENT_WINDOW_MS,
 } from '@exchange/core/limits';
 import {METHOD_NAMES} from '@exchange/core/pricing';
+import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button, Notice, Row, Text} from '../../../components';
 import {selectIsOffline} from '../../../store/connection';
+import {selectIsInBackground} from '../../../store/market';
 import {selectUser} from '../../../store/session';
 import {amountReopened, confirmQuote, requestQuote} from '../../../store/trade';
 import {PayMethod} from '../PayMethod';
@@ -16,8 +18,9 @@ import {StepLayout} from '../StepLayout';
 import {useDraft} from '../useDraft';
 import {useIsSettled} from '../useIsSettled';
 import {Breakdown, Comparison} from './Breakdown';
-import {Countdown, PriceMove, useSecondsLeft} from './Countdown';
+import {Countdown} from './Countdown';
 import {Headline} from './Headline';
+import {useQuoteClock} from './useQuoteClock';
 
 const MARKET_ORDER = 'This is a market order. Once filled it cannot be undone.';
 const PAYMENT_TERMS = `You keep this price for ${PAYMENT_WINDOW_MS / 60_000} minutes while you pay, unless the market rises by more than ${formatRate(PAYMENT_PRICE_TOLERANCE)}. If it does, or you pay late, your money goes to your cash balance instead.`;
@@ -30,7 +33,7 @@ function whatComesNext(payMethod) {
 }
 
 export function Quote({
-  trade: {draft, quote, replaced, asking, error},
+  trade: {draft, quote, asking, error},
   isPlacing,
   docked,
 }) {
@@ -38,8 +41,10 @@ export function Quote({
   const form = useDraft(draft);
   const isOffline = useSelector(selectIsOffline);
   const {country} = useSelector(selectUser);
-  const seconds = useSecondsLeft(quote);
-  const isSettled = useIsSettled(quote.id);
+  const isInBackground = useSelector(selectIsInBackground);
+  const mayRenew = !(isPlacing || isOffline || isInBackground || error);
+  const {seconds, isRenewing} = useQuoteClock({quote, asking}, mayRenew);
+  const isSettled = useIsSettled(quote.body.payMethod);
 
   const {pair, side, payMethod} = quote.body;
   const {asset, currency} = splitPair(pair);
@@ -57,6 +62,12 @@ export function Quote({
     dispatch(requestQuote({...quote.body, payMethod: method}));
   }
 
+  function confirmLabel() {
+    if (isRenewing) return 'Updating the quote';
+    if (seconds === 0 && !isPlacing) return 'Get a new quote to confirm';
+    return `Confirm ${side} · ${formatFiat(quote.total, currency)}`;
+  }
+
   const footer = (
     <>
       {(isOffline || error) && (
@@ -64,13 +75,6 @@ export function Quote({
           {isOffline ? 'You are offline' : error.message}
         </Notice>
       )}
-      <Text
-        variant="small"
-        color="muted"
-        align="center"
-        maxFontSizeMultiplier={1.3}>
-        {MARKET_ORDER}
-      </Text>
       <Row>
         {docked && (
           <Button
@@ -82,13 +86,9 @@ export function Quote({
         )}
         <Button
           grow
-          label={
-            seconds > 0 || isPlacing
-              ? `Confirm ${side} · ${formatFiat(quote.total, currency)}`
-              : 'Get a new quote to confirm'
-          }
+          label={confirmLabel()}
           onPress={() => dispatch(confirmQuote())}
-          loading={isPlacing || asking !== null}
+          loading={isPlacing || isRenewing}
           disabled={isOffline}
           paused={!isSettled}
           takesFocus
@@ -99,11 +99,8 @@ export function Quote({
 
   return (
     <StepLayout footer={footer}>
-      {replaced && seconds > 0 && (
-        <PriceMove from={replaced.price} to={quote.price} currency={currency} />
-      )}
       <Headline side={side} asset={asset} amount={quote.amount} />
-      <Countdown seconds={seconds} />
+      <Countdown {...{quote, currency, seconds, isRenewing}} />
       <Breakdown {...{quote, trade}} />
       {country === 'GB' && (
         <Text variant="small" weight="semibold">
@@ -128,6 +125,11 @@ export function Quote({
           {PAYMENT_TERMS}
         </Text>
       )}
+      <Text variant="small" color="muted" align="center" style={styles.last}>
+        {MARKET_ORDER}
+      </Text>
     </StepLayout>
   );
 }
+
+const styles = StyleSheet.create({last: {marginTop: 'auto'}});

@@ -1,5 +1,5 @@
 import {pairOf} from '@exchange/core/assets';
-import {formatAmount, formatFiat} from '@exchange/core/format';
+import {formatFiat} from '@exchange/core/format';
 import {sum} from '@exchange/core/money';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -8,6 +8,7 @@ import {useMask} from '../../../hooks/useMask';
 import {selectTicker} from '../../../store/market';
 import {selectBalance} from '../../../store/portfolio';
 import {space} from '../../../styles';
+import {formatShortAmount} from '../../../utils/amounts';
 
 /** The holding after the order, at the live price. */
 export function NowHeld({asset, currency}) {
@@ -27,7 +28,7 @@ export function NowHeld({asset, currency}) {
               You now hold
             </Text>
             <Text weight="semibold" color="white">
-              {mask(formatAmount(held, asset))}
+              {mask(formatShortAmount(held, asset))}
             </Text>
           </View>
           <Text variant="section" color="white">

@@ -1,5 +1,5 @@
 import {useDispatch, useSelector} from 'react-redux';
-import {Button, ErrorState, Loading} from '../../../components';
+import {Button, ErrorState, Loading, Outcome} from '../../../components';
 import {
   recoverOrder,
   refreshOrder,
@@ -7,7 +7,6 @@ import {
   tradeClosed,
 } from '../../../store/trade';
 import {StepLayout} from '../StepLayout';
-import {Outcome} from './Outcome';
 
 /** The result step while there is no order to show. */
 export function Unknown({orderId, error}) {

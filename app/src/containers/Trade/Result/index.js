@@ -10,15 +10,13 @@ import {feeRate} from '@exchange/core/pricing';
 import {format, isToday} from 'date-fns';
 import {useCallback} from 'react';
 import {useDispatch} from 'react-redux';
-import {Notice, ValueRow} from '../../../components';
+import {Notice, Outcome, Receipt, ValueRow} from '../../../components';
 import {PaymentSheet} from '../../../components/PaymentSheet';
 import {payingChanged, refreshOrder} from '../../../store/trade';
 import {cashName, methodPhrase} from '../PayMethod';
-import {Receipt} from '../Receipt';
 import {StepLayout} from '../StepLayout';
 import {NowHeld} from './NowHeld';
 import {OrderActions} from './OrderActions';
-import {Outcome} from './Outcome';
 import {Unknown} from './Unknown';
 
 const WAITING = {
@@ -55,7 +53,7 @@ function totalLabel({status, side, payMethod}, currency) {
     : `Paid ${methodPhrase(payMethod, currency)}`;
 }
 
-export function Result({trade: {order, orderId, isPaying, error}}) {
+export function Result({trade: {order, orderId, isPaying, error}, docked}) {
   const dispatch = useDispatch();
   const endPayment = useCallback(() => {
     dispatch(payingChanged(false));
@@ -96,7 +94,7 @@ export function Result({trade: {order, orderId, isPaying, error}}) {
           value={formatFiat(fee, currency)}
         />
       </Receipt>
-      {isFilled && <NowHeld {...{asset, currency}} />}
+      {isFilled && !docked && <NowHeld {...{asset, currency}} />}
       {isPaying && (
         <PaymentSheet
           payment={order.payment}

@@ -1,8 +1,10 @@
 import {useEffect} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
-import {IconDisc, Text} from '../../../components';
-import {makeStyles, radius, space, useTheme} from '../../../styles';
-import {haptic} from '../../../utils/device/haptics';
+import {View} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
+import {makeStyles, radius, space, useTheme} from '../styles';
+import {haptic} from '../utils/device/haptics';
+import {IconDisc} from './Icon';
+import {Text} from './Text';
 
 const MOODS = {
   good: {icon: 'check-bold', fill: 'gain', halo: 'gainTint', buzz: 'success'},
@@ -17,10 +19,10 @@ export function Outcome({mood, title, reason, detail}) {
   const {colors} = useTheme();
   const {icon, fill, halo, buzz} = MOODS[mood];
 
+  useAnnouncement(reason ? `${title}. ${reason}` : title);
   useEffect(() => {
     if (buzz) haptic(buzz);
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [buzz, title]);
+  }, [buzz]);
 
   return (
     <View role="alert" style={styles.outcome}>

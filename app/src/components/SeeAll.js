@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
-import {Button} from '../../components';
-import {space} from '../../styles';
+import {space} from '../styles';
+import {Button} from './Button';
 
 /** A link beside a section's title. It keeps its full target without growing the row. */
 export const SeeAll = ({what, onPress}) => (

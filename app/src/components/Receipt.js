@@ -1,5 +1,6 @@
-import {Card, Divider, ValueRow} from '../../components';
-import {makeStyles, space} from '../../styles';
+import {makeStyles, space} from '../styles';
+import {Card, Divider} from './layout';
+import {ValueRow} from './rows';
 
 /** Lines of figures over their total. */
 export function Receipt({label, total, children}) {

@@ -1,9 +1,9 @@
 import {useDispatch, useSelector} from 'react-redux';
-import {ErrorState, Loading, Section} from '../../components';
-import {fetchPortfolio, selectPortfolioError} from '../../store/portfolio';
+import {ErrorState, Loading, Section} from '.';
+import {fetchPortfolio, selectPortfolioError} from '../store/portfolio';
 
 /** Stands in for balances that are not known, so that they never look like zero. */
-export function NotLoaded() {
+export function BalancesNotLoaded() {
   const dispatch = useDispatch();
   const error = useSelector(selectPortfolioError);
   return (

@@ -1,0 +1,23 @@
+import {useState} from 'react';
+import {useDispatch} from 'react-redux';
+import {api} from '../store/api';
+import {pollTickers} from '../store/market';
+import {fetchPortfolio} from '../store/portfolio';
+
+/** The props that let a Screen be pulled down for the latest balances, prices and activity. */
+export function useRefresh() {
+  const dispatch = useDispatch();
+  const [refreshing, setRefreshing] = useState(false);
+
+  async function onRefresh() {
+    setRefreshing(true);
+    dispatch(api.util.invalidateTags(['History']));
+    await Promise.allSettled([
+      dispatch(fetchPortfolio()),
+      dispatch(pollTickers()),
+    ]);
+    setRefreshing(false);
+  }
+
+  return {refreshing, onRefresh};
+}
