@@ -23,9 +23,6 @@ export const TEST_SETTINGS = {
   OPS_TOKEN,
 };
 
-const temporaryFolder = () => mkdtemp(path.join(tmpdir(), 'exchange-data-'));
-const removeFolder = folder => rm(folder, {recursive: true, force: true});
-
 function addressOf(child) {
   return new Promise((resolve, reject) => {
     let output = '';
@@ -73,7 +70,7 @@ export async function launchServer(
   settings = {},
   [program, ...args] = SERVER_COMMAND,
 ) {
-  const folder = await temporaryFolder();
+  const folder = await mkdtemp(path.join(tmpdir(), 'exchange-data-'));
   const env = {...process.env, ...TEST_SETTINGS, DATA_DIR: folder, ...settings};
   if (env.TEST_DATA_TEMPLATE)
     await cp(env.TEST_DATA_TEMPLATE, folder, {recursive: true});
@@ -88,7 +85,7 @@ export async function launchServer(
   ]);
   const exited = once(child, 'exit').finally(() => {
     callOff();
-    return removeFolder(folder);
+    return rm(folder, {recursive: true, force: true});
   });
   /** Resolves with the exit code. */
   const endWith = signal => async () => {
@@ -103,20 +100,5 @@ export async function launchServer(
     ...clientsOf(url, env.OPS_TOKEN),
     stop: endWith('SIGTERM'),
     kill: endWith('SIGKILL'),
-  };
-}
-
-/**
- * Prepares an embedded database for later servers to copy, which is seconds quicker than making
- * their own. Returns the function that removes it.
- */
-export async function prepareDataTemplate() {
-  const folder = await temporaryFolder();
-  const server = await launchServer({DATA_DIR: folder});
-  await server.stop();
-  process.env.TEST_DATA_TEMPLATE = folder;
-  return () => {
-    delete process.env.TEST_DATA_TEMPLATE;
-    return removeFolder(folder);
   };
 }

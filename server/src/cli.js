@@ -1,7 +1,10 @@
 #!/usr/bin/env node
+import {createRequire} from 'node:module';
 import {Command} from 'commander';
 import {opsCommand} from './operations/commands.js';
 import {readSettings} from './settings.js';
+
+const {version} = createRequire(import.meta.url)('../../package.json');
 
 const LONGEST_DRAIN_MS = 25_000;
 
@@ -34,10 +37,11 @@ async function serve() {
 try {
   await new Command('crypto-exchange')
     .description('Serve the exchange. Its settings are environment variables.')
+    .version(version)
     .action(serve)
     .addCommand(opsCommand())
     .parseAsync();
 } catch (error) {
-  console.error(error.message || error.code);
+  console.error(error.message);
   process.exitCode = 1;
 }

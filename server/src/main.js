@@ -19,9 +19,20 @@ async function listen(app, {host, port}) {
   return `http://${reachable.includes(':') ? `[${reachable}]` : reachable}:${app.server.address().port}`;
 }
 
+/** The driver's own errors, such as "Invalid URL", do not say what was being opened. */
+function explainDatabase(error, {databaseUrl}) {
+  if (!databaseUrl || !error.code) throw error;
+  throw new Error(
+    `The database at DATABASE_URL cannot be used: ${error.message || error.code}`,
+    {cause: error},
+  );
+}
+
 /** Starts the exchange. `stop` finishes the work under way and then closes everything. */
 export async function startExchange(settings) {
-  const parts = await openPlatform(settings);
+  const parts = await openPlatform(settings).catch(error =>
+    explainDatabase(error, settings),
+  );
   let app;
 
   async function stop() {

@@ -21,7 +21,10 @@ export async function callOps(method, path, body) {
     body: JSON.stringify(body),
     signal: AbortSignal.timeout(TIMEOUT_MS),
   }).catch(cause => {
-    throw new Error(`No answer from ${url}. Check EXCHANGE_URL.`, {cause});
+    throw new Error(
+      `No answer from ${url}. Set EXCHANGE_URL to the server's address, starting with http:// or https://.`,
+      {cause},
+    );
   });
   const isJson = reply.headers.get('content-type')?.includes('json');
   const content = isJson ? await reply.json() : await reply.arrayBuffer();

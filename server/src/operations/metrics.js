@@ -1,3 +1,4 @@
+import {PAIRS} from '@exchange/core/assets';
 import {LRUCache} from 'lru-cache';
 import {Counter, Gauge, Histogram, Registry} from 'prom-client';
 import {audit} from '../ledger/audit.js';
@@ -18,6 +19,11 @@ const WAITING = {
     'Sums that await a decision by staff',
     'suspense_items where resolved_at is null',
   ],
+  exchange_verifications_pending: [
+    'Identity checks not yet decided',
+    `kyc_submissions where status = 'pending'`,
+  ],
+  exchange_mail_pending: ['Letters not yet sent', 'mail'],
 };
 
 function measureTraffic(app, registers) {
@@ -49,23 +55,26 @@ function measureTraffic(app, registers) {
   });
 }
 
+/** The features are read from `parts` at each scrape, since they are set up after this. */
 function measureExchange(parts, registers) {
   const {db, clock} = parts;
-  const gauge = (name, help, read) =>
+  const gauge = (name, help, fill, labelNames = []) =>
     new Gauge({
       name,
       help,
+      labelNames,
       registers,
-      async collect() {
-        this.set(await read());
+      collect() {
+        return fill(this);
       },
     });
+  // What has never arrived must set off the same alarm as what has stopped.
+  const secondsSince = time =>
+    time ? (clock.now() - Date.parse(time)) / 1000 : Infinity;
 
   for (const [name, [help, rows]] of Object.entries(WAITING))
-    gauge(
-      name,
-      help,
-      async () => (await db.one(`select count(*) from ${rows}`)).count,
+    gauge(name, help, async metric =>
+      metric.set((await db.one(`select count(*) from ${rows}`)).count),
     );
 
   const audits = new LRUCache({
@@ -73,20 +82,31 @@ function measureExchange(parts, registers) {
     ttl: AUDIT_KEPT_MS,
     fetchMethod: () => audit(db),
   });
-  gauge('exchange_audit_ok', 'Whether the books balance', async () =>
-    Number((await audits.fetch('latest')).ok),
+  gauge('exchange_audit_ok', 'Whether the books balance', async metric =>
+    metric.set(Number((await audits.fetch('latest')).ok)),
   );
 
-  new Gauge({
-    name: 'exchange_price_age_seconds',
-    help: 'Time since the last tick',
-    labelNames: ['pair'],
-    registers,
-    collect() {
-      for (const {pair, ts} of parts.market.tickers())
-        this.set({pair}, (clock.now() - Date.parse(ts)) / 1000);
+  gauge(
+    'exchange_price_age_seconds',
+    'Time since the last tick',
+    metric => {
+      for (const pair of PAIRS)
+        metric.set({pair}, secondsSince(parts.market.ticker(pair)?.ts));
     },
-  });
+    ['pair'],
+  );
+  gauge('exchange_rate_age_seconds', 'Time since the ECB rate’s date', metric =>
+    metric.set(secondsSince(parts.market.rate()?.date)),
+  );
+  gauge(
+    'exchange_addresses_free',
+    'Deposit addresses left for new customers',
+    async metric => {
+      for (const {asset, available} of await parts.custody.pool.counts())
+        metric.set({asset}, available);
+    },
+    ['asset'],
+  );
 }
 
 /** Serves Prometheus metrics to holders of the operations token. */

@@ -119,6 +119,9 @@ describe('two live servers, against local stand-ins', {skip}, () => {
           422,
           'deposits_unavailable',
         );
+      const metrics = await front.ops.get('/ops/metrics');
+      assert.match(metrics, /price_age_seconds{pair="BTC-EUR"} \+Inf/);
+      assert.match(metrics, /addresses_free{asset="BTC"} 0/);
     });
 
     await back.ops.post('/ops/prices', {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {after, before, describe, test} from 'node:test';
 import {apiClient} from '../../../testing/apiClient.js';
 import {eventually} from '../../../testing/eventually.js';
+import {freePort} from '../../../testing/freePort.js';
 import {fireAlerts} from '../../src/alerts/firing.js';
 import {createDatabase, startServer} from '../support/server.js';
 
@@ -20,6 +21,17 @@ test('a busy port is explained in one line', () =>
   assert.rejects(startServer({PORT: new URL(server.url).port}), {
     message: /^Port \d+ is already in use\..*$/,
   }));
+
+test('a database that does not answer is explained in one line', async () =>
+  assert.rejects(
+    startServer({
+      DATABASE_URL: `postgres://127.0.0.1:${await freePort()}/none`,
+    }),
+    {
+      message:
+        /^The database at DATABASE_URL cannot be used: .*ECONNREFUSED.*$/,
+    },
+  ));
 
 test(
   'a second server on the same embedded data is refused',
