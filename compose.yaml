@@ -1,4 +1,4 @@
-# Not run yet. Settings come from a .env file beside this one, which needs at
+# Never started, only validated. Settings come from a .env file beside this one, which needs at
 # least POSTGRES_PASSWORD (letters and digits). With nothing else it is a sandbox.
 services:
   exchange:
