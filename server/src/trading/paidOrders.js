@@ -82,6 +82,8 @@ export function createPaidOrders({db, clock, market, payments}, orders) {
       return 'The payment arrived too late for the price you confirmed.';
     if (user.frozen)
       return 'Your account is frozen, so the order could not be filled.';
+    if (!market.isEnabled(splitPair(order.pair).asset))
+      return 'Trading was paused when the payment arrived.';
     const price = currentPrice(order.pair);
     if (!price) return 'Prices were unavailable when the payment arrived.';
     const highest = Decimal(PAYMENT_PRICE_TOLERANCE)

@@ -116,6 +116,14 @@ describe('an order by card', () => {
     await assertOutcome(order, 'failed', CASH);
   });
 
+  test('becomes cash if trading was paused meanwhile', async t => {
+    const order = await buy('50');
+    await server.ops.post('/ops/trading', {paused: true});
+    t.after(() => server.ops.post('/ops/trading', {paused: false}));
+    await settle(order);
+    await assertOutcome(order, 'failed', CASH);
+  });
+
   test('fills although its report is lost', async () => {
     const order = await buy('50');
     await settle(order, 'paid', {delivery: 'dropped'});
