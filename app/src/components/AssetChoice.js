@@ -5,7 +5,7 @@ import {Picker, assetOptions} from './Picker';
 import {ChoiceCard} from './rows';
 
 /** The asset being sent or received, with its network; opens a list of `symbols`. */
-export function AssetChoice({symbols, value, onChange}) {
+export function AssetChoice({symbols, detailOf, value, onChange}) {
   const [isPicking, setIsPicking] = useState(false);
   const {name, network} = assetOf(value);
   return (
@@ -20,7 +20,7 @@ export function AssetChoice({symbols, value, onChange}) {
         searchable
         visible={isPicking}
         title="Choose an asset"
-        options={assetOptions(symbols)}
+        options={assetOptions(symbols, detailOf)}
         value={value}
         onSelect={onChange}
         onClose={() => setIsPicking(false)}

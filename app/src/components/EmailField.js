@@ -1,15 +1,25 @@
 import {emailProblem} from '@exchange/core/accounts';
+import {useDispatch, useSelector} from 'react-redux';
+import {draftChanged, selectDraft} from '../store/session';
 import {FormField} from './FormField';
 
-export const EmailField = props => (
-  <FormField
-    name="email"
-    label="E-mail"
-    problem={emailProblem}
-    inputMode="email"
-    autoComplete="email"
-    autoCapitalize="none"
-    autoCorrect={false}
-    {...props}
-  />
-);
+/** The address last typed on any screen, so that the next need not ask again. */
+export const useTypedEmail = () =>
+  useSelector(state => selectDraft(state, 'email') ?? '');
+
+export function EmailField(props) {
+  const dispatch = useDispatch();
+  const onChange = ({target}) => dispatch(draftChanged('email', target.value));
+  return (
+    <FormField
+      label="E-mail"
+      problem={emailProblem}
+      rules={{onChange}}
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useId, useState} from 'react';
 import {View} from 'react-native';
 import {
   fonts,
@@ -16,7 +16,14 @@ import {Row} from './layout';
 import {Text} from './Text';
 
 /** The label, outline and message that every kind of field shares. */
-export function FieldFrame({label, error, hint, isFocused, children}) {
+export function FieldFrame({
+  label,
+  error,
+  hint,
+  messageId,
+  isFocused,
+  children,
+}) {
   const styles = useStyles();
   return (
     <View style={styles.field}>
@@ -26,11 +33,12 @@ export function FieldFrame({label, error, hint, isFocused, children}) {
           styles.box,
           isFocused && styles.focused,
           error && styles.invalid,
+          error && isFocused && styles.invalidRing,
         ]}>
         {children}
       </View>
       {error ? (
-        <Row role="alert" gap={space.xs}>
+        <Row id={messageId} role="alert" gap={space.xs}>
           <Icon name="alert-circle" size={size.smallIcon} color="loss" />
           <Text variant="small" color="loss" style={styles.message}>
             {error}
@@ -38,7 +46,7 @@ export function FieldFrame({label, error, hint, isFocused, children}) {
         </Row>
       ) : (
         hint && (
-          <Text variant="small" color="muted">
+          <Text id={messageId} variant="small" color="muted">
             {hint}
           </Text>
         )
@@ -46,6 +54,12 @@ export function FieldFrame({label, error, hint, isFocused, children}) {
     </View>
   );
 }
+
+/** A phone puts its keyboard away after the last field. A browser keeps the focus there. */
+const onEnter = enterKeyHint => ({
+  submitBehavior: enterKeyHint === 'next' ? 'submit' : 'blurAndSubmit',
+  blurOnSubmit: false,
+});
 
 export function Field({
   label,
@@ -62,11 +76,16 @@ export function Field({
   const {colors} = useTheme();
   const [isFocused, setFocused] = useState(false);
   const [isRevealed, setRevealed] = useState(false);
+  const messageId = useId();
+  const message = error || hint || undefined;
   return (
-    <FieldFrame label={label} error={error} hint={hint} isFocused={isFocused}>
+    <FieldFrame {...{label, error, hint, messageId, isFocused}}>
       <Input
         aria-label={label}
         aria-invalid={Boolean(error)}
+        aria-describedby={message && messageId}
+        accessibilityHint={message}
+        {...(!props.multiline && onEnter(props.enterKeyHint))}
         placeholderTextColor={colors.muted}
         secureTextEntry={secure && !isRevealed}
         {...(secure && {autoCapitalize: 'none', autoCorrect: false})}
@@ -107,6 +126,7 @@ const useStyles = makeStyles(({colors}) => ({
   },
   focused: {borderColor: colors.link, boxShadow: `0 0 0 1px ${colors.link}`},
   invalid: {borderColor: colors.loss},
+  invalidRing: {boxShadow: `0 0 0 1px ${colors.loss}`},
   input: {
     flex: 1,
     minWidth: 0,

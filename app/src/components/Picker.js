@@ -1,7 +1,7 @@
 import {assetOf} from '@exchange/core/assets';
 import {useState} from 'react';
 import {View} from 'react-native';
-import {makeStyles, size, space} from '../styles';
+import {makeStyles, radius, size, space} from '../styles';
 import {AssetIcon} from './AssetIcon';
 import {FieldFrame} from './Field';
 import {Icon} from './Icon';
@@ -13,19 +13,37 @@ import {Empty} from './states';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-export const assetOptions = symbols =>
+export const assetOptions = (symbols, detailOf = symbol => symbol) =>
   symbols.map(symbol => ({
     value: symbol,
     label: assetOf(symbol).name,
-    detail: symbol,
+    detail: detailOf(symbol),
     left: <AssetIcon asset={symbol} />,
   }));
 
-const matches = ({label, value, keywords}, search) =>
-  [label, value, keywords]
-    .join(' ')
-    .toLowerCase()
-    .includes(search.trim().toLowerCase());
+const plain = text =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .trim()
+    .toLowerCase();
+
+/** Ignores case and accents. Exact names come first, since Enter takes the first. */
+function matching(options, search) {
+  const wanted = plain(search);
+  if (wanted === '') return options;
+  const having = test =>
+    options.filter(({label, value, aliases = []}) =>
+      [label, String(value), ...aliases].map(plain).some(test),
+    );
+  return [
+    ...new Set([
+      ...having(name => name === wanted),
+      ...having(name => name.startsWith(wanted)),
+      ...having(name => name.includes(wanted)),
+    ]),
+  ];
+}
 
 /** A sheet with a list to choose from. Choosing closes it. */
 export const Picker = ({visible = true, ...props}) =>
@@ -41,7 +59,7 @@ function OpenPicker({
   children,
 }) {
   const [search, setSearch] = useState('');
-  const shown = options.filter(option => matches(option, search));
+  const shown = matching(options, search);
 
   function choose(option) {
     onSelect(option.value);
@@ -95,6 +113,7 @@ function OpenPicker({
 }
 
 export function PickerField({
+  ref,
   label,
   options,
   value,
@@ -112,7 +131,9 @@ export function PickerField({
     <>
       <FieldFrame label={label} error={error} hint={hint}>
         <Touchable
+          ref={ref}
           label={`${label}: ${shown}`}
+          aria-haspopup="dialog"
           onPress={() => setOpen(true)}
           style={styles.choice}>
           {chosen?.left}
@@ -142,6 +163,7 @@ const useStyles = makeStyles(() => ({
     gap: space.s,
     paddingLeft: space.m,
     paddingRight: space.s,
+    borderRadius: radius.field,
   },
   words: {flex: 1},
 }));

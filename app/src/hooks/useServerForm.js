@@ -1,24 +1,70 @@
+import {useEffect, useRef} from 'react';
 import {useForm} from 'react-hook-form';
+import {useDispatch, useSelector, useStore} from 'react-redux';
+import {selectIsOffline} from '../store/connection';
+import {draftChanged, selectDraft} from '../store/session';
 
 /**
- * A form that `send`s its values. A refusal appears beside the field it names,
- * or else as `failure`; what was typed stays either way.
+ * react-hook-form's form, which `send`s its values. A refusal appears beside the
+ * field it names, or else as `failure`; what was typed stays either way. With a
+ * `draft` name, it also outlives the screen until it is sent.
  */
-export function useServerForm(defaultValues, send) {
-  const {control, handleSubmit, setError, setFocus, formState} = useForm({
-    defaultValues,
+export function useServerForm(defaultValues, send, {draft} = {}) {
+  const dispatch = useDispatch();
+  const store = useStore();
+  const isOffline = useSelector(selectIsOffline);
+  const isSending = useRef(false);
+  const form = useForm({
+    defaultValues: selectDraft(store.getState(), draft) ?? defaultValues,
   });
-  const submit = handleSubmit(async values => {
+  const {control, formState, subscribe} = form;
+
+  useEffect(() => {
+    if (!draft) return undefined;
+    return subscribe({
+      formState: {values: true},
+      callback: ({values}) => dispatch(draftChanged(draft, {...values})),
+    });
+  }, [dispatch, draft, subscribe]);
+
+  function showRefusal({field, message}) {
+    const name = field in defaultValues ? field : 'root';
+    form.setError(name, {message}, {shouldFocus: true});
+  }
+
+  async function sendValid(values) {
     try {
       await send(values);
-    } catch ({field, message}) {
-      setError(field in defaultValues ? field : 'root', {message});
+    } catch (error) {
+      return showRefusal(error);
     }
-  });
-  return {
+    if (!draft) return;
+    form.reset(defaultValues);
+    dispatch(draftChanged(draft, undefined));
+  }
+
+  // Enter reaches this without passing the button, and faster than a render.
+  async function submit() {
+    if (isOffline || isSending.current) return;
+    isSending.current = true;
+    await form.handleSubmit(sendValid)();
+    isSending.current = false;
+  }
+
+  /** The props of a FormField. Its Enter key moves to `next`, or else submits. */
+  const field = (name, {next} = {}) => ({
     control,
-    setFocus,
-    submit: () => formState.isSubmitting || submit(),
+    name,
+    enterKeyHint: next ? 'next' : 'go',
+    onSubmitEditing: next ? () => form.setFocus(next) : submit,
+  });
+
+  return {
+    ...form,
+    field,
+    submit,
+    showRefusal,
+    isOffline,
     isSubmitting: formState.isSubmitting,
     failure: formState.errors.root?.message,
   };

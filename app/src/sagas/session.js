@@ -9,7 +9,7 @@ function* refreshUser() {
 }
 
 function* forget() {
-  yield put(forgetSession());
+  yield put(forgetSession('ended'));
 }
 
 /** Keeps the user's record current, and signs out when the server says so. */

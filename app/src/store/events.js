@@ -17,6 +17,7 @@ export const connectionRestored = createAction('connectionRestored');
 
 /** Carries the user. Also sent when a stored sign-in is resumed at start-up. */
 export const signedIn = createAction('signedIn');
+/** Carries 'ended' or 'deleted', unless the user simply chose to sign out. */
 export const signedOut = createAction('signedOut');
 
 /** Carries the stored records, by name. */

@@ -79,11 +79,11 @@ export const {
   bannerRaised,
   bannersDismissed,
   deviceTokenMade,
-  firstPageFetched,
   notificationArrived,
   permissionLearned,
 } = notificationsSlice.actions;
-const {markedRead, nextPageFetched} = notificationsSlice.actions;
+const {firstPageFetched, markedRead, nextPageFetched} =
+  notificationsSlice.actions;
 
 export const notificationOpened = createAction('notifications/opened');
 

@@ -6,14 +6,10 @@ import {fetchUser} from './session';
 // Nothing here is cached: personal details stay off the device's disk.
 export const verificationSlice = defineSlice({
   name: 'verification',
-  initialState: {submission: null, draft: null},
+  initialState: {submission: null},
   reducers: {
     submissionReceived(state, {payload: submission}) {
       state.submission = submission;
-    },
-    /** Carries the form's values, so that leaving the screen loses nothing. */
-    draftChanged(state, {payload: draft}) {
-      state.draft = draft;
     },
   },
   extraReducers: builder =>
@@ -23,10 +19,8 @@ export const verificationSlice = defineSlice({
 });
 
 const {submissionReceived} = verificationSlice.actions;
-export const {draftChanged} = verificationSlice.actions;
 
 export const selectSubmission = state => state.verification.submission;
-export const selectDraft = state => state.verification.draft;
 
 /** A failure is left to the next refresh: the last known status stays on screen. */
 export const refreshVerification = () => dispatch =>
@@ -51,7 +45,6 @@ export const submitVerification =
     }
     try {
       await request({url: '/kyc', method: 'POST', data});
-      dispatch(draftChanged(null));
     } finally {
       // Also after a failure, since a lost reply may hide an accepted submission.
       await dispatch(refreshVerification());

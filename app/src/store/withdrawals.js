@@ -8,12 +8,12 @@ import {
 } from '../utils/device/biometrics';
 import {api} from './api';
 
-export const {usePayoutWalletsQuery, useWithdrawalStatusQuery} = api
+const withdrawalsApi = api
   .enhanceEndpoints({addTagTypes: ['WithdrawalStatus']})
   .injectEndpoints({
     endpoints: build => ({
       withdrawalStatus: build.query({
-        query: id => `/withdrawals/${id}`,
+        query: id => `/withdrawals/${encodeURIComponent(id)}`,
         providesTags: ['WithdrawalStatus'],
       }),
       payoutWallets: build.query({
@@ -23,6 +23,14 @@ export const {usePayoutWalletsQuery, useWithdrawalStatusQuery} = api
       }),
     }),
   });
+
+export const {usePayoutWalletsQuery, useWithdrawalStatusQuery} = withdrawalsApi;
+
+/** Keeps a reply, so that its screen opens without asking again. */
+export const withdrawalMade = withdrawal =>
+  withdrawalsApi.util.upsertQueryEntries([
+    {endpointName: 'withdrawalStatus', arg: withdrawal.id, value: withdrawal},
+  ]);
 
 // These are plain calls: a password must not pass through the store's actions.
 

@@ -13,12 +13,12 @@ export function goTo(name, params) {
   }
 }
 
-/** Goes back, or to the first screen if this one was opened by its address. */
-export function goBack() {
-  if (navigationRef.canGoBack()) {
-    navigationRef.goBack();
-  } else {
-    const [name] = navigationRef.getRootState().routeNames;
-    navigationRef.resetRoot({routes: [{name}]});
-  }
+/** Closes everything but the first screen: Home, or Welcome for a visitor. */
+export function goToStart() {
+  const [name] = navigationRef.getRootState().routeNames;
+  navigationRef.resetRoot({routes: [{name}]});
 }
+
+/** Goes back, or to the first screen if this one was opened by its address. */
+export const goBack = () =>
+  navigationRef.canGoBack() ? navigationRef.goBack() : goToStart();

@@ -14,7 +14,7 @@ import {
 import {DisplayCurrency} from '../../components/DisplayCurrency';
 import {useAccountGate} from '../../hooks/useAccountGate';
 import {selectIsSandbox} from '../../store/connection';
-import {selectUser} from '../../store/session';
+import {TRIAL_PASSWORD, selectIsTrial, selectUser} from '../../store/session';
 import {space} from '../../styles';
 import {goTo} from '../../utils/navigation';
 import {UnconfirmedEmail} from './UnconfirmedEmail';
@@ -26,11 +26,12 @@ const Link = ({icon, ...row}) => (
 export default function Account() {
   const user = useSelector(selectUser);
   const isSandbox = useSelector(selectIsSandbox);
+  const isTrial = useSelector(selectIsTrial);
   const {offline, guard} = useAccountGate();
 
   const hero = (
     <Stack gap={space.xs}>
-      <Text variant="section" color="onBar">
+      <Text selectable variant="section" color="onBar">
         {user.email}
       </Text>
       <Text color="onBarMuted">{countryOf(user.country).name}</Text>
@@ -40,6 +41,11 @@ export default function Account() {
   return (
     <Screen title="Account" bell hero={hero} cards>
       {user.frozen && <Notice tone="error" title={ACCOUNT_FROZEN.message} />}
+      {isTrial && (
+        <Notice icon="flask-outline" title="This is a trial account">
+          {`Its password is ${TRIAL_PASSWORD}. Note the address above to sign in again.`}
+        </Notice>
+      )}
       <DisplayCurrency />
       <Section title="Your account">
         <Link
@@ -86,7 +92,7 @@ export default function Account() {
           />
         )}
       </Section>
-      {!user.emailConfirmed && <UnconfirmedEmail />}
+      {!user.emailConfirmed && !isTrial && <UnconfirmedEmail />}
     </Screen>
   );
 }

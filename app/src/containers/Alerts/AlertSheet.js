@@ -5,7 +5,6 @@ import {
   Button,
   Chip,
   FormField,
-  Notice,
   PickerField,
   Row,
   Segmented,
@@ -14,6 +13,7 @@ import {
   Text,
   assetOptions,
 } from '../../components';
+import {SubmitButton} from '../../components/SubmitButton';
 import {useVisibleSelector} from '../../hooks/useVisibleSelector';
 import {selectTicker} from '../../store/market';
 import {space} from '../../styles';
@@ -45,24 +45,20 @@ export function AlertSheet({alert, onClose}) {
       visible
       title={alert.id ? 'Edit alert' : 'New alert'}
       onClose={onClose}
-      locked={form.isSaving || form.isDeleting}
+      locked={form.isSubmitting || form.isDeleting}
       footer={
-        <Row gap={space.s} wrap>
+        <Stack gap={space.s}>
+          <SubmitButton form={form} label={saveLabel(alert)} />
           {alert.id && (
             <Button
               label="Delete"
               kind="danger"
               loading={form.isDeleting}
+              disabled={form.isOffline}
               onPress={form.remove}
             />
           )}
-          <Button
-            label={saveLabel(alert)}
-            grow
-            loading={form.isSaving}
-            onPress={form.save}
-          />
-        </Row>
+        </Stack>
       }>
       <Stack gap={space.m}>
         <PickerField
@@ -79,15 +75,13 @@ export function AlertSheet({alert, onClose}) {
           onChange={form.chooseDirection}
         />
         <FormField
-          control={form.control}
-          name="price"
+          {...form.field('price')}
           label={`Price in ${currency}`}
           problem={form.priceProblem}
           inputMode="decimal"
-          onSubmitEditing={form.save}
+          autoComplete="off"
         />
         <AroundThePrice form={form} currency={currency} />
-        {form.error && <Notice tone="error">{form.error.message}</Notice>}
       </Stack>
     </Sheet>
   );

@@ -24,11 +24,11 @@ import {useAlerts} from './useAlerts';
 
 const STAY_PUT = {disabled: true};
 
-export default function Alerts({route}) {
+export default function Alerts() {
   const currency = useSelector(selectDisplayCurrency);
   const isOffline = useSelector(selectIsOffline);
   const [editing, setEditing] = useState(null);
-  const pair = pairOf(route.params?.asset ?? 'BTC', currency);
+  const pair = pairOf('BTC', currency);
   return (
     <Screen
       title="Alerts"

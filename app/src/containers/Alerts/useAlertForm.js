@@ -1,7 +1,8 @@
 import {priceAfterMove} from '@exchange/core/alerts';
 import {pairOf, splitPair} from '@exchange/core/assets';
 import {parsePrice} from '@exchange/core/parseAmount';
-import {useForm, useWatch} from 'react-hook-form';
+import {useWatch} from 'react-hook-form';
+import {useServerForm} from '../../hooks/useServerForm';
 import {
   useCreateAlertMutation,
   useDeleteAlertMutation,
@@ -16,38 +17,40 @@ const readPrice = (text, currency) =>
 
 export function useAlertForm(alert, onDone) {
   const {currency} = splitPair(alert.pair);
-  const {control, handleSubmit, setValue, clearErrors} = useForm({
-    defaultValues: {
+  const [create] = useCreateAlertMutation();
+  const [update] = useUpdateAlertMutation();
+  const [remove, {isLoading: isDeleting}] = useDeleteAlertMutation();
+
+  const form = useServerForm(
+    {
       pair: alert.pair,
       direction: alert.direction ?? 'above',
       price: alert.price ?? '',
     },
-  });
+    async values => {
+      const fields = {
+        ...values,
+        price: readPrice(values.price, currency).value,
+      };
+      await (
+        alert.id
+          ? update({id: alert.id, ...fields, active: true})
+          : create(fields)
+      ).unwrap();
+      onDone();
+    },
+  );
+  const {control, setValue} = form;
   const {pair, direction, price} = useWatch({control});
-  const [create, creation] = useCreateAlertMutation();
-  const [update, change] = useUpdateAlertMutation();
-  const [remove, removal] = useDeleteAlertMutation();
-
-  const finish = ({error}) => error || onDone();
-  const save = async values => {
-    const fields = {...values, price: readPrice(values.price, currency).value};
-    finish(
-      await (alert.id
-        ? update({id: alert.id, ...fields, active: true})
-        : create(fields)),
-    );
-  };
 
   return {
-    control,
+    ...form,
     pair,
     direction,
     price: readPrice(price, currency).value,
     priceProblem: text =>
       text.trim() === '' ? 'Enter a price' : readPrice(text, currency).error,
-    error: creation.error ?? change.error ?? removal.error,
-    isSaving: creation.isLoading || change.isLoading,
-    isDeleting: removal.isLoading,
+    isDeleting,
     chooseAsset(asset) {
       // Another asset's price would mean nothing for this one.
       if (asset !== splitPair(pair).asset) setValue('price', '');
@@ -56,10 +59,8 @@ export function useAlertForm(alert, onDone) {
     chooseDirection: next => setValue('direction', next),
     chooseMove(last, percent) {
       setValue('direction', percent > 0 ? 'above' : 'below');
-      setValue('price', priceAfterMove(last, percent));
-      clearErrors('price');
+      setValue('price', priceAfterMove(last, percent), {shouldValidate: true});
     },
-    save: handleSubmit(save),
-    remove: async () => finish(await remove(alert.id)),
+    remove: () => remove(alert.id).unwrap().then(onDone, form.showRefusal),
   };
 }

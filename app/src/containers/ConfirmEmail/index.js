@@ -1,12 +1,29 @@
 import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {Empty, ErrorState, Loading, Screen} from '../../components';
+import {Button, ErrorState, Loading, Outcome, Screen} from '../../components';
 import {useConfirmEmailMutation} from '../../store/account';
-import {selectIsSignedIn, selectUser, userUpdated} from '../../store/session';
+import {selectUser, userUpdated} from '../../store/session';
 import {goTo} from '../../utils/navigation';
+import {UnconfirmedEmail} from '../Account/UnconfirmedEmail';
 
-function Confirmation({token}) {
+function Failure({error, onRetry}) {
+  if (error.status !== 400) return <ErrorState {...{error, onRetry}} />;
+  return (
+    <>
+      <Outcome
+        mood="over"
+        title="This link does not work"
+        detail={error.message}
+      />
+      <UnconfirmedEmail />
+    </>
+  );
+}
+
+/** Needs a sign-in, which shows that the address and the account have one owner. */
+export default function ConfirmEmail({route}) {
   const dispatch = useDispatch();
+  const token = route.params?.token ?? '';
   const {email, emailConfirmed} = useSelector(selectUser);
   const [confirmEmail, {data: confirmedUser, error}] =
     useConfirmEmailMutation();
@@ -19,40 +36,26 @@ function Confirmation({token}) {
     if (confirmedUser) dispatch(userUpdated(confirmedUser));
   }, [confirmedUser, dispatch]);
 
-  if (emailConfirmed) {
+  if (!emailConfirmed) {
     return (
-      <Empty
-        icon="email-check-outline"
-        title="Your e-mail address is confirmed"
-        detail={`You can now reset your password through ${email}.`}
-        action={{label: 'Go to Home', onPress: () => goTo('Home')}}
-      />
+      <Screen title="Confirm e-mail">
+        {error ? (
+          <Failure error={error} onRetry={() => confirmEmail(token)} />
+        ) : (
+          <Loading label="Confirming" />
+        )}
+      </Screen>
     );
   }
-  if (!error) return <Loading label="Confirming" />;
   return (
-    <ErrorState
-      title="We could not confirm your address"
-      error={error}
-      onRetry={() => confirmEmail(token)}
-    />
-  );
-}
-
-export default function ConfirmEmail({route}) {
-  const isSignedIn = useSelector(selectIsSignedIn);
-  return (
-    <Screen title="Confirm e-mail">
-      {isSignedIn ? (
-        <Confirmation token={route.params?.token ?? ''} />
-      ) : (
-        <Empty
-          icon="email-lock-outline"
-          title="Sign in to confirm your address"
-          detail="This shows that the address and the account belong to the same person."
-          action={{label: 'Sign in', onPress: () => goTo('SignIn')}}
-        />
-      )}
+    <Screen
+      title="Confirm e-mail"
+      footer={<Button label="Go to Home" onPress={() => goTo('Home')} />}>
+      <Outcome
+        mood="good"
+        title="Your e-mail address is confirmed"
+        detail={`You can now reset your password through ${email}.`}
+      />
     </Screen>
   );
 }

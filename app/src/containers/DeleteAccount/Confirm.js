@@ -1,42 +1,36 @@
 import {useDispatch} from 'react-redux';
-import {Button, FormField, Notice, Screen, Text} from '../../components';
+import {Button, Notice, Screen, Text} from '../../components';
+import {PasswordField} from '../../components/PasswordField';
+import {SubmitButton} from '../../components/SubmitButton';
 import {useServerForm} from '../../hooks/useServerForm';
 import {deleteAccount} from '../../store/account';
+import {goTo} from '../../utils/navigation';
 
 export function Confirm() {
   const dispatch = useDispatch();
-  const {control, submit, isSubmitting, failure} = useServerForm(
-    {password: ''},
-    ({password}) => dispatch(deleteAccount(password)),
+  const form = useServerForm({password: ''}, ({password}) =>
+    dispatch(deleteAccount(password)),
   );
 
   return (
     <Screen
       title="Delete account"
       footer={
-        <Button
-          kind="danger"
-          label="Delete my account"
-          loading={isSubmitting}
-          onPress={submit}
-        />
+        <SubmitButton form={form} kind="danger" label="Delete my account" />
       }>
       <Notice tone="warning" title="This cannot be undone">
-        You will be signed out on every device. Download your statement first if
-        you need it.
+        You will be signed out on every device, and lose access to your history.
       </Notice>
       <Text color="muted">
-        We keep the records of your transactions and of your identity check.
+        We keep the records of your transactions. Those of your identity check
+        are erased after five years at most.
       </Text>
-      <FormField
-        control={control}
-        name="password"
-        label="Password"
-        rules={{required: 'Enter your password'}}
-        secure
-        autoComplete="current-password"
+      <PasswordField {...form.field('password')} />
+      <Button
+        kind="text"
+        label="Download your statement first"
+        onPress={() => goTo('Statement')}
       />
-      {failure && <Notice tone="error">{failure}</Notice>}
     </Screen>
   );
 }

@@ -5,11 +5,10 @@ import {useSelector} from 'react-redux';
 import {
   Button,
   Card,
-  Empty,
   ErrorState,
-  IconDisc,
   Loading,
   Notice,
+  Outcome,
   Row,
   Screen,
   ValueRow,
@@ -23,28 +22,19 @@ import {
   useFiatDepositQuery,
 } from '../../store/deposits';
 import {selectBalance} from '../../store/portfolio';
-import {space} from '../../styles';
 import {goTo} from '../../utils/navigation';
 
 const POLL_EVERY_MS = 4_000;
-const DISC_SIZE = 88;
-const HEADLINE = {flexGrow: 0};
 
-const HEADLINES = {
+const OUTCOMES = {
   pending: {
-    disc: {name: 'clock-outline'},
+    mood: 'waiting',
     title: 'Deposit pending',
     detail:
       'If you have paid, there is nothing more to do. Your balance updates as soon as the payment is confirmed.',
   },
-  completed: {
-    disc: {name: 'check', color: 'gain', fill: 'gainTint'},
-    title: 'Deposit complete',
-  },
-  failed: {
-    disc: {name: 'close', color: 'loss', fill: 'lossTint'},
-    title: 'Deposit failed',
-  },
+  completed: {mood: 'good', title: 'Deposit complete'},
+  failed: {mood: 'bad', title: 'Deposit failed'},
 };
 
 /** One deposit by card or e-wallet, as the server sees it. */
@@ -73,7 +63,6 @@ export function DepositStatus({id, isPaying, onPayingChange, onNewDeposit}) {
     refetch();
   }
 
-  const {disc, ...words} = HEADLINES[deposit.status];
   const actions = {
     pending: (
       <PendingActions deposit={deposit} onPay={() => onPayingChange(true)} />
@@ -83,12 +72,9 @@ export function DepositStatus({id, isPaying, onPayingChange, onNewDeposit}) {
   };
   return (
     <Screen title="Deposit" footer={actions[deposit.status]}>
-      <Empty
-        aria-live="polite"
-        style={HEADLINE}
-        picture={<IconDisc size={DISC_SIZE} {...disc} />}
-        detail={deposit.failReason ?? deposit.note}
-        {...words}
+      <Outcome
+        {...OUTCOMES[deposit.status]}
+        reason={deposit.failReason ?? deposit.note}
       />
       <Receipt deposit={deposit} />
       {isPaying && deposit.payment && (
@@ -127,7 +113,7 @@ function PendingActions({deposit, onPay}) {
   return (
     <>
       {error && <Notice tone="error">{error.message}</Notice>}
-      <Row gap={space.s} wrap>
+      <Row wrap>
         <Button
           grow
           kind="tinted"
@@ -159,7 +145,7 @@ function CompletedActions({currency}) {
   }
 
   return (
-    <Row gap={space.s} wrap>
+    <Row wrap>
       <Button
         grow
         kind="tinted"

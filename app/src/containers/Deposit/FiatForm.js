@@ -6,13 +6,11 @@ import {
   Button,
   Chips,
   Notice,
-  Row,
   Segmented,
-  Stack,
   Text,
 } from '../../components';
+import {SubmitButton} from '../../components/SubmitButton';
 import {useUnpaidDepositsQuery} from '../../store/deposits';
-import {space} from '../../styles';
 import {MethodChoice} from './MethodChoice';
 
 const QUICK_AMOUNTS = ['50', '100', '250', '500'];
@@ -53,8 +51,7 @@ export function FiatForm({form, onShow}) {
         onChange={form.chooseCurrency}
       />
       <AmountField
-        control={form.control}
-        name="amount"
+        {...form.field('amount')}
         label="Amount"
         asset={currency}
         problem={form.problemWith}
@@ -84,29 +81,19 @@ export function FiatForm({form, onShow}) {
 }
 
 export function FiatActions({form}) {
-  const {amount, currency, offline, sending} = form;
-  if (form.unanswered) {
+  const {amount, currency} = form;
+  if (!form.unanswered) {
     return (
-      <Row gap={space.s}>
-        <Button grow kind="tinted" label="Start over" onPress={form.discard} />
-        <Button
-          grow
-          label="Try again"
-          disabled={offline}
-          onPress={form.resend}
-        />
-      </Row>
+      <SubmitButton
+        form={form}
+        label={amount ? `Deposit ${formatFiat(amount, currency)}` : 'Continue'}
+      />
     );
   }
   return (
-    <Stack gap={space.s}>
-      {form.error && <Notice tone="error">{form.error}</Notice>}
-      <Button
-        label={amount ? `Deposit ${formatFiat(amount, currency)}` : 'Continue'}
-        loading={sending}
-        disabled={offline}
-        onPress={form.submit}
-      />
-    </Stack>
+    <>
+      <SubmitButton form={form} label="Try again" onPress={form.resend} />
+      <Button kind="tinted" label="Start over" onPress={form.discard} />
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import {isFiat} from '@exchange/core/assets';
+import {CRYPTO_SYMBOLS, isFiat} from '@exchange/core/assets';
 import {useState} from 'react';
 import {HeaderButton, HeaderTabs, Screen} from '../../components';
 import {goTo} from '../../utils/navigation';
@@ -14,10 +14,8 @@ const TABS = [
 
 export default function Deposit({navigation, route}) {
   const {id, asset} = route.params ?? {};
-  const coin = asset && !isFiat(asset) ? asset : undefined;
-  const [tab, setTab] = useState(
-    route.params?.tab ?? (coin ? 'crypto' : 'fiat'),
-  );
+  const coin = CRYPTO_SYMBOLS.find(symbol => symbol === asset);
+  const isCash = (route.params?.tab ?? (coin ? 'crypto' : 'fiat')) !== 'crypto';
   const [isPaying, setIsPaying] = useState(false);
 
   const show = depositId => navigation.setParams({id: depositId});
@@ -40,7 +38,6 @@ export default function Deposit({navigation, route}) {
     );
   }
 
-  const isCash = tab !== 'crypto';
   return (
     <Screen
       title="Deposit"
@@ -55,8 +52,8 @@ export default function Deposit({navigation, route}) {
         <HeaderTabs
           label="Kind of deposit"
           options={TABS}
-          value={tab}
-          onChange={setTab}
+          value={isCash ? 'fiat' : 'crypto'}
+          onChange={tab => navigation.setParams({tab})}
         />
       }
       scroll={isCash}
@@ -65,7 +62,10 @@ export default function Deposit({navigation, route}) {
       {isCash ? (
         <FiatForm form={form} onShow={show} />
       ) : (
-        <CryptoTab initialAsset={coin} />
+        <CryptoTab
+          asset={coin}
+          onChange={next => navigation.setParams({asset: next})}
+        />
       )}
     </Screen>
   );

@@ -4,10 +4,11 @@ import {roundFiat} from '@exchange/core/money';
 import {parseAmount} from '@exchange/core/parseAmount';
 import {PROVIDER_METHODS} from '@exchange/core/pricing';
 import {useState} from 'react';
-import {useForm, useWatch} from 'react-hook-form';
+import {useWatch} from 'react-hook-form';
 import {useDispatch, useSelector} from 'react-redux';
 import {useAccountGate} from '../../hooks/useAccountGate';
 import {useSavedRequest} from '../../hooks/useSavedRequest';
+import {useServerForm} from '../../hooks/useServerForm';
 import {depositOpened} from '../../store/deposits';
 import {useCardAllowanceQuery} from '../../store/payments';
 import {preferencesChanged, selectPreferences} from '../../store/preferences';
@@ -22,17 +23,14 @@ export function useFiatForm({currency: wanted, onOpened}) {
   );
   const [currency, setCurrency] = useState(wanted ?? displayCurrency);
   const [method, setMethod] = useState(lastMethod ?? PROVIDER_METHODS[0]);
-  const [error, setError] = useState();
-  const {control, handleSubmit, setValue, clearErrors} = useForm({
-    defaultValues: {amount: ''},
-  });
+  const cardRemaining = useCardAllowanceQuery().data?.remaining[currency];
+  const {guard} = useAccountGate();
+  const request = useSavedRequest('deposit');
+  const form = useServerForm({amount: ''}, guard(send));
   const amount = parseAmount(
-    useWatch({control, name: 'amount'}),
+    useWatch({control: form.control, name: 'amount'}),
     currency,
   ).value;
-  const cardRemaining = useCardAllowanceQuery().data?.remaining[currency];
-  const {offline, guard} = useAccountGate();
-  const request = useSavedRequest('deposit');
 
   function problemWith(value) {
     const isCapped = method === 'card' && cardRemaining !== undefined;
@@ -42,47 +40,36 @@ export function useFiatForm({currency: wanted, onOpened}) {
     return problem?.message;
   }
 
-  async function open(send) {
-    setError(undefined);
-    try {
-      const deposit = await send();
-      dispatch(depositOpened(deposit));
-      dispatch(preferencesChanged({depositMethod: deposit.method}));
-      onOpened(deposit);
-    } catch (failure) {
-      setError(failure.message);
-    }
+  function show(deposit) {
+    dispatch(depositOpened(deposit));
+    dispatch(preferencesChanged({depositMethod: deposit.method}));
+    onOpened(deposit);
   }
 
-  const send = () =>
-    request.send({
-      url: '/deposits',
-      body: {asset: currency, amount: roundFiat(amount), method},
-    });
+  async function send() {
+    const body = {asset: currency, amount: roundFiat(amount), method};
+    show(await request.send({url: '/deposits', body}));
+  }
 
   /** What was wrong with the amount depended on the old choice. */
   const choosing = set => choice => {
     set(choice);
-    clearErrors();
-    setError(undefined);
+    form.clearErrors();
   };
 
   return {
-    control,
+    ...form,
     amount,
     currency,
     method,
     cardRemaining,
-    error,
-    offline,
-    sending: request.sending,
+    isSubmitting: form.isSubmitting || request.sending,
     unanswered: request.unanswered?.body,
     problemWith,
     chooseCurrency: choosing(setCurrency),
     chooseMethod: choosing(setMethod),
-    chooseAmount: choosing(value => setValue('amount', value)),
-    submit: guard(handleSubmit(() => open(send))),
-    resend: () => open(request.resend),
+    chooseAmount: choosing(value => form.setValue('amount', value)),
+    resend: choosing(() => request.resend().then(show, form.showRefusal)),
     discard: choosing(request.discard),
   };
 }

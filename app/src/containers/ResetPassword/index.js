@@ -1,31 +1,50 @@
-import {MIN_PASSWORD_LENGTH, passwordProblem} from '@exchange/core/accounts';
-import {useSelector} from 'react-redux';
-import {Button, Empty, FormField, Notice, Screen} from '../../components';
+import {useState} from 'react';
+import {useDispatch} from 'react-redux';
+import {Button, Outcome, Screen, Text} from '../../components';
+import {NewPasswordField} from '../../components/PasswordField';
+import {SubmitButton} from '../../components/SubmitButton';
 import {useServerForm} from '../../hooks/useServerForm';
-import {useResetPasswordMutation} from '../../store/account';
-import {selectIsSignedIn} from '../../store/session';
-import {goTo} from '../../utils/navigation';
+import {resetPassword} from '../../store/account';
 
-export default function ResetPassword({route}) {
-  const isSignedIn = useSelector(selectIsSignedIn);
-  const [resetPassword, {isSuccess}] = useResetPasswordMutation();
-  const {control, submit, isSubmitting, failure} = useServerForm(
-    {password: ''},
-    ({password}) =>
-      resetPassword({token: route.params?.token ?? '', password}).unwrap(),
-  );
+export default function ResetPassword({navigation, route}) {
+  const dispatch = useDispatch();
+  const token = route.params?.token ?? '';
+  const [outcome, setOutcome] = useState();
+  const form = useServerForm({password: ''}, async ({password}) => {
+    try {
+      await dispatch(resetPassword({token, password}));
+      setOutcome('changed');
+    } catch (error) {
+      if (error.status !== 400 || error.field === 'password') throw error;
+      setOutcome('deadLink');
+    }
+  });
 
-  if (isSuccess) {
+  if (outcome === 'changed') {
+    const signIn = () =>
+      navigation.reset({routes: [{name: 'Welcome'}, {name: 'SignIn'}]});
     return (
-      <Screen title="Reset password">
-        <Empty
-          icon="lock-check-outline"
+      <Screen
+        title="Reset password"
+        footer={<Button label="Sign in" onPress={signIn} />}>
+        <Outcome
+          mood="good"
           title="Your password has changed"
-          detail="Every device that was signed in to that account must sign in again."
-          action={{
-            label: 'Continue',
-            onPress: () => goTo(isSignedIn ? 'Home' : 'SignIn'),
-          }}
+          detail="Every device has been signed out, this one too."
+        />
+      </Screen>
+    );
+  }
+  if (outcome === 'deadLink') {
+    const askAgain = () => navigation.replace('ForgotPassword');
+    return (
+      <Screen
+        title="Reset password"
+        footer={<Button label="Get a new link" onPress={askAgain} />}>
+        <Outcome
+          mood="over"
+          title="This link no longer works"
+          detail="It has expired or was already used. Your password has not changed."
         />
       </Screen>
     );
@@ -33,30 +52,11 @@ export default function ResetPassword({route}) {
   return (
     <Screen
       title="Reset password"
-      footer={
-        <Button label="Save password" loading={isSubmitting} onPress={submit} />
-      }>
-      <FormField
-        control={control}
-        name="password"
-        label="New password"
-        hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
-        problem={passwordProblem}
-        secure
-        autoComplete="new-password"
-        onSubmitEditing={submit}
-      />
-      {failure && (
-        <Notice
-          tone="error"
-          action={
-            isSignedIn
-              ? undefined
-              : {label: 'Get a new link', onPress: () => goTo('ForgotPassword')}
-          }>
-          {failure}
-        </Notice>
-      )}
+      footer={<SubmitButton form={form} label="Save password" />}>
+      <Text color="muted">
+        Choose a new password. Saving it signs you out on every device.
+      </Text>
+      <NewPasswordField {...form.field('password')} label="New password" />
     </Screen>
   );
 }

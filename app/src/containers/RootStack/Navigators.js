@@ -8,9 +8,13 @@ import {Boundary} from './Boundary';
 import {PUBLIC, SIGNED_IN, SIGNED_OUT, TABS} from './routes';
 import {Scene} from './Scene';
 import {TabBar} from './TabBar';
+import {useReducedMotion} from './useReducedMotion';
 
 const Root = createStackNavigator();
 const Tab = createBottomTabNavigator();
+
+const SLIDING = {headerShown: false, cardStyle: {flex: 1}};
+const STILL = {...SLIDING, animation: 'none'};
 
 const screenLayout = ({options, children}) => (
   <Scene>
@@ -60,8 +64,9 @@ function Tabs() {
 
 /** One branch for visitors and one for users; the first screen of each is its start. */
 export function Navigators({isSignedIn}) {
+  const isStill = useReducedMotion();
   return (
-    <Root.Navigator screenOptions={{headerShown: false, cardStyle: {flex: 1}}}>
+    <Root.Navigator screenOptions={isStill ? STILL : SLIDING}>
       {isSignedIn && <Root.Screen name="Tabs" component={Tabs} />}
       {isSignedIn
         ? screensOf(Root, SIGNED_IN, {layout: userLayout})

@@ -14,7 +14,7 @@ function Refusal() {
 
   function contactSupport() {
     close();
-    goTo('Support');
+    goTo('Support', {tab: 'messages'});
   }
 
   return (

@@ -34,7 +34,7 @@ function Destination({name, current, role = 'tab', style}) {
         variant="caption"
         weight={isCurrent ? 'bold' : 'semibold'}
         color="onBar"
-        maxFontSizeMultiplier={1.3}>
+        modest>
         {name}
       </Text>
     </Touchable>

@@ -1,44 +1,36 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import {useEffect, useMemo, useRef, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {selectUser} from '../../store/session';
+import {selectIsSignedIn} from '../../store/session';
 import {makeStyles, size, space, useIsWide, useTheme} from '../../styles';
-import {goTo, navigationRef} from '../../utils/navigation';
+import {navigationRef} from '../../utils/navigation';
 import AppLock from '../AppLock';
-import {linking} from './linking';
+import {linkingFor} from './linking';
 import {Navigators} from './Navigators';
 import {Overlays} from './Overlays';
 import {InputProviders, SheetProvider} from './PlatformProviders';
 import {SideColumn} from './SideColumn';
 import {Rail} from './TabBar';
+import {useLanding} from './useLanding';
 
 const documentTitle = {
   formatter: options => `${options?.title ?? 'Home'} · Exchange`,
 };
 
-/** Signing up, or in, leads to Verification until the user has passed it. */
-function useVerificationAfterSignIn(user, routeName) {
-  const wasVisitor = useRef(!user);
-  useEffect(() => {
-    if (!user) {
-      wasVisitor.current = true;
-    } else if (wasVisitor.current && routeName === 'Home') {
-      wasVisitor.current = false;
-      if (user.kycStatus !== 'verified') goTo('Verification');
-    }
-  }, [user, routeName]);
-}
-
 export function RootStack() {
   const styles = useStyles();
   const {dark, colors} = useTheme();
   const isWide = useIsWide();
-  const user = useSelector(selectUser);
-  const isSignedIn = user !== null;
+  const isSignedIn = useSelector(selectIsSignedIn);
+  const linking = useMemo(() => linkingFor(isSignedIn), [isSignedIn]);
+  const land = useLanding();
   const [routeName, setRouteName] = useState();
-  const noteRoute = () => setRouteName(navigationRef.getCurrentRoute()?.name);
-  useVerificationAfterSignIn(user, routeName);
+
+  function noteRoute() {
+    setRouteName(navigationRef.getCurrentRoute().name);
+    land();
+  }
 
   const theme = useMemo(
     () => ({

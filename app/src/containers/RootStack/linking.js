@@ -12,22 +12,44 @@ const pathsOf = routes =>
     Object.entries(routes).map(([name, {path}]) => [name, path]),
   );
 
-export const linking = {
-  prefixes: ['cryptoexchange://'],
-  config: {
-    screens: {
-      Tabs: {screens: pathsOf(TABS)},
-      ...pathsOf({...SIGNED_OUT, ...SIGNED_IN, ...PUBLIC}),
-    },
+const config = {
+  screens: {
+    Tabs: {screens: pathsOf(TABS)},
+    ...pathsOf({...SIGNED_OUT, ...SIGNED_IN, ...PUBLIC}),
   },
-  getStateFromPath(path, config) {
-    const state = getStateFromPath(
-      path.replace(/^\/?app(?=[/?]|$)/, ''),
-      config,
-    );
+};
+
+const stateAt = address =>
+  getStateFromPath(address.replace(/^\/?app(?=[/?]|$)/, ''), config);
+
+export const addressOf = state => BASE + getPathFromState(state, config);
+
+/** The `{name, params}` of the screen at an address. */
+export function routeAt(address) {
+  const state = stateAt(address);
+  return state ? findFocusedRoute(state) : {name: 'NotFound'};
+}
+
+/** Where to go instead, if the screen at `address` is for the other kind of person. */
+function detour(address, isSignedIn) {
+  const {name} = routeAt(address);
+  if (name in PUBLIC) return undefined;
+  if (name in SIGNED_OUT) return isSignedIn ? {name: 'Tabs'} : undefined;
+  if (isSignedIn) return undefined;
+  if (name === 'Home') return {name: 'Welcome'};
+  return {name: 'SignIn', params: {next: address}};
+}
+
+export const linkingFor = isSignedIn => ({
+  prefixes: ['cryptoexchange://'],
+  config,
+  getPathFromState: addressOf,
+  getStateFromPath(address) {
+    const instead = detour(address, isSignedIn);
+    if (instead) return {routes: [instead]};
+    const state = stateAt(address);
     // The navigator writes this path back to the address bar, so it needs its base.
-    if (state) findFocusedRoute(state).path = path;
+    if (state) findFocusedRoute(state).path = address;
     return state;
   },
-  getPathFromState: (state, config) => BASE + getPathFromState(state, config),
-};
+});

@@ -25,7 +25,6 @@ export const SIGNED_OUT = {
   Welcome: route('', 'Welcome', () => import('../Welcome')),
   SignUp: route('sign-up', 'Sign up', () => import('../SignUp')),
   SignIn: route('sign-in', 'Sign in', () => import('../SignIn')),
-  ForgotPassword: route('forgot-password', 'Forgot password', () => import('../ForgotPassword')),
 };
 
 // prettier-ignore
@@ -41,6 +40,7 @@ export const SIGNED_IN = {
   Support: route('support', 'Support', () => import('../Support')),
   Settings: route('settings', 'Settings', () => import('../Settings')),
   Verification: route('verification', 'Verification', () => import('../Verification')),
+  ConfirmEmail: route('confirm-email', 'Confirm e-mail', () => import('../ConfirmEmail')),
   DeleteAccount: route('delete-account', 'Delete account', () => import('../DeleteAccount')),
 };
 
@@ -48,7 +48,8 @@ export const SIGNED_IN = {
 // prettier-ignore
 export const PUBLIC = {
   AssetDetail: route('markets/:pair', 'Price', () => import('../AssetDetail')),
-  ResetPassword: route('reset-password', 'Reset password', () => import('../ResetPassword')),
-  Outbox: route('outbox', 'Sandbox mail', () => import('../Outbox')),
-  ConfirmEmail: {...route('confirm-email', 'Confirm e-mail', () => import('../ConfirmEmail')), stayOpen: true},
+  ForgotPassword: route('forgot-password', 'Forgot password', () => import('../ForgotPassword')),
+  ResetPassword: {...route('reset-password', 'Reset password', () => import('../ResetPassword')), stayOpen: true},
+  Outbox: route('outbox', 'Outbox', () => import('../Outbox')),
+  NotFound: route('*', 'Not found', () => import('../NotFound')),
 };

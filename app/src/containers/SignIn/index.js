@@ -1,41 +1,38 @@
-import {useDispatch} from 'react-redux';
-import {Button, FormField, Notice, Screen, Text} from '../../components';
-import {EmailField} from '../../components/EmailField';
+import {useDispatch, useSelector} from 'react-redux';
+import {Button, Notice, Screen, Text} from '../../components';
+import {EmailField, useTypedEmail} from '../../components/EmailField';
+import {PasswordField} from '../../components/PasswordField';
+import {SubmitButton} from '../../components/SubmitButton';
 import {useServerForm} from '../../hooks/useServerForm';
-import {signIn} from '../../store/session';
+import {selectSignOutReason, signIn} from '../../store/session';
 import {goTo} from '../../utils/navigation';
 
-export default function SignIn() {
+/** Why someone who did not ask for this screen is looking at it. */
+function Reason({hasLink}) {
+  if (useSelector(selectSignOutReason) === 'ended') {
+    return <Notice>You have been signed out. Sign in to carry on.</Notice>;
+  }
+  return hasLink && <Notice>Sign in to open that link.</Notice>;
+}
+
+export default function SignIn({route}) {
   const dispatch = useDispatch();
-  const {control, setFocus, submit, isSubmitting, failure} = useServerForm(
-    {email: '', password: ''},
-    values => dispatch(signIn(values)),
+  const form = useServerForm({email: useTypedEmail(), password: ''}, values =>
+    dispatch(signIn(values)).catch(error => {
+      if (error.status === 401) error.field = 'password';
+      throw error;
+    }),
   );
   return (
     <Screen
       title="Sign in"
-      footer={
-        <Button label="Sign in" onPress={submit} loading={isSubmitting} />
-      }>
+      footer={<SubmitButton form={form} label="Sign in" />}>
       <Text variant="headline" heading>
         Welcome back
       </Text>
-      <EmailField
-        control={control}
-        enterKeyHint="next"
-        onSubmitEditing={() => setFocus('password')}
-      />
-      <FormField
-        control={control}
-        name="password"
-        label="Password"
-        problem={text => (text === '' ? 'Enter your password' : undefined)}
-        secure
-        autoComplete="current-password"
-        enterKeyHint="go"
-        onSubmitEditing={submit}
-      />
-      {failure && <Notice tone="error">{failure}</Notice>}
+      <Reason hasLink={Boolean(route.params?.next)} />
+      <EmailField {...form.field('email', {next: 'password'})} />
+      <PasswordField {...form.field('password')} />
       <Button
         kind="text"
         label="Forgot your password?"

@@ -13,14 +13,14 @@ import {
 import {Ticket} from './Ticket';
 import {TicketForm} from './TicketForm';
 
-export function Messages({form}) {
+export function Messages() {
   const {data: contact} = useSupportContactQuery();
   return (
     <>
       <Text variant="section" heading>
         New message
       </Text>
-      <TicketForm form={form} />
+      <TicketForm />
       {contact && (
         <Card>
           <ValueRow copy label="Or e-mail" value={contact.email} />

@@ -1,18 +1,18 @@
 import {formatReference} from '@exchange/core/format';
 import {messageProblem} from '@exchange/core/support';
 import {useState} from 'react';
-import {useForm} from 'react-hook-form';
 import {View} from 'react-native';
 import {
   Button,
   Card,
   FormField,
-  Notice,
   Row,
   Stack,
   StatusLabel,
   Text,
 } from '../../components';
+import {SubmitButton} from '../../components/SubmitButton';
+import {useServerForm} from '../../hooks/useServerForm';
 import {useReplyToTicketMutation} from '../../store/support';
 import {makeStyles, radius, space} from '../../styles';
 import {formatDateTime} from '../../utils/dates';
@@ -25,7 +25,7 @@ export function Ticket({
   return (
     <Card>
       <Stack gap={space.s}>
-        <Row justify="space-between">
+        <Row justify="space-between" wrap>
           <Text variant="small" color="muted">
             {`Ticket ${formatReference(id)}`}
           </Text>
@@ -59,28 +59,23 @@ export function Ticket({
 }
 
 function ReplyForm({id, onSent}) {
-  const {control, handleSubmit} = useForm({defaultValues: {body: ''}});
-  const [reply, {error, isLoading}] = useReplyToTicketMutation();
-  const submit = handleSubmit(async ({body}) => {
-    if ((await reply({id, body})).data) onSent();
-  });
+  const [reply] = useReplyToTicketMutation();
+  const form = useServerForm(
+    {body: ''},
+    ({body}) => reply({id, body}).unwrap().then(onSent),
+    {draft: `reply to ${id}`},
+  );
   return (
     <>
       <FormField
         autoFocus
         multiline
-        control={control}
+        control={form.control}
         name="body"
         label="Your reply"
         problem={messageProblem}
       />
-      {error && <Notice tone="error">{error.message}</Notice>}
-      <Button
-        kind="tinted"
-        label="Send reply"
-        loading={isLoading}
-        onPress={submit}
-      />
+      <SubmitButton form={form} kind="tinted" label="Send reply" />
     </>
   );
 }

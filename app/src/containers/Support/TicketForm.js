@@ -1,46 +1,36 @@
 import {messageProblem, subjectProblem} from '@exchange/core/support';
-import {useForm} from 'react-hook-form';
-import {useSelector} from 'react-redux';
-import {Button, FormField, Notice} from '../../components';
-import {selectIsOffline} from '../../store/connection';
+import {FormField, Notice} from '../../components';
+import {SubmitButton} from '../../components/SubmitButton';
+import {useServerForm} from '../../hooks/useServerForm';
 import {useOpenTicketMutation} from '../../store/support';
 
-export const useTicketForm = () =>
-  useForm({defaultValues: {subject: '', body: ''}});
-
-export function TicketForm({form: {control, handleSubmit, reset}}) {
-  const offline = useSelector(selectIsOffline);
-  const [openTicket, {error, isLoading, isSuccess}] = useOpenTicketMutation();
-  const submit = handleSubmit(async ticket => {
-    if ((await openTicket(ticket)).data) reset();
-  });
+export function TicketForm() {
+  const [openTicket, {isSuccess}] = useOpenTicketMutation();
+  const form = useServerForm(
+    {subject: '', body: ''},
+    ticket => openTicket(ticket).unwrap(),
+    {draft: 'ticket'},
+  );
   return (
     <>
       <FormField
-        control={control}
-        name="subject"
+        {...form.field('subject', {next: 'body'})}
         label="Subject"
         problem={subjectProblem}
       />
       <FormField
         multiline
-        control={control}
+        control={form.control}
         name="body"
         label="Message"
         problem={messageProblem}
       />
-      {error && <Notice tone="error">{error.message}</Notice>}
-      {isSuccess && (
+      {isSuccess && !form.formState.isDirty && (
         <Notice tone="success">
           Message sent. We will answer here and by e-mail.
         </Notice>
       )}
-      <Button
-        label="Send message"
-        loading={isLoading}
-        disabled={offline}
-        onPress={submit}
-      />
+      <SubmitButton form={form} label="Send message" />
     </>
   );
 }

@@ -1,7 +1,6 @@
 import {Button, HeaderTabs, Screen} from '../../components';
 import {HelpPage} from './HelpPage';
 import {Messages} from './Messages';
-import {useTicketForm} from './TicketForm';
 
 const TABS = [
   {value: 'help', label: 'Help'},
@@ -11,8 +10,6 @@ const TABS = [
 export default function Support({navigation, route}) {
   const tab = route.params?.tab === 'messages' ? 'messages' : 'help';
   const showTab = value => navigation.setParams({tab: value});
-  // Held here, so that a look at the help page loses nothing typed.
-  const form = useTicketForm();
   const showsMessages = tab === 'messages';
   return (
     <Screen
@@ -35,7 +32,7 @@ export default function Support({navigation, route}) {
           />
         )
       }>
-      {showsMessages ? <Messages form={form} /> : <HelpPage />}
+      {showsMessages ? <Messages /> : <HelpPage />}
     </Screen>
   );
 }

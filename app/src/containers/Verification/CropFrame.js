@@ -6,6 +6,13 @@ import {makeStyles, radius, size} from '../../styles';
 export const WHOLE_PHOTO = {left: 0, top: 0, right: 1, bottom: 1};
 
 const SMALLEST = 0.2;
+const KEY_STEP = 0.02;
+const ARROWS = {
+  ArrowLeft: [-KEY_STEP, 0],
+  ArrowRight: [KEY_STEP, 0],
+  ArrowUp: [0, -KEY_STEP],
+  ArrowDown: [0, KEY_STEP],
+};
 const CORNERS = [
   ['left', 'top'],
   ['right', 'top'],
@@ -23,6 +30,14 @@ function moveEdge(edges, edge, by) {
   return Math.min(Math.max(edges[edge] + by, least), most);
 }
 
+const moveCorner = (edges, [side, end], [across, down]) => ({
+  ...edges,
+  [side]: moveEdge(edges, side, across),
+  [end]: moveEdge(edges, end, down),
+});
+
+const percent = fraction => Math.round(fraction * 100);
+
 export function CropFrame({photo, edges, onChange}) {
   const styles = useStyles();
   const [room, setRoom] = useState({width: 0, height: 0});
@@ -36,13 +51,21 @@ export function CropFrame({photo, edges, onChange}) {
     dragStart.current = {pageX, pageY, edges};
   }
 
-  function drag(side, end, {pageX, pageY}) {
+  function drag(corner, {pageX, pageY}) {
     const start = dragStart.current;
-    onChange({
-      ...start.edges,
-      [side]: moveEdge(start.edges, side, (pageX - start.pageX) / width),
-      [end]: moveEdge(start.edges, end, (pageY - start.pageY) / height),
-    });
+    const by = [(pageX - start.pageX) / width, (pageY - start.pageY) / height];
+    onChange(moveCorner(start.edges, corner, by));
+  }
+
+  const nudge = (corner, by) => by && onChange(moveCorner(edges, corner, by));
+
+  /** A screen reader moves a corner along the diagonal: up is inwards. */
+  function adjust([side, end], actionName) {
+    const step = actionName === 'increment' ? KEY_STEP : -KEY_STEP;
+    nudge(
+      [side, end],
+      [side === 'left' ? step : -step, end === 'top' ? step : -step],
+    );
   }
 
   const shade = {
@@ -69,7 +92,17 @@ export function CropFrame({photo, edges, onChange}) {
         {CORNERS.map(([side, end]) => (
           <View
             key={side + end}
-            testID={`crop-${end}-${side}`}
+            accessible
+            tabIndex={0}
+            role="slider"
+            aria-label={`The ${end} ${side} corner`}
+            aria-valuenow={percent(edges[side])}
+            aria-valuetext={`${percent(edges[side])}% across, ${percent(edges[end])}% down`}
+            accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}
+            onAccessibilityAction={({nativeEvent}) =>
+              adjust([side, end], nativeEvent.actionName)
+            }
+            onKeyDown={({key}) => nudge([side, end], ARROWS[key])}
             style={[
               styles.handle,
               {left: edges[side] * width, top: edges[end] * height},
@@ -77,7 +110,7 @@ export function CropFrame({photo, edges, onChange}) {
             onStartShouldSetResponder={() => true}
             onResponderTerminationRequest={() => false}
             onResponderGrant={grab}
-            onResponderMove={event => drag(side, end, event.nativeEvent)}>
+            onResponderMove={event => drag([side, end], event.nativeEvent)}>
             <View style={styles.knob} />
           </View>
         ))}

@@ -7,11 +7,14 @@ import {useWatch} from 'react-hook-form';
 import {FormField, Stack} from '../../components';
 import {formatCalendarDay} from '../../utils/dates';
 
-export function DetailFields({control}) {
-  const birthDate = parseBirthDate(useWatch({control, name: 'dob'}));
+const NAMES = Object.keys(DETAIL_RULES);
+
+export function DetailFields({form}) {
+  const birthDate = parseBirthDate(
+    useWatch({control: form.control, name: 'dob'}),
+  );
   const field = name => ({
-    control,
-    name,
+    ...form.field(name, {next: NAMES[NAMES.indexOf(name) + 1]}),
     problem: text => DETAIL_RULES[name](text, calendarDay(Date.now())),
     autoCapitalize: 'words',
     autoCorrect: false,

@@ -41,7 +41,10 @@ const SUBJECTS = {
 export function PhotoField({control, name, onPicked}) {
   const styles = useStyles();
   const {title, noun, advice, icon, facing} = SUBJECTS[name];
-  const {field, fieldState} = useController({
+  const {
+    field: {ref, value: photo, onChange},
+    fieldState,
+  } = useController({
     control,
     name,
     rules: {required: PHOTOS[name].missing},
@@ -58,12 +61,12 @@ export function PhotoField({control, name, onPicked}) {
   }
 
   return (
-    <Card>
+    <Card ref={ref} tabIndex={-1}>
       <Stack>
         <Row>
-          {field.value ? (
+          {photo ? (
             <Image
-              source={{uri: field.value.uri}}
+              source={{uri: photo.uri}}
               style={styles.thumbnail}
               accessible
               accessibilityLabel={`Your ${noun}`}
@@ -77,11 +80,11 @@ export function PhotoField({control, name, onPicked}) {
               {advice}
             </Text>
           </View>
-          {field.value && (
+          {photo && (
             <IconButton
               icon="close"
               label={`Remove ${noun}`}
-              onPress={() => field.onChange(null)}
+              onPress={() => onChange(null)}
             />
           )}
         </Row>
@@ -95,7 +98,7 @@ export function PhotoField({control, name, onPicked}) {
           </Notice>
         )}
         {problem && <Notice tone="error" title={problem} />}
-        {!field.value && (
+        {!photo && (
           <Row wrap>
             <Button
               grow

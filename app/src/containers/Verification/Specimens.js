@@ -59,8 +59,8 @@ export function Specimens({form: {getValues, setValue, trigger}}) {
     <Card>
       <Stack>
         <Text variant="small" color="muted">
-          This is a sandbox, so keep your real documents to yourself. Choose who
-          is in the selfie, and we will draw a passport for the details above.
+          Choose who is in the selfie, and we will draw a passport for the
+          details above. Blank ones are filled in.
         </Text>
         <Chips
           label="Who is in the selfie"

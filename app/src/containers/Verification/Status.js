@@ -3,7 +3,7 @@ import {useSelector} from 'react-redux';
 import {
   Button,
   Card,
-  Empty,
+  Outcome,
   Screen,
   StatusLabel,
   Text,
@@ -16,23 +16,23 @@ import {goTo} from '../../utils/navigation';
 
 const STAGES = {
   checking: {
-    icon: 'card-search-outline',
+    mood: 'waiting',
     title: 'Checking your documents',
     detail:
       'This usually takes less than a minute. You can leave this screen, and we will notify you.',
   },
   inReview: {
-    icon: 'account-clock-outline',
+    mood: 'waiting',
     title: 'Our team is taking a look',
     detail:
       'The automatic check could not decide, so a person will. We will notify you. Clearer photos may be quicker.',
   },
   verified: {
-    icon: 'check-decagram',
+    mood: 'good',
     title: 'You are ready to trade',
     detail: 'You can now buy, sell, deposit and withdraw.',
   },
-  rejected: {icon: 'card-remove-outline', title: 'We could not verify you'},
+  rejected: {mood: 'bad', title: 'We could not verify you'},
 };
 
 export function Status({notice, onRetry}) {
@@ -56,7 +56,7 @@ export function Status({notice, onRetry}) {
         <Button
           label="Contact support"
           kind="tinted"
-          onPress={() => goTo('Support')}
+          onPress={() => goTo('Support', {tab: 'messages'})}
         />
       ) : (
         <Button
@@ -71,7 +71,10 @@ export function Status({notice, onRetry}) {
   return (
     <Screen title="Verification" footer={footer}>
       {notice}
-      <Empty detail={kycRejectReason} {...STAGES[stage]} />
+      <Outcome
+        {...STAGES[stage]}
+        reason={stage === 'rejected' && kycRejectReason}
+      />
       <Card>
         <ValueRow label="Status" value={<StatusLabel status={kycStatus} />} />
         {submission?.id && (

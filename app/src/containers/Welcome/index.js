@@ -16,7 +16,7 @@ import {
 import {LiveMarker} from '../../components/LiveMarker';
 import {MarketRow} from '../../components/MarketRow';
 import {selectIsOffline, selectIsSandbox} from '../../store/connection';
-import {trySandbox} from '../../store/session';
+import {selectSignOutReason, trySandbox} from '../../store/session';
 import {makeStyles, space} from '../../styles';
 import {goTo} from '../../utils/navigation';
 
@@ -54,9 +54,13 @@ function SandboxOffer() {
 export default function Welcome() {
   const styles = useStyles();
   const isSandbox = useSelector(selectIsSandbox);
+  const isDeleted = useSelector(selectSignOutReason) === 'deleted';
 
   const hero = (
     <Stack gap={space.s} style={styles.hero}>
+      {isDeleted && (
+        <Notice tone="success" title="Your account has been deleted" />
+      )}
       <Text variant="total" color="onBar" style={styles.headline}>
         Buy, sell and hold crypto in one place
       </Text>
@@ -69,7 +73,7 @@ export default function Welcome() {
   );
 
   const footer = (
-    <Row>
+    <Row wrap>
       <Button
         grow
         kind="tinted"

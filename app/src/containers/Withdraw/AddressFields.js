@@ -13,7 +13,8 @@ const NO_CHECKSUM = 'Check every character: this network cannot notice a typo.';
 const NO_CLIPBOARD = 'The clipboard could not be read. Paste into the field.';
 
 export function AddressFields({form}) {
-  const {asset, control} = form;
+  const {asset} = form;
+  const {needsMemo} = assetOf(asset);
   const [hint, setHint] = useState(
     hasChecksum(asset) ? undefined : NO_CHECKSUM,
   );
@@ -37,8 +38,7 @@ export function AddressFields({form}) {
     <>
       <FormField
         {...VERBATIM}
-        control={control}
-        name="address"
+        {...form.field('address', {next: needsMemo ? 'memo' : 'amount'})}
         label={asset === 'EOS' ? 'Account name' : 'Address'}
         hint={hint}
         problem={text => parseAddress(text, asset).error}
@@ -52,11 +52,10 @@ export function AddressFields({form}) {
           />
         }
       />
-      {assetOf(asset).needsMemo && (
+      {needsMemo && (
         <FormField
           {...VERBATIM}
-          control={control}
-          name="memo"
+          {...form.field('memo', {next: 'amount'})}
           label="Memo / tag"
           hint="Use the one that the recipient gave you. If they need none, enter 0."
           inputMode={asset === 'XRP' ? 'numeric' : 'text'}

@@ -1,45 +1,62 @@
 import {formatReference} from '@exchange/core/format';
-import {Button, Empty, Row, Screen, ValueRow} from '../../components';
+import {
+  Button,
+  ErrorState,
+  Loading,
+  Outcome,
+  Row,
+  Screen,
+  ValueRow,
+} from '../../components';
 import {useWithdrawalStatusQuery} from '../../store/withdrawals';
-import {space} from '../../styles';
 import {goTo} from '../../utils/navigation';
 import {Summary} from './Summary';
 
-const HEADLINES = {
-  processing: () => ({
-    icon: 'clock-outline',
+const OUTCOMES = {
+  processing: {
+    mood: 'waiting',
     title: 'Withdrawal processing',
     detail:
       'Most funds are held offline, so our team releases each withdrawal. We will tell you when it is sent.',
-  }),
-  sent: () => ({icon: 'check', title: 'Withdrawal sent'}),
-  rejected: ({rejectReason}) => ({
-    icon: 'close',
+  },
+  sent: {mood: 'good', title: 'Withdrawal sent'},
+  rejected: {
+    mood: 'bad',
     title: 'Withdrawal rejected',
-    detail: `The whole amount is back in your balance. Reason: ${rejectReason}`,
-  }),
+    detail: 'The whole amount is back in your balance.',
+  },
 };
 
-/** The withdrawal as the server `first` gave it, and then as staff decide it. */
-export function Result({first}) {
-  const {data: withdrawal = first} = useWithdrawalStatusQuery(first.id);
-  const {id, status, txHash} = withdrawal;
-  const showDetails = () => goTo('HistoryDetail', {kind: 'withdrawals', id});
+/** One withdrawal, as staff decide it. */
+export function Result({id}) {
+  const {
+    currentData: withdrawal,
+    error,
+    refetch,
+  } = useWithdrawalStatusQuery(id);
+  if (!withdrawal) {
+    return (
+      <Screen title="Withdraw">
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <Loading />}
+      </Screen>
+    );
+  }
+
+  const {status, rejectReason, txHash} = withdrawal;
+  const footer = (
+    <Row wrap>
+      <Button
+        grow
+        kind="tinted"
+        label="View in History"
+        onPress={() => goTo('HistoryDetail', {kind: 'withdrawals', id})}
+      />
+      <Button grow label="Back to Home" onPress={() => goTo('Home')} />
+    </Row>
+  );
   return (
-    <Screen
-      title="Withdraw"
-      footer={
-        <Row gap={space.s} wrap>
-          <Button
-            grow
-            kind="tinted"
-            label="View in History"
-            onPress={showDetails}
-          />
-          <Button grow label="Back to Home" onPress={() => goTo('Home')} />
-        </Row>
-      }>
-      <Empty {...HEADLINES[status](withdrawal)} />
+    <Screen title="Withdraw" footer={footer}>
+      <Outcome {...OUTCOMES[status]} reason={rejectReason} />
       <Summary of={withdrawal}>
         <ValueRow label="Reference" value={formatReference(id)} />
         {txHash && <ValueRow copy label="Transaction" value={txHash} />}

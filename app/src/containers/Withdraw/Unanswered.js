@@ -4,7 +4,7 @@ import {selectIsOffline} from '../../store/connection';
 import {Summary} from './Summary';
 
 /** Stands in for the form, so that nobody sends the same money twice. No `draft` while checking. */
-export function Unanswered({draft, onCheck}) {
+export function Unanswered({draft, failure, onCheck}) {
   const offline = useSelector(selectIsOffline);
   return (
     <Screen
@@ -23,6 +23,7 @@ export function Unanswered({draft, onCheck}) {
             It may have gone through. Retry finds out, and never sends it twice.
           </Notice>
           <Summary of={draft} />
+          {failure && <Notice tone="error">{failure}</Notice>}
         </>
       ) : (
         <Loading />

@@ -1,32 +1,29 @@
 import {ALL_SYMBOLS, isFiat} from '@exchange/core/assets';
 import {formatAmount} from '@exchange/core/format';
-import {
-  netWithdrawal,
-  withdrawalAmountProblem,
-  withdrawalFee,
-} from '@exchange/core/withdrawals';
-import {
-  AmountField,
-  Button,
-  Card,
-  Notice,
-  Stack,
-  ValueRow,
-} from '../../components';
+import {withdrawalAmountProblem} from '@exchange/core/withdrawals';
+import {useSelector} from 'react-redux';
+import {AmountField, Card, ValueRow} from '../../components';
 import {AssetChoice} from '../../components/AssetChoice';
 import {useMask} from '../../hooks/useMask';
-import {space} from '../../styles';
+import {selectBalances} from '../../store/portfolio';
 import {AddressFields} from './AddressFields';
+import {Net} from './Summary';
 import {WalletChoice} from './WalletChoice';
 
 export function WithdrawForm({form}) {
   const mask = useMask();
-  const {asset, amount, available} = form;
+  const balances = useSelector(selectBalances);
+  const {asset, amount, available, held} = form;
   const hasNet = amount && !withdrawalAmountProblem(amount, asset);
+  const detailOf = symbol =>
+    held.includes(symbol)
+      ? `${mask(formatAmount(balances[symbol].available, symbol))} available`
+      : symbol;
   return (
     <>
       <AssetChoice
-        symbols={ALL_SYMBOLS}
+        symbols={[...new Set([...held, ...ALL_SYMBOLS])]}
+        detailOf={detailOf}
         value={asset}
         onChange={form.chooseAsset}
       />
@@ -36,8 +33,7 @@ export function WithdrawForm({form}) {
         <AddressFields key={asset} form={form} />
       )}
       <AmountField
-        control={form.control}
-        name="amount"
+        {...form.field('amount')}
         label="Amount"
         asset={asset}
         problem={form.amountProblem}
@@ -48,31 +44,8 @@ export function WithdrawForm({form}) {
           label="Available"
           value={available ? mask(formatAmount(available, asset)) : '—'}
         />
-        <ValueRow
-          label="Fee"
-          value={formatAmount(withdrawalFee(asset), asset)}
-        />
-        <ValueRow
-          strong
-          label="Recipient gets"
-          value={
-            hasNet ? formatAmount(netWithdrawal(amount, asset), asset) : '—'
-          }
-        />
+        <Net asset={asset} amount={hasNet ? amount : undefined} />
       </Card>
     </>
-  );
-}
-
-export function FormActions({form}) {
-  return (
-    <Stack gap={space.s}>
-      {form.refusal && <Notice tone="error">{form.refusal}</Notice>}
-      <Button
-        label="Review withdrawal"
-        disabled={form.offline || (isFiat(form.asset) && !form.wallet)}
-        onPress={form.review}
-      />
-    </Stack>
   );
 }

@@ -1,27 +1,49 @@
 import {useState} from 'react';
+import {useDispatch} from 'react-redux';
 import {Screen} from '../../components';
+import {SubmitButton} from '../../components/SubmitButton';
 import {useSavedRequest} from '../../hooks/useSavedRequest';
+import {withdrawalMade} from '../../store/withdrawals';
 import {ConfirmSheet} from './ConfirmSheet';
-import {FormActions, WithdrawForm} from './WithdrawForm';
 import {Result} from './Result';
 import {Unanswered} from './Unanswered';
 import {useWithdrawForm} from './useWithdrawForm';
+import {WithdrawForm} from './WithdrawForm';
 
-/** Form, confirmation, result. A withdrawal with no answer comes before them all. */
-export default function Withdraw({route}) {
+/** The result has an address, so that a reload cannot look as if nothing was sent. */
+export default function Withdraw({navigation, route}) {
+  const dispatch = useDispatch();
+  const {id, asset} = route.params ?? {};
+
+  function show(withdrawal) {
+    dispatch(withdrawalMade(withdrawal));
+    navigation.setParams({id: withdrawal.id});
+  }
+
+  return id ? (
+    <Result id={id} />
+  ) : (
+    <NewWithdrawal asset={asset} onMade={show} />
+  );
+}
+
+/** The form, then its confirmation. A withdrawal with no answer comes before both. */
+function NewWithdrawal({asset, onMade}) {
   const request = useSavedRequest('withdrawal');
-  const form = useWithdrawForm(route.params?.asset);
-  const [withdrawal, setWithdrawal] = useState();
+  const [draft, setDraft] = useState();
+  const form = useWithdrawForm(asset, setDraft);
+  const edit = () => setDraft(undefined);
 
-  async function send(body, secrets) {
+  async function send(secrets) {
     try {
-      setWithdrawal(await request.send({url: '/withdrawals', body, secrets}));
+      onMade(await request.send({url: '/withdrawals', body: draft, secrets}));
     } catch (error) {
       // The sheet stays open only for what can be put right in it.
       if (['confirmation_failed', 'rate_limited'].includes(error.code)) {
         await request.discard();
         throw error;
       }
+      edit();
       form.showRefusal(error);
     }
   }
@@ -30,23 +52,34 @@ export default function Withdraw({route}) {
   async function check() {
     const {body} = request.unanswered;
     try {
-      setWithdrawal(await request.resend({checkOnly: true}));
+      onMade(await request.resend({checkOnly: true}));
     } catch (error) {
       if (error.code === 'withdrawal_not_received') form.restore(body);
       form.showRefusal(error);
     }
   }
 
-  if (withdrawal) return <Result first={withdrawal} />;
-  if (request.unanswered || (request.sending && !form.draft)) {
-    return <Unanswered draft={request.unanswered?.body} onCheck={check} />;
+  if (request.unanswered || (request.sending && !draft)) {
+    return (
+      <Unanswered
+        draft={request.unanswered?.body}
+        failure={form.failure}
+        onCheck={check}
+      />
+    );
   }
   return (
-    <Screen title="Withdraw" footer={<FormActions form={form} />}>
+    <Screen
+      title="Withdraw"
+      footer={
+        <SubmitButton
+          form={form}
+          label="Review withdrawal"
+          disabled={form.lacksWallet}
+        />
+      }>
       <WithdrawForm form={form} />
-      {form.draft && (
-        <ConfirmSheet draft={form.draft} onSend={send} onClose={form.edit} />
-      )}
+      {draft && <ConfirmSheet draft={draft} onSend={send} onClose={edit} />}
     </Screen>
   );
 }

@@ -10,29 +10,30 @@ import {
   withdrawalAmountProblem,
 } from '@exchange/core/withdrawals';
 import {useState} from 'react';
-import {useForm, useWatch} from 'react-hook-form';
-import {useSelector} from 'react-redux';
+import {useWatch} from 'react-hook-form';
+import {shallowEqual, useSelector} from 'react-redux';
 import {useAccountGate} from '../../hooks/useAccountGate';
+import {useServerForm} from '../../hooks/useServerForm';
 import {selectBalance, selectHasPortfolio} from '../../store/portfolio';
 import {usePayoutWalletsQuery} from '../../store/withdrawals';
 
 const BLANK = {address: '', memo: '', amount: ''};
 
-const holdsSome = (state, asset) =>
-  Decimal(selectBalance(state, asset)?.available ?? 0).gt(0);
+const selectHeld = state =>
+  ALL_SYMBOLS.filter(asset =>
+    Decimal(selectBalance(state, asset)?.available ?? 0).gt(0),
+  );
 
 function coinDestination(asset, values) {
   const {address, memo} = readDestination({asset, ...values});
   return {address, ...(memo && {memo})};
 }
 
-/** From what is typed to a `draft`: the request that the user is asked to confirm. */
-export function useWithdrawForm(wanted) {
-  const firstHeld = useSelector(state =>
-    ALL_SYMBOLS.find(symbol => holdsSome(state, symbol)),
-  );
+/** From what is typed to a draft: the request that the user is asked to confirm. */
+export function useWithdrawForm(wanted, onDraft) {
+  const held = useSelector(selectHeld, shallowEqual);
   const [chosen, setChosen] = useState(ALL_SYMBOLS.find(one => one === wanted));
-  const asset = chosen ?? firstHeld ?? ALL_SYMBOLS[0];
+  const asset = chosen ?? held[0] ?? ALL_SYMBOLS[0];
   const available = useSelector(state =>
     selectHasPortfolio(state)
       ? (selectBalance(state, asset)?.available ?? '0')
@@ -42,15 +43,11 @@ export function useWithdrawForm(wanted) {
   const [method, setMethod] = useState();
   const wallet =
     wallets.data?.find(one => one.method === method) ?? wallets.data?.[0];
+  const lacksWallet = isFiat(asset) && !wallet;
 
-  const [draft, setDraft] = useState();
-  const [refusal, setRefusal] = useState();
-  const {offline, guard} = useAccountGate();
-  const {control, handleSubmit, getValues, setValue, setError, reset} = useForm(
-    {
-      defaultValues: BLANK,
-    },
-  );
+  const {guard} = useAccountGate();
+  const form = useServerForm(BLANK, guard(review));
+  const {control, getValues, setValue, reset} = form;
   const {value: amount} = parseAmount(
     useWatch({control, name: 'amount'}),
     asset,
@@ -78,46 +75,37 @@ export function useWithdrawForm(wanted) {
   }
 
   function review(values) {
+    if (lacksWallet) return;
     const destination = isFiat(asset)
       ? {method: wallet.method}
       : coinDestination(asset, values);
     setChosen(asset);
-    setRefusal(undefined);
-    setDraft({asset, amount: roundAmount(amount, asset), ...destination});
+    onDraft({asset, amount: roundAmount(amount, asset), ...destination});
   }
 
   return {
-    control,
+    ...form,
+    held,
     asset,
     amount,
     available,
     wallets,
     wallet,
-    draft,
-    refusal,
-    offline,
+    lacksWallet,
     amountProblem,
     memoProblem,
     takeAddress,
     chooseMethod: setMethod,
     takeAll: () => fill('amount', roundAmount(available ?? 0, asset)),
-    review: guard(handleSubmit(review)),
-    edit: () => setDraft(undefined),
     chooseAsset(symbol) {
       if (symbol === asset) return;
       setChosen(symbol);
-      setRefusal(undefined);
       reset(BLANK);
     },
     restore({asset: symbol, method: kind, ...fields}) {
       setChosen(symbol);
       setMethod(kind);
       reset({...BLANK, ...fields});
-    },
-    showRefusal({field, message}) {
-      setDraft(undefined);
-      if (field in BLANK) setError(field, {message});
-      else setRefusal(message);
     },
   };
 }

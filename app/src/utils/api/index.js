@@ -8,4 +8,5 @@ export {
   request,
   resumeSession,
   revokeSession,
+  whileEndingSession,
 } from './session';

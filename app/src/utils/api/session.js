@@ -41,6 +41,16 @@ export async function dropSession() {
 export const revokeSession = () =>
   postForTokens('/auth/logout', {refreshToken: current?.refreshToken});
 
+/**
+ * Runs `work`, which makes the server end this sign-in and then drops it. The socket
+ * may hear of the end before the reply comes, and must not try a refresh meanwhile.
+ */
+export function whileEndingSession(work) {
+  const outcome = work();
+  if (current) current.ending = Promise.allSettled([outcome]);
+  return outcome;
+}
+
 /** Calls `listener` when the server ends the sign-in; returns its undoing. */
 export function onSessionRefused(listener) {
   refusalListeners.add(listener);
@@ -70,16 +80,23 @@ async function rotateTokens(session) {
 }
 
 /** A new access token. Callers that overlap share one refresh. */
-export async function refreshSession() {
-  const session = current;
+async function renew(session) {
   if (!session) throw ApiError.signedOut();
+  assertStill(session);
   session.refreshing ??= rotateTokens(session).finally(() => {
     session.refreshing = undefined;
   });
   return session.refreshing;
 }
 
-export const accessToken = async () => current?.accessToken ?? refreshSession();
+/** For the socket, once its token is refused or about to expire. */
+export async function refreshSession() {
+  const session = current;
+  await session?.ending;
+  return renew(session);
+}
+
+export const accessToken = async () => current?.accessToken ?? renew(current);
 
 /** A call as the signed-in user, if there is one. A 401 gets one refresh. */
 export async function request(config) {
@@ -98,6 +115,6 @@ export async function request(config) {
   } catch (error) {
     if (error.status !== 401) throw error;
     const isRenewed = session.accessToken !== token;
-    return sendWith(isRenewed ? session.accessToken : await refreshSession());
+    return sendWith(isRenewed ? session.accessToken : await renew(session));
   }
 }

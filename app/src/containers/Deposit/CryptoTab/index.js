@@ -13,11 +13,8 @@ import {goTo} from '../../../utils/navigation';
 import {AddressCard} from './AddressCard';
 import {Transfers} from './Transfers';
 
-export default function CryptoTab({initialAsset}) {
+export default function CryptoTab({asset = CRYPTO_SYMBOLS[0], onChange}) {
   const styles = useStyles();
-  const [asset, setAsset] = useState(
-    CRYPTO_SYMBOLS.includes(initialAsset) ? initialAsset : CRYPTO_SYMBOLS[0],
-  );
   const [copied, setCopied] = useState();
   // `currentData` never holds the last asset's address while the next one loads.
   const {currentData, error, isFetching, refetch} =
@@ -35,7 +32,7 @@ export default function CryptoTab({initialAsset}) {
         <AssetChoice
           symbols={CRYPTO_SYMBOLS}
           value={asset}
-          onChange={setAsset}
+          onChange={onChange}
         />
         {target && (
           <>
