@@ -3,6 +3,8 @@ import {v7 as newId} from 'uuid';
 
 const SEND_EVERY_MS = 1000;
 const RETRY_AFTER_MS = 5 * 60_000;
+// A silent mail server must be given up on well before another process may claim the letter.
+const SMTP_TIMEOUTS = {connectionTimeout: 20_000, socketTimeout: 60_000};
 const PRUNE_EVERY_MS = 60 * 60_000;
 const KEPT_MS = 7 * 24 * 60 * 60_000;
 
@@ -44,7 +46,10 @@ export function createMail({db, clock, jobs, settings, log}) {
   }
 
   if (settings.smtpUrl) {
-    const smtp = nodemailer.createTransport(settings.smtpUrl);
+    const smtp = nodemailer.createTransport({
+      url: settings.smtpUrl,
+      ...SMTP_TIMEOUTS,
+    });
     jobs.every('send mail', SEND_EVERY_MS, () => sendDue(smtp));
   }
   jobs.every('prune mail', PRUNE_EVERY_MS, () =>

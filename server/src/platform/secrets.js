@@ -1,5 +1,17 @@
 import {hkdfSync, randomBytes} from 'node:crypto';
 
+/** With another secret, a server would refuse the others' tokens and seal photos that they cannot open. */
+async function assertSameSecret(db, check) {
+  const {secretCheck} = await db.one(
+    'update installation set secret_check = coalesce(secret_check, $1) returning secret_check',
+    [check],
+  );
+  if (secretCheck !== check)
+    throw new Error(
+      'EXCHANGE_SECRET is not the one that this database was set up with.',
+    );
+}
+
 /**
  * Marks a new database with its mode, and refuses one made in the other, so that
  * play money can never become real. Sandbox servers share a generated secret
@@ -21,7 +33,8 @@ export async function openSecrets({db, settings}) {
     );
   }
   const secret = sandboxSecret ?? settings.secret;
-  return {
-    key: purpose => Buffer.from(hkdfSync('sha256', secret, '', purpose, 32)),
-  };
+  const key = purpose =>
+    Buffer.from(hkdfSync('sha256', secret, '', purpose, 32));
+  await assertSameSecret(db, key('secret check').toString('hex'));
+  return {key};
 }

@@ -61,6 +61,16 @@ describe('two live servers, against local stand-ins', {skip}, () => {
     );
   });
 
+  test('are not joined by a server with another secret', () =>
+    assert.rejects(
+      startServer({
+        ...standIns.settings,
+        ...database.settings,
+        EXCHANGE_SECRET: `${standIns.settings.EXCHANGE_SECRET}0`,
+      }),
+      /EXCHANGE_SECRET is not the one/,
+    ));
+
   test('send each letter once between them', async () => {
     const to = 'many@example.com';
     const {db, mail} = front.parts;

@@ -4,6 +4,8 @@ import {COLUMN_PARSERS} from './columnParsers.js';
 
 const POOL_SIZE = 20;
 const CONNECT_TIMEOUT_MS = 10_000;
+// The listening connection only reads, so nothing else would notice that its far end has vanished.
+const PROBE_AFTER_IDLE_MS = 10_000;
 const RECONNECT_AFTER_MS = 500;
 
 const types = {
@@ -31,6 +33,7 @@ export function openEngine({settings, log}) {
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     options: '-c timezone=UTC',
     keepAlive: true,
+    keepAliveInitialDelayMillis: PROBE_AFTER_IDLE_MS,
     types,
   };
   const pool = new pg.Pool({...options, max: POOL_SIZE});

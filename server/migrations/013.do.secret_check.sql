@@ -1,0 +1,2 @@
+-- Derived from the secret, to notice a server that was given another one.
+alter table installation add column secret_check text;
