@@ -1,9 +1,9 @@
 const presetResolver = require('@react-native/jest-preset/jest/resolver');
-const reanimatedResolver = require('react-native-reanimated/jest/resolver');
+const workletsResolver = require('react-native-worklets/jest/resolver');
 
 // Jest takes one resolver, and both libraries bring their own.
 module.exports = (request, options) =>
-  reanimatedResolver(request, {
+  workletsResolver(request, {
     ...options,
     defaultResolver: (path, chosen) =>
       presetResolver(path, {
