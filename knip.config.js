@@ -13,6 +13,7 @@ export default {
         'bench/support/{bareSocketServer,socketCrowd}.js',
         'scripts/support/coreResolver.cjs',
         'server/src/identity/check/worker.js',
+        'testing/phones/*.cjs',
         '{server/test,testing}/**/*.test.js',
       ],
       // face-api loads it without declaring it.

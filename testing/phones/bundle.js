@@ -44,6 +44,7 @@ export async function bundle(platform, folder) {
   await reactNative(
     'cli.js',
     'bundle',
+    `--config=${path.join(import.meta.dirname, 'metro.config.cjs')}`,
     `--platform=${platform}`,
     '--dev=false',
     '--minify=false',
