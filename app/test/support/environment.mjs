@@ -1,6 +1,7 @@
 import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-env.js';
 import sharp from 'sharp';
 import {WebSocket} from 'ws';
+import {createDatabase} from '../../../testing/database.js';
 import {launchServer} from '../../../testing/launchServer.js';
 
 /** Gives each test file a real server of its own. */
@@ -14,13 +15,15 @@ export default class ServerEnvironment extends ReactNativeEnvironment {
       this.timers.push(timer);
       return timer;
     };
-    this.server = await launchServer();
+    this.database = await createDatabase();
+    this.server = await launchServer(this.database.settings);
     // These need Node's own module loader, which Jest replaces inside a test.
     Object.assign(this.global, {testServer: this.server, WebSocket, sharp});
   }
 
   async teardown() {
     await this.server?.kill();
+    await this.database?.remove();
     // On a phone they end with the process. Here the query cache's would keep Jest alive.
     this.timers.forEach(clearTimeout);
     await super.teardown();
