@@ -29,11 +29,19 @@ function worthInEur(balance, eurPriceOf, gbpRate) {
   return price ? roundFiat(amount.times(price)) : null;
 }
 
-/**
- * Each balance is valued in euros and rounded; the total is their sum,
- * converted once. A balance without a price is left out, and `incomplete`
- * says so.
- */
+/** The sum of the rounded euro values, converted once. */
+function totalsOf(valuesEur, currency, gbpRate) {
+  const totalEur = roundFiat(sum(valuesEur.filter(Boolean)));
+  return {total: inCurrency(totalEur, currency, gbpRate), totalEur};
+}
+
+/** The `total` of `valuePortfolio` alone, for a chart that needs hundreds. */
+export function totalValue({balances, eurPriceOf, gbpRate, currency}) {
+  const valuesEur = balances.map(each => worthInEur(each, eurPriceOf, gbpRate));
+  return totalsOf(valuesEur, currency, gbpRate).total;
+}
+
+/** Values each balance. One without a price is left out of the total, and `incomplete` says so. */
 export function valuePortfolio({balances, eurPriceOf, gbpRate, currency}) {
   const valued = balances.map(balance => {
     const valueEur = worthInEur(balance, eurPriceOf, gbpRate);
@@ -44,12 +52,12 @@ export function valuePortfolio({balances, eurPriceOf, gbpRate, currency}) {
         : inCurrency(valueEur, currency, gbpRate);
     return {...balance, valueEur, value};
   });
-  const totalEur = roundFiat(sum(valued.map(({valueEur}) => valueEur ?? 0)));
-  const total = inCurrency(totalEur, currency, gbpRate);
+  const valuesEur = valued.map(({valueEur}) => valueEur);
+  const {total, totalEur} = totalsOf(valuesEur, currency, gbpRate);
   return {
     total,
     totalEur,
-    incomplete: total === null || valued.some(each => each.valueEur === null),
+    incomplete: total === null || valuesEur.includes(null),
     balances: valued,
   };
 }

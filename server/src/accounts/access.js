@@ -1,6 +1,6 @@
 import {createHash, timingSafeEqual} from 'node:crypto';
-import {tradingProblem} from '@exchange/core/accounts';
 import {ApiError} from '../platform/errors.js';
+import {assertMayTrade} from './users.js';
 
 export const unauthenticated = (message = 'Sign in to continue.') =>
   new ApiError(401, 'unauthenticated', message);
@@ -40,8 +40,7 @@ export function guardRoutes(app, {settings}, {sessions, transport}) {
     user: assertSignedIn,
     trader(request) {
       assertSignedIn(request);
-      const problem = tradingProblem(request.user);
-      if (problem) throw new ApiError(403, problem.code, problem.message);
+      assertMayTrade(request.user);
     },
     ops({isStaff}) {
       if (!isStaff)

@@ -1,10 +1,9 @@
-import {tradingProblem} from '@exchange/core/accounts';
 import {assetOf, isFiat, pairOf} from '@exchange/core/assets';
 import {MIN_ORDER_TOTAL} from '@exchange/core/limits';
 import {Decimal, roundFiat, sum} from '@exchange/core/money';
 import {priceTrade} from '@exchange/core/pricing';
 import {v7 as newId} from 'uuid';
-import {lockUser} from '../accounts/users.js';
+import {assertMayTrade, lockUser} from '../accounts/users.js';
 import {ApiError} from '../platform/errors.js';
 import {inEuros} from '../trading/inEuros.js';
 import {tradePosting} from '../trading/tradePosting.js';
@@ -85,8 +84,7 @@ export function createSweeps({db, market, ledger}) {
           'idempotency_conflict',
           'This key was already used for another conversion.',
         );
-      const problem = tradingProblem(user);
-      if (problem) throw new ApiError(403, problem.code, problem.message);
+      assertMayTrade(user);
 
       const coins = await coinsOf(tx, userId);
       const items = assets.map(asset => checkedSale(coins, asset, currency));

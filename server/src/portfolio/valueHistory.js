@@ -3,7 +3,7 @@ import {
   CHART_RANGES,
   openTimeOf,
 } from '@exchange/core/candles';
-import {valuePortfolio} from '@exchange/core/portfolio';
+import {totalValue} from '@exchange/core/portfolio';
 import {readPortfolio} from './current.js';
 
 // Each figure is one index look-up, however long the account's history is.
@@ -34,10 +34,7 @@ const HOLDINGS_OVER_TIME = `
 
 function pointOf({time, gbpRate, balances}, currency) {
   const eurPriceOf = asset => balances.find(held => held.asset === asset).price;
-  return {
-    time,
-    value: valuePortfolio({balances, eurPriceOf, gbpRate, currency}).total,
-  };
+  return {time, value: totalValue({balances, eurPriceOf, gbpRate, currency})};
 }
 
 /** What the account held at each time in `range`, at that time's prices, ending now. */

@@ -1,4 +1,5 @@
 import {ACCOUNT_FROZEN, NOT_VERIFIED} from '@exchange/core/accounts';
+import {DAY_MS} from '@exchange/core/candles';
 import {INSUFFICIENT_BALANCE} from '@exchange/core/limits';
 import {v7 as newId} from 'uuid';
 import {balancesFrame} from '../ledger/balanceRows.js';
@@ -87,5 +88,11 @@ export function createBalanceOrders({db, clock, tellUser}, orders) {
     return {order, isNew: true};
   }
 
-  return {place};
+  /** A quote's id begins with its time, and no request is delayed by a day. */
+  const forgetExpiredQuotes = () =>
+    db.query('DELETE FROM expired_quotes WHERE id < $1', [
+      newId({msecs: clock.now() - DAY_MS}),
+    ]);
+
+  return {place, forgetExpiredQuotes};
 }

@@ -13,6 +13,8 @@ import {
   ORDER_LIST,
 } from './schemas.js';
 
+const HOUR_MS = 60 * 60_000;
+
 /** Quotes, and the orders that confirm them. */
 export function setUpTrading(app, parts) {
   const {db, clock, market} = parts;
@@ -20,6 +22,11 @@ export function setUpTrading(app, parts) {
   const orders = createOrders(parts);
   const balanceOrders = createBalanceOrders(parts, orders);
   const paidOrders = createPaidOrders(parts, orders);
+  parts.jobs.every(
+    'forget expired quotes',
+    HOUR_MS,
+    balanceOrders.forgetExpiredQuotes,
+  );
 
   async function place(quote, user) {
     const {asset} = splitPair(quote.pair);
@@ -44,7 +51,7 @@ export function setUpTrading(app, parts) {
 
   app.post(
     '/orders',
-    {config: {access: 'trader'}, schema: NEW_ORDER},
+    {config: {access: 'trader', isUrgent: true}, schema: NEW_ORDER},
     async ({user, body}, reply) => {
       const quote = quotes.read(user.id, body.quoteToken);
       const {order, isNew} = await place(quote, user);

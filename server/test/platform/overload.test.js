@@ -12,12 +12,13 @@ import {readSettings} from '../../src/settings.js';
 const createApp = () =>
   createHttpServer({settings: readSettings({}), log: pino({level: 'silent'})});
 
-it('sheds requests beyond its limit, keeps /health answering, and recovers', async t => {
+it('sheds requests beyond its limit, keeps /health and urgent routes answering, and recovers', async t => {
   const app = await createApp();
   t.after(() => app.close());
   let release;
   const released = new Promise(resolve => (release = resolve));
   app.get('/work', () => released);
+  app.get('/finish', {config: {isUrgent: true}}, () => 'finished');
 
   const replies = Array.from({length: MOST_IN_FLIGHT + 1}, () =>
     app.inject('/work').then(reply => reply),
@@ -27,10 +28,19 @@ it('sheds requests beyond its limit, keeps /health answering, and recovers', asy
   assert.equal(refused.json().error.code, 'overloaded');
   assert.equal(refused.headers['retry-after'], '2');
   assert.equal((await app.inject('/health')).statusCode, 200);
+  assert.equal((await app.inject('/finish')).body, 'finished');
 
   release({isDone: true});
   await Promise.all(replies);
   assert.equal((await app.inject('/work')).statusCode, 200);
+});
+
+it('refuses a malformed address in the usual shape', async t => {
+  const app = await createApp();
+  t.after(() => app.close());
+  const reply = await app.inject('/app/a%zz');
+  assert.equal(reply.statusCode, 400);
+  assert.equal(reply.json().error.code, 'invalid_request');
 });
 
 // The limit is half of the 72 s for which an idle connection is otherwise kept.

@@ -4,6 +4,7 @@ import {CURRENCIES, TRADABLE_ASSETS, pairOf} from '@exchange/core/assets';
 import {QUOTE_LIFETIME_MS} from '@exchange/core/limits';
 import {Decimal} from '@exchange/core/money';
 import {startServer} from '../support/server.js';
+import {describeBatches} from './batches.cases.js';
 import {describeLedger} from './ledger.cases.js';
 import {
   balanceIn,
@@ -247,3 +248,4 @@ describe('a quote', () => {
 });
 
 describeLedger(() => server, holdPrices);
+describeBatches(() => server);

@@ -2,7 +2,7 @@ import swagger from '@fastify/swagger';
 import Fastify, {LogController} from 'fastify';
 import {addLoadShedding} from './overload.js';
 import {addRateLimit, addSecurityHeaders} from './protections.js';
-import {addRefusals} from './refusals.js';
+import {addRefusals, refuse} from './refusals.js';
 import {addValidation} from './validation.js';
 import {addWebApp} from './webApp.js';
 
@@ -16,6 +16,7 @@ export async function createHttpServer(parts) {
     logController: new LogController({disableRequestLogging: true}),
     bodyLimit: LARGEST_BODY_BYTES,
     requestTimeout: 60_000,
+    frameworkErrors: refuse,
     trustProxy: settings.trustProxy,
   });
   addValidation(app);
@@ -39,7 +40,9 @@ export async function createHttpServer(parts) {
   await addWebApp(app, parts);
 
   app.addHook('onResponse', (request, reply, done) => {
-    const level = reply.statusCode >= 500 ? 'warn' : 'debug';
+    // A line for each refusal would add to an overload. The metrics count them.
+    const isFault = reply.statusCode >= 500 && !reply.hasHeader('retry-after');
+    const level = isFault ? 'warn' : 'debug';
     request.log[level](
       {req: request, status: reply.statusCode, ms: reply.elapsedTime},
       'Answered',

@@ -1,40 +1,50 @@
 import underPressure from '@fastify/under-pressure';
 import {ApiError} from '../errors.js';
+import {refuse} from './refusals.js';
 
 export const MOST_IN_FLIGHT = 1024;
 // A slow event loop with little waiting is a slow machine, and refusing would not help it.
 const MOST_IN_FLIGHT_WHEN_SLOW = 256;
-const SLOW_EVENT_LOOP_MS = 500;
+const SLOW_EVENT_LOOP_MS = 200;
 const RETRY_AFTER_SECONDS = 2;
 
+// Made once: a flood is mostly refusals, and an error's stack is the dearest part of one.
+const OVERLOADED = new ApiError(
+  503,
+  'overloaded',
+  'The exchange is very busy. Try again in a moment.',
+);
+
 // Health checks, files and the price feed go on. Sockets last, and have a limit of their own.
-const isExempt = ({routeOptions: {url, config}}) =>
+const isExempt = ({url, config}) =>
   config.rateLimit === false || config.access === 'ops' || url === '/live';
 
-/** Refuses new requests at once while too many are unanswered, so that those accepted finish. */
+/**
+ * Refuses new requests at once while too many are unanswered, so that those accepted
+ * finish. A route with `config.isUrgent` completes earlier work, and has twice the room.
+ */
 export async function addLoadShedding(app) {
   let inFlight = 0;
-
-  function shedAbove(limit, request, reply) {
-    if (inFlight < limit || isExempt(request)) return;
-    reply.header('retry-after', RETRY_AFTER_SECONDS);
-    throw new ApiError(
-      503,
-      'overloaded',
-      'The exchange is very busy. Try again in a moment.',
-    );
-  }
+  const leave = () => inFlight--;
 
   await app.register(underPressure, {
     maxEventLoopDelay: SLOW_EVENT_LOOP_MS,
-    pressureHandler: async (request, reply) =>
-      shedAbove(MOST_IN_FLIGHT_WHEN_SLOW, request, reply),
+    pressureHandler: () => {},
   });
-  app.addHook('onRequest', async (request, reply) => {
-    shedAbove(MOST_IN_FLIGHT, request, reply);
+
+  app.addHook('onRequest', (request, reply, done) => {
+    const route = request.routeOptions;
     // A response that has already closed would never give its place back.
-    if (isExempt(request) || request.socket.destroyed) return;
+    if (isExempt(route) || request.socket.destroyed) return done();
+    const room = app.isUnderPressure()
+      ? MOST_IN_FLIGHT_WHEN_SLOW
+      : MOST_IN_FLIGHT;
+    if (inFlight >= (route.config.isUrgent ? 2 * MOST_IN_FLIGHT : room)) {
+      reply.header('retry-after', RETRY_AFTER_SECONDS);
+      return refuse(OVERLOADED, request, reply);
+    }
     inFlight++;
-    reply.raw.once('close', () => inFlight--);
+    reply.raw.once('close', leave);
+    done();
   });
 }

@@ -39,18 +39,20 @@ const SERVER_FAULT = new ApiError(
   'Something went wrong on our side. Please try again.',
 );
 
-/** Gives every failure the API's one error shape, and hides what caused a server fault. */
+/** Gives a failure the API's one error shape, and hides what caused a server fault. */
+export function refuse(error, request, reply) {
+  const refusal = refusalOf(error);
+  if (!refusal)
+    request.log.error({err: error, req: request}, 'A request failed');
+  const {status, code, message, field} = refusal ?? SERVER_FAULT;
+  reply
+    .code(status)
+    .type('application/json')
+    .send(JSON.stringify({error: {code, message, field}}));
+}
+
 export function addRefusals(app) {
-  app.setErrorHandler((error, request, reply) => {
-    const refusal = refusalOf(error);
-    if (!refusal)
-      request.log.error({err: error, req: request}, 'A request failed');
-    const {status, code, message, field} = refusal ?? SERVER_FAULT;
-    return reply
-      .code(status)
-      .type('application/json')
-      .send(JSON.stringify({error: {code, message, field}}));
-  });
+  app.setErrorHandler(refuse);
   app.setNotFoundHandler({preValidation: app.rateLimit()}, () => {
     throw new ApiError(404, 'not_found', 'There is nothing at this address.');
   });
