@@ -1,4 +1,10 @@
-import {expect, expectAccessible, test} from './support/index.js';
+import {readFile} from 'node:fs/promises';
+import {
+  bypassServiceWorker,
+  expect,
+  expectAccessible,
+  test,
+} from './support/index.js';
 
 const hold = (server, price = '60000') =>
   server.api.post('/sandbox/market', {
@@ -83,4 +89,82 @@ test('a holding has its own address, and balances stay hidden after a reload', a
   await page.reload();
   await expect(page.getByText('Return on ••••')).toBeVisible();
   await expect(page.getByText('0.01 BTC')).toHaveCount(0);
+});
+
+test.describe('a statement', () => {
+  test.use({locale: 'de-DE', timezoneId: 'Europe/Berlin'});
+
+  test('is the same file in German as in English, whatever a memo holds', async ({
+    page,
+    server,
+    signIn,
+  }) => {
+    const account = await signIn({balances: {EUR: '1234.50', EOS: '10.5'}});
+    const {id} = await account.api.post('/withdrawals', {
+      asset: 'EOS',
+      amount: '2.5',
+      address: 'someaccount1',
+      memo: 'a,"ä"',
+      password: account.password,
+    });
+    await server.ops.post(`/ops/withdrawals/${id}/release`, {
+      txHash: 'ab'.repeat(32),
+    });
+    await page.goto('/app/statement');
+    const started = page.waitForEvent('download');
+    await button(page, 'Export CSV').click();
+    const text = await readFile(await (await started).path(), 'utf8');
+
+    expect(text).toBe(await account.api.get('/statement.csv'));
+    const [columns, ...rows] = text
+      .trim()
+      .split('\n')
+      .map(row => row.split(','));
+    expect(rows.map(row => row[columns.indexOf('amount')]).sort()).toEqual([
+      '-2.5',
+      '10.5',
+      '1234.50',
+    ]);
+    for (const row of rows) {
+      expect(row).toHaveLength(columns.length);
+      expect(new Date(row[0]).toISOString()).toBe(row[0]);
+    }
+  });
+
+  test('may take any time to arrive, but not fall silent', async ({
+    page,
+    signIn,
+  }) => {
+    // The test plays the network, so that the page's clock can be wound on.
+    await page.addInitScript(() => {
+      const {prototype} = globalThis.XMLHttpRequest;
+      const {open} = prototype;
+      prototype.open = function (method, url, ...rest) {
+        if (url.includes('statement.csv')) globalThis.statement = this;
+        open.call(this, method, url, ...rest);
+      };
+      globalThis.receive = loaded =>
+        globalThis.statement.dispatchEvent(
+          new globalThis.ProgressEvent('progress', {loaded}),
+        );
+    });
+    await page.clock.install();
+    await signIn();
+    await page.goto('/app/statement');
+    await bypassServiceWorker(page);
+    await page.route('**/statement.csv', () => {});
+    const asked = page.waitForRequest('**/statement.csv');
+    await button(page, 'Export CSV').click();
+    await asked;
+    for (const bytes of [1000, 2000, 3000, 4000]) {
+      await page.evaluate(loaded => globalThis.receive(loaded), bytes);
+      await page.clock.fastForward(5000);
+    }
+    await expect(button(page, 'Export CSV')).toHaveAttribute(
+      'aria-busy',
+      'true',
+    );
+    await page.clock.fastForward(15_000);
+    await expect(page.getByText('The download stopped')).toBeVisible();
+  });
 });

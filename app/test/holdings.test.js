@@ -1,5 +1,8 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
-import {openSignedIn, phone, server} from './support';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {RefreshControl} from 'react-native';
+import {USER_RECORD} from '../src/utils/storage/records';
+import {openSignedIn, phone, reopenApp, server} from './support';
 import {holdPrices, tap} from './support/trading';
 import {createGate, tapWire} from './support/wire';
 
@@ -92,4 +95,42 @@ test('hidden balances leave no amount on Home', async () => {
   await tap('Hide balances');
   await expectTotal('••••');
   expect(screen.queryAllByText(/€|0\.01 BTC/)).toEqual([]);
+});
+
+test('pulling Home down asks for the balances and the chart again', async () => {
+  await openSignedIn({balances: {EUR: '100.00'}});
+  await screen.findByLabelText(/^Account value chart/);
+  const gate = createGate();
+  const calls = tapWire((path, pass) => gate.wait().then(pass));
+  const control = () => screen.UNSAFE_getByType(RefreshControl);
+
+  fireEvent(control(), 'refresh');
+  await waitFor(() => {
+    expect(control().props.refreshing).toBe(true);
+    expect(calls.map(({path}) => path)).toEqual(
+      expect.arrayContaining(['/portfolio', '/portfolio/history', '/tickers']),
+    );
+  });
+  gate.open();
+  await waitFor(() => expect(control().props.refreshing).toBe(false));
+});
+
+test('the value chart is still there after a start without a connection', async () => {
+  await openSignedIn({balances: {EUR: '100.00'}});
+  await waitFor(async () => {
+    const stored = await AsyncStorage.getItem(`exchange/${USER_RECORD}`);
+    expect(stored).toMatch(/"isLoaded":true.*"points"/);
+  });
+  await phone.goOffline();
+  await reopenApp();
+  await screen.findByText(/^Offline/);
+  await screen.findByLabelText(/^Account value chart, 1D.* to €100\.00$/);
+});
+
+test('an empty account shows where its verification stands', async () => {
+  await openSignedIn();
+  await screen.findByText('Identity verified');
+  await openSignedIn({kycStatus: 'none'});
+  await tap('Verify your identity');
+  await screen.findByRole('heading', {name: 'Verification'});
 });

@@ -1,4 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {openApp, openSignedIn, phone, reopenApp, server} from './support';
 import {
   amountField,
@@ -31,7 +32,7 @@ const runningClock = performance.now;
 
 /** Sets the countdown's clock by hand; the browser test waits a quote out. */
 function stopCountdownClock(aheadMs = 0) {
-  const moment = runningClock() + aheadMs;
+  const moment = performance.now() + aheadMs;
   performance.now = () => moment;
 }
 
@@ -92,12 +93,8 @@ test('Acceptance 3: Card buy', async () => {
   await confirmBoth();
   await payByCard(account, 'paid');
   await outcome('Order filled');
-  // Once as the result, and once as the push's banner.
-  await waitFor(() =>
-    expect(
-      screen.getAllByText('Order filled', {includeHiddenElements: true}),
-    ).toHaveLength(2),
-  );
+  await tap('Back to Home');
+  await ready('Notification: Order filled');
   expect(await balanceOf(account, 'BTC')).toBe('0.00080906');
 });
 
@@ -120,6 +117,10 @@ test('Acceptance 6: Expired quote', async () => {
   fireEvent.press(confirm);
 
   await sees('The price fell from €60,000.00 to €59,400.00 (−1.00%).');
+  // A press that comes with the new quote was meant for the old one.
+  await tap('Updating the quote');
+  stopCountdownClock(3000);
+  await ready(/^Confirm buy/);
   expect(await ordersOf(account)).toEqual([]);
   await tap(/^Confirm buy/);
   await outcome('Order filled');
@@ -213,6 +214,34 @@ describe('the quote', () => {
     await sees('Pay by card');
   });
 
+  test('keeps every digit of a price far below a cent', async () => {
+    await holdPrices({'ECA-EUR': '0.00001234'});
+    await start('Buy', {EUR: '100.00'}, '50');
+    await tap('BTC / EUR, change');
+    await tap(/Electra/, 'radio');
+    await sees('1 ECA = €0.00001234 · minimum €10.00');
+    await tap('Confirm amount');
+    await sees('Price per ECA');
+    await sees('€0.00001234');
+  });
+
+  test('that cannot be replaced says why, and waits to be asked again', async () => {
+    await start('Buy', {EUR: '100.00'}, '50');
+    await tap('Confirm amount');
+    await ready(/^Confirm buy/);
+    const calls = tapWire((path, pass) =>
+      path === '/quotes' ? connectionLost() : pass(),
+    );
+    stopCountdownClock(16_000);
+    await sees('This quote has expired');
+    await sees(/We could not reach the server/);
+    expect(calls.filter(({path}) => path === '/quotes')).toHaveLength(1);
+
+    mendWire();
+    await tap('Get a new quote to confirm');
+    await sees('The price has not changed.');
+  });
+
   test.each([5, -5])(
     'counts from 15 on a clock that is %i minutes out',
     async minutes => {
@@ -228,6 +257,22 @@ describe('the quote', () => {
 });
 
 describe('an order', () => {
+  test('has its result read out, but not the ticks before it', async () => {
+    await start('Buy', {EUR: '100.00'});
+    await pasteAmount('50');
+    await sees(/^About /);
+    AccessibilityInfo.announceForAccessibility.mockClear();
+    await holdPrices({'BTC-EUR': '60600'});
+    await sees(/^1 BTC = €60,600.00/);
+    await confirmBoth();
+    await outcome('Order filled');
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+        ['Order filled'],
+      ]),
+    );
+  });
+
   test('is placed once however fast Confirm is tapped', async () => {
     const account = await start('Sell', {ETH: '1'}, '0.1');
     await tap('Confirm amount');
@@ -250,7 +295,9 @@ describe('an order', () => {
     );
     await confirmBoth();
     // The frames come first, or they would tell the app what the reply did not.
-    await screen.findByText('Order filled', {includeHiddenElements: true});
+    await screen.findByLabelText('Notifications, 1 unread', {
+      includeHiddenElements: true,
+    });
     gate.open();
     await outcome('Checking your order');
     mendWire();

@@ -1,5 +1,5 @@
 import {assetOf, splitPair} from '@exchange/core/assets';
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {Sheet} from '../../components';
 import {SheetHeader} from '../../components/Sheet/SheetHeader';
@@ -16,6 +16,7 @@ import {Quote} from './Quote';
 import {Result} from './Result';
 import {Steps} from './Steps';
 
+const ROOM_FOR_STEPS = 620;
 const VIEWS = {amount: Amount, quote: Quote, result: Result};
 
 /** The docked quote has no room for the payment card, so its title names the method. */
@@ -37,11 +38,12 @@ const selectIsPlacing = state =>
 function CurrentStep({docked}) {
   const trade = useSelector(selectTrade);
   const isPlacing = useSelector(selectIsPlacing);
+  const hasRoom = useWindowDimensions().height >= ROOM_FOR_STEPS;
   const Step = VIEWS[trade.step];
   if (!Step) return null;
   return (
     <>
-      <Steps step={trade.step} />
+      {hasRoom && <Steps step={trade.step} />}
       <Step {...{trade, docked, isPlacing}} />
     </>
   );
