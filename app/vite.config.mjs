@@ -2,6 +2,7 @@ import path from 'node:path';
 import react from '@vitejs/plugin-react';
 import {defineConfig} from 'vite';
 import {compression} from 'vite-plugin-compression2';
+import {compileEagerly} from './web/plugins/compileEagerly.mjs';
 import {fonts} from './web/plugins/fonts.mjs';
 import {installable} from './web/plugins/installable.mjs';
 import {reactNativeSource} from './web/plugins/reactNativeSource.mjs';
@@ -25,12 +26,18 @@ export default defineConfig(({mode}) => {
       react(),
       fonts(BASE),
       installable(BASE),
+      compileEagerly(),
       compression({algorithms: ['br', 'gz']}),
     ],
     resolve: {
       extensions,
       alias: [
         {find: /^react-native$/, replacement: 'react-native-web'},
+        // The same pictures as vectors, at a third of the size.
+        {
+          find: /^cryptocurrency-icons\/128\/(.*)\.png$/,
+          replacement: 'cryptocurrency-icons/svg/$1.svg',
+        },
         // The static entry leaves the font to the page, which loads a subset of it.
         {
           find: new RegExp(`^${ICON_PACKAGE}$`),
@@ -43,7 +50,15 @@ export default defineConfig(({mode}) => {
       emptyOutDir: true,
       reportCompressedSize: false,
       chunkSizeWarningLimit: 1500,
-      rolldownOptions: {checks: {bundlerTimings: false}},
+      rolldownOptions: {
+        checks: {bundlerTimings: false},
+        // Otherwise components/index.js would put every part in the first script.
+        treeshake: {
+          moduleSideEffects: [
+            {test: /app\/src\/components\//, sideEffects: false},
+          ],
+        },
+      },
     },
     optimizeDeps: {
       rolldownOptions: {

@@ -10,7 +10,8 @@ import {
   space,
   useTheme,
 } from '../styles';
-import {CoinGlyph, hasGlyph} from './CoinGlyph';
+import {CoinGlyph} from './CoinGlyph';
+import {hasGlyph} from './coinStencils';
 import {Gradient} from './Gradient';
 import {Disc, IconDisc} from './Icon';
 import {Text} from './Text';

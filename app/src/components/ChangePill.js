@@ -1,7 +1,8 @@
 import {formatPercent} from '@exchange/core/format';
 import {Decimal} from '@exchange/core/money';
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
-import {radius, space, useTheme} from '../styles';
+import {makeVariants, radius, space, useTheme} from '../styles';
 import {Icon} from './Icon';
 import {Row} from './layout';
 import {Text} from './Text';
@@ -9,9 +10,11 @@ import {Text} from './Text';
 const styles = StyleSheet.create({
   change: {maxWidth: '100%', borderRadius: radius.pill},
   roomy: {paddingHorizontal: space.s, paddingVertical: space.xxs},
-  tight: {paddingHorizontal: 6, paddingVertical: 3, gap: space.xxs},
+  tight: {paddingHorizontal: 6, paddingVertical: 3, columnGap: space.xxs},
   words: {flexShrink: 1, minWidth: 0},
 });
+
+const filled = makeVariants(backgroundColor => ({backgroundColor}));
 
 /** For each kind: its ink and fill for a rise, a fall and no change. */
 const KINDS = {
@@ -47,15 +50,17 @@ function directionOf(percent) {
 }
 
 /** A change with its triangle and sign, so colour is never the only cue. */
-export function ChangePill({percent, text, kind = 'plain'}) {
+export const ChangePill = memo(function ChangePill({
+  percent,
+  text,
+  kind = 'plain',
+}) {
   const {colors} = useTheme();
   const direction = directionOf(percent);
   const {variant, padding, [direction]: palette} = KINDS[kind];
   const [ink, fill] = palette;
   return (
-    <Row
-      gap={space.xs}
-      style={[styles.change, padding, {backgroundColor: colors[fill]}]}>
+    <Row gap={space.xs} style={[styles.change, padding, filled(colors[fill])]}>
       {direction !== 'flat' && (
         <Icon
           name={direction === 'up' ? 'triangle' : 'triangle-down'}
@@ -72,4 +77,4 @@ export function ChangePill({percent, text, kind = 'plain'}) {
       </Text>
     </Row>
   );
-}
+});

@@ -1,25 +1,8 @@
-import ADA from 'cryptocurrency-icons/128/black/ada.png';
-import BCH from 'cryptocurrency-icons/128/black/bch.png';
-import BTC from 'cryptocurrency-icons/128/black/btc.png';
-import DOGE from 'cryptocurrency-icons/128/black/doge.png';
-import ECA from 'cryptocurrency-icons/128/black/eca.png';
-import EOS from 'cryptocurrency-icons/128/black/eos.png';
-import ETH from 'cryptocurrency-icons/128/black/eth.png';
-import LTC from 'cryptocurrency-icons/128/black/ltc.png';
-import IOTA from 'cryptocurrency-icons/128/black/miota.png';
-import TRX from 'cryptocurrency-icons/128/black/trx.png';
-import XRP from 'cryptocurrency-icons/128/black/xrp.png';
 import {useId} from 'react';
 import Svg, {Circle, Defs, Image, Mask, Rect} from 'react-native-svg';
+import {STENCILS} from './coinStencils';
 
-const STENCILS = {ADA, BCH, BTC, DOGE, ECA, EOS, ETH, IOTA, LTC, TRX, XRP};
-
-export const hasGlyph = asset => asset in STENCILS;
-
-/**
- * A coin's mark in any colour. The pictures are black discs with the mark cut
- * out, so over white they make a mask that lets only the mark through.
- */
+/** A coin's mark in any colour. Over white, its stencil lets only the mark through. */
 export function CoinGlyph({asset, size, color}) {
   const id = useId();
   return (

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {View} from 'react-native';
 import {MODEST_TEXT_SCALE, type, useTextScale} from '../styles';
 import {Text} from './Text';
@@ -30,7 +30,7 @@ const TAIL_SCALE = 0.64;
  * A large figure that shrinks to stay on one line, since a number broken in two
  * is easily misread. Its `tail`, such as the cents or the unit, is smaller.
  */
-export function Figure({
+export const Figure = memo(function Figure({
   text,
   tail = '',
   variant,
@@ -57,4 +57,4 @@ export function Figure({
       </Text>
     </View>
   );
-}
+});

@@ -1,9 +1,15 @@
 import MaterialIcon from '@react-native-vector-icons/material-design-icons';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {radius, size as sizes, useTheme} from '../styles';
 
 /** Decoration only: the control around an icon carries the label. */
-export function Icon({name, size = sizes.icon, color = 'text', style}) {
+export const Icon = memo(function Icon({
+  name,
+  size = sizes.icon,
+  color = 'text',
+  style,
+}) {
   const {colors} = useTheme();
   return (
     <MaterialIcon
@@ -14,7 +20,7 @@ export function Icon({name, size = sizes.icon, color = 'text', style}) {
       style={style}
     />
   );
-}
+});
 
 /** A filled circle around an icon or a mark. */
 export const Disc = ({size, fill, children}) => (

@@ -1,7 +1,17 @@
 import {Children, Fragment} from 'react';
 import {View} from 'react-native';
-import {makeStyles, radius, space, useIsWide} from '../styles';
+import {makeStyles, makeVariants, radius, space, useIsWide} from '../styles';
 import {Text} from './Text';
+
+const rowStyle = makeVariants((gap, justifyContent, alignItems, wrap) => ({
+  flexDirection: 'row',
+  flexWrap: wrap ? 'wrap' : 'nowrap',
+  justifyContent,
+  alignItems,
+  rowGap: gap,
+  columnGap: gap,
+}));
+const stackStyle = makeVariants(gap => ({gap}));
 
 export function Row({
   gap = space.s,
@@ -11,18 +21,12 @@ export function Row({
   style,
   ...props
 }) {
-  const layout = {
-    flexDirection: 'row',
-    flexWrap: wrap ? 'wrap' : 'nowrap',
-    alignItems: align,
-    justifyContent: justify,
-    gap,
-  };
+  const layout = rowStyle(gap, justify, align, wrap);
   return <View style={[layout, style]} {...props} />;
 }
 
 export const Stack = ({gap = space.m, style, ...props}) => (
-  <View style={[{gap}, style]} {...props} />
+  <View style={[stackStyle(gap), style]} {...props} />
 );
 
 export function Divider({style}) {

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {Switch} from 'react-native-paper';
 import {
@@ -91,7 +92,13 @@ export function SwitchRow({title, detail, value, onChange, disabled}) {
 }
 
 /** A label and its figure. The figure moves below rather than lose a digit. */
-export function ValueRow({label, value, strong, color, copy}) {
+export const ValueRow = memo(function ValueRow({
+  label,
+  value,
+  strong,
+  color,
+  copy,
+}) {
   const styles = useStyles();
   return (
     <Row justify="space-between" wrap style={styles.value}>
@@ -119,7 +126,7 @@ export function ValueRow({label, value, strong, color, copy}) {
       </Row>
     </Row>
   );
-}
+});
 
 const useStyles = makeStyles(({colors}) => ({
   row: {

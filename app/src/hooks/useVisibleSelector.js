@@ -1,30 +1,33 @@
 import {NavigationContext} from '@react-navigation/native';
-import {useCallback, useContext, useSyncExternalStore} from 'react';
+import {startTransition, useContext, useEffect, useReducer} from 'react';
 import {useStore} from 'react-redux';
 
 /**
- * `useSelector` for values that tick: it stops listening while its screen is
- * hidden, and catches up when that is shown again. The selector must return the
- * same value for the same state.
+ * `useSelector` for values that tick. They are drawn as a transition, which a
+ * touch can interrupt, and not at all while their screen is hidden. The selector
+ * must return the same value for the same state.
  */
 export function useVisibleSelector(selector) {
   const store = useStore();
   const navigation = useContext(NavigationContext);
+  const [, redraw] = useReducer(count => count + 1, 0);
+  const shown = selector(store.getState());
 
-  const subscribe = useCallback(
-    listener => {
-      if (!navigation) return store.subscribe(listener);
-      const stopStore = store.subscribe(() => {
-        if (navigation.isFocused()) listener();
-      });
-      const stopFocus = navigation.addListener('focus', listener);
-      return () => {
-        stopStore();
-        stopFocus();
-      };
-    },
-    [store, navigation],
-  );
+  useEffect(() => {
+    function catchUp() {
+      if (navigation?.isFocused() === false) return;
+      if (!Object.is(selector(store.getState()), shown))
+        startTransition(redraw);
+    }
+    // The store may have moved on while this value was being drawn.
+    catchUp();
+    const stopStore = store.subscribe(catchUp);
+    const stopFocus = navigation?.addListener('focus', catchUp);
+    return () => {
+      stopStore();
+      stopFocus?.();
+    };
+  }, [store, navigation, selector, shown]);
 
-  return useSyncExternalStore(subscribe, () => selector(store.getState()));
+  return shown;
 }

@@ -1,16 +1,10 @@
-import {AppState} from 'react-native';
 import {put, select} from 'redux-saga/effects';
 import {coverChanged, LOCK_AFTER_MINUTES, lockChanged} from '../store/appLock';
 import {selectPreferences} from '../store/preferences';
-import {onEach} from './effects';
+import {onEach, watchAppState} from './effects';
 import {whileSignedIn} from './whileSignedIn';
 
 const LOCK_AFTER_MS = LOCK_AFTER_MINUTES * 60_000;
-
-function onAppState(listener) {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
 
 function* isLockOn() {
   return (yield select(selectPreferences)).biometricLock;
@@ -22,7 +16,7 @@ function* guardApp() {
   // Otherwise closing the app would be a way round the lock.
   if (yield* isLockOn()) yield put(lockChanged(true));
 
-  yield* onEach(onAppState, function* (appState) {
+  yield* onEach(watchAppState, function* (appState) {
     const isOn = yield* isLockOn();
     if (appState === 'background') leftAt ??= Date.now();
     if (appState === 'active' && leftAt !== null) {

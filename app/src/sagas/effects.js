@@ -1,3 +1,4 @@
+import {AppState} from 'react-native';
 import {eventChannel} from 'redux-saga';
 import {cancelled, putResolve, takeEvery} from 'redux-saga/effects';
 import {ApiError} from '../utils/api';
@@ -11,6 +12,12 @@ export function* onEach(subscribe, saga) {
   } finally {
     if (yield cancelled()) events.close();
   }
+}
+
+/** A source for `onEach`: the app coming to the front and leaving it. */
+export function watchAppState(listener) {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
 }
 
 /** Runs a thunk whose failed call is made good by the next reconnection. */

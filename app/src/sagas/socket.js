@@ -1,5 +1,4 @@
 import {PRICE_STALE_AFTER_MS} from '@exchange/core/limits';
-import {AppState} from 'react-native';
 import {call, delay, fork, put, race, select, take} from 'redux-saga/effects';
 import {reachabilityChanged, selectIsOffline} from '../store/connection';
 import {frameReceived, signedIn, signedOut} from '../store/events';
@@ -15,7 +14,7 @@ import {
   tickersPolled,
 } from '../store/market';
 import {started} from '../store/session';
-import {attempt, onEach} from './effects';
+import {attempt, onEach, watchAppState} from './effects';
 import {runSocket} from './socketConnection';
 
 const FIRST_RETRY_MS = 1_000;
@@ -66,11 +65,6 @@ function* untilAwakeIs(wanted) {
   while ((yield select(selectIsAwake)) !== wanted) {
     yield take([backgroundChanged.match, reachabilityChanged.match]);
   }
-}
-
-function watchAppState(listener) {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
 }
 
 /**

@@ -1,6 +1,8 @@
 import {api} from './api';
 
-const PAGE_SIZE = 30;
+// The first page is quick, and the later ones are few.
+const FIRST_PAGE_SIZE = 30;
+const PAGE_SIZE = 100;
 
 const byKind = (result, error, {kind}) => [{type: 'History', id: kind}];
 
@@ -18,7 +20,12 @@ export const {
       },
       query: ({queryArg: {kind, asset, status}, pageParam: cursor}) => ({
         url: `/${kind}`,
-        params: {asset, status, cursor, limit: PAGE_SIZE},
+        params: {
+          asset,
+          status,
+          cursor,
+          limit: cursor ? PAGE_SIZE : FIRST_PAGE_SIZE,
+        },
       }),
       providesTags: byKind,
     }),

@@ -70,9 +70,9 @@ export const marketSlice = defineSlice({
       }),
 });
 
+const {ratePolled} = marketSlice.actions;
 export const {
   tickersPolled,
-  ratePolled,
   socketOpened,
   socketClosed,
   feedLost,
@@ -85,7 +85,6 @@ export const selectTicker = (state, pair) => state.market.tickers[pair];
 export const selectRate = state => state.market.rate;
 export const selectIsSocketLive = state => state.market.isSocketLive;
 export const selectIsInBackground = state => state.market.isInBackground;
-export const selectIsPaused = state => state.market.paused;
 
 /** False while operations have disabled the asset or paused all trading. */
 export const selectIsEnabled = ({market}, asset) =>

@@ -1,3 +1,4 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {MD3DarkTheme, MD3LightTheme, useTheme} from 'react-native-paper';
 import {darkColors, lightColors} from './colors';
@@ -20,14 +21,24 @@ export const themes = {
   dark: paperTheme(MD3DarkTheme, darkColors),
 };
 
-/** Turns `theme => styles` into a hook. Each scheme's sheet is built once. */
+/** Turns `theme => styles` into a hook. Each scheme's sheet is built on first use. */
 export function makeStyles(stylesOf) {
-  const light = StyleSheet.create(stylesOf(themes.light));
-  const dark = StyleSheet.create(stylesOf(themes.dark));
+  const sheets = {};
+  const sheetFor = scheme =>
+    (sheets[scheme] ??= StyleSheet.create(stylesOf(themes[scheme])));
   return function useStyles() {
-    return useTheme().dark ? dark : light;
+    return sheetFor(useTheme().dark ? 'dark' : 'light');
   };
 }
+
+/**
+ * For a style that depends on a few plain values. Each combination is built once,
+ * which on the web makes it a class instead of inline work for every element.
+ */
+export const makeVariants = styleOf =>
+  weakMapMemoize(
+    (...values) => StyleSheet.create({style: styleOf(...values)}).style,
+  );
 
 export const useIsWide = () => useWindowDimensions().width >= size.wideFrom;
 

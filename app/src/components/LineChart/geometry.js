@@ -18,6 +18,15 @@ export function valueBounds(points) {
   return {min: low - margin, max: high + margin};
 }
 
+/** Where a point falls in a plot of `points`, from its top left corner. */
+export function placeIn({points, bounds, width, height}, {time, value}) {
+  const start = points[0].time;
+  return {
+    x: ((time - start) / (points.at(-1).time - start || 1)) * width,
+    y: ((bounds.max - value) / (bounds.max - bounds.min)) * height,
+  };
+}
+
 /** Round values between the bounds, as decimal strings. */
 export function gridValues({min, max}) {
   const roughStep = Decimal(String(max - min)).div(GRID_LINES + 1);

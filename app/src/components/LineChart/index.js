@@ -1,15 +1,19 @@
 import {useCallback, useEffect, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space, useTheme} from '../../styles';
-import {Plot} from './Plot';
+import {onDemand} from '../onDemand';
 import {
   describeTime,
   gridValues,
   nearestPoint,
+  placeIn,
   timeLabels,
   valueBounds,
 } from './geometry';
 import {Crosshair, Dot, GridLine, TimeLabel, Tooltip} from './overlays';
+
+// The chart library is large, and Home is drawn before it has a line to show.
+const Plot = onDemand(() => import('./Plot'));
 
 const TIME_AXIS_HEIGHT = 24;
 const AXIS_CHARACTER_WIDTH = 7;
@@ -71,9 +75,9 @@ function SizedChart({
 
   const [first, last] = [points[0], points.at(-1)];
   const spanMs = last.time - first.time || 1;
-  const xOf = time => ((time - first.time) / spanMs) * plotWidth;
-  const yOf = value =>
-    ((bounds.max - value) / (bounds.max - bounds.min)) * plotHeight;
+  const plot = {points, bounds, width: plotWidth, height: plotHeight};
+  const xOf = time => placeIn(plot, {...last, time}).x;
+  const yOf = value => placeIn(plot, {...last, value}).y;
   const times = (onBar ? [] : timeLabels(range, first.time, last.time)).filter(
     ({time}) => xOf(time) >= space.xl,
   );
@@ -99,14 +103,7 @@ function SizedChart({
           <TimeLabel key={time} x={xOf(time)} text={text} />
         ))}
       </View>
-      <Plot
-        points={points}
-        bounds={bounds}
-        width={plotWidth}
-        height={plotHeight}
-        color={color}
-        interaction={interaction}
-      />
+      <Plot {...plot} color={color} interaction={interaction} />
       <View style={styles.overlay}>
         {selected && (
           <Crosshair x={xOf(selected.time)} height={plotHeight} color={color} />

@@ -6,7 +6,7 @@ import {useFavourite} from '../../hooks/useFavourite';
 import {useVisibleSelector} from '../../hooks/useVisibleSelector';
 import {useSparklinesQuery} from '../../store/charts';
 import {selectIsStale, selectTicker} from '../../store/market';
-import {makeStyles, size, space, useTheme} from '../../styles';
+import {makeStyles, size, space, useTextScale, useTheme} from '../../styles';
 import {Sparkline} from '../Sparkline';
 import {FlashingPrice} from './FlashingPrice';
 
@@ -64,7 +64,7 @@ function Figures({pair, currency}) {
     state => selectTicker(state, pair)?.change24hPct,
   );
   const isStale = useVisibleSelector(state => selectIsStale(state, pair));
-  const {width, fontScale} = useWindowDimensions();
+  const room = useWindowDimensions().width / useTextScale();
   if (last === undefined) {
     return (
       <Text variant="small" color="muted">
@@ -74,7 +74,7 @@ function Figures({pair, currency}) {
   }
   return (
     <>
-      {width / fontScale >= NARROWEST_WITH_SPARKLINE && (
+      {room >= NARROWEST_WITH_SPARKLINE && (
         <Trend pair={pair} currency={currency} isDown={change < 0} />
       )}
       <View style={styles.figures}>

@@ -1,22 +1,27 @@
 import {FlashList} from '@shopify/flash-list';
-import {useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Divider, ErrorState, Loading, Notice, Text} from '../../components';
 import {selectIsOffline} from '../../store/connection';
 import {useHistoryInfiniteQuery} from '../../store/history';
 import {space} from '../../styles';
-import {groupByDay} from './groupByDay';
+import {dayName, groupByDay} from './groupByDay';
 import {HistoryRow} from './HistoryRow';
 import {NoEntries} from './NoEntries';
 
+// Far enough ahead that the next page arrives before a fling does.
+const SCREENS_AHEAD = 2;
 const STAY_PUT = {disabled: true};
+
+const keyOf = ({key}) => key;
+const typeOf = ({type}) => type;
 
 function ListLine({kind, row}) {
   if (row.type === 'day') {
     return (
       <Text heading variant="caption" color="muted" style={styles.day}>
-        {row.name}
+        {dayName(row.item.createdAt)}
       </Text>
     );
   }
@@ -34,8 +39,12 @@ export function HistoryList({kind, asset, onShowAll}) {
   const history = useHistoryInfiniteQuery({kind, asset});
   const {currentData, error, isFetching, refetch, fetchNextPage} = history;
   const rows = useMemo(
-    () => groupByDay(currentData?.pages.flatMap(({items}) => items) ?? []),
+    () => groupByDay(currentData?.pages ?? []),
     [currentData],
+  );
+  const renderRow = useCallback(
+    ({item}) => <ListLine kind={kind} row={item} />,
+    [kind],
   );
 
   if (!currentData) {
@@ -56,16 +65,16 @@ export function HistoryList({kind, asset, onShowAll}) {
     <>
       <FlashList
         data={rows}
-        keyExtractor={({key}) => key}
-        getItemType={({type}) => type}
-        renderItem={({item}) => <ListLine kind={kind} row={item} />}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        renderItem={renderRow}
         ListFooterComponent={
           history.hasNextPage && !error ? (
             <Loading label={`Loading older ${kind}`} />
           ) : null
         }
         onEndReached={canLoadMore ? () => fetchNextPage() : undefined}
-        onEndReachedThreshold={1}
+        onEndReachedThreshold={SCREENS_AHEAD}
         onRefresh={refresh}
         refreshing={isPulled}
         maintainVisibleContentPosition={STAY_PUT}

@@ -1,6 +1,7 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {format, isSameDay, isThisYear, isToday, isYesterday} from 'date-fns';
 
-function dayName(moment) {
+export function dayName(moment) {
   if (isToday(moment)) return 'Today';
   if (isYesterday(moment)) return 'Yesterday';
   return format(
@@ -9,13 +10,17 @@ function dayName(moment) {
   );
 }
 
-/** List rows: the entries, with a heading before each day of the device's time zone. */
-export const groupByDay = items =>
+// Kept for each page, so that a new page costs the same however many precede it.
+const rowsOf = weakMapMemoize((items, itemBefore) =>
   items.flatMap((item, index) => {
-    const moment = new Date(item.createdAt);
-    const startsDay =
-      index === 0 || !isSameDay(moment, new Date(items[index - 1].createdAt));
+    const before = items[index - 1] ?? itemBefore;
+    const startsDay = !before || !isSameDay(item.createdAt, before.createdAt);
     const entry = {type: 'entry', key: item.id, item, startsDay};
     if (!startsDay) return [entry];
-    return [{type: 'day', key: `day-${item.id}`, name: dayName(moment)}, entry];
-  });
+    return [{type: 'day', key: `day-${item.id}`, item}, entry];
+  }),
+);
+
+/** List rows: the entries, with a heading before each day of the device's time zone. */
+export const groupByDay = pages =>
+  pages.flatMap(({items}, at) => rowsOf(items, pages[at - 1]?.items.at(-1)));

@@ -1,10 +1,27 @@
 import {Decimal} from '@exchange/core/money';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Row, Stack, Text} from '../../components';
 import {totalOf} from '../../store/portfolio';
 import {assetColor, radius, space, useTheme} from '../../styles';
 
 const shareText = percent => (percent < 1 ? '<1%' : `${Math.round(percent)}%`);
+
+const Part = memo(function Part({color, thousandths}) {
+  const look = {backgroundColor: color, flexGrow: thousandths};
+  return <View style={[styles.part, look]} />;
+});
+
+const Key = memo(function Key({name, color, share}) {
+  return (
+    <Row gap={space.xs} style={styles.key}>
+      <View style={[styles.dot, {backgroundColor: color}]} />
+      <Text variant="caption" weight="regular" color="muted">
+        <Text variant="caption">{name}</Text> {share}
+      </Text>
+    </Row>
+  );
+});
 
 /** Each holding's share of the total, as a bar and its legend. */
 export function Allocation({valuation: {coins, cash, totalEur}}) {
@@ -14,9 +31,9 @@ export function Allocation({valuation: {coins, cash, totalEur}}) {
     ['Cash', colors.cash, totalOf(cash, 'valueEur')],
   ]
     .filter(([, , value]) => Decimal(value ?? 0).gt(0))
-    .map(([name, backgroundColor, value]) => ({
+    .map(([name, color, value]) => ({
       name,
-      fill: {backgroundColor},
+      color,
       percent: Decimal(value).times(100).div(totalEur).toNumber(),
     }));
   if (parts.length === 0) return null;
@@ -24,18 +41,17 @@ export function Allocation({valuation: {coins, cash, totalEur}}) {
   return (
     <Stack gap={space.s}>
       <Row aria-hidden gap={2} style={styles.bar}>
-        {parts.map(({name, fill, percent}) => (
-          <View key={name} style={[styles.part, fill, {flexGrow: percent}]} />
+        {parts.map(({name, color, percent}) => (
+          <Part
+            key={name}
+            color={color}
+            thousandths={Math.round(percent * 10)}
+          />
         ))}
       </Row>
       <Row gap={space.xs} wrap style={styles.legend}>
-        {parts.map(({name, fill, percent}) => (
-          <Row key={name} gap={space.xs} style={styles.key}>
-            <View style={[styles.dot, fill]} />
-            <Text variant="caption" weight="regular" color="muted">
-              <Text variant="caption">{name}</Text> {shareText(percent)}
-            </Text>
-          </Row>
+        {parts.map(({name, color, percent}) => (
+          <Key key={name} {...{name, color}} share={shareText(percent)} />
         ))}
       </Row>
     </Stack>

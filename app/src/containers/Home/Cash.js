@@ -2,6 +2,7 @@ import {CURRENCIES, FIAT} from '@exchange/core/assets';
 import {formatFiat, formatPrice} from '@exchange/core/format';
 import {Decimal} from '@exchange/core/money';
 import {amountHeld} from '@exchange/core/portfolio';
+import {memo} from 'react';
 import {AssetIcon, Divided, ListRow, Section} from '../../components';
 import {useValuation} from '../../hooks/useValuation';
 import {totalOf} from '../../store/portfolio';
@@ -16,6 +17,20 @@ function describe(balance, {currency, gbpRate, mask}) {
   const amount = mask(formatFiat(amountHeld(balance), asset));
   return gbpRate ? `${amount} · €1 = ${formatPrice(gbpRate, 'GBP')}` : amount;
 }
+
+const CashRow = memo(function CashRow({asset, detail, value}) {
+  const {name} = FIAT[asset];
+  return (
+    <ListRow
+      left={<AssetIcon asset={asset} />}
+      title={name}
+      detail={detail}
+      right={value}
+      label={`${name} balance, ${value}`}
+      onPress={() => goTo('Holding', {asset})}
+    />
+  );
+});
 
 /** The currencies held, and always the display currency. */
 export function Cash({style}) {
@@ -34,14 +49,11 @@ export function Cash({style}) {
       style={style}>
       <Divided>
         {rows.map(balance => (
-          <ListRow
+          <CashRow
             key={balance.asset}
-            left={<AssetIcon asset={balance.asset} />}
-            title={FIAT[balance.asset].name}
+            asset={balance.asset}
             detail={describe(balance, valuation)}
-            right={show(balance.value)}
-            label={`${FIAT[balance.asset].name} balance, ${show(balance.value)}`}
-            onPress={() => goTo('Holding', {asset: balance.asset})}
+            value={show(balance.value)}
           />
         ))}
       </Divided>

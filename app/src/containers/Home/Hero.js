@@ -1,7 +1,7 @@
 import {assetOf} from '@exchange/core/assets';
 import {tradingProblem} from '@exchange/core/accounts';
 import {format} from 'date-fns';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Button, ChangePill, Figure, Row, Stack, Text} from '../../components';
@@ -104,7 +104,7 @@ function Movement({valuation: {day, coins, incomplete, showChange}}) {
   );
 }
 
-function Actions({canSell, style}) {
+const Actions = memo(function Actions({canSell, style}) {
   const {offline, guard} = useAccountGate();
   const openTrade = useOpenTrade();
   // For those who may not trade, Sell stays a way to find out why.
@@ -140,7 +140,7 @@ function Actions({canSell, style}) {
       />
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   figures: {flexGrow: 1, flexShrink: 1, flexBasis: 280},

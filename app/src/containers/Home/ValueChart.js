@@ -1,6 +1,6 @@
 import {CHART_RANGES} from '@exchange/core/candles';
 import {Decimal} from '@exchange/core/money';
-import {useMemo} from 'react';
+import {memo, useMemo} from 'react';
 import {ActivityIndicator, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Button, Row, Text, Touchable} from '../../components';
@@ -68,27 +68,34 @@ export function ValueChart({valuation, range, onRange, onSelect}) {
           <NoLine query={query} isOffline={isOffline} />
         </View>
       )}
-      <Row role="radiogroup" aria-label="Chart range" justify="center">
-        {Object.keys(CHART_RANGES).map(name => (
-          <Touchable
-            key={name}
-            role="radio"
-            aria-checked={name === range}
-            label={name}
-            onPress={() => onRange(name)}
-            style={styles.range}>
-            <Text
-              variant="label"
-              color={name === range ? 'onBar' : 'onBarMuted'}
-              style={[styles.rangeName, name === range && styles.chosen]}>
-              {name}
-            </Text>
-          </Touchable>
-        ))}
-      </Row>
+      <Ranges range={range} onRange={onRange} />
     </View>
   );
 }
+
+const Ranges = memo(function Ranges({range, onRange}) {
+  const styles = useStyles();
+  return (
+    <Row role="radiogroup" aria-label="Chart range" justify="center">
+      {Object.keys(CHART_RANGES).map(name => (
+        <Touchable
+          key={name}
+          role="radio"
+          aria-checked={name === range}
+          label={name}
+          onPress={() => onRange(name)}
+          style={styles.range}>
+          <Text
+            variant="label"
+            color={name === range ? 'onBar' : 'onBarMuted'}
+            style={[styles.rangeName, name === range && styles.chosen]}>
+            {name}
+          </Text>
+        </Touchable>
+      ))}
+    </Row>
+  );
+});
 
 function NoLine({query: {error, isFetching, refetch}, isOffline}) {
   const {colors} = useTheme();

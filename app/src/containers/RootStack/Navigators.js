@@ -1,12 +1,13 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {createStackNavigator} from '@react-navigation/stack';
+import {memo} from 'react';
 import {useSelector} from 'react-redux';
 import {Screen} from '../../components';
 import {selectIsSignedIn} from '../../store/session';
 import {useIsWide} from '../../styles';
 import {Boundary} from './Boundary';
 import {PUBLIC, SIGNED_IN, SIGNED_OUT, TABS} from './routes';
-import {Scene} from './Scene';
+import {DETACHES_COVERED_SCREENS, Scene} from './Scene';
 import {TabBar} from './TabBar';
 import {useReducedMotion} from './useReducedMotion';
 
@@ -63,10 +64,12 @@ function Tabs() {
 }
 
 /** One branch for visitors and one for users; the first screen of each is its start. */
-export function Navigators({isSignedIn}) {
+export const Navigators = memo(function Navigators({isSignedIn}) {
   const isStill = useReducedMotion();
   return (
-    <Root.Navigator screenOptions={isStill ? STILL : SLIDING}>
+    <Root.Navigator
+      detachInactiveScreens={DETACHES_COVERED_SCREENS}
+      screenOptions={isStill ? STILL : SLIDING}>
       {isSignedIn && <Root.Screen name="Tabs" component={Tabs} />}
       {isSignedIn
         ? screensOf(Root, SIGNED_IN, {layout: userLayout})
@@ -76,4 +79,4 @@ export function Navigators({isSignedIn}) {
       })}
     </Root.Navigator>
   );
-}
+});

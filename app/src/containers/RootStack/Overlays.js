@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button, Notice, Sheet} from '../../components';
 import {refusalShown, selectRefusal} from '../../store/session';
@@ -29,7 +30,7 @@ function Refusal() {
 }
 
 /** What can appear over any screen of a signed-in user. */
-export function Overlays() {
+export const Overlays = memo(function Overlays() {
   const isWide = useIsWide();
   const isTrading = useSelector(selectIsTradeOpen);
   return (
@@ -39,4 +40,4 @@ export function Overlays() {
       <Banners />
     </>
   );
-}
+});

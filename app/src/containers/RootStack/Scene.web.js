@@ -1,10 +1,21 @@
 import {useIsFocused} from '@react-navigation/native';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
-const SHOWN = {flex: 1};
-const COVERED = {flex: 1, visibility: 'hidden'};
+// A detached list measures its rows as zero high, and then draws thousands of them.
+export const DETACHES_COVERED_SCREENS = false;
 
-/** A covered screen stays in the page, where the Tab key must not reach it. */
+/**
+ * A covered screen stays in the page, where the Tab key must not reach it. The
+ * browser keeps its layout for when it returns.
+ */
 export const Scene = ({children}) => (
-  <View style={useIsFocused() ? SHOWN : COVERED}>{children}</View>
+  <View style={[styles.scene, !useIsFocused() && styles.covered]}>
+    {children}
+  </View>
 );
+
+const styles = StyleSheet.create({
+  // Inherited, the navigator's changes of `pointerEvents` would restyle every element.
+  scene: {flex: 1, pointerEvents: 'auto', contain: 'strict'},
+  covered: {contentVisibility: 'hidden'},
+});

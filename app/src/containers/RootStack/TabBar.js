@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, Logo, Text, Touchable} from '../../components';
@@ -14,9 +15,13 @@ const ICONS = {
   Support: ['help-circle-outline', 'help-circle'],
 };
 
-function Destination({name, current, role = 'tab', style}) {
+const Destination = memo(function Destination({
+  name,
+  isCurrent,
+  role = 'tab',
+  style,
+}) {
   const styles = useStyles();
-  const isCurrent = name === current;
   return (
     <Touchable
       role={role}
@@ -39,7 +44,7 @@ function Destination({name, current, role = 'tab', style}) {
       </Text>
     </Touchable>
   );
-}
+});
 
 export function TabBar({current}) {
   const styles = useStyles();
@@ -48,7 +53,12 @@ export function TabBar({current}) {
     <View role="navigation" style={[styles.bar, {paddingBottom: bottom}]}>
       <View role="tablist" style={styles.tabs}>
         {TAB_NAMES.map(name => (
-          <Destination key={name} {...{name, current}} style={styles.tab} />
+          <Destination
+            key={name}
+            name={name}
+            isCurrent={name === current}
+            style={styles.tab}
+          />
         ))}
       </View>
     </View>
@@ -64,10 +74,14 @@ export function Rail({current}) {
       <Logo size={40} />
       <View role="tablist" aria-orientation="vertical" style={styles.railTabs}>
         {TAB_NAMES.map(name => (
-          <Destination key={name} {...{name, current}} />
+          <Destination key={name} name={name} isCurrent={name === current} />
         ))}
       </View>
-      <Destination name="Support" role="button" current={current} />
+      <Destination
+        name="Support"
+        role="button"
+        isCurrent={current === 'Support'}
+      />
     </View>
   );
 }

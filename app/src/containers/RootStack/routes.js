@@ -1,6 +1,9 @@
-// Every screen: its address on the web, its title, and its code, loaded on demand.
+// Every screen: its address on the web, its title, and its code. The two that
+// the app starts on come with it, and the rest are loaded on demand.
 import {Loading, Screen} from '../../components';
-import {onDemand} from './onDemand';
+import {onDemand} from '../../components/onDemand';
+import Home from '../Home';
+import Welcome from '../Welcome';
 
 function route(path, title, load) {
   const Waiting = () => (
@@ -13,7 +16,7 @@ function route(path, title, load) {
 
 // prettier-ignore
 export const TABS = {
-  Home: route('home', 'Home', () => import('../Home')),
+  Home: {path: 'home', title: 'Home', component: Home},
   Markets: route('markets', 'Markets', () => import('../Markets')),
   History: route('history', 'History', () => import('../History')),
   Alerts: route('alerts', 'Alerts', () => import('../Alerts')),
@@ -22,7 +25,7 @@ export const TABS = {
 
 // prettier-ignore
 export const SIGNED_OUT = {
-  Welcome: route('', 'Welcome', () => import('../Welcome')),
+  Welcome: {path: '', title: 'Welcome', component: Welcome},
   SignUp: route('sign-up', 'Sign up', () => import('../SignUp')),
   SignIn: route('sign-in', 'Sign in', () => import('../SignIn')),
 };

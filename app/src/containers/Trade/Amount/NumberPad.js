@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View, useWindowDimensions} from 'react-native';
 import {Icon, Text, Touchable} from '../../../components';
 import {makeStyles, radius, size} from '../../../styles';
@@ -14,7 +15,7 @@ const LABELS = {'.': 'Decimal point', [DELETE_KEY]: 'Delete'};
 
 const ROOM_FOR_TALL_KEYS = 760;
 
-export function NumberPad({onKey, onClear}) {
+export const NumberPad = memo(function NumberPad({onKey, onClear}) {
   const styles = useStyles();
   const isRoomy = useWindowDimensions().height >= ROOM_FOR_TALL_KEYS;
   const row = [styles.row, {minHeight: isRoomy ? size.padKey : size.target}];
@@ -50,7 +51,7 @@ export function NumberPad({onKey, onClear}) {
       ))}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({colors}) => ({
   row: {flexDirection: 'row'},

@@ -1,7 +1,7 @@
 import {CURRENCIES, TRADABLE_ASSETS, pairOf} from '@exchange/core/assets';
 import {formatPrice} from '@exchange/core/format';
 import {Decimal} from '@exchange/core/money';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {
   AssetIcon,
@@ -40,7 +40,11 @@ function Held({asset}) {
   );
 }
 
-export function PairChoice({asset, currency, onChange}) {
+export const PairChoice = memo(function PairChoice({
+  asset,
+  currency,
+  onChange,
+}) {
   const styles = useStyles();
   const [isOpen, setOpen] = useState(false);
   const options = ASSET_OPTIONS.map(option => ({
@@ -75,7 +79,7 @@ export function PairChoice({asset, currency, onChange}) {
       </Picker>
     </>
   );
-}
+});
 
 const useStyles = makeStyles(({colors}) => ({
   pill: {

@@ -1,6 +1,6 @@
 import {formatRate} from '@exchange/core/format';
 import {TRADING_FEE_RATE} from '@exchange/core/pricing';
-import {useEffect, useRef} from 'react';
+import {memo, useEffect, useRef} from 'react';
 import {View, useWindowDimensions} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {
@@ -10,6 +10,7 @@ import {
   Row,
   Segmented,
 } from '../../../components';
+import {useStableCallback} from '../../../hooks/useStableCallback';
 import {requestQuote} from '../../../store/trade';
 import {makeStyles, space, useTextScale} from '../../../styles';
 import {afterKey} from '../amountText';
@@ -32,15 +33,27 @@ const SIDES_WIDTH = 160;
 /** On a lower screen a fixed pad would leave no room for the amount. */
 const ROOM_FOR_FIXED_PAD = 520;
 
+const SideChoice = memo(function SideChoice({side, onChange}) {
+  const maxWidth = SIDES_WIDTH * useTextScale();
+  return (
+    <Segmented
+      label="Buy or sell"
+      options={SIDES}
+      value={side}
+      onChange={chosen => onChange({side: chosen})}
+      style={{flexGrow: 1, maxWidth}}
+    />
+  );
+});
+
 export function Amount({trade: {draft, asking, error}, docked}) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const input = useRef(null);
   const isPadFixed = useWindowDimensions().height >= ROOM_FOR_FIXED_PAD;
-  const sidesWidth = SIDES_WIDTH * useTextScale();
   const form = useDraft(draft);
-  const {side, asset, currency, unit, text, body, problem, obstacle, change} =
-    form;
+  const {side, asset, currency, unit, text, body, problem, obstacle} = form;
+  const change = useStableCallback(form.change);
   const canConfirm = Boolean(body) && !problem && !obstacle;
   // Every amount starts out too small, which is no mistake yet.
   const isWrong = Boolean(problem) && problem.code !== 'below_minimum';
@@ -50,14 +63,13 @@ export function Amount({trade: {draft, asking, error}, docked}) {
   const type = typed => change({text: typed, pinned: null});
   const confirm = () => canConfirm && dispatch(requestQuote(body));
 
-  function pressKey(key) {
+  const clear = useStableCallback(() => type(''));
+  const pressKey = useStableCallback(key => {
     type(afterKey(text, key, unitSymbol(form)));
     input.current.focus();
-  }
+  });
 
-  const pad = !docked && (
-    <NumberPad onKey={pressKey} onClear={() => type('')} />
-  );
+  const pad = !docked && <NumberPad onKey={pressKey} onClear={clear} />;
   const footer = (
     <>
       {isPadFixed && pad}
@@ -73,13 +85,7 @@ export function Amount({trade: {draft, asking, error}, docked}) {
   return (
     <StepLayout footer={footer}>
       <Row justify="space-between" wrap>
-        <Segmented
-          label="Buy or sell"
-          options={SIDES}
-          value={side}
-          onChange={chosen => change({side: chosen})}
-          style={[styles.sides, {maxWidth: sidesWidth}]}
-        />
+        <SideChoice side={side} onChange={change} />
         <PairChoice {...{asset, currency}} onChange={change} />
       </Row>
       <View style={styles.amount}>
@@ -115,6 +121,5 @@ export function Amount({trade: {draft, asking, error}, docked}) {
 }
 
 const useStyles = makeStyles(() => ({
-  sides: {flexGrow: 1},
   amount: {flexGrow: 1, justifyContent: 'center', marginVertical: -space.xs},
 }));

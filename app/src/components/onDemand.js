@@ -1,10 +1,12 @@
-import {useEffect, useState} from 'react';
+import {startTransition, useEffect, useState} from 'react';
+
+const Nothing = () => null;
 
 /**
  * A component whose code is loaded when it is first shown, with `Fallback` in its
  * place until then. React.lazy would do, but it keeps a fallback up for 300 ms.
  */
-export function onDemand(load, Fallback) {
+export function onDemand(load, Fallback = Nothing) {
   let loaded;
   return function OnDemand(props) {
     const [{Component, error}, setOutcome] = useState({Component: loaded});
@@ -14,7 +16,7 @@ export function onDemand(load, Fallback) {
       load().then(
         module => {
           loaded = module.default;
-          setOutcome({Component: loaded});
+          startTransition(() => setOutcome({Component: loaded}));
         },
         failure => setOutcome({error: failure}),
       );
