@@ -1,5 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {BackHandler, Platform} from 'react-native';
+import {goTo} from '../src/utils/navigation';
 import {openApp, openSignedIn, phone, reopenApp, server} from './support';
 import {tap} from './support/trading';
 
@@ -85,6 +86,44 @@ test('Acceptance 12: Account deletion', async () => {
   await screen.findByText('Withdraw your funds first');
   expect(screen.queryByRole('button', {name: 'Delete my account'})).toBeNull();
   expect((await account.api.get('/me')).id).toBe(account.user.id);
+});
+
+test('a link confirms the address, and another resets the password once', async () => {
+  const account = await server.api.post('/auth/signup', {
+    email: 'ada@example.com',
+    password: PASSWORD,
+    country: 'IE',
+  });
+  const tokenIn = subject =>
+    waitFor(async () => {
+      const {items} = await server.api.get('/sandbox/mail?to=ada@example.com');
+      return /token=(\S+)/.exec(
+        items.find(mail => mail.subject === subject).text,
+      )[1];
+    });
+  const open = (name, token) => act(async () => goTo(name, {token}));
+
+  await openSignedIn(account);
+  await open('ConfirmEmail', 'cut-short');
+  await screen.findByText('This link does not work');
+  await open('ConfirmEmail', await tokenIn('Confirm your e-mail address'));
+  await screen.findByText('Your e-mail address is confirmed');
+
+  await server.api.post('/auth/forgot-password', {email: 'ada@example.com'});
+  const token = await tokenIn('Reset your password');
+  await open('ResetPassword', token);
+  await fill('New password', 'a different password');
+  await tap('Save password');
+  await screen.findByText('Your password has changed');
+  await tap('Sign in');
+
+  await fill('E-mail', 'ada@example.com');
+  await open('ResetPassword', token);
+  await fill('New password', 'yet another password');
+  await tap('Save password');
+  await tap('Get a new link');
+  await screen.findByRole('button', {name: 'Send reset link'});
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('ada@example.com');
 });
 
 describe('the biometric lock', () => {

@@ -94,6 +94,38 @@ describe('withdrawing', () => {
     await screen.findByText(txHash);
   });
 
+  test('cash goes back only to an e-wallet that has paid in', async () => {
+    const account = await openWithdraw('EUR', '100.00');
+    await screen.findByText('No e-wallet yet');
+    expect(
+      screen.getByRole('button', {name: 'Review withdrawal'}),
+    ).toBeDisabled();
+
+    const {id} = await account.api.post('/deposits', {
+      asset: 'EUR',
+      amount: '20.00',
+      method: 'neteller',
+    });
+    await server.api.post('/sandbox/payments', {
+      reference: id,
+      outcome: 'paid',
+    });
+    await screen.findByText('Neteller wallet');
+    await screen.findByText('€120.00');
+    await enter('Amount', '120,01');
+    await tap('Review withdrawal');
+    await screen.findByText('Insufficient balance');
+
+    await enter('Amount', '€ 45,50');
+    await tap('Review withdrawal');
+    await enter('Password', account.password);
+    await tap('Withdraw €45.50');
+    await screen.findByText('Withdrawal processing');
+    expect(await withdrawalsOf(account)).toMatchObject([
+      {asset: 'EUR', amount: '45.50', fee: '0.00', method: 'neteller'},
+    ]);
+  });
+
   test('after a lost reply and a restart, the first withdrawal is shown', async () => {
     const account = await openWithdraw('BTC', '1');
     await reviewBitcoin();
@@ -183,8 +215,12 @@ test('support shows the help page, takes a ticket and shows its answer live', as
   await screen.findByText('Enter a subject');
   await enter('Subject', 'Where is my XRP?');
   await enter('Message', 'I left out the tag.');
+  await tap('Back');
+  await visit('Support', {tab: 'messages'});
+  expect(await field('Message')).toHaveDisplayValue('I left out the tag.');
   await tap('Send message');
   await screen.findByText('Open');
+  expect(await field('Message')).toHaveDisplayValue('');
 
   const [{id}] = (await account.api.get('/tickets')).items;
   await server.ops.post(`/ops/tickets/${id}/replies`, {body: 'We found it.'});

@@ -66,6 +66,44 @@ test('a deposit reads a decimal comma, keeps to the card cap and explains a decl
   expect(screen.getAllByText(/^Your bank declined/)).not.toHaveLength(0);
 });
 
+test('a deposit and an alert read an amount in any European spelling', async () => {
+  const account = await openSignedIn();
+  const spellings = [
+    ['12,50', '12.50'],
+    ['1.234,56', '1,234.56'],
+    ['1,234.56', '1,234.56'],
+    ['1 234,56', '1,234.56'],
+  ];
+  await tap('Deposit');
+  const amount = await screen.findByLabelText('Amount');
+  for (const [typed, read] of spellings) {
+    fireEvent.changeText(amount, '1,234');
+    await ready('Continue');
+    fireEvent.changeText(amount, typed);
+    await ready(`Deposit €${read}`);
+  }
+  fireEvent.changeText(amount, '1,234');
+  fireEvent(amount, 'submitEditing');
+  await screen.findByText(/could mean 1234 or 1\.234/);
+
+  await tap('Back');
+  await tap('Alerts', 'tab');
+  for (const [typed] of spellings) {
+    await tap('New alert');
+    await tap('Below', 'radio');
+    fireEvent.changeText(screen.getByLabelText('Price in EUR'), typed);
+    await tap('Create alert');
+  }
+  await ready('New alert');
+  const {items} = await account.api.get('/alerts');
+  expect(items.map(({price}) => price)).toEqual([
+    '1234.56',
+    '1234.56',
+    '1234.56',
+    '12.5',
+  ]);
+});
+
 test('a deposit whose reply was lost is picked up after a restart, not made twice', async () => {
   const account = await openSignedIn();
   await enterDeposit('40', 'Neteller');

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
+import axios from 'axios';
 import {
   dropSession,
   onSessionRefused,
@@ -7,13 +8,21 @@ import {
   request,
   resumeSession,
 } from '../src/utils/api';
+import {createBiometricKey} from '../src/utils/device/biometrics';
+import {goTo} from '../src/utils/navigation';
 import {loadTokens, saveTokens} from '../src/utils/storage/tokens';
 import {openApp, openSignedIn, phone, reopenApp, server} from './support';
-import {tap} from './support/trading';
+import {holdPrices, tap} from './support/trading';
 import {connectionLost, createGate, mendWire, tapWire} from './support/wire';
 
 const fill = async (label, text) =>
   userEvent.type(await screen.findByLabelText(label), text);
+
+async function signInAs({user, password}) {
+  await fill('E-mail', user.email);
+  await fill('Password', password);
+  await tap('Sign in');
+}
 
 async function resumeWithExpiredToken() {
   const account = await server.createUser();
@@ -35,17 +44,34 @@ describe('the API client', () => {
     expect(await loadTokens()).toMatchObject({accessToken: token});
   });
 
-  test('keeps the sign-in when the refresh gets no answer', async () => {
-    const {user} = await resumeWithExpiredToken();
-    const refused = jest.fn();
-    const stopListening = onSessionRefused(refused);
+  async function timeOutRefresh() {
+    await server.api.post('/sandbox/faults', {
+      fault: 'delay',
+      route: 'POST /auth/refresh',
+    });
+    const hurry = axios.interceptors.request.use(config => {
+      if (config.url !== '/auth/refresh') return config;
+      axios.interceptors.request.eject(hurry);
+      return {...config, timeout: 200};
+    });
+  }
+
+  const loseRefreshReply = () =>
     tapWire((path, pass) =>
       path === '/auth/refresh' ? pass().then(connectionLost) : pass(),
     );
-    await expect(request({url: '/me'})).rejects.toMatchObject({
-      code: 'network',
-    });
+
+  test.each([
+    ['times out', timeOutRefresh, 'timeout'],
+    ['loses its reply', loseRefreshReply, 'network'],
+  ])('keeps the sign-in when the refresh %s', async (_, cause, code) => {
+    const {user} = await resumeWithExpiredToken();
+    const refused = jest.fn();
+    const stopListening = onSessionRefused(refused);
+    await cause();
+    await expect(request({url: '/me'})).rejects.toMatchObject({code});
     mendWire();
+    await server.api.post('/sandbox/faults', {fault: 'clear'});
     await expect(request({url: '/me'})).resolves.toMatchObject({id: user.id});
     stopListening();
     expect(refused).not.toHaveBeenCalled();
@@ -62,15 +88,24 @@ describe('the API client', () => {
   });
 });
 
-test('a refused refresh signs the user out', async () => {
-  const account = await server.createUser();
-  await openSignedIn({
-    ...account,
-    accessToken: 'expired',
-    refreshToken: 'revoked',
-  });
-  await screen.findByRole('button', {name: 'Sign up'});
+test('a refused refresh signs the user out, says so, and leads back after sign-in', async () => {
+  const account = await openSignedIn();
+  await act(async () => goTo('Support', {tab: 'messages'}));
+  await screen.findByText('New message');
+  await server.api.post('/auth/logout', {refreshToken: account.refreshToken});
+  await screen.findByText('You have been signed out. Sign in to carry on.');
   await waitFor(async () => expect(await loadTokens()).toEqual({}));
+
+  await signInAs(account);
+  await screen.findByText('New message');
+});
+
+test('signing in leads to Verification until it is passed', async () => {
+  const account = await server.createUser({kycStatus: 'none'});
+  await openApp();
+  await tap('Sign in');
+  await signInAs(account);
+  await screen.findByLabelText('Legal name');
 });
 
 test('signing up checks each field, then leads to Verification', async () => {
@@ -91,6 +126,16 @@ test('nothing of one user is left for the next, even offline', async () => {
   const first = await openSignedIn({balances: {EUR: '4321.09'}});
   await screen.findAllByText('€4,321.09');
   await tap('Hide balances');
+  await createBiometricKey();
+  await act(async () => goTo('Deposit', {asset: 'BTC'}));
+  const {address} = await first.api.get('/deposit-addresses/BTC');
+  await screen.findByText(address);
+  await tap('Back');
+  const setAlert = (direction, price) =>
+    first.api.post('/alerts', {pair: 'BTC-EUR', direction, price});
+  await setAlert('below', '77.77');
+  await setAlert('above', '77.77');
+  await screen.findByRole('button', {name: 'Notifications, 1 unread'});
 
   // The first user's portfolio is held back until the second has signed in.
   const gate = createGate();
@@ -109,11 +154,31 @@ test('nothing of one user is left for the next, even offline', async () => {
 
   const second = await server.createUser({balances: {EUR: '12.34'}});
   await tap('Sign in');
-  await fill('E-mail', second.user.email);
-  await fill('Password', second.password);
-  await tap('Sign in');
+  await signInAs(second);
   await screen.findAllByText('€12.34');
   gate.open();
+  expect(phone.biometricKey).toBeUndefined();
+
+  // The first user's other alert fires now that the second has the phone.
+  const {accessToken} = await server.api.post('/auth/login', {
+    email: first.user.email,
+    password: first.password,
+  });
+  await holdPrices({'BTC-EUR': '70'});
+  await waitFor(async () => {
+    const reply = await fetch(`${server.url}/notifications`, {
+      headers: {Authorization: `Bearer ${accessToken}`},
+    });
+    expect((await reply.json()).items).toHaveLength(2);
+  });
+  await act(async () => goTo('Deposit', {asset: 'BTC'}));
+  expect(screen.queryByText(address)).toBeNull();
+  await screen.findByText(
+    (await second.api.get('/deposit-addresses/BTC')).address,
+  );
+  await act(async () => goTo('Inbox'));
+  await screen.findByText('No notifications yet');
+  expect(screen.queryByText(/77\.77/)).toBeNull();
 
   const stored = async () =>
     JSON.stringify(await AsyncStorage.getMany(await AsyncStorage.getAllKeys()));
@@ -121,7 +186,13 @@ test('nothing of one user is left for the next, even offline', async () => {
   await phone.goOffline();
   await reopenApp();
   await screen.findAllByText('€12.34');
-  for (const trace of [first.user.id, first.user.email, '4321.09']) {
+  for (const trace of [
+    first.user.id,
+    first.user.email,
+    '4321.09',
+    '77.77',
+    address,
+  ]) {
     expect(await stored()).not.toContain(trace);
   }
   expect(screen.queryByText(/4,321/)).toBeNull();

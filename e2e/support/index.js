@@ -1,8 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import {test as base, expect} from '@playwright/test';
 import {launchServer} from '../../testing/launchServer.js';
 
 export {expect};
+export * from './page.js';
 
 export const test = base.extend({
   /** A real server, shared by one worker's tests: see testing/launchServer.js. */
@@ -83,15 +83,4 @@ export async function bypassServiceWorker(page) {
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Network.enable');
   await devTools.send('Network.setBypassServiceWorker', {bypass: true});
-}
-
-export async function expectAccessible(page) {
-  const {violations} = await new AxeBuilder({page}).analyze();
-  expect(
-    violations.map(({id, help, nodes}) => ({
-      id,
-      help,
-      nodes: nodes.map(node => node.html),
-    })),
-  ).toEqual([]);
 }

@@ -56,7 +56,9 @@ export function FieldFrame({
 }
 
 /** A phone puts its keyboard away after the last field. A browser keeps the focus there. */
-const onEnter = enterKeyHint => ({
+const enterKey = (enterKeyHint, onSubmitEditing) => ({
+  enterKeyHint,
+  onSubmitEditing,
   submitBehavior: enterKeyHint === 'next' ? 'submit' : 'blurAndSubmit',
   blurOnSubmit: false,
 });
@@ -69,6 +71,8 @@ export function Field({
   secure,
   onFocus,
   onBlur,
+  onSubmitEditing,
+  enterKeyHint,
   style,
   ...props
 }) {
@@ -85,7 +89,7 @@ export function Field({
         aria-invalid={Boolean(error)}
         aria-describedby={message && messageId}
         accessibilityHint={message}
-        {...(!props.multiline && onEnter(props.enterKeyHint))}
+        {...(!props.multiline && enterKey(enterKeyHint, onSubmitEditing))}
         placeholderTextColor={colors.muted}
         secureTextEntry={secure && !isRevealed}
         {...(secure && {autoCapitalize: 'none', autoCorrect: false})}

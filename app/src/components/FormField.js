@@ -6,7 +6,7 @@ import {Field} from './Field';
 import {Text} from './Text';
 
 /** A Field in a form. `problem` gives a message for bad text, as core's rules do. */
-export function FormField({control, name, problem, rules, ...props}) {
+export function FormField({control, name, problem, rules, inputRef, ...props}) {
   const {
     field: {ref, value, onChange, onBlur},
     fieldState: {error},
@@ -20,7 +20,10 @@ export function FormField({control, name, problem, rules, ...props}) {
   });
   return (
     <Field
-      ref={ref}
+      ref={input => {
+        ref(input);
+        inputRef?.(input);
+      }}
       value={value ?? ''}
       onChangeText={onChange}
       onBlur={onBlur}

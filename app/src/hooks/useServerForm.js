@@ -14,6 +14,7 @@ export function useServerForm(defaultValues, send, {draft} = {}) {
   const store = useStore();
   const isOffline = useSelector(selectIsOffline);
   const isSending = useRef(false);
+  const inputs = useRef({});
   const form = useForm({
     defaultValues: selectDraft(store.getState(), draft) ?? defaultValues,
   });
@@ -55,8 +56,10 @@ export function useServerForm(defaultValues, send, {draft} = {}) {
   const field = (name, {next} = {}) => ({
     control,
     name,
+    inputRef: input => (inputs.current[name] = input),
     enterKeyHint: next ? 'next' : 'go',
-    onSubmitEditing: next ? () => form.setFocus(next) : submit,
+    // The form's setFocus waits a turn, so a quick typist's password would land in the e-mail.
+    onSubmitEditing: next ? () => inputs.current[next].focus() : submit,
   });
 
   return {

@@ -9,7 +9,7 @@ import {
 import {api} from './api';
 
 const withdrawalsApi = api
-  .enhanceEndpoints({addTagTypes: ['WithdrawalStatus']})
+  .enhanceEndpoints({addTagTypes: ['WithdrawalStatus', 'FiatDeposits']})
   .injectEndpoints({
     endpoints: build => ({
       withdrawalStatus: build.query({
@@ -19,6 +19,8 @@ const withdrawalsApi = api
       payoutWallets: build.query({
         query: () => '/payout-wallets',
         transformResponse: ({items}) => items,
+        // A paid deposit is what links a wallet.
+        providesTags: ['FiatDeposits'],
         keepUnusedDataFor: 0,
       }),
     }),

@@ -6,6 +6,11 @@ import {selectUser, userUpdated} from '../../store/session';
 import {goTo} from '../../utils/navigation';
 import {UnconfirmedEmail} from '../Account/UnconfirmedEmail';
 
+const CUT_SHORT = {
+  status: 400,
+  message: 'Part of it is missing. Open it from the e-mail again.',
+};
+
 function Failure({error, onRetry}) {
   if (error.status !== 400) return <ErrorState {...{error, onRetry}} />;
   return (
@@ -23,13 +28,13 @@ function Failure({error, onRetry}) {
 /** Needs a sign-in, which shows that the address and the account have one owner. */
 export default function ConfirmEmail({route}) {
   const dispatch = useDispatch();
-  const token = route.params?.token ?? '';
+  const token = route.params?.token;
   const {email, emailConfirmed} = useSelector(selectUser);
   const [confirmEmail, {data: confirmedUser, error}] =
     useConfirmEmailMutation();
 
   useEffect(() => {
-    if (!emailConfirmed) confirmEmail(token);
+    if (token && !emailConfirmed) confirmEmail(token);
   }, [confirmEmail, emailConfirmed, token]);
 
   useEffect(() => {
@@ -39,8 +44,11 @@ export default function ConfirmEmail({route}) {
   if (!emailConfirmed) {
     return (
       <Screen title="Confirm e-mail">
-        {error ? (
-          <Failure error={error} onRetry={() => confirmEmail(token)} />
+        {error || !token ? (
+          <Failure
+            error={error ?? CUT_SHORT}
+            onRetry={() => confirmEmail(token)}
+          />
         ) : (
           <Loading label="Confirming" />
         )}

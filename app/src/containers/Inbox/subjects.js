@@ -10,7 +10,10 @@ const SUBJECTS = {
   withdrawal: {icon: 'tray-arrow-up', open: inHistory('withdrawals')},
   alert: {icon: 'bell-ring-outline', open: pair => goTo('AssetDetail', {pair})},
   kyc: {icon: 'shield-account-outline', open: () => goTo('Verification')},
-  support: {icon: 'lifebuoy', open: () => goTo('Support', {tab: 'messages'})},
+  support: {
+    icon: 'lifebuoy',
+    open: ticket => goTo('Support', {tab: 'messages', ticket}),
+  },
 };
 
 export const iconOf = ({type}) => SUBJECTS[type].icon;

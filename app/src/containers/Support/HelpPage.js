@@ -1,8 +1,8 @@
-import {Linking} from 'react-native';
+import {Linking, StyleSheet, View} from 'react-native';
 import {ErrorState, Loading} from '../../components';
 import WebPage from '../../components/WebPage';
 import {useSupportContactQuery} from '../../store/support';
-import {useTheme} from '../../styles';
+import {radius, useTheme} from '../../styles';
 
 /** A web view cannot write mail, so the mail app gets that link. Some phones have none. */
 function shouldLoad(url) {
@@ -21,10 +21,16 @@ export function HelpPage() {
     return <ErrorState error={error} onRetry={refetch} />;
   if (!data || error) return <Loading />;
   return (
-    <WebPage
-      title="Help page"
-      url={`${data.helpPath}?scheme=${dark ? 'dark' : 'light'}`}
-      shouldLoad={shouldLoad}
-    />
+    <View style={styles.page}>
+      <WebPage
+        title="Help page"
+        url={`${data.helpPath}?scheme=${dark ? 'dark' : 'light'}`}
+        shouldLoad={shouldLoad}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  page: {flex: 1, overflow: 'hidden', borderRadius: radius.page},
+});

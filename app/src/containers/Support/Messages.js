@@ -13,10 +13,16 @@ import {
 import {Ticket} from './Ticket';
 import {TicketForm} from './TicketForm';
 
-export function Messages() {
+/** The ticket that a notification was about comes first. */
+export function Messages({wantedId}) {
   const {data: contact} = useSupportContactQuery();
+  const query = useTicketsInfiniteQuery();
+  const tickets = query.data?.pages.flatMap(({items}) => items) ?? [];
+  const wanted = tickets.find(({id}) => id === wantedId);
+  const others = tickets.filter(ticket => ticket !== wanted);
   return (
     <>
+      {wanted && <Ticket key={wanted.id} ticket={wanted} />}
       <Text variant="section" heading>
         New message
       </Text>
@@ -26,24 +32,25 @@ export function Messages() {
           <ValueRow copy label="Or e-mail" value={contact.email} />
         </Card>
       )}
-      <Tickets />
+      {(!wanted || others.length > 0) && (
+        <Tickets tickets={others} query={query} />
+      )}
     </>
   );
 }
 
-function Tickets() {
+function Tickets({tickets, query}) {
   const {data, error, refetch, hasNextPage, fetchNextPage, isFetchingNextPage} =
-    useTicketsInfiniteQuery();
-  const tickets = data?.pages.flatMap(({items}) => items);
+    query;
   return (
     <>
       <Text variant="section" heading>
         Your tickets
       </Text>
-      {tickets?.map(ticket => (
+      {tickets.map(ticket => (
         <Ticket key={ticket.id} ticket={ticket} />
       ))}
-      {tickets?.length === 0 && (
+      {data && tickets.length === 0 && (
         <Text color="muted">
           Messages that you send, and our answers, appear here.
         </Text>

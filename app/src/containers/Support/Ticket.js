@@ -70,8 +70,7 @@ function ReplyForm({id, onSent}) {
       <FormField
         autoFocus
         multiline
-        control={form.control}
-        name="body"
+        {...form.field('body')}
         label="Your reply"
         problem={messageProblem}
       />

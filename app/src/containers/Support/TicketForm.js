@@ -20,8 +20,7 @@ export function TicketForm() {
       />
       <FormField
         multiline
-        control={form.control}
-        name="body"
+        {...form.field('body')}
         label="Message"
         problem={messageProblem}
       />

@@ -32,7 +32,11 @@ export default function Support({navigation, route}) {
           />
         )
       }>
-      {showsMessages ? <Messages /> : <HelpPage />}
+      {showsMessages ? (
+        <Messages wantedId={route.params?.ticket} />
+      ) : (
+        <HelpPage />
+      )}
     </Screen>
   );
 }

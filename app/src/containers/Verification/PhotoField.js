@@ -77,7 +77,7 @@ export function PhotoField({control, name, onPicked}) {
           <View style={styles.words}>
             <Text weight="semibold">{title}</Text>
             <Text variant="small" color="muted">
-              {advice}
+              {photo ? 'Added' : advice}
             </Text>
           </View>
           {photo && (

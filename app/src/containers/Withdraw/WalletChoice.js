@@ -1,6 +1,7 @@
 import {METHOD_NAMES} from '@exchange/core/pricing';
 import {NO_PAYOUT_WALLET} from '@exchange/core/withdrawals';
 import {
+  Button,
   Card,
   ErrorState,
   Loading,
@@ -21,11 +22,14 @@ export function WalletChoice({form: {asset, wallets, wallet, chooseMethod}}) {
   }
   if (!wallet) {
     return (
-      <Notice
-        title="No e-wallet yet"
-        action={{label: 'Deposit', onPress: () => goTo('Deposit', {asset})}}>
-        {NO_PAYOUT_WALLET.message}
-      </Notice>
+      <>
+        <Notice title="No e-wallet yet">{NO_PAYOUT_WALLET.message}</Notice>
+        <Button
+          kind="tinted"
+          label="Deposit from an e-wallet"
+          onPress={() => goTo('Deposit', {asset})}
+        />
+      </>
     );
   }
   return (
