@@ -1,6 +1,7 @@
 // The server restarts when its source changes; the web app updates in place.
 import {spawn} from 'node:child_process';
 import path from 'node:path';
+import {createInterface} from 'node:readline';
 import {ROOT} from './support/run.js';
 import {ensureWebApp, VITE_CONFIG} from './support/webApp.js';
 
@@ -14,19 +15,21 @@ const web = await createServer({
   server: {host: '127.0.0.1', proxy: {'^/(?!app/)': {target, ws: true}}},
 });
 await web.listen();
+const {origin} = new URL(web.resolvedUrls.local[0]);
 
 const server = spawn(
   process.execPath,
   ['--watch', '--watch-preserve-output', 'server/src/cli.js'],
   {
     cwd: ROOT,
-    stdio: 'inherit',
+    stdio: ['inherit', 'pipe', 'inherit'],
     // Links in e-mails and returns from a payment lead back to the page that reloads.
-    env: {
-      ...process.env,
-      PUBLIC_URL: new URL(web.resolvedUrls.local[0]).origin,
-    },
+    env: {...process.env, PUBLIC_URL: origin},
   },
+);
+// The server announces its own address, where the page would not update.
+createInterface({input: server.stdout}).on('line', line =>
+  console.log(line.replace(target, origin)),
 );
 process.once('exit', () => server.kill());
 server.once('exit', () => web.close());
