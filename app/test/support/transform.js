@@ -1,8 +1,12 @@
 // Compiling is most of a first run. Jest would do it once for each platform, with the same result.
-const {createHash} = require('node:crypto');
-const fs = require('node:fs');
+const {readFileSync} = require('node:fs');
 const path = require('node:path');
 const {createTransformer} = require('babel-jest');
+const {
+  hashOf,
+  readEntry,
+  writeEntry,
+} = require('../../../testing/diskCache.cjs');
 
 const configFile = require.resolve('../../babel.config.js');
 
@@ -13,12 +17,9 @@ const babel = createTransformer({
   overrides: [{test: /node_modules/, sourceMaps: false, comments: false}],
 });
 
-const hashOf = (...texts) =>
-  createHash('sha1').update(texts.join('\0')).digest('hex');
-
 const toolchain = hashOf(
-  fs.readFileSync(__filename),
-  fs.readFileSync(configFile),
+  readFileSync(__filename),
+  readFileSync(configFile),
   require('@react-native/babel-preset/package.json').version,
   require('react-native-worklets/package.json').version,
 );
@@ -29,15 +30,9 @@ const getCacheKey = (source, file, {instrument}) =>
 function compileOnce(source, file, options) {
   const folder = path.join(options.config.cacheDirectory, 'both-platforms');
   const entry = path.join(folder, getCacheKey(source, file, options));
-  if (fs.existsSync(entry)) return JSON.parse(fs.readFileSync(entry, 'utf8'));
-
-  const result = babel.process(source, file, options);
-  // Written aside first, so that another worker never reads half of it.
-  const draft = `${entry}.${process.pid}`;
-  fs.mkdirSync(folder, {recursive: true});
-  fs.writeFileSync(draft, JSON.stringify(result));
-  fs.renameSync(draft, entry);
-  return result;
+  return (
+    readEntry(entry) ?? writeEntry(entry, babel.process(source, file, options))
+  );
 }
 
 module.exports = {getCacheKey, process: compileOnce};
