@@ -61,8 +61,9 @@ export function Chips({options, value, onChange, label}) {
 }
 
 const useStyles = makeStyles(({colors}) => ({
-  scroller: {flexGrow: 0},
-  row: {flexDirection: 'row', gap: space.s},
+  // It scrolls under the page's margins, rather than being cut off at them.
+  scroller: {flexGrow: 0, marginHorizontal: -space.l},
+  row: {flexDirection: 'row', gap: space.s, paddingHorizontal: space.l},
   target: {
     minHeight: size.target,
     justifyContent: 'center',

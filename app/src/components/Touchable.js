@@ -1,6 +1,6 @@
 import {Pressable} from 'react-native';
 
-const HOVERED = {opacity: 0.93};
+const HOVERED = {opacity: 0.97};
 const PRESSED = {opacity: 0.6};
 
 /** Anything that can be tapped: it has a role and a label, and shows the press. */

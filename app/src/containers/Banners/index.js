@@ -30,7 +30,7 @@ export default function Banners() {
   const isHeld = useSelector(selectIsTradeOpen) && !isWide;
   const banners = useSelector(selectBanners);
   const [newest, ...earlier] = isHeld ? [] : banners;
-  const bottom = insets.bottom + FOOTER_HEIGHT + (isWide ? space.xl : 0);
+  const bottom = insets.bottom + FOOTER_HEIGHT;
   useAnnouncement(newest?.title);
 
   useEffect(() => {
@@ -49,7 +49,9 @@ export default function Banners() {
 
   const more = earlier.length > 0 ? ` · ${earlier.length} more` : '';
   return (
-    <View role="status" style={[styles.stage, {bottom}]}>
+    <View
+      role="status"
+      style={[styles.stage, {bottom}, isWide && styles.besideTrade]}>
       {newest && (
         <View style={styles.banner}>
           <ListRow
@@ -88,6 +90,11 @@ const useStyles = makeStyles(({colors}) => ({
     right: space.s,
     pointerEvents: 'box-none',
   },
+  besideTrade: {
+    left: size.rail,
+    right: size.sideColumn + space.xl,
+    marginBottom: space.xl,
+  },
   banner: {
     width: '100%',
     maxWidth: size.dialog,
@@ -97,7 +104,7 @@ const useStyles = makeStyles(({colors}) => ({
     paddingLeft: space.m,
     paddingRight: space.xs,
     borderWidth: 1,
-    borderColor: colors.hairline,
+    borderColor: colors.outline,
     borderRadius: radius.card,
     backgroundColor: colors.card,
     boxShadow: `0 6px 20px -6px ${colors.scrim}`,

@@ -2,7 +2,15 @@ import {assetOf, isFiat, pairOf} from '@exchange/core/assets';
 import {formatAmount} from '@exchange/core/format';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {Empty, Screen, Section, ValueRow} from '../../components';
+import {
+  AssetCard,
+  Empty,
+  Figure,
+  Screen,
+  Section,
+  Text,
+  ValueRow,
+} from '../../components';
 import {BalancesNotLoaded} from '../../components/BalancesNotLoaded';
 import {HoldingSummary} from '../../components/HoldingCard';
 import {LockedFunds} from '../../components/LockedFunds';
@@ -31,6 +39,7 @@ export default function Holding({route}) {
       </Screen>
     );
   }
+  const Figures = isFiat(asset) ? CashFigures : CoinFigures;
   return (
     <Screen
       title={assetOf(asset).name}
@@ -46,29 +55,44 @@ export default function Holding({route}) {
 
 const showPair = pair => goTo('AssetDetail', {pair});
 
-function Figures({asset}) {
-  const mask = useMask();
-  const currency = useSelector(selectDisplayCurrency);
+function useAvailable(asset) {
   const balance = useSelector(state => selectBalance(state, asset));
-  const isCoin = !isFiat(asset);
+  return useMask()(formatAmount(balance?.available ?? 0, asset));
+}
+
+function CashFigures({asset}) {
+  const available = useAvailable(asset);
+  return (
+    <>
+      <AssetCard asset={asset}>
+        <Text variant="label" color="white">
+          Available
+        </Text>
+        <Figure variant="total" color="white" text={available} />
+      </AssetCard>
+      <LockedFunds asset={asset} />
+    </>
+  );
+}
+
+function CoinFigures({asset}) {
+  const currency = useSelector(selectDisplayCurrency);
+  const wasEverHeld = useSelector(state =>
+    Boolean(selectBalance(state, asset)),
+  );
+  const available = useAvailable(asset);
   return (
     <>
       <HoldingSummary asset={asset} isLink={false} />
       <LockedFunds asset={asset} />
       <Section>
         <View>
-          {isCoin && (
-            <MarketRow pair={pairOf(asset, currency)} onPress={showPair} />
-          )}
-          <ValueRow
-            label="Available"
-            strong={!isCoin}
-            value={mask(formatAmount(balance?.available ?? 0, asset))}
-          />
+          <MarketRow pair={pairOf(asset, currency)} onPress={showPair} />
+          <ValueRow label="Available" value={available} />
           {assetOf(asset).tradable && <WithdrawRow asset={asset} />}
         </View>
       </Section>
-      {isCoin && balance && <Performance asset={asset} />}
+      {wasEverHeld && <Performance asset={asset} />}
     </>
   );
 }

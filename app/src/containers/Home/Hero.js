@@ -143,7 +143,8 @@ const Actions = memo(function Actions({canSell, style}) {
 });
 
 const styles = StyleSheet.create({
-  figures: {flexGrow: 1, flexShrink: 1, flexBasis: 280},
+  // The buttons stretch only once they have wrapped to a line of their own.
+  figures: {flexGrow: 1000, flexShrink: 1, flexBasis: 280},
   gap: {height: space.xs},
-  wideActions: {minWidth: 340, maxWidth: '100%'},
+  wideActions: {flexGrow: 1, minWidth: 340, maxWidth: '100%'},
 });

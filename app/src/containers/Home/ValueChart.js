@@ -5,6 +5,7 @@ import {ActivityIndicator, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Button, Row, Text, Touchable} from '../../components';
 import {LineChart} from '../../components/LineChart';
+import {describeTime} from '../../components/LineChart/geometry';
 import {useVisibleSelector} from '../../hooks/useVisibleSelector';
 import {selectIsOffline} from '../../store/connection';
 import {selectIsLive} from '../../store/market';
@@ -33,7 +34,8 @@ function sinceFunded(points) {
 export function ValueChart({valuation, range, onRange, onSelect}) {
   const {currency, total, show} = valuation;
   const styles = useStyles();
-  const height = useIsWide() ? 120 : 60;
+  const isWide = useIsWide();
+  const height = isWide ? 120 : 60;
   const isLive = useVisibleSelector(selectIsLive);
   const isOffline = useSelector(selectIsOffline);
   const query = useValueHistoryQuery(
@@ -52,6 +54,8 @@ export function ValueChart({valuation, range, onRange, onSelect}) {
     ]);
   }, [history, currency, total]);
 
+  const hasEnds = isWide && points?.length > 1;
+
   return (
     <View>
       {points?.length > 0 ? (
@@ -68,10 +72,24 @@ export function ValueChart({valuation, range, onRange, onSelect}) {
           <NoLine query={query} isOffline={isOffline} />
         </View>
       )}
-      <Ranges range={range} onRange={onRange} />
+      <Row justify="center">
+        {hasEnds && <End>{describeTime(range, points[0].time)}</End>}
+        <Ranges range={range} onRange={onRange} />
+        {hasEnds && <End align="right">{isOffline ? '' : 'Now'}</End>}
+      </Row>
     </View>
   );
 }
+
+const End = props => (
+  <Text
+    variant="small"
+    color="onBarMuted"
+    modest
+    style={{flex: 1}}
+    {...props}
+  />
+);
 
 const Ranges = memo(function Ranges({range, onRange}) {
   const styles = useStyles();

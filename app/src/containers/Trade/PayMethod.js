@@ -10,7 +10,7 @@ export const cashName = currency => `${CASH_NAMES[currency]} balance`;
 
 /** How a purchase is paid, to follow "Pay" or "Paid". */
 export function methodPhrase(method, currency) {
-  if (method === 'balance') return `from your ${cashName(currency)}`;
+  if (method === 'balance') return `from ${cashName(currency)}`;
   return method === 'card' ? 'by card' : `with ${METHOD_NAMES[method]}`;
 }
 

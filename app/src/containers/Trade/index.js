@@ -16,7 +16,7 @@ import {Quote} from './Quote';
 import {Result} from './Result';
 import {Steps} from './Steps';
 
-const ROOM_FOR_STEPS = 620;
+const ROOM_FOR_STEPS = 660;
 const VIEWS = {amount: Amount, quote: Quote, result: Result};
 
 /** The docked quote has no room for the payment card, so its title names the method. */

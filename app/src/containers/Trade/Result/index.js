@@ -48,9 +48,7 @@ function stamp({id, filledAt, createdAt}) {
 function totalLabel({status, side, payMethod}, currency) {
   if (status !== 'filled') return 'Order total';
   if (side === 'sell') return `Added to your ${cashName(currency)}`;
-  return payMethod === 'balance'
-    ? 'Paid from balance'
-    : `Paid ${methodPhrase(payMethod, currency)}`;
+  return `Paid ${methodPhrase(payMethod, currency)}`;
 }
 
 export function Result({trade: {order, orderId, isPaying, error}, docked}) {

@@ -1,0 +1,95 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
+import {openSignedIn, reopenApp, server} from '../support';
+import {
+  balanceOf,
+  confirmBoth,
+  holdPrices,
+  ordersOf,
+  pasteAmount,
+  ready,
+  tap,
+} from '../support/trading';
+import {connectionLost, createGate, mendWire, tapWire} from '../support/wire';
+import {outcome, sees, start} from './steps';
+
+export function orderCases() {
+  test('has its result read out, but not the ticks before it', async () => {
+    await start('Buy', {EUR: '100.00'});
+    await pasteAmount('50');
+    await sees(/^About /);
+    AccessibilityInfo.announceForAccessibility.mockClear();
+    await holdPrices({'BTC-EUR': '60600'});
+    await sees(/^1 BTC = €60,600.00/);
+    await confirmBoth();
+    await outcome('Order filled');
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+        ['Order filled'],
+      ]),
+    );
+  });
+
+  test('is placed once however fast Confirm is tapped', async () => {
+    const account = await start('Sell', {ETH: '1'}, '0.1');
+    await tap('Confirm amount');
+    const confirm = await ready(/^Confirm sell/);
+    fireEvent.press(confirm);
+    fireEvent.press(confirm);
+    await outcome('Order filled');
+    expect(await ordersOf(account)).toHaveLength(1);
+    expect(await balanceOf(account, 'ETH')).toBe('0.9');
+  });
+
+  test.each([
+    ['with Retry', () => tap('Retry')],
+    ['after a restart', reopenApp],
+  ])('whose reply is lost is found %s', async (how, recover) => {
+    const account = await start('Buy', {EUR: '100.00'}, '50');
+    const gate = createGate();
+    tapWire((path, pass) =>
+      path === '/orders' ? pass().then(gate.wait).then(connectionLost) : pass(),
+    );
+    await confirmBoth();
+    // The frames come first, or they would tell the app what the reply did not.
+    await screen.findByLabelText('Notifications, 1 unread', {
+      includeHiddenElements: true,
+    });
+    gate.open();
+    await outcome('Checking your order');
+    mendWire();
+    await recover();
+    await outcome('Order filled');
+    expect(await balanceOf(account, 'EUR')).toBe('50.00');
+  });
+
+  test('awaiting payment can be resumed, and cancelled', async () => {
+    const account = await start('Buy', {}, '50');
+    await confirmBoth();
+    const leavePayment = async () =>
+      fireEvent(
+        await screen.findByLabelText('Payment page'),
+        'shouldStartLoadWithRequest',
+        {
+          url: `${server.url}/app/payment/orders/any`,
+        },
+      );
+    await leavePayment();
+    await outcome('Awaiting payment');
+    await tap('Continue payment');
+    await leavePayment();
+    await tap('Cancel order');
+    await outcome('Order cancelled');
+    expect(await ordersOf(account)).toMatchObject([{status: 'cancelled'}]);
+  });
+
+  test('cannot be started from a frozen account, which is told why', async () => {
+    const account = await server.createUser({balances: {EUR: '100.00'}});
+    await server.ops.post(`/ops/users/${account.user.id}/freeze`, {
+      frozen: true,
+    });
+    await openSignedIn({...account, user: await account.api.get('/me')});
+    await tap('Buy');
+    await sees(/Your account is frozen/);
+  });
+}
