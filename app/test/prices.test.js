@@ -145,6 +145,8 @@ test('Acceptance 10: Offline', async () => {
   for (const name of ['Buy', 'Sell', 'Deposit']) {
     expect(screen.getByRole('button', {name})).toBeDisabled();
   }
+  await tap('Account', 'tab');
+  expect(await screen.findByRole('button', {name: /^Withdraw/})).toBeDisabled();
   await tap('Markets', 'tab');
   await screen.findByText('€60,000.00');
   expect(screen.queryByText('Live')).toBeNull();

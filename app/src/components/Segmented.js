@@ -48,6 +48,7 @@ export function HeaderTabs({options, value, onChange, label}) {
             onPress={() => onChange(option.value)}
             style={styles.tab}>
             <Text
+              modest
               weight={isChosen ? 'bold' : 'semibold'}
               color={isChosen ? 'onBar' : 'onBarMuted'}>
               {option.label}

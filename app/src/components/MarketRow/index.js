@@ -6,12 +6,23 @@ import {useFavourite} from '../../hooks/useFavourite';
 import {useVisibleSelector} from '../../hooks/useVisibleSelector';
 import {useSparklinesQuery} from '../../store/charts';
 import {selectIsStale, selectTicker} from '../../store/market';
-import {makeStyles, size, space, useTextScale, useTheme} from '../../styles';
+import {
+  makeStyles,
+  makeVariants,
+  size,
+  space,
+  useIsWide,
+  useTextScale,
+  useTheme,
+} from '../../styles';
 import {Sparkline} from '../Sparkline';
 import {FlashingPrice} from './FlashingPrice';
 
 const SPARKLINES_EVERY_MS = 10 * 60_000;
 const NARROWEST_WITH_SPARKLINE = 360;
+
+// The figures move below the names rather than squeeze them further.
+const namesWidth = makeVariants(scale => ({flexBasis: 68 * scale}));
 
 /**
  * A pair with its live price. Only the figures listen to ticks. Without
@@ -23,22 +34,22 @@ export const MarketRow = memo(function MarketRow({pair, onPress, starred}) {
   const {name, tradable} = assetOf(asset);
   const content = (
     <>
-      <View aria-hidden>
-        <AssetIcon asset={asset} />
-      </View>
-      <View style={styles.names}>
-        <Text weight="semibold">
-          {asset}
-          <Text variant="small" color="muted">{` / ${currency}`}</Text>
-        </Text>
-        <View style={styles.secondLine}>
-          <Text variant="small" color="muted" numberOfLines={1}>
-            {name}
+      <AssetIcon asset={asset} />
+      <View style={styles.middle}>
+        <View style={[styles.names, namesWidth(useTextScale())]}>
+          <Text weight="semibold">
+            {asset}
+            <Text variant="small" color="muted">{` / ${currency}`}</Text>
           </Text>
-          {!tradable && <Tag label="Hold only" />}
+          <View style={styles.secondLine}>
+            <Text variant="small" color="muted" numberOfLines={1}>
+              {name}
+            </Text>
+            {!tradable && <Tag label="Hold only" />}
+          </View>
         </View>
+        <Figures key={pair} pair={pair} currency={currency} />
       </View>
-      <Figures key={pair} pair={pair} currency={currency} />
     </>
   );
   return (
@@ -64,7 +75,9 @@ function Figures({pair, currency}) {
     state => selectTicker(state, pair)?.change24hPct,
   );
   const isStale = useVisibleSelector(state => selectIsStale(state, pair));
-  const room = useWindowDimensions().width / useTextScale();
+  const {width} = useWindowDimensions();
+  // The narrowest list of a wide window is the one in its side column.
+  const room = (useIsWide() ? size.sideColumn : width) / useTextScale();
   if (last === undefined) {
     return (
       <Text variant="small" color="muted">
@@ -121,13 +134,22 @@ const useStyles = makeStyles(() => ({
     minHeight: size.row + space.xxs,
     paddingVertical: space.s,
   },
-  names: {flex: 1, marginLeft: space.xxs},
+  middle: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.s,
+    marginLeft: space.xxs,
+  },
+  names: {flexGrow: 1, flexShrink: 1},
   secondLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: space.s,
   },
-  figures: {alignItems: 'flex-end', minWidth: 82},
+  figures: {alignItems: 'flex-end', minWidth: 82, maxWidth: '100%'},
   star: {marginRight: -space.m},
 }));

@@ -2,7 +2,14 @@ import {FlashList} from '@shopify/flash-list';
 import {useCallback, useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {Divider, ErrorState, Loading, Notice, Text} from '../../components';
+import {
+  Divider,
+  Empty,
+  ErrorState,
+  Loading,
+  Notice,
+  Text,
+} from '../../components';
 import {selectIsOffline} from '../../store/connection';
 import {useHistoryInfiniteQuery} from '../../store/history';
 import {space} from '../../styles';
@@ -47,6 +54,15 @@ export function HistoryList({kind, asset, onShowAll}) {
     [kind],
   );
 
+  if (!currentData && isOffline) {
+    return (
+      <Empty
+        icon="cloud-off-outline"
+        title="History needs a connection"
+        detail={`Your ${kind} appear here when you are back online.`}
+      />
+    );
+  }
   if (!currentData) {
     return error ? <ErrorState error={error} onRetry={refetch} /> : <Loading />;
   }

@@ -3,46 +3,68 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   AssetIcon,
-  ListRow,
   StatusLabel,
   Text,
+  Touchable,
   statusName,
 } from '../../components';
+import {size, space} from '../../styles';
 import {goTo} from '../../utils/navigation';
 import {useSummary} from './useSummary';
 
-/** Under a day's heading the time is enough; elsewhere the row names its day. */
+/**
+ * Under a day's heading the time is enough; elsewhere the row names its day. Each
+ * line shares out its own width, so a long status takes no room from the amount.
+ */
 export const HistoryRow = memo(function HistoryRow({kind, item, isUnderDay}) {
   const {title, figure, asset, notes, isSettled} = useSummary(kind, item);
-  const when = format(
-    new Date(item.createdAt),
-    isUnderDay ? 'HH:mm' : 'd MMM, HH:mm',
-  );
+  const when = format(item.createdAt, isUnderDay ? 'HH:mm' : 'd MMM, HH:mm');
   const detail = [when, ...notes].join(' · ');
   return (
-    <ListRow
-      left={<AssetIcon asset={asset} />}
-      title={title}
-      detail={detail}
-      right={
-        <View style={styles.outcome}>
+    <Touchable
+      label={[title, figure, statusName(item.status), detail].join(', ')}
+      onPress={() => goTo('HistoryDetail', {kind, id: item.id})}
+      style={styles.row}>
+      <AssetIcon asset={asset} />
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <Text weight="semibold" style={styles.start}>
+            {title}
+          </Text>
           <Text
             weight="semibold"
             align="right"
             color={isSettled ? 'text' : 'muted'}
-            style={styles.figure}>
+            style={styles.end}>
             {figure}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <Text variant="small" color="muted" style={styles.start}>
+            {detail}
           </Text>
           <StatusLabel status={item.status} />
         </View>
-      }
-      label={[title, figure, statusName(item.status), detail].join(', ')}
-      onPress={() => goTo('HistoryDetail', {kind, id: item.id})}
-    />
+      </View>
+    </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
-  outcome: {alignItems: 'flex-end'},
-  figure: {maxWidth: '100%'},
+  row: {
+    minHeight: size.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingVertical: space.s,
+  },
+  lines: {flex: 1},
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: space.xs,
+  },
+  start: {flexGrow: 1, maxWidth: '100%'},
+  end: {maxWidth: '100%'},
 });

@@ -5,6 +5,7 @@ import {useState} from 'react';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {Button, Section} from '../../components';
 import {HoldingCard} from '../../components/HoldingCard';
+import {useIsFirstFrame} from '../../hooks/useIsFirstFrame';
 import {useValuation} from '../../hooks/useValuation';
 import {totalOf} from '../../store/portfolio';
 import {space, useTextScale} from '../../styles';
@@ -13,6 +14,7 @@ import {goTo} from '../../utils/navigation';
 import {Allocation} from './Allocation';
 
 const NARROWEST_CARD = 168;
+const ROWS_IN_VIEW = 4;
 const ROOM_FOR_TWO = 280;
 const ROOM_FOR_AN_ICON = 166;
 
@@ -29,6 +31,9 @@ export function Holdings() {
   const room = width / useTextScale();
   const columns = columnsFor(room);
   const cell = {width: `${100 / columns}%`};
+  const shown = useIsFirstFrame()
+    ? coins.slice(0, columns * ROWS_IN_VIEW)
+    : coins;
   const isPriced = ({valueEur}) => valueEur !== null;
   const isSmall = coin =>
     isPriced(coin) && Decimal(coin.valueEur).lt(MIN_ORDER_TOTAL);
@@ -44,7 +49,7 @@ export function Holdings() {
           // A hidden screen measures zero on the web.
           if (layout.width > 0) setWidth(layout.width);
         }}>
-        {coins.map(coin => (
+        {shown.map(coin => (
           <View key={coin.asset} style={[styles.cell, cell]}>
             <HoldingCard
               asset={coin.asset}

@@ -5,6 +5,7 @@ import {useSelector} from 'react-redux';
 import {Row} from '../../components';
 import {LockedFunds} from '../../components/LockedFunds';
 import {Performance} from '../../components/Performance';
+import {useIsFirstFrame} from '../../hooks/useIsFirstFrame';
 import {selectBalances} from '../../store/portfolio';
 import {space, useIsWide} from '../../styles';
 import {Cash} from './Cash';
@@ -14,6 +15,7 @@ import {PendingOrders, RecentOrders} from './Orders';
 
 export function Overview() {
   const isWide = useIsWide();
+  const isFirstFrame = useIsFirstFrame();
   const balances = Object.values(useSelector(selectBalances));
   const held = balances.filter(balance => amountHeld(balance).gt(0));
   const isCoin = ({asset}) => !isFiat(asset);
@@ -32,7 +34,7 @@ export function Overview() {
         </Row>
       )}
       {held.length > 0 && !isWide && <Cash />}
-      {hasTraded && <Performance />}
+      {hasTraded && !isFirstFrame && <Performance />}
       {!held.some(isCoin) && !isWide && <PopularMarkets />}
     </>
   );

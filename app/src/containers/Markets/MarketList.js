@@ -36,7 +36,8 @@ const renderRow = ({item}) => (
   <MarketRow pair={item} onPress={openAsset} starred />
 );
 
-export function MarketList(choice) {
+/** The `header` scrolls away with the rows, which matters when text is large. */
+export function MarketList({header, ...choice}) {
   const pairs = usePairs(choice);
   const search = choice.search.trim();
   return (
@@ -45,6 +46,7 @@ export function MarketList(choice) {
       keyExtractor={String}
       renderItem={renderRow}
       ItemSeparatorComponent={Divider}
+      ListHeaderComponent={header}
       ListEmptyComponent={
         <Empty
           {...(search ? nothingFound(search) : NOTHING_HERE[choice.filter])}

@@ -16,7 +16,7 @@ import {
 import {FavouritesError} from '../../components/FavouritesError';
 import {LiveMarker} from '../../components/LiveMarker';
 import {selectDisplayCurrency} from '../../store/session';
-import {size, space} from '../../styles';
+import {MODEST_TEXT_SCALE, size, space, useTextScale} from '../../styles';
 import {MarketList} from './MarketList';
 import {FILTERS, SORT_OPTIONS, sortFor} from './listPairs';
 
@@ -28,6 +28,7 @@ export default function Markets() {
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState('all');
   const [sort, setSort] = useState(sortFor(filter));
+  const isTextLarge = useTextScale() > MODEST_TEXT_SCALE;
   const currency = chosenCurrency ?? displayCurrency;
 
   function chooseFilter(next) {
@@ -45,7 +46,7 @@ export default function Markets() {
         <SearchField
           value={search}
           onChangeText={setSearch}
-          placeholder="Search by name or symbol"
+          placeholder={isTextLarge ? 'Search' : 'Search by name or symbol'}
           onBar
         />
       }>
@@ -57,24 +58,26 @@ export default function Markets() {
           onChange={chooseFilter}
         />
         <FavouritesError />
-        <Row justify="space-between" wrap>
-          <Row gap={space.s} wrap>
-            <SortButton value={sort} onChange={setSort} />
-            <LiveMarker />
-          </Row>
-          <Segmented
-            label="Prices in"
-            options={CURRENCY_OPTIONS}
-            value={currency}
-            onChange={setCurrency}
-          />
-        </Row>
       </View>
       <MarketList
         currency={currency}
         filter={filter}
         sort={sort}
         search={search}
+        header={
+          <Row justify="space-between" wrap>
+            <Row gap={space.s} wrap>
+              <SortButton value={sort} onChange={setSort} />
+              <LiveMarker />
+            </Row>
+            <Segmented
+              label="Prices in"
+              options={CURRENCY_OPTIONS}
+              value={currency}
+              onChange={setCurrency}
+            />
+          </Row>
+        }
       />
     </Screen>
   );
