@@ -2,13 +2,10 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {BackHandler, Platform} from 'react-native';
 import {goTo} from '../src/utils/navigation';
 import {openApp, openSignedIn, phone, reopenApp, server} from './support';
-import {tap} from './support/trading';
+import {fill, tap} from './support/screen';
 
 const MINUTE_MS = 60_000;
 const PASSWORD = 'a long enough password';
-
-const fill = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 // Testing Library's role query knows only the iOS switch; Android's keeps its state in `on`.
 async function switchOn(label) {

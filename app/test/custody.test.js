@@ -1,18 +1,13 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {goTo} from '../src/utils/navigation';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {openSignedIn, phone, reopenApp, server} from './support';
-import {balanceOf, tap} from './support/trading';
+import {fill, tap, visit} from './support/screen';
+import {balanceOf} from './support/trading';
 import {connectionLost, mendWire, tapWire} from './support/wire';
 
 const BITCOIN = 'bc1qw508d6qejxtdg4y5r3zarvary0c5xw7kv8f3t4';
 const RIPPLE = 'rHb9CJAWyB4rj91VRWn96DkukG4bwdtyTh';
 
-const visit = (...place) => act(async () => goTo(...place));
 const field = label => screen.findByLabelText(label);
-const enter = async (label, text) => {
-  const input = await field(label);
-  await act(async () => fireEvent.changeText(input, text));
-};
 const withdrawalsOf = async ({api}) => (await api.get('/withdrawals')).items;
 
 async function openWithdraw(asset, held) {
@@ -23,13 +18,13 @@ async function openWithdraw(asset, held) {
 }
 
 async function reviewBitcoin(amount = '0.01') {
-  await enter('Address', BITCOIN);
-  await enter('Amount', amount);
+  await fill('Address', BITCOIN);
+  await fill('Amount', amount);
   await tap('Review withdrawal');
 }
 
 async function confirmWith(password) {
-  await enter('Password', password);
+  await fill('Password', password);
   await tap(/^Withdraw [\d.]+ BTC/);
 }
 
@@ -37,10 +32,10 @@ describe('withdrawing', () => {
   test('Acceptance 8: Memo required', async () => {
     const account = await openWithdraw('XRP', '100');
     const calls = tapWire();
-    await enter('Address', RIPPLE);
-    await enter('Amount', '50');
+    await fill('Address', RIPPLE);
+    await fill('Amount', '50');
     for (const memo of ['', '   ']) {
-      await enter('Memo / tag', memo);
+      await fill('Memo / tag', memo);
       await tap('Review withdrawal');
       await screen.findByText('A memo is required to send XRP');
     }
@@ -57,10 +52,10 @@ describe('withdrawing', () => {
     // The link's amount is what the recipient must get, so the fee goes on top.
     await screen.findByDisplayValue('0.0102');
 
-    await enter('Address', BITCOIN.replace('508', '5 08'));
+    await fill('Address', BITCOIN.replace('508', '5 08'));
     await tap('Review withdrawal');
     await screen.findByText('An address has no spaces in it');
-    await enter('Address', ` ${BITCOIN}\n`);
+    await fill('Address', ` ${BITCOIN}\n`);
     expect(await field('Address')).toHaveDisplayValue(BITCOIN);
   });
 
@@ -73,7 +68,7 @@ describe('withdrawing', () => {
       ['1,234.56', '1,233.56 ADA'],
       ['1 234,56', '1,233.56 ADA'],
     ]) {
-      await enter('Amount', typed);
+      await fill('Amount', typed);
       expect(screen.getByText(net)).toBeOnTheScreen();
     }
     await tap('Max');
@@ -112,13 +107,13 @@ describe('withdrawing', () => {
     });
     await screen.findByText('Neteller wallet');
     await screen.findByText('€120.00');
-    await enter('Amount', '120,01');
+    await fill('Amount', '120,01');
     await tap('Review withdrawal');
     await screen.findByText('Insufficient balance');
 
-    await enter('Amount', '€ 45,50');
+    await fill('Amount', '€ 45,50');
     await tap('Review withdrawal');
-    await enter('Password', account.password);
+    await fill('Password', account.password);
     await tap('Withdraw €45.50');
     await screen.findByText('Withdrawal processing');
     expect(await withdrawalsOf(account)).toMatchObject([
@@ -213,8 +208,8 @@ test('support shows the help page, takes a ticket and shows its answer live', as
   await tap('Send us a message');
   await tap('Send message');
   await screen.findByText('Enter a subject');
-  await enter('Subject', 'Where is my XRP?');
-  await enter('Message', 'I left out the tag.');
+  await fill('Subject', 'Where is my XRP?');
+  await fill('Message', 'I left out the tag.');
   await tap('Back');
   await visit('Support', {tab: 'messages'});
   expect(await field('Message')).toHaveDisplayValue('I left out the tag.');

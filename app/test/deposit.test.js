@@ -1,7 +1,8 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {navigationRef} from '../src/utils/navigation';
 import {openSignedIn, phone, reopenApp, server} from './support';
-import {balanceOf, ready, tap} from './support/trading';
+import {ready, tap} from './support/screen';
+import {balanceOf} from './support/trading';
 import {connectionLost, mendWire, tapWire} from './support/wire';
 
 const depositsOf = async account => (await account.api.get('/deposits')).items;

@@ -1,10 +1,6 @@
-import {act, screen, userEvent} from '@testing-library/react-native';
-import {goTo} from '../src/utils/navigation';
+import {screen} from '@testing-library/react-native';
 import {openSignedIn, phone, server} from './support';
-
-const press = async name =>
-  userEvent.press(await screen.findByRole('button', {name}));
-const open = route => act(async () => goTo(route));
+import {tap, visit} from './support/screen';
 
 beforeEach(() =>
   server.api.post('/sandbox/market', {
@@ -23,13 +19,13 @@ test('an order can be found, its reference copied and its statement shared', asy
   const order = await account.api.post('/orders', {quoteToken: token});
   await openSignedIn(account);
 
-  await open('History');
-  await press(/^Buy 0.01 BTC, −€603.00, Filled/);
-  await press('Copy reference');
+  await visit('History');
+  await tap(/^Buy 0.01 BTC, −€603.00, Filled/);
+  await tap('Copy reference');
   expect(phone.clipboard).toBe(order.id);
 
-  await open('Statement');
-  await press('Export CSV');
+  await visit('Statement');
+  await tap('Export CSV');
   await screen.findByText('Exported statement-all-time.csv');
   expect(phone.sharedFiles[0].text).toContain(order.id);
 });
@@ -41,10 +37,10 @@ test('a conversion whose reply is lost is paid once', async () => {
     fault: 'lose_reply',
     times: 1,
   });
-  await open('SmallBalances');
-  await press('Convert to €5.97');
+  await visit('SmallBalances');
+  await tap('Convert to €5.97');
   await screen.findByText('This conversion got no answer');
-  await press('Retry');
+  await tap('Retry');
   await screen.findByText('Converted to EUR');
   expect(await account.api.get('/portfolio')).toMatchObject({total: '5.97'});
 });

@@ -3,7 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {RefreshControl} from 'react-native';
 import {USER_RECORD} from '../src/utils/storage/records';
 import {openSignedIn, phone, reopenApp, server} from './support';
-import {holdPrices, tap} from './support/trading';
+import {tap} from './support/screen';
+import {holdPrices} from './support/trading';
 import {createGate, tapWire} from './support/wire';
 
 const expectTotal = text =>

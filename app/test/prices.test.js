@@ -6,7 +6,8 @@ import {
 } from '@testing-library/react-native';
 import {readRecords} from '../src/utils/storage/records';
 import {openApp, openSignedIn, phone, reopenApp, server} from './support';
-import {holdPrices, tap} from './support/trading';
+import {tap} from './support/screen';
+import {holdPrices} from './support/trading';
 
 // The real component, with a note of each price that it renders.
 const mockRendered = [];

@@ -12,15 +12,16 @@ import {createBiometricKey} from '../src/utils/device/biometrics';
 import {goTo} from '../src/utils/navigation';
 import {loadTokens, saveTokens} from '../src/utils/storage/tokens';
 import {openApp, openSignedIn, phone, reopenApp, server} from './support';
-import {holdPrices, tap} from './support/trading';
+import {tap} from './support/screen';
+import {holdPrices} from './support/trading';
 import {connectionLost, createGate, mendWire, tapWire} from './support/wire';
 
-const fill = async (label, text) =>
+const type = async (label, text) =>
   userEvent.type(await screen.findByLabelText(label), text);
 
 async function signInAs({user, password}) {
-  await fill('E-mail', user.email);
-  await fill('Password', password);
+  await type('E-mail', user.email);
+  await type('Password', password);
   await tap('Sign in');
 }
 
@@ -39,7 +40,7 @@ describe('the API client', () => {
       refreshSession(),
       ...Array.from({length: 5}, () => request({url: '/me'})),
     ]);
-    expect(replies.map(({id}) => id)).toEqual(Array(5).fill(user.id));
+    expect(replies.map(({id}) => id)).toEqual(Array(5).type(user.id));
     expect(calls.filter(({path}) => path === '/auth/refresh')).toHaveLength(1);
     expect(await loadTokens()).toMatchObject({accessToken: token});
   });
@@ -111,11 +112,11 @@ test('signing in leads to Verification until it is passed', async () => {
 test('signing up checks each field, then leads to Verification', async () => {
   await openApp();
   await tap('Sign up');
-  await fill('E-mail', 'grace@example.com');
-  await fill('Password', 'too short');
+  await type('E-mail', 'grace@example.com');
+  await type('Password', 'too short');
   await tap('Create account');
   await screen.findByText('Use at least 10 characters');
-  await fill('Password', ' no more');
+  await type('Password', ' no more');
   await tap(/^Country/);
   await tap('Germany', 'radio');
   await tap('Create account');

@@ -1,13 +1,12 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {openApp, openSignedIn, server} from './support';
+import {ready, tap} from './support/screen';
 import {
   amountField,
   balanceOf,
   confirmBoth,
   holdPrices,
   ordersOf,
-  ready,
-  tap,
 } from './support/trading';
 import {amountCases} from './trade/amountCases';
 import {orderCases} from './trade/orderCases';

@@ -1,10 +1,6 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {server} from '.';
+import {tap} from './screen';
 
 export const holdPrices = prices =>
   server.api.post('/sandbox/market', {
@@ -16,14 +12,6 @@ export const holdPrices = prices =>
       ...prices,
     },
   });
-
-/** The first control of this name, once it can be pressed. */
-export const ready = (name, role = 'button') =>
-  waitFor(() => screen.getAllByRole(role, {name, disabled: false})[0]);
-
-export async function tap(name, role) {
-  fireEvent.press(await ready(name, role));
-}
 
 export const amountField = () => screen.findByLabelText(/^Amount in/);
 

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {ready, tap} from '../support/screen';
 import {
   amountField,
   balanceOf,
@@ -6,8 +7,6 @@ import {
   holdPrices,
   ordersOf,
   pasteAmount,
-  ready,
-  tap,
 } from '../support/trading';
 import {tapWire} from '../support/wire';
 import {confirmAmount, outcome, sees, start} from './steps';

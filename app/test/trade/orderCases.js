@@ -1,14 +1,13 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {openSignedIn, reopenApp, server} from '../support';
+import {ready, tap} from '../support/screen';
 import {
   balanceOf,
   confirmBoth,
   holdPrices,
   ordersOf,
   pasteAmount,
-  ready,
-  tap,
 } from '../support/trading';
 import {connectionLost, createGate, mendWire, tapWire} from '../support/wire';
 import {outcome, sees, start} from './steps';

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {phone, reopenApp} from '../support';
-import {chooseMethod, holdPrices, ready, tap} from '../support/trading';
+import {ready, tap} from '../support/screen';
+import {chooseMethod, holdPrices} from '../support/trading';
 import {connectionLost, mendWire, tapWire} from '../support/wire';
 import {sees, start, stopCountdownClock} from './steps';
 

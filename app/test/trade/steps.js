@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {openSignedIn} from '../support';
-import {tap, typeAmount} from '../support/trading';
+import {tap} from '../support/screen';
+import {typeAmount} from '../support/trading';
 
 export const outcome = name => screen.findByRole('heading', {name});
 export const sees = async text =>

@@ -39,6 +39,8 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-share', () => require('./sharing').share);
+// Metro leaves it out too.
+jest.mock('react-native-svg/css', () => ({}));
 jest.mock('react-native-webview', () => ({WebView: 'WebView'}));
 
 // Nothing is laid out here, so lists are told that their window fits 60 rows.
