@@ -5,8 +5,6 @@ import {useSelector} from 'react-redux';
 import {
   Button,
   Card,
-  ErrorState,
-  Loading,
   Notice,
   Outcome,
   Row,
@@ -23,6 +21,7 @@ import {
 } from '../../store/deposits';
 import {selectBalance} from '../../store/portfolio';
 import {goTo} from '../../utils/navigation';
+import {Unloaded} from '../NotFound/Unloaded';
 
 const POLL_EVERY_MS = 4_000;
 
@@ -51,11 +50,7 @@ export function DepositStatus({id, isPaying, onPayingChange, onNewDeposit}) {
   if (isPending !== (deposit?.status === 'pending')) setIsPending(!isPending);
 
   if (!deposit) {
-    return (
-      <Screen title="Deposit">
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <Loading />}
-      </Screen>
-    );
+    return <Unloaded title="Deposit" error={error} onRetry={refetch} />;
   }
 
   function closePayment() {

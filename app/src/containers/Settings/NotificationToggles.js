@@ -1,4 +1,5 @@
 import {NOTIFICATION_TYPES} from '@exchange/core/accounts';
+import {Fragment, useState} from 'react';
 import {View} from 'react-native';
 import {Notice, Section, SwitchRow, Text} from '../../components';
 import {PermissionNotice} from '../../components/PermissionNotice';
@@ -16,6 +17,12 @@ const TITLES = {
 export function NotificationToggles() {
   const {user, change, error} = useUserChanges();
   const {notifications} = user;
+  const [lastChanged, setLastChanged] = useState();
+
+  function toggle(type, isOn) {
+    setLastChanged(type);
+    change({notifications: {...notifications, [type]: isOn}});
+  }
 
   return (
     <Section title="Notifications">
@@ -23,17 +30,20 @@ export function NotificationToggles() {
         Whatever you switch off still goes to your inbox.
       </Text>
       <PermissionNotice />
-      {error && <Notice tone="error" title={error.message} />}
       <View>
         {NOTIFICATION_TYPES.map(type => (
-          <SwitchRow
-            key={type}
-            title={TITLES[type]}
-            value={notifications[type]}
-            onChange={isOn =>
-              change({notifications: {...notifications, [type]: isOn}})
-            }
-          />
+          <Fragment key={type}>
+            <SwitchRow
+              title={TITLES[type]}
+              value={notifications[type]}
+              onChange={isOn => toggle(type, isOn)}
+            />
+            {error && type === lastChanged && (
+              <Notice tone="error" title="Not saved">
+                {error.message}
+              </Notice>
+            )}
+          </Fragment>
         ))}
       </View>
     </Section>

@@ -37,10 +37,10 @@ export function Cropper({photo, onCropped, onClose}) {
           {paddingTop: insets.top, paddingBottom: insets.bottom},
         ]}>
         <View style={styles.content}>
-          <Text variant="title" heading>
+          <Text modest variant="title" heading>
             Crop the photo
           </Text>
-          <Text color="muted">
+          <Text modest color="muted">
             Drag the corners in, but leave the whole document or face inside.
           </Text>
           <CropFrame photo={photo} edges={edges} onChange={setEdges} />

@@ -1,15 +1,8 @@
 import {formatReference} from '@exchange/core/format';
-import {
-  Button,
-  ErrorState,
-  Loading,
-  Outcome,
-  Row,
-  Screen,
-  ValueRow,
-} from '../../components';
+import {Button, Outcome, Row, Screen, ValueRow} from '../../components';
 import {useWithdrawalStatusQuery} from '../../store/withdrawals';
 import {goTo} from '../../utils/navigation';
+import {Unloaded} from '../NotFound/Unloaded';
 import {Summary} from './Summary';
 
 const OUTCOMES = {
@@ -35,11 +28,7 @@ export function Result({id}) {
     refetch,
   } = useWithdrawalStatusQuery(id);
   if (!withdrawal) {
-    return (
-      <Screen title="Withdraw">
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <Loading />}
-      </Screen>
-    );
+    return <Unloaded title="Withdraw" error={error} onRetry={refetch} />;
   }
 
   const {status, rejectReason, txHash} = withdrawal;

@@ -1,4 +1,3 @@
-import {NOT_VERIFIED} from '@exchange/core/accounts';
 import {CRYPTO_SYMBOLS, assetOf} from '@exchange/core/assets';
 import {useState} from 'react';
 import {ScrollView, View} from 'react-native';
@@ -7,6 +6,7 @@ import {Button, Empty, ErrorState, Loading, Notice} from '../../../components';
 import {AssetChoice} from '../../../components/AssetChoice';
 import {selectIsSandbox} from '../../../store/connection';
 import {useDepositAddressQuery} from '../../../store/depositAddresses';
+import {selectUser} from '../../../store/session';
 import {makeStyles, space} from '../../../styles';
 import {copyText} from '../../../utils/device/clipboard';
 import {goTo} from '../../../utils/navigation';
@@ -16,10 +16,15 @@ import {Transfers} from './Transfers';
 export default function CryptoTab({asset = CRYPTO_SYMBOLS[0], onChange}) {
   const styles = useStyles();
   const [copied, setCopied] = useState();
+  const isVerified = useSelector(selectUser).kycStatus === 'verified';
   // `currentData` never holds the last asset's address while the next one loads.
-  const {currentData, error, isFetching, refetch} =
-    useDepositAddressQuery(asset);
+  const {currentData, error, isFetching, refetch} = useDepositAddressQuery(
+    asset,
+    {skip: !isVerified},
+  );
   const target = error?.status < 500 ? undefined : currentData;
+
+  if (!isVerified) return <VerifyFirst />;
 
   async function copyAddress() {
     await copyText(target.address);
@@ -47,7 +52,7 @@ export default function CryptoTab({asset = CRYPTO_SYMBOLS[0], onChange}) {
         )}
         {!target &&
           (error && !isFetching ? (
-            <NoAddress error={error} onRetry={refetch} />
+            <ErrorState error={error} onRetry={refetch} />
           ) : (
             <Loading />
           ))}
@@ -88,17 +93,16 @@ function Warning({asset}) {
   );
 }
 
-function NoAddress({error, onRetry}) {
-  if (error.code !== NOT_VERIFIED.code) {
-    return <ErrorState error={error} onRetry={onRetry} />;
-  }
+function VerifyFirst() {
   return (
-    <Empty
-      icon="shield-account-outline"
-      title="Verify your identity to deposit"
-      detail="It usually takes about a minute."
-      action={{label: 'Verify identity', onPress: () => goTo('Verification')}}
-    />
+    <ScrollView contentContainerStyle={useStyles().content}>
+      <Empty
+        icon="shield-account-outline"
+        title="Verify your identity to deposit"
+        detail="It usually takes about a minute."
+        action={{label: 'Verify identity', onPress: () => goTo('Verification')}}
+      />
+    </ScrollView>
   );
 }
 
