@@ -12,6 +12,9 @@ import {orderOf} from './orderRows.js';
 import {quoteExpired} from './refusals.js';
 import {tradePosting} from './tradePosting.js';
 
+// A batch is written by one connection, so several small ones finish sooner.
+const LARGEST_BATCH = 8;
+
 const forbidden = ({code, message}) => new ApiError(403, code, message);
 
 const REFUSALS = {
@@ -35,7 +38,7 @@ export function createBalanceOrders({db, clock, tellUser}, orders) {
     db.query('SELECT * FROM place_balance_orders($1::text::jsonb)', [
       JSON.stringify(requests),
     ]);
-  const writeWithOthers = batched(writeAll);
+  const writeWithOthers = batched(writeAll, {largest: LARGEST_BATCH});
 
   async function write(request) {
     const result = await writeWithOthers(request);

@@ -1,19 +1,18 @@
-import {splitPair} from '@exchange/core/assets';
-import {roundAmount, roundFiat, roundPrice} from '@exchange/core/money';
+import {roundPrice} from '@exchange/core/money';
 
-/** A row of `orders` as the API gives it. */
+/** A row of `orders` as the API gives it. `numeric` keeps the sums as the quote wrote them. */
 export const orderOf = row => ({
   id: row.id,
   userId: row.userId,
   quoteId: row.id,
   pair: row.pair,
   side: row.side,
-  amount: roundAmount(row.amount, splitPair(row.pair).asset),
+  amount: row.amount,
   avgPrice: roundPrice(row.avgPrice),
-  fee: roundFiat(row.fee),
-  total: roundFiat(row.total),
-  feeEur: roundFiat(row.feeEur),
-  totalEur: roundFiat(row.totalEur),
+  fee: row.fee,
+  total: row.total,
+  feeEur: row.feeEur,
+  totalEur: row.totalEur,
   payMethod: row.payMethod,
   status: row.status,
   failReason: row.failReason,

@@ -1,8 +1,9 @@
-import {createHmac, timingSafeEqual} from 'node:crypto';
+import {createHmac, createSecretKey, timingSafeEqual} from 'node:crypto';
 import {ApiError} from '../platform/errors.js';
 
 /** A quote is not stored: it travels with a signature, which any server can check. */
-export function createQuoteTokens(key) {
+export function createQuoteTokens(keyBytes) {
+  const key = createSecretKey(keyBytes);
   const seal = payload =>
     `${payload}.${createHmac('sha256', key).update(payload).digest('base64url')}`;
 
