@@ -40,7 +40,7 @@ describe('the API client', () => {
       refreshSession(),
       ...Array.from({length: 5}, () => request({url: '/me'})),
     ]);
-    expect(replies.map(({id}) => id)).toEqual(Array(5).type(user.id));
+    expect(replies.map(({id}) => id)).toEqual(Array(5).fill(user.id));
     expect(calls.filter(({path}) => path === '/auth/refresh')).toHaveLength(1);
     expect(await loadTokens()).toMatchObject({accessToken: token});
   });
