@@ -6,6 +6,8 @@ const POOL_SIZE = 20;
 const CONNECT_TIMEOUT_MS = 10_000;
 // The listening connection only reads, so nothing else would notice that its far end has vanished.
 const PROBE_AFTER_IDLE_MS = 10_000;
+// A rush then finds its connections open and their statements prepared.
+const IDLE_KEPT_MS = 10 * 60_000;
 const RECONNECT_AFTER_MS = 500;
 
 const types = {
@@ -36,7 +38,11 @@ export function openEngine({settings, log}) {
     keepAliveInitialDelayMillis: PROBE_AFTER_IDLE_MS,
     types,
   };
-  const pool = new pg.Pool({...options, max: POOL_SIZE});
+  const pool = new pg.Pool({
+    ...options,
+    max: POOL_SIZE,
+    idleTimeoutMillis: IDLE_KEPT_MS,
+  });
   const noteLoss = err => log.warn({err}, 'A database connection was lost');
   pool.on('error', noteLoss);
   pool.on('connect', client => client.on('error', noteLoss));

@@ -20,10 +20,10 @@ export async function createHttpServer(parts) {
     trustProxy: settings.trustProxy,
   });
   addValidation(app);
+  await addLoadShedding(app);
   addSecurityHeaders(app);
   await addRateLimit(app, parts);
   addRefusals(app);
-  await addLoadShedding(app);
   await app.register(swagger, {
     openapi: {
       info: {title: 'Crypto Exchange API', version: '1'},
@@ -41,7 +41,7 @@ export async function createHttpServer(parts) {
 
   app.addHook('onResponse', (request, reply, done) => {
     // A line for each refusal would add to an overload. The metrics count them.
-    const isFault = reply.statusCode >= 500 && !reply.hasHeader('retry-after');
+    const isFault = reply.statusCode >= 500 && reply.statusCode !== 503;
     const level = isFault ? 'warn' : 'debug';
     request.log[level](
       {req: request, status: reply.statusCode, ms: reply.elapsedTime},

@@ -1,6 +1,5 @@
 import underPressure from '@fastify/under-pressure';
-import {ApiError} from '../errors.js';
-import {refuse} from './refusals.js';
+import {refusalJson} from './refusals.js';
 
 export const MOST_IN_FLIGHT = 1024;
 // A slow event loop with little waiting is a slow machine, and refusing would not help it.
@@ -8,12 +7,16 @@ const MOST_IN_FLIGHT_WHEN_SLOW = 256;
 const SLOW_EVENT_LOOP_MS = 200;
 const RETRY_AFTER_SECONDS = 2;
 
-// Made once: a flood is mostly refusals, and an error's stack is the dearest part of one.
-const OVERLOADED = new ApiError(
-  503,
-  'overloaded',
-  'The exchange is very busy. Try again in a moment.',
-);
+// A flood is mostly refusals, so each is written straight to the connection.
+const REFUSAL = refusalJson({
+  code: 'overloaded',
+  message: 'The exchange is very busy. Try again in a moment.',
+});
+const REFUSAL_HEADERS = {
+  'content-type': 'application/json',
+  'content-length': Buffer.byteLength(REFUSAL),
+  'retry-after': RETRY_AFTER_SECONDS,
+};
 
 // Health checks, files and the price feed go on. Sockets last, and have a limit of their own.
 const isExempt = ({url, config}) =>
@@ -40,8 +43,8 @@ export async function addLoadShedding(app) {
       ? MOST_IN_FLIGHT_WHEN_SLOW
       : MOST_IN_FLIGHT;
     if (inFlight >= (route.config.isUrgent ? 2 * MOST_IN_FLIGHT : room)) {
-      reply.header('retry-after', RETRY_AFTER_SECONDS);
-      return refuse(OVERLOADED, request, reply);
+      reply.hijack().raw.writeHead(503, REFUSAL_HEADERS).end(REFUSAL);
+      return;
     }
     inFlight++;
     reply.raw.once('close', leave);

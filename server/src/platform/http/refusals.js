@@ -39,16 +39,16 @@ const SERVER_FAULT = new ApiError(
   'Something went wrong on our side. Please try again.',
 );
 
+export const refusalJson = ({code, message, field}) =>
+  JSON.stringify({error: {code, message, field}});
+
 /** Gives a failure the API's one error shape, and hides what caused a server fault. */
 export function refuse(error, request, reply) {
   const refusal = refusalOf(error);
   if (!refusal)
     request.log.error({err: error, req: request}, 'A request failed');
-  const {status, code, message, field} = refusal ?? SERVER_FAULT;
-  reply
-    .code(status)
-    .type('application/json')
-    .send(JSON.stringify({error: {code, message, field}}));
+  const told = refusal ?? SERVER_FAULT;
+  reply.code(told.status).type('application/json').send(refusalJson(told));
 }
 
 export function addRefusals(app) {
