@@ -1,4 +1,5 @@
-import {call, fork, put, select} from 'redux-saga/effects';
+import {call, delay, fork, put, race, select, take} from 'redux-saga/effects';
+import {modeLearned} from '../store/connection';
 import {signedIn, storageRead} from '../store/events';
 import {selectUser, started} from '../store/session';
 import {resumeSession} from '../utils/api';
@@ -20,7 +21,6 @@ const SAGAS = [
   cacheSaga,
   connectionSaga,
   sessionSaga,
-  socketSaga,
   alertsSaga,
   portfolioSaga,
   notificationsSaga,
@@ -31,6 +31,14 @@ const SAGAS = [
   appLockSaga,
 ];
 
+const MODE_PATIENCE_MS = 400;
+
+/** Welcome is taller in the sandbox, and would jump if it were drawn before knowing. */
+function* learnMode() {
+  if (yield select(({connection}) => connection.mode)) return;
+  yield race([take(modeLearned.match), delay(MODE_PATIENCE_MS)]);
+}
+
 /** Starts from what the device has stored, so it needs no network. */
 export function* rootSaga() {
   yield put(storageRead(yield call(readRecords)));
@@ -38,5 +46,7 @@ export function* rootSaga() {
   yield call(resumeSession, user?.id);
   for (const saga of SAGAS) yield fork(saga);
   if (user) yield put(signedIn(user));
+  yield fork(socketSaga);
+  if (!user) yield* learnMode();
   yield put(started());
 }

@@ -13,7 +13,6 @@ import {
   socketOpened,
   tickersPolled,
 } from '../store/market';
-import {started} from '../store/session';
 import {attempt, onEach, watchAppState} from './effects';
 import {runSocket} from './socketConnection';
 
@@ -75,7 +74,6 @@ export function* socketSaga() {
   yield fork(onEach, watchAppState, function* (appState) {
     yield put(backgroundChanged(appState === 'background'));
   });
-  yield take(started.match);
   const visit = {hasMissedFrames: false};
   while (true) {
     yield* untilAwakeIs(true);

@@ -3,6 +3,7 @@ import {Decimal, sum} from '@exchange/core/money';
 import {dayChange} from '@exchange/core/performance';
 import {amountHeld, inCurrency, valuePortfolio} from '@exchange/core/portfolio';
 import {createSelector} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 import {plainError, request} from '../utils/api';
 import {defineSlice} from './defineSlice';
 import {frameReceived} from './events';
@@ -59,17 +60,29 @@ const largestFirst = (a, b) =>
   Decimal(b.valueEur ?? -1).comparedTo(a.valueEur ?? -1) ||
   a.asset.localeCompare(b.asset);
 
+/** The euro ticker of each balance, so that the ticks of other pairs value nothing again. */
+const selectEurTickers = createSelector(
+  [selectBalances, selectTickers],
+  (balances, tickers) =>
+    Object.fromEntries(
+      Object.keys(balances).map(asset => [
+        asset,
+        tickers[pairOf(asset, 'EUR')],
+      ]),
+    ),
+  {memoizeOptions: {resultEqualityCheck: shallowEqual}},
+);
+
 /**
  * The account at the latest prices. `coins` and `cash` are what is held now,
  * and `convert` turns euros into the display currency, or null without a rate.
  */
 export const selectValuation = createSelector(
-  [selectBalances, selectTickers, selectRate, selectDisplayCurrency],
+  [selectBalances, selectEurTickers, selectRate, selectDisplayCurrency],
   (balances, tickers, rate, currency) => {
-    const eurTicker = asset => tickers[pairOf(asset, 'EUR')];
     const valued = valuePortfolio({
       balances: Object.values(balances),
-      eurPriceOf: asset => eurTicker(asset)?.last,
+      eurPriceOf: asset => tickers[asset]?.last,
       gbpRate: rate?.GBP,
       currency,
     });
@@ -87,7 +100,7 @@ export const selectValuation = createSelector(
       convert,
       coins: held.filter(({asset}) => !isFiat(asset)),
       cash: held.filter(({asset}) => isFiat(asset)),
-      day: dayChange(valued, asset => eurTicker(asset)?.open24h),
+      day: dayChange(valued, asset => tickers[asset]?.open24h),
     };
   },
 );
