@@ -60,7 +60,7 @@ test('orders arrive live, filter by asset and open with every figure', async ({
   await expectAccessible(page);
 });
 
-test('scrolling reaches the oldest order of a long history', async ({
+test('scrolling reaches the oldest order, and Back returns to it', async ({
   page,
   server,
   signIn,
@@ -76,6 +76,11 @@ test('scrolling reaches the oldest order of a long history', async ({
     await page.mouse.wheel(0, 1500);
     await expect(row(page, 'Buy 21 ADA,')).toBeInViewport({timeout: 300});
   }).toPass();
+
+  await row(page, 'Buy 21 ADA,').click();
+  await expect(line(page, 'Total')).toBeVisible();
+  await page.goBack();
+  await expect(row(page, 'Buy 21 ADA,')).toBeInViewport();
 });
 
 test('an unpaid order can be cancelled and an unpaid deposit resumed', async ({
@@ -146,7 +151,7 @@ test.describe('in Berlin', () => {
     );
     await page.goto('/app/history');
     await expect(page.getByRole('main')).toContainText(
-      /Wednesday 1 July.*BTC00:30.*Tuesday 30 June.*ETH23:30/s,
+      /Wednesday 1 July.*BTC.*00:30.*Tuesday 30 June.*ETH.*23:30/s,
     );
   });
 

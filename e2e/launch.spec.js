@@ -13,6 +13,21 @@ test.describe('without scripts', () => {
   });
 });
 
+test('the app opens offline after the browser has emptied its cache', async ({
+  page,
+  context,
+  allowConsole,
+}) => {
+  allowConsole(/ERR_INTERNET_DISCONNECTED/);
+  await page.goto('/');
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  const devTools = await context.newCDPSession(page);
+  await devTools.send('Network.clearBrowserCache');
+  await context.setOffline(true);
+  await page.reload();
+  await expect(page.getByRole('button', {name: 'Sign up'})).toBeVisible();
+});
+
 test('the app loads its own fonts, and nothing from another host', async ({
   page,
   server,

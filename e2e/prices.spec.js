@@ -119,13 +119,37 @@ test('Acceptance 10: Offline', async ({
   for (const name of ['Buy', 'Sell', 'Deposit']) {
     await expect(page.getByRole('button', {name, exact: true})).toBeDisabled();
   }
-  // This screen's code has never been loaded.
+  // The code of these screens has never been loaded.
+  await page.getByRole('tab', {name: 'Account'}).click();
+  await expect(page.getByRole('button', {name: /^Withdraw/})).toBeDisabled();
   await page.getByRole('tab', {name: 'Markets'}).click();
   await expect(page.getByText('€60,000.00')).toBeVisible();
   await expect(page.getByText('Live', {exact: true})).toBeHidden();
 
   await context.setOffline(false);
   await expect(page.getByText('Live', {exact: true})).toBeVisible();
+});
+
+test('without a socket, prices and balances are polled', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  await page.routeWebSocket('**/live', socket => socket.close());
+  await page.clock.install();
+  const {api} = await signIn({balances: {BTC: '0.1'}});
+  await page.clock.runFor(5_000);
+  await expect(page.getByTestId('total')).toHaveText('€6,000.00');
+
+  const {token} = await api.post('/quotes', {
+    pair: 'BTC-EUR',
+    side: 'sell',
+    amount: '0.05',
+  });
+  await api.post('/orders', {quoteToken: token});
+  await hold(server, {'BTC-EUR': '60100'});
+  await page.clock.runFor(5_000);
+  await expect(page.getByTestId('total')).toHaveText('€5,990.00');
 });
 
 test('a socket that dies without a word is replaced', async ({
