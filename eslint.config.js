@@ -1,3 +1,4 @@
+import {readdirSync} from 'node:fs';
 import path from 'node:path';
 import js from '@eslint/js';
 import importPlugin from 'eslint-plugin-import';
@@ -40,7 +41,20 @@ function layerZones(root, layers) {
   }));
 }
 
+const CONTAINERS = 'app/src/containers';
+
+// RootStack puts the screens together, and so is the only one to know the others.
+const containerZones = readdirSync(path.join(import.meta.dirname, CONTAINERS))
+  .filter(name => name !== 'RootStack')
+  .map(name => ({
+    target: `${CONTAINERS}/${name}`,
+    from: CONTAINERS,
+    except: [`./${name}`],
+    message: 'What two screens share belongs in components, hooks or utils.',
+  }));
+
 const zones = [
+  ...containerZones,
   ...layerZones('app/src', APP_LAYERS),
   ...layerZones('server/src', SERVER_LAYERS),
   {

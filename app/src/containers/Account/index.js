@@ -12,12 +12,12 @@ import {
   Text,
 } from '../../components';
 import {DisplayCurrency} from '../../components/DisplayCurrency';
+import {UnconfirmedEmail} from '../../components/UnconfirmedEmail';
 import {useAccountGate} from '../../hooks/useAccountGate';
 import {selectIsSandbox} from '../../store/connection';
 import {TRIAL_PASSWORD, selectIsTrial, selectUser} from '../../store/session';
 import {space} from '../../styles';
 import {goTo} from '../../utils/navigation';
-import {UnconfirmedEmail} from './UnconfirmedEmail';
 
 const Link = ({icon, ...row}) => (
   <ListRow chevron left={<IconDisc name={icon} />} {...row} />

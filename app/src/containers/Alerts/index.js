@@ -14,13 +14,13 @@ import {
   Stack,
   Text,
 } from '../../components';
+import {AlertRow} from '../../components/AlertRow';
+import {AlertSheet} from '../../components/AlertSheet';
 import {PermissionNotice} from '../../components/PermissionNotice';
+import {useAlerts} from '../../hooks/useAlerts';
 import {selectIsOffline} from '../../store/connection';
 import {selectDisplayCurrency} from '../../store/session';
 import {space} from '../../styles';
-import {AlertRow} from './AlertRow';
-import {AlertSheet} from './AlertSheet';
-import {useAlerts} from './useAlerts';
 
 const STAY_PUT = {disabled: true};
 

@@ -3,13 +3,13 @@ import {useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Button, IconButton, Row, Stack, Text} from '../../components';
+import {AlertSheet} from '../../components/AlertSheet';
 import {useOpenTrade} from '../../hooks/useOpenTrade';
 import {selectIsOffline} from '../../store/connection';
 import {selectIsEnabled} from '../../store/market';
 import {selectIsSignedIn} from '../../store/session';
 import {space, useTextScale} from '../../styles';
 import {goTo} from '../../utils/navigation';
-import {AlertSheet} from '../Alerts/AlertSheet';
 
 const ROOM_FOR_THREE_BUTTONS = 370;
 

@@ -7,8 +7,8 @@ import {HoldingSummary} from '../../components/HoldingCard';
 import {useFavourite} from '../../hooks/useFavourite';
 import {selectIsSignedIn} from '../../store/session';
 import {space} from '../../styles';
-import {PairAlerts} from '../Alerts/PairAlerts';
 import {Actions} from './Actions';
+import {PairAlerts} from './PairAlerts';
 import {PriceOverview} from './PriceOverview';
 
 export default function AssetDetail({route}) {

@@ -4,12 +4,13 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 import {IconButton, IconDisc, ListRow, Text} from '../../components';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useOpenNotification} from '../../hooks/useOpenNotification';
 import {bannersDismissed, selectBanners} from '../../store/notifications';
 import {selectHidesBalances} from '../../store/preferences';
 import {selectIsTradeOpen} from '../../store/trade';
 import {makeStyles, radius, size, space, useIsWide} from '../../styles';
 import {goTo} from '../../utils/navigation';
-import {iconOf, openSubject} from '../Inbox/subjects';
+import {iconOf} from '../../utils/notificationSubjects';
 
 const SHOWN_FOR_MS = 6_000;
 
@@ -23,6 +24,7 @@ const FOOTER_HEIGHT = size.button + space.xl + space.s;
 export default function Banners() {
   const styles = useStyles();
   const dispatch = useDispatch();
+  const openNotification = useOpenNotification();
   const insets = useSafeAreaInsets();
   const hidesAmounts = useSelector(selectHidesBalances);
   const isWide = useIsWide();
@@ -44,7 +46,7 @@ export default function Banners() {
   function open() {
     dismiss();
     if (earlier.length > 0) goTo('Inbox');
-    else dispatch(openSubject(newest));
+    else openNotification(newest);
   }
 
   const more = earlier.length > 0 ? ` · ${earlier.length} more` : '';

@@ -1,10 +1,10 @@
 import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button, ErrorState, Loading, Outcome, Screen} from '../../components';
+import {UnconfirmedEmail} from '../../components/UnconfirmedEmail';
 import {useConfirmEmailMutation} from '../../store/account';
 import {selectUser, userUpdated} from '../../store/session';
 import {goTo} from '../../utils/navigation';
-import {UnconfirmedEmail} from '../Account/UnconfirmedEmail';
 
 const CUT_SHORT = {
   status: 400,

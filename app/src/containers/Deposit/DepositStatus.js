@@ -12,6 +12,7 @@ import {
   ValueRow,
 } from '../../components';
 import {PaymentSheet} from '../../components/PaymentSheet';
+import {Unloaded} from '../../components/Unloaded';
 import {useAccountGate} from '../../hooks/useAccountGate';
 import {useMask} from '../../hooks/useMask';
 import {useOpenTrade} from '../../hooks/useOpenTrade';
@@ -21,7 +22,6 @@ import {
 } from '../../store/deposits';
 import {selectBalance} from '../../store/portfolio';
 import {goTo} from '../../utils/navigation';
-import {Unloaded} from '../NotFound/Unloaded';
 
 const POLL_EVERY_MS = 4_000;
 

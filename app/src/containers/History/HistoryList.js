@@ -10,11 +10,11 @@ import {
   Notice,
   Text,
 } from '../../components';
+import {HistoryRow} from '../../components/HistoryRow';
 import {selectIsOffline} from '../../store/connection';
 import {useHistoryInfiniteQuery} from '../../store/history';
 import {space} from '../../styles';
 import {dayName, groupByDay} from './groupByDay';
-import {HistoryRow} from './HistoryRow';
 import {NoEntries} from './NoEntries';
 
 // Far enough ahead that the next page arrives before a fling does.

@@ -1,9 +1,9 @@
 import {ALL_SYMBOLS, CURRENCIES, TRADABLE_ASSETS} from '@exchange/core/assets';
 import {HeaderButton, HeaderTabs, Screen} from '../../components';
+import {KINDS, isKind} from '../../utils/historyKinds';
 import {goTo} from '../../utils/navigation';
 import {AssetFilter} from './AssetFilter';
 import {HistoryList} from './HistoryList';
-import {KINDS, isKind} from './kinds';
 
 const TABS = Object.entries(KINDS).map(([value, {label}]) => ({value, label}));
 

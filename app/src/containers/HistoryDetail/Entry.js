@@ -10,9 +10,9 @@ import {
   StatusLabel,
   ValueRow,
 } from '../../components';
+import {useEntrySummary} from '../../hooks/useEntrySummary';
 import {useMask} from '../../hooks/useMask';
 import {space} from '../../styles';
-import {useSummary} from '../History/useSummary';
 import {FIGURES} from './figures';
 
 const ICON_SIZE = 56;
@@ -23,7 +23,7 @@ const Lines = ({lines}) =>
     .map(line => <ValueRow key={line.label} {...line} />);
 
 export function Entry({kind, item}) {
-  const {title, asset} = useSummary(kind, item);
+  const {title, asset} = useEntrySummary(kind, item);
   const {money, total, facts} = FIGURES[kind](item, useMask());
   const reason = item.failReason ?? item.rejectReason;
   return (

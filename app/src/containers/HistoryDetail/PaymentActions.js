@@ -4,7 +4,7 @@ import {PaymentSheet} from '../../components/PaymentSheet';
 import {useAccountGate} from '../../hooks/useAccountGate';
 import {useCancelPaymentMutation} from '../../store/history';
 import {space} from '../../styles';
-import {KINDS} from '../History/kinds';
+import {KINDS} from '../../utils/historyKinds';
 
 export const awaitsPayment = ({status, method}) =>
   status === 'awaiting_payment' ||

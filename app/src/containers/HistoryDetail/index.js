@@ -6,8 +6,8 @@ import {
   Screen,
 } from '../../components';
 import {useHistoryEntryQuery} from '../../store/history';
+import {KINDS, isKind} from '../../utils/historyKinds';
 import {goTo} from '../../utils/navigation';
-import {KINDS, isKind} from '../History/kinds';
 import {Entry} from './Entry';
 import {PaymentActions, awaitsPayment} from './PaymentActions';
 

@@ -1,8 +1,8 @@
 import {isFiat} from '@exchange/core/assets';
 import {ErrorState, Loading, Section, SeeAll, Text} from '../../components';
+import {ActivityRows, entriesOf} from '../../components/ActivityRows';
 import {useHistoryInfiniteQuery} from '../../store/history';
 import {goTo} from '../../utils/navigation';
-import {ActivityRows, entriesOf} from '../Home/ActivityRows';
 
 const SHOWN_COUNT = 10;
 

@@ -1,7 +1,7 @@
 import {ErrorState, Section, SeeAll, Text} from '../../components';
+import {ActivityRows, entriesOf} from '../../components/ActivityRows';
 import {useHistoryInfiniteQuery} from '../../store/history';
 import {goTo} from '../../utils/navigation';
-import {ActivityRows, entriesOf} from './ActivityRows';
 
 const RECENT_COUNT = 2;
 const UNPAID = 'awaiting_payment';

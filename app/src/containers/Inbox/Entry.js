@@ -1,19 +1,19 @@
 import {View} from 'react-native';
-import {useDispatch} from 'react-redux';
 import {IconDisc, ListRow, Text} from '../../components';
+import {useOpenNotification} from '../../hooks/useOpenNotification';
 import {makeStyles, radius, space} from '../../styles';
 import {formatDateTime} from '../../utils/dates';
-import {iconOf, openSubject} from './subjects';
+import {iconOf} from '../../utils/notificationSubjects';
 
 export function Entry({notification}) {
   const styles = useStyles();
-  const dispatch = useDispatch();
+  const open = useOpenNotification();
   const {title, body, read, createdAt} = notification;
   const time = formatDateTime(createdAt);
   return (
     <ListRow
       label={`${read ? '' : 'Unread: '}${title}. ${body} ${time}`}
-      onPress={() => dispatch(openSubject(notification))}
+      onPress={() => open(notification)}
       style={styles.entry}
       left={
         <IconDisc

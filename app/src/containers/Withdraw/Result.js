@@ -1,8 +1,8 @@
 import {formatReference} from '@exchange/core/format';
 import {Button, Outcome, Row, Screen, ValueRow} from '../../components';
+import {Unloaded} from '../../components/Unloaded';
 import {useWithdrawalStatusQuery} from '../../store/withdrawals';
 import {goTo} from '../../utils/navigation';
-import {Unloaded} from '../NotFound/Unloaded';
 import {Summary} from './Summary';
 
 const OUTCOMES = {

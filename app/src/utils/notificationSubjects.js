@@ -1,5 +1,4 @@
-import {notificationOpened} from '../../store/notifications';
-import {goTo} from '../../utils/navigation';
+import {goTo} from './navigation';
 
 const inHistory = kind => id =>
   id ? goTo('HistoryDetail', {kind, id}) : goTo('History', {tab: kind});
@@ -18,8 +17,5 @@ const SUBJECTS = {
 
 export const iconOf = ({type}) => SUBJECTS[type].icon;
 
-/** Goes to what a notification is about, which also marks it as read. */
-export const openSubject = notification => dispatch => {
-  dispatch(notificationOpened(notification));
-  SUBJECTS[notification.type].open(notification.subjectId);
-};
+export const goToSubject = ({type, subjectId}) =>
+  SUBJECTS[type].open(subjectId);

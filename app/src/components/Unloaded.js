@@ -1,5 +1,5 @@
-import {ErrorState, Loading, Screen} from '../../components';
-import NotFound from '.';
+import {ErrorState, Loading, Screen} from '.';
+import {NotFound} from './NotFound';
 
 /** Stands in for a screen whose address names a record, until that record has come. */
 export function Unloaded({title, error, onRetry}) {

@@ -1,5 +1,5 @@
-import {Notice} from '../../components';
-import {useResendConfirmationMutation} from '../../store/account';
+import {Notice} from '.';
+import {useResendConfirmationMutation} from '../store/account';
 
 export function UnconfirmedEmail() {
   const [resend, {isSuccess, isLoading, error}] =

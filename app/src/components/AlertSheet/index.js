@@ -12,12 +12,12 @@ import {
   Stack,
   Text,
   assetOptions,
-} from '../../components';
-import {SubmitButton} from '../../components/SubmitButton';
+} from '..';
+import {useAlertForm} from './useAlertForm';
+import {SubmitButton} from '../SubmitButton';
 import {useVisibleSelector} from '../../hooks/useVisibleSelector';
 import {selectTicker} from '../../store/market';
 import {space} from '../../styles';
-import {useAlertForm} from './useAlertForm';
 
 const ASSET_OPTIONS = assetOptions(CRYPTO_SYMBOLS);
 const DIRECTIONS = [

@@ -2,9 +2,9 @@ import {splitPair} from '@exchange/core/assets';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {Text} from '../../components';
-import {AlertRow} from './AlertRow';
-import {AlertSheet} from './AlertSheet';
-import {useAlerts} from './useAlerts';
+import {AlertRow} from '../../components/AlertRow';
+import {AlertSheet} from '../../components/AlertSheet';
+import {useAlerts} from '../../hooks/useAlerts';
 
 /** The active alerts on a pair's asset, if there are any. */
 export function PairAlerts({pair}) {

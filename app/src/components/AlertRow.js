@@ -2,11 +2,11 @@ import {describeAlert, isMet} from '@exchange/core/alerts';
 import {splitPair} from '@exchange/core/assets';
 import {formatPercent, formatPrice} from '@exchange/core/format';
 import {percentChange} from '@exchange/core/tickers';
-import {AssetIcon, Icon, ListRow, Row, Text} from '../../components';
-import {useVisibleSelector} from '../../hooks/useVisibleSelector';
-import {selectTicker} from '../../store/market';
-import {size, space} from '../../styles';
-import {formatDateTime} from '../../utils/dates';
+import {AssetIcon, Icon, ListRow, Row, Text} from '.';
+import {useVisibleSelector} from '../hooks/useVisibleSelector';
+import {selectTicker} from '../store/market';
+import {size, space} from '../styles';
+import {formatDateTime} from '../utils/dates';
 
 const ACTIVE = {text: 'Active', icon: 'bell-ring-outline', color: 'gain'};
 const INACTIVE = {text: 'Inactive', icon: 'bell-off-outline', color: 'muted'};

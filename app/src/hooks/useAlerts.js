@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {useAlertsInfiniteQuery} from '../../store/alerts';
+import {useAlertsInfiniteQuery} from '../store/alerts';
 
 /** The user's alerts as far as they are loaded, the active ones first. */
 export function useAlerts() {

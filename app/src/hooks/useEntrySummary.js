@@ -1,10 +1,10 @@
 import {Decimal} from '@exchange/core/money';
-import {useMask} from '../../hooks/useMask';
-import {formatShortAmount} from '../../utils/amounts';
-import {KINDS} from './kinds';
+import {useMask} from './useMask';
+import {formatShortAmount} from '../utils/amounts';
+import {KINDS} from '../utils/historyKinds';
 
 /** An entry in words. Its `figure` has a sign only once the money has moved. */
-export function useSummary(kind, item) {
+export function useEntrySummary(kind, item) {
   const mask = useMask();
   const {action, asset, quantity, notes, change, unit, isSettled} =
     KINDS[kind].summarise(item);

@@ -1,5 +1,5 @@
-import {Divided} from '../../components';
-import {HistoryRow} from '../History/HistoryRow';
+import {Divided} from '.';
+import {HistoryRow} from './HistoryRow';
 
 /** The first page of a history query, as entries for `ActivityRows`. */
 export const entriesOf = (kind, {currentData}) =>

@@ -1,23 +1,17 @@
 import {format} from 'date-fns';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {
-  AssetIcon,
-  StatusLabel,
-  Text,
-  Touchable,
-  statusName,
-} from '../../components';
-import {size, space} from '../../styles';
-import {goTo} from '../../utils/navigation';
-import {useSummary} from './useSummary';
+import {AssetIcon, StatusLabel, Text, Touchable, statusName} from '.';
+import {useEntrySummary} from '../hooks/useEntrySummary';
+import {size, space} from '../styles';
+import {goTo} from '../utils/navigation';
 
 /**
  * Under a day's heading the time is enough; elsewhere the row names its day. Each
  * line shares out its own width, so a long status takes no room from the amount.
  */
 export const HistoryRow = memo(function HistoryRow({kind, item, isUnderDay}) {
-  const {title, figure, asset, notes, isSettled} = useSummary(kind, item);
+  const {title, figure, asset, notes, isSettled} = useEntrySummary(kind, item);
   const when = format(item.createdAt, isUnderDay ? 'HH:mm' : 'd MMM, HH:mm');
   const detail = [when, ...notes].join(' · ');
   return (
