@@ -1,7 +1,7 @@
 import {put, takeEvery} from 'redux-saga/effects';
 import {frameReceived} from '../store/events';
 import {historyChanged} from '../store/history';
-import {orderArrived} from '../store/trade/slice';
+import {orderArrived} from '../store/trade';
 
 function* refetch(kind) {
   yield put(historyChanged(kind));

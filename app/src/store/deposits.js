@@ -1,7 +1,7 @@
 import {api} from './api';
 
 const depositsApi = api
-  .enhanceEndpoints({addTagTypes: ['FiatDeposits', 'CardAllowance']})
+  .enhanceEndpoints({addTagTypes: ['FiatDeposits']})
   .injectEndpoints({
     endpoints: build => ({
       fiatDeposit: build.query({
@@ -14,18 +14,10 @@ const depositsApi = api
           items.filter(({method}) => method !== 'crypto'),
         providesTags: ['FiatDeposits'],
       }),
-      cancelDeposit: build.mutation({
-        query: id => ({url: `/deposits/${id}/cancel`, method: 'POST'}),
-        invalidatesTags: ['FiatDeposits', 'CardAllowance'],
-      }),
     }),
   });
 
-export const {
-  useCancelDepositMutation,
-  useFiatDepositQuery,
-  useUnpaidDepositsQuery,
-} = depositsApi;
+export const {useFiatDepositQuery, useUnpaidDepositsQuery} = depositsApi;
 
 /** Keeps a reply, so that its screen opens without asking again. */
 export const depositOpened = deposit =>

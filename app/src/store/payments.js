@@ -1,15 +1,24 @@
 import {api} from './api';
 
-/** Its data is `{cap, remaining: {EUR, GBP}}`; GBP is missing while there is no rate. */
-export const {useCardAllowanceQuery} = api
-  .enhanceEndpoints({addTagTypes: ['CardAllowance']})
+export const {useCancelPaymentMutation, useCardAllowanceQuery} = api
+  .enhanceEndpoints({addTagTypes: ['CardAllowance', 'FiatDeposits', 'History']})
   .injectEndpoints({
     endpoints: build => ({
+      /** `{cap, remaining: {EUR, GBP}}`; GBP is missing while there is no rate. */
       cardAllowance: build.query({
         query: () => '/card-allowance',
         providesTags: ['CardAllowance'],
         // Payments age out of the cap unannounced, so no copy is kept.
         keepUnusedDataFor: 0,
+      }),
+      /** Its `kind` is 'orders' or 'deposits'. */
+      cancelPayment: build.mutation({
+        query: ({kind, id}) => ({url: `/${kind}/${id}/cancel`, method: 'POST'}),
+        invalidatesTags: (result, error, {kind}) => [
+          'CardAllowance',
+          'FiatDeposits',
+          {type: 'History', id: kind},
+        ],
       }),
     }),
   });

@@ -2,24 +2,14 @@ import {formatFiat, formatReference} from '@exchange/core/format';
 import {METHOD_NAMES} from '@exchange/core/pricing';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import {
-  Button,
-  Card,
-  Notice,
-  Outcome,
-  Row,
-  Screen,
-  ValueRow,
-} from '../../components';
+import {Button, Card, Outcome, Row, Screen, ValueRow} from '../../components';
+import {PaymentActions} from '../../components/PaymentActions';
 import {PaymentSheet} from '../../components/PaymentSheet';
 import {Unloaded} from '../../components/Unloaded';
 import {useAccountGate} from '../../hooks/useAccountGate';
 import {useMask} from '../../hooks/useMask';
 import {useOpenTrade} from '../../hooks/useOpenTrade';
-import {
-  useCancelDepositMutation,
-  useFiatDepositQuery,
-} from '../../store/deposits';
+import {useFiatDepositQuery} from '../../store/deposits';
 import {selectBalance} from '../../store/portfolio';
 import {goTo} from '../../utils/navigation';
 
@@ -60,7 +50,11 @@ export function DepositStatus({id, isPaying, onPayingChange, onNewDeposit}) {
 
   const actions = {
     pending: (
-      <PendingActions deposit={deposit} onPay={() => onPayingChange(true)} />
+      <PaymentActions
+        kind="deposits"
+        item={deposit}
+        onPay={() => onPayingChange(true)}
+      />
     ),
     completed: <CompletedActions currency={deposit.asset} />,
     failed: <Button label="New deposit" onPress={onNewDeposit} />,
@@ -71,7 +65,7 @@ export function DepositStatus({id, isPaying, onPayingChange, onNewDeposit}) {
         {...OUTCOMES[deposit.status]}
         reason={deposit.failReason ?? deposit.note}
       />
-      <Receipt deposit={deposit} />
+      <Details deposit={deposit} />
       {isPaying && deposit.payment && (
         <PaymentSheet
           payment={deposit.payment}
@@ -83,7 +77,7 @@ export function DepositStatus({id, isPaying, onPayingChange, onNewDeposit}) {
   );
 }
 
-function Receipt({deposit: {id, asset, amount, method, status}}) {
+function Details({deposit: {id, asset, amount, method, status}}) {
   const mask = useMask();
   const balance = useSelector(state => selectBalance(state, asset));
   return (
@@ -99,34 +93,6 @@ function Receipt({deposit: {id, asset, amount, method, status}}) {
         />
       )}
     </Card>
-  );
-}
-
-function PendingActions({deposit, onPay}) {
-  const {offline} = useAccountGate();
-  const [cancel, {error, isLoading}] = useCancelDepositMutation();
-  return (
-    <>
-      {error && <Notice tone="error">{error.message}</Notice>}
-      <Row wrap>
-        <Button
-          grow
-          kind="tinted"
-          label="Cancel deposit"
-          loading={isLoading}
-          disabled={offline}
-          onPress={() => cancel(deposit.id)}
-        />
-        {deposit.payment && (
-          <Button
-            grow
-            label="Continue payment"
-            disabled={offline}
-            onPress={onPay}
-          />
-        )}
-      </Row>
-    </>
   );
 }
 

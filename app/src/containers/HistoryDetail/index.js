@@ -9,7 +9,7 @@ import {useHistoryEntryQuery} from '../../store/history';
 import {KINDS, isKind} from '../../utils/historyKinds';
 import {goTo} from '../../utils/navigation';
 import {Entry} from './Entry';
-import {PaymentActions, awaitsPayment} from './PaymentActions';
+import {Unpaid, awaitsPayment} from './Unpaid';
 
 const NO_SUCH_ENTRY = [400, 404];
 
@@ -55,7 +55,7 @@ export default function HistoryDetail({route}) {
       footer={
         item &&
         awaitsPayment(item) && (
-          <PaymentActions kind={kind} item={item} onPaymentClosed={refetch} />
+          <Unpaid kind={kind} item={item} onPaymentClosed={refetch} />
         )
       }>
       {item ? <Entry kind={kind} item={item} /> : placeholder}

@@ -2,6 +2,7 @@ export {
   amountReopened,
   draftChanged,
   isPending,
+  orderArrived,
   payingChanged,
   selectIsTradeOpen,
   selectTrade,
@@ -9,7 +10,6 @@ export {
   tradeSlice,
 } from './slice';
 export {
-  cancelOrder,
   confirmQuote,
   msLeft,
   openTrade,

@@ -106,19 +106,14 @@ export const recoverOrder = () => async (dispatch, getState) => {
   }
 };
 
-const askAboutOrder = (path, method) => async (dispatch, getState) => {
+export const refreshOrder = () => async (dispatch, getState) => {
   const id = encodeURIComponent(selectTrade(getState()).orderId);
   try {
-    dispatch(
-      orderArrived(await request({url: `/orders/${id}${path}`, method})),
-    );
+    dispatch(orderArrived(await request({url: `/orders/${id}`})));
   } catch (error) {
     dispatch(failed(plainError(error)));
   }
 };
-
-export const refreshOrder = () => askAboutOrder('', 'GET');
-export const cancelOrder = () => askAboutOrder('/cancel', 'POST');
 
 /** Opens the sheet on an order's result, from where it can be paid or cancelled. */
 export const showOrder = id => dispatch => {

@@ -1,11 +1,11 @@
-import {useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {Button, Row} from '../../../components';
+import {PaymentActions} from '../../../components/PaymentActions';
 import {useAccountGate} from '../../../hooks/useAccountGate';
 import {
   amountReopened,
-  cancelOrder,
   isPending,
+  orderArrived,
   payingChanged,
   tradeClosed,
 } from '../../../store/trade';
@@ -15,14 +15,20 @@ import {useIsSettled} from '../useIsSettled';
 /** What can be done next with an order. */
 export function OrderActions({order}) {
   const dispatch = useDispatch();
-  const {offline, guard} = useAccountGate();
-  const [isCancelling, setCancelling] = useState(false);
-  const shared = {grow: true, paused: !useIsSettled(order.status)};
+  const {guard} = useAccountGate();
+  const paused = !useIsSettled(order.status);
 
-  async function cancel() {
-    setCancelling(true);
-    await dispatch(cancelOrder());
-    setCancelling(false);
+  if (isPending(order)) {
+    return (
+      <PaymentActions
+        takesFocus
+        kind="orders"
+        item={order}
+        paused={paused}
+        onPay={() => dispatch(payingChanged(true))}
+        onCancelled={cancelled => dispatch(orderArrived(cancelled))}
+      />
+    );
   }
 
   const leaveFor = (route, params) => () => {
@@ -30,43 +36,20 @@ export function OrderActions({order}) {
     goTo(route, params);
   };
   const home = {label: 'Back to Home', onPress: leaveFor('Home')};
-
-  function actions() {
-    if (isPending(order)) {
-      return [
-        {
-          label: 'Cancel order',
-          onPress: cancel,
-          loading: isCancelling,
-          disabled: offline,
-        },
-        {
-          label: 'Continue payment',
-          onPress: () => dispatch(payingChanged(true)),
-          disabled: offline || !order.payment,
-        },
-      ];
-    }
-    if (order.status === 'filled') {
-      return [
-        {
-          label: 'View order',
-          onPress: leaveFor('HistoryDetail', {kind: 'orders', id: order.id}),
-        },
-        home,
-      ];
-    }
-    return [
-      home,
-      {label: 'Try again', onPress: guard(() => dispatch(amountReopened()))},
-    ];
-  }
-
-  const [second, first] = actions();
+  const view = {
+    label: 'View order',
+    onPress: leaveFor('HistoryDetail', {kind: 'orders', id: order.id}),
+  };
+  const again = {
+    label: 'Try again',
+    onPress: guard(() => dispatch(amountReopened())),
+  };
+  const [second, first] =
+    order.status === 'filled' ? [view, home] : [home, again];
   return (
     <Row wrap>
-      <Button kind="tinted" {...shared} {...second} />
-      <Button takesFocus {...shared} {...first} />
+      <Button grow kind="tinted" paused={paused} {...second} />
+      <Button grow takesFocus paused={paused} {...first} />
     </Row>
   );
 }

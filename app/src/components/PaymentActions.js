@@ -1,0 +1,48 @@
+import {useAccountGate} from '../hooks/useAccountGate';
+import {useCancelPaymentMutation} from '../store/payments';
+import {KINDS} from '../utils/historyKinds';
+import {Button} from './Button';
+import {Row} from './layout';
+import {Notice} from './Notice';
+
+/** Resumes or cancels an order or a deposit that has not been paid. */
+export function PaymentActions({
+  kind,
+  item,
+  onPay,
+  onCancelled,
+  paused,
+  takesFocus,
+}) {
+  const {offline, guard} = useAccountGate();
+  const [cancelPayment, {error, isLoading}] = useCancelPaymentMutation();
+
+  async function cancel() {
+    const {data} = await cancelPayment({kind, id: item.id});
+    if (data) onCancelled?.(data);
+  }
+
+  return (
+    <>
+      {error && <Notice tone="error">{error.message}</Notice>}
+      <Row wrap>
+        <Button
+          grow
+          kind="tinted"
+          label={`Cancel ${KINDS[kind].name.toLowerCase()}`}
+          onPress={cancel}
+          loading={isLoading}
+          disabled={offline}
+          paused={paused}
+        />
+        <Button
+          grow
+          label="Continue payment"
+          onPress={guard(onPay)}
+          disabled={offline || isLoading || !item.payment}
+          {...{paused, takesFocus}}
+        />
+      </Row>
+    </>
+  );
+}
