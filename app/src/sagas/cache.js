@@ -1,8 +1,7 @@
 import {call, select, takeEvery, throttle} from 'redux-saga/effects';
 import {slices} from '../store';
-import {reachabilityChanged} from '../store/connection';
+import {backgroundChanged, reachabilityChanged} from '../store/connection';
 import {signedIn} from '../store/events';
-import {backgroundChanged} from '../store/market';
 import {preferencesChanged} from '../store/preferences';
 import {selectIsSignedIn} from '../store/session';
 import {

@@ -6,8 +6,8 @@ import {
   takeEvery,
   takeLatest,
 } from 'redux-saga/effects';
+import {backgroundChanged} from '../store/connection';
 import {connectionRestored, frameReceived} from '../store/events';
-import {backgroundChanged} from '../store/market';
 import {
   bannerRaised,
   deviceTokenMade,

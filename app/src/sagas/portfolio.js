@@ -1,11 +1,11 @@
 import {delay, put, putResolve, select, takeEvery} from 'redux-saga/effects';
-import {selectIsOffline} from '../store/connection';
-import {connectionRestored, frameReceived} from '../store/events';
 import {
   selectIsInBackground,
+  selectIsOffline,
   selectIsSocketLive,
   socketOpened,
-} from '../store/market';
+} from '../store/connection';
+import {connectionRestored, frameReceived} from '../store/events';
 import {fetchPortfolio, selectPortfolioError} from '../store/portfolio';
 import {whileSignedIn} from './whileSignedIn';
 

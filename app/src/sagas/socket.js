@@ -1,16 +1,19 @@
 import {PRICE_STALE_AFTER_MS} from '@exchange/core/limits';
 import {call, delay, fork, put, race, select, take} from 'redux-saga/effects';
-import {reachabilityChanged, selectIsOffline} from '../store/connection';
-import {frameReceived, signedIn, signedOut} from '../store/events';
 import {
   backgroundChanged,
+  reachabilityChanged,
+  selectIsInBackground,
+  selectIsOffline,
+  selectIsSocketLive,
+  socketOpened,
+} from '../store/connection';
+import {frameReceived, signedIn, signedOut} from '../store/events';
+import {
   feedLost,
   feedRested,
   pollRate,
   pollTickers,
-  selectIsInBackground,
-  selectIsSocketLive,
-  socketOpened,
   tickersPolled,
 } from '../store/market';
 import {attempt, onEach, watchAppState} from './effects';

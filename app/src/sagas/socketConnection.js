@@ -1,8 +1,12 @@
 import {HEARTBEAT_MS} from '@exchange/core/tickers';
 import {buffers, channel} from 'redux-saga';
 import {call, delay, fork, put, race, select, take} from 'redux-saga/effects';
+import {
+  selectIsSocketLive,
+  socketClosed,
+  socketOpened,
+} from '../store/connection';
 import {connectionRestored, frameReceived} from '../store/events';
-import {selectIsSocketLive, socketClosed, socketOpened} from '../store/market';
 import {selectIsSignedIn} from '../store/session';
 import {ApiError, accessToken, refreshSession} from '../utils/api';
 import {openSocket} from '../utils/api/socket';

@@ -3,7 +3,13 @@ import {isFrame} from './events';
 
 const MINUTE_MS = 60_000;
 
-const initialState = {isOffline: false, lastUpdatedAt: null, mode: null};
+const initialState = {
+  isOffline: false,
+  isSocketLive: false,
+  isInBackground: false,
+  lastUpdatedAt: null,
+  mode: null,
+};
 
 export const connectionSlice = defineSlice({
   name: 'connection',
@@ -13,6 +19,16 @@ export const connectionSlice = defineSlice({
   reducers: {
     reachabilityChanged(state, {payload: isReachable}) {
       state.isOffline = !isReachable;
+    },
+    /** The socket delivers everything that this user, or visitor, may see. */
+    socketOpened(state) {
+      state.isSocketLive = true;
+    },
+    socketClosed(state) {
+      state.isSocketLive = false;
+    },
+    backgroundChanged(state, {payload: isInBackground}) {
+      state.isInBackground = isInBackground;
     },
     modeLearned(state, {payload: mode}) {
       state.mode = mode;
@@ -25,8 +41,16 @@ export const connectionSlice = defineSlice({
     }),
 });
 
-export const {reachabilityChanged, modeLearned} = connectionSlice.actions;
+export const {
+  backgroundChanged,
+  modeLearned,
+  reachabilityChanged,
+  socketClosed,
+  socketOpened,
+} = connectionSlice.actions;
 
 export const selectIsOffline = state => state.connection.isOffline;
+export const selectIsSocketLive = state => state.connection.isSocketLive;
+export const selectIsInBackground = state => state.connection.isInBackground;
 export const selectLastUpdatedAt = state => state.connection.lastUpdatedAt;
 export const selectIsSandbox = state => state.connection.mode === 'sandbox';

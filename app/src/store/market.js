@@ -1,6 +1,7 @@
 import {applyRow} from '@exchange/core/tickers';
 import {shallowEqual} from 'react-redux';
 import {request} from '../utils/api';
+import {selectIsSocketLive} from './connection';
 import {defineSlice} from './defineSlice';
 import {frameReceived} from './events';
 
@@ -11,8 +12,6 @@ const initialState = {
   disabledAssets: [],
   /** 'connecting', 'live', or 'lost' once the server has been silent too long. */
   feed: 'connecting',
-  isSocketLive: false,
-  isInBackground: false,
 };
 
 /** An unchanged ticker keeps its identity, so nothing that shows it renders. */
@@ -29,29 +28,17 @@ export const marketSlice = defineSlice({
   shared: Object.keys(initialState),
   reducers: {
     tickersPolled(state, {payload: tickers}) {
-      // A reply that the socket has overtaken is older than what is on screen.
-      if (state.isSocketLive) return;
       tickers.forEach(ticker => keepTicker(state, ticker));
       state.feed = 'live';
     },
     ratePolled(state, {payload: {date, rates}}) {
-      if (!state.isSocketLive) state.rate = {date, ...rates};
-    },
-    /** The socket delivers everything that this user, or visitor, may see. */
-    socketOpened(state) {
-      state.isSocketLive = true;
-    },
-    socketClosed(state) {
-      state.isSocketLive = false;
+      state.rate = {date, ...rates};
     },
     feedLost(state) {
       state.feed = 'lost';
     },
     feedRested(state) {
       state.feed = 'connecting';
-    },
-    backgroundChanged(state, {payload: isInBackground}) {
-      state.isInBackground = isInBackground;
     },
   },
   extraReducers: builder =>
@@ -71,20 +58,11 @@ export const marketSlice = defineSlice({
 });
 
 const {ratePolled} = marketSlice.actions;
-export const {
-  tickersPolled,
-  socketOpened,
-  socketClosed,
-  feedLost,
-  feedRested,
-  backgroundChanged,
-} = marketSlice.actions;
+export const {tickersPolled, feedLost, feedRested} = marketSlice.actions;
 
 export const selectTickers = state => state.market.tickers;
 export const selectTicker = (state, pair) => state.market.tickers[pair];
 export const selectRate = state => state.market.rate;
-export const selectIsSocketLive = state => state.market.isSocketLive;
-export const selectIsInBackground = state => state.market.isInBackground;
 
 /** False while operations have disabled the asset or paused all trading. */
 export const selectIsEnabled = ({market}, asset) =>
@@ -104,8 +82,12 @@ export function selectIsLive({market}, pair) {
 export const selectIsStale = (state, pair) =>
   state.market.feed !== 'connecting' && !selectIsLive(state, pair);
 
-export const pollTickers = () => async dispatch =>
-  dispatch(tickersPolled((await request({url: '/tickers'})).items));
+const poll = (url, actionOf) => async (dispatch, getState) => {
+  const reply = await request({url});
+  // A reply that the socket has overtaken is older than what is on screen.
+  if (!selectIsSocketLive(getState())) dispatch(actionOf(reply));
+};
 
-export const pollRate = () => async dispatch =>
-  dispatch(ratePolled(await request({url: '/rates'})));
+export const pollTickers = () =>
+  poll('/tickers', ({items}) => tickersPolled(items));
+export const pollRate = () => poll('/rates', ratePolled);
