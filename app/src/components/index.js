@@ -4,6 +4,7 @@ export {Button, IconButton} from './Button';
 export {ChangePill} from './ChangePill';
 export {Chip, Chips} from './Chips';
 export {CopyButton} from './CopyButton';
+export {CurrencyChoice} from './CurrencyChoice';
 export {Figure} from './Figure';
 export {AmountField, FormField} from './FormField';
 export {Icon, IconDisc} from './Icon';

@@ -56,6 +56,12 @@ export const selectBalance = (state, asset) => state.portfolio.balances[asset];
 export const selectHasPortfolio = state => state.portfolio.isLoaded;
 export const selectPortfolioError = state => state.portfolio.error;
 
+/** Undefined until the portfolio is known. */
+export const selectAvailable = (state, symbol) =>
+  selectHasPortfolio(state)
+    ? (selectBalance(state, symbol)?.available ?? '0')
+    : undefined;
+
 const largestFirst = (a, b) =>
   Decimal(b.valueEur ?? -1).comparedTo(a.valueEur ?? -1) ||
   a.asset.localeCompare(b.asset);

@@ -13,6 +13,8 @@ export function goTo(name, params) {
   }
 }
 
+export const showPair = pair => goTo('AssetDetail', {pair});
+
 /** Closes everything but the first screen: Home, or Welcome for a visitor. */
 export function goToStart() {
   const [name] = navigationRef.getRootState().routeNames;

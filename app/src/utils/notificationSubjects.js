@@ -1,4 +1,4 @@
-import {goTo} from './navigation';
+import {goTo, showPair} from './navigation';
 
 const inHistory = kind => id =>
   id ? goTo('HistoryDetail', {kind, id}) : goTo('History', {tab: kind});
@@ -7,7 +7,7 @@ const SUBJECTS = {
   order: {icon: 'swap-horizontal', open: inHistory('orders')},
   deposit: {icon: 'tray-arrow-down', open: inHistory('deposits')},
   withdrawal: {icon: 'tray-arrow-up', open: inHistory('withdrawals')},
-  alert: {icon: 'bell-ring-outline', open: pair => goTo('AssetDetail', {pair})},
+  alert: {icon: 'bell-ring-outline', open: showPair},
   kyc: {icon: 'shield-account-outline', open: () => goTo('Verification')},
   support: {
     icon: 'lifebuoy',

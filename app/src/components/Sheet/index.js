@@ -2,11 +2,12 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import {useCallback, useEffect, useLayoutEffect, useRef} from 'react';
+import {useCallback, useEffect} from 'react';
 import {BackHandler, StyleSheet, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 import Animated, {FadeOut} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useStableCallback} from '../../hooks/useStableCallback';
 import {useIsCovered} from './layers';
 import {Handle, SheetHeader} from './SheetHeader';
 import {TOP_GAP, useSheetStyles} from './styles';
@@ -28,18 +29,9 @@ export const Sheet = ({visible = true, ...props}) =>
     </Portal>
   ) : null;
 
-/** A function that keeps its identity, and calls the newest `handler`. */
-function useSteady(handler) {
-  const newest = useRef(handler);
-  useLayoutEffect(() => {
-    newest.current = handler;
-  });
-  return useCallback(() => newest.current(), []);
-}
-
 /** Listeners are asked last first, so adding this one only once keeps sheets in order. */
 function useBackButton(handler) {
-  const onPress = useSteady(handler);
+  const onPress = useStableCallback(handler);
   useEffect(() => {
     const listener = BackHandler.addEventListener('hardwareBackPress', () => {
       onPress();
@@ -66,7 +58,7 @@ function OpenSheet({
   const styles = useSheetStyles();
   const insets = useSafeAreaInsets();
   const isCovered = useIsCovered();
-  const close = useSteady(() => locked || onClose());
+  const close = useStableCallback(() => locked || onClose());
   const goBack = () => locked || (onBack ?? onClose)();
   useBackButton(goBack);
 

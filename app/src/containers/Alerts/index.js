@@ -1,6 +1,5 @@
 import {MAX_ACTIVE_ALERTS} from '@exchange/core/alerts';
 import {pairOf} from '@exchange/core/assets';
-import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -16,13 +15,12 @@ import {
 } from '../../components';
 import {AlertRow} from '../../components/AlertRow';
 import {AlertSheet} from '../../components/AlertSheet';
+import {List} from '../../components/List';
 import {PermissionNotice} from '../../components/PermissionNotice';
 import {useAlerts} from '../../hooks/useAlerts';
 import {selectIsOffline} from '../../store/connection';
 import {selectDisplayCurrency} from '../../store/session';
 import {space} from '../../styles';
-
-const STAY_PUT = {disabled: true};
 
 export default function Alerts() {
   const currency = useSelector(selectDisplayCurrency);
@@ -58,7 +56,7 @@ function AlertList({onEdit}) {
   }
   const activeCount = alerts.filter(({active}) => active).length;
   return (
-    <FlashList
+    <List
       data={alerts}
       keyExtractor={({id}) => id}
       renderItem={({item}) => <AlertRow alert={item} onPress={onEdit} />}
@@ -81,7 +79,6 @@ function AlertList({onEdit}) {
         />
       }
       onEndReached={hasNextPage ? fetchNextPage : undefined}
-      maintainVisibleContentPosition={STAY_PUT}
       contentContainerStyle={styles.list}
     />
   );

@@ -1,5 +1,5 @@
 import {formatAmount} from '@exchange/core/format';
-import {Decimal} from '@exchange/core/money';
+import {amountHeld} from '@exchange/core/portfolio';
 import {View} from 'react-native';
 import {AssetIcon, Button, ListRow, Notice, Screen} from '../../components';
 import {useAccountGate} from '../../hooks/useAccountGate';
@@ -31,12 +31,12 @@ export function WithdrawFirst({held}) {
         An account can be deleted only when every balance is zero.
       </Notice>
       <View>
-        {held.map(({asset, available, locked}) => (
+        {held.map(({asset, ...balance}) => (
           <ListRow
             key={asset}
             left={<AssetIcon asset={asset} />}
             title={asset}
-            right={mask(formatAmount(Decimal(available).plus(locked), asset))}
+            right={mask(formatAmount(amountHeld(balance), asset))}
           />
         ))}
       </View>

@@ -1,12 +1,11 @@
 import {ALL_SYMBOLS} from '@exchange/core/assets';
-import {Decimal} from '@exchange/core/money';
+import {amountHeld} from '@exchange/core/portfolio';
 import {shallowEqual, useSelector} from 'react-redux';
 import {selectBalance} from '../../store/portfolio';
 import {Confirm} from './Confirm';
 import {WithdrawFirst} from './WithdrawFirst';
 
-const isHeld = balance =>
-  balance && Decimal(balance.available).plus(balance.locked).gt(0);
+const isHeld = balance => balance && amountHeld(balance).gt(0);
 const selectHeld = state =>
   ALL_SYMBOLS.map(asset => selectBalance(state, asset)).filter(isHeld);
 

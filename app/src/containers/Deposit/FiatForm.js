@@ -1,12 +1,12 @@
-import {CURRENCIES, FIAT} from '@exchange/core/assets';
+import {FIAT} from '@exchange/core/assets';
 import {formatFiat} from '@exchange/core/format';
 import {METHOD_NAMES} from '@exchange/core/pricing';
 import {
   AmountField,
   Button,
   Chips,
+  CurrencyChoice,
   Notice,
-  Segmented,
   Text,
 } from '../../components';
 import {SubmitButton} from '../../components/SubmitButton';
@@ -14,7 +14,6 @@ import {useUnpaidDepositsQuery} from '../../store/deposits';
 import {MethodChoice} from './MethodChoice';
 
 const QUICK_AMOUNTS = ['50', '100', '250', '500'];
-const CURRENCY_OPTIONS = CURRENCIES.map(value => ({value, label: value}));
 
 const describe = ({amount, asset, method}) =>
   `${formatFiat(amount, asset)} by ${method === 'card' ? 'card' : METHOD_NAMES[method]}`;
@@ -44,12 +43,7 @@ export function FiatForm({form, onShow}) {
           {`${describe(deposit)} is pending`}
         </Notice>
       ))}
-      <Segmented
-        label="Currency"
-        options={CURRENCY_OPTIONS}
-        value={currency}
-        onChange={form.chooseCurrency}
-      />
+      <CurrencyChoice value={currency} onChange={form.chooseCurrency} />
       <AmountField
         {...form.field('amount')}
         label="Amount"

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {useCallback, useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -11,6 +10,7 @@ import {
   Text,
 } from '../../components';
 import {HistoryRow} from '../../components/HistoryRow';
+import {List} from '../../components/List';
 import {selectIsOffline} from '../../store/connection';
 import {useHistoryInfiniteQuery} from '../../store/history';
 import {space} from '../../styles';
@@ -19,7 +19,6 @@ import {NoEntries} from './NoEntries';
 
 // Far enough ahead that the next page arrives before a fling does.
 const SCREENS_AHEAD = 2;
-const STAY_PUT = {disabled: true};
 
 const keyOf = ({key}) => key;
 const typeOf = ({type}) => type;
@@ -79,7 +78,7 @@ export function HistoryList({kind, asset, onShowAll}) {
   const canLoadMore = history.hasNextPage && !isFetching && !error;
   return (
     <>
-      <FlashList
+      <List
         data={rows}
         keyExtractor={keyOf}
         getItemType={typeOf}
@@ -93,7 +92,6 @@ export function HistoryList({kind, asset, onShowAll}) {
         onEndReachedThreshold={SCREENS_AHEAD}
         onRefresh={refresh}
         refreshing={isPulled}
-        maintainVisibleContentPosition={STAY_PUT}
         contentContainerStyle={styles.list}
       />
       {error && !isOffline && (

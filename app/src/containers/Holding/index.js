@@ -20,7 +20,7 @@ import {useMask} from '../../hooks/useMask';
 import {useRefresh} from '../../hooks/useRefresh';
 import {selectBalance, selectHasPortfolio} from '../../store/portfolio';
 import {selectDisplayCurrency} from '../../store/session';
-import {goTo} from '../../utils/navigation';
+import {showPair} from '../../utils/navigation';
 import {Actions, WithdrawRow} from './Actions';
 import {Activity} from './Activity';
 
@@ -52,8 +52,6 @@ export default function Holding({route}) {
     </Screen>
   );
 }
-
-const showPair = pair => goTo('AssetDetail', {pair});
 
 function useAvailable(asset) {
   const balance = useSelector(state => selectBalance(state, asset));

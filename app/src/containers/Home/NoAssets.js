@@ -17,7 +17,7 @@ import {MarketRow} from '../../components/MarketRow';
 import {useAccountGate} from '../../hooks/useAccountGate';
 import {selectDisplayCurrency} from '../../store/session';
 import {makeStyles, radius, space} from '../../styles';
-import {goTo} from '../../utils/navigation';
+import {goTo, showPair} from '../../utils/navigation';
 
 const POPULAR = ['BTC', 'ETH', 'XRP'];
 const FAN = [
@@ -72,8 +72,6 @@ export function NoAssets() {
     </Section>
   );
 }
-
-const showPair = pair => goTo('AssetDetail', {pair});
 
 export function PopularMarkets() {
   const currency = useSelector(selectDisplayCurrency);

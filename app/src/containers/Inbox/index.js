@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {useCallback, useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
@@ -12,6 +11,7 @@ import {
   Screen,
   Stack,
 } from '../../components';
+import {List} from '../../components/List';
 import {PermissionNotice} from '../../components/PermissionNotice';
 import {selectIsOffline} from '../../store/connection';
 import {
@@ -23,8 +23,6 @@ import {
 } from '../../store/notifications';
 import {space} from '../../styles';
 import {Entry} from './Entry';
-
-const STAY_PUT = {disabled: true};
 
 export default function Inbox() {
   const dispatch = useDispatch();
@@ -74,7 +72,7 @@ export default function Inbox() {
           />
         )
       }>
-      <FlashList
+      <List
         data={items}
         keyExtractor={({id}) => id}
         renderItem={({item}) => <Entry notification={item} />}
@@ -93,7 +91,6 @@ export default function Inbox() {
         onEndReached={
           nextCursor ? () => run(fetchOlderNotifications()) : undefined
         }
-        maintainVisibleContentPosition={STAY_PUT}
         contentContainerStyle={styles.list}
       />
     </Screen>

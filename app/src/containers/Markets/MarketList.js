@@ -1,13 +1,10 @@
-import {FlashList} from '@shopify/flash-list';
 import {StyleSheet} from 'react-native';
 import {Divider, Empty} from '../../components';
+import {List} from '../../components/List';
 import {MarketRow} from '../../components/MarketRow';
 import {space} from '../../styles';
-import {goTo} from '../../utils/navigation';
+import {showPair} from '../../utils/navigation';
 import {usePairs} from './usePairs';
-
-// Rows trade places as prices move; the list must not scroll after them.
-const STAY_PUT = {disabled: true};
 
 const NOTHING_HERE = {
   favourites: {
@@ -31,9 +28,8 @@ const nothingFound = search => ({
   detail: 'Try a name such as Bitcoin, or a symbol such as BTC.',
 });
 
-const openAsset = pair => goTo('AssetDetail', {pair});
 const renderRow = ({item}) => (
-  <MarketRow pair={item} onPress={openAsset} starred />
+  <MarketRow pair={item} onPress={showPair} starred />
 );
 
 /** The `header` scrolls away with the rows, which matters when text is large. */
@@ -41,7 +37,7 @@ export function MarketList({header, ...choice}) {
   const pairs = usePairs(choice);
   const search = choice.search.trim();
   return (
-    <FlashList
+    <List
       data={pairs}
       keyExtractor={String}
       renderItem={renderRow}
@@ -52,7 +48,6 @@ export function MarketList({header, ...choice}) {
           {...(search ? nothingFound(search) : NOTHING_HERE[choice.filter])}
         />
       }
-      maintainVisibleContentPosition={STAY_PUT}
       contentContainerStyle={styles.rows}
       keyboardShouldPersistTaps="handled"
     />

@@ -1,15 +1,14 @@
-import {CURRENCIES} from '@exchange/core/assets';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {
   Chips,
+  CurrencyChoice,
   Icon,
   Picker,
   Row,
   Screen,
   SearchField,
-  Segmented,
   Text,
   Touchable,
 } from '../../components';
@@ -19,8 +18,6 @@ import {selectDisplayCurrency} from '../../store/session';
 import {MODEST_TEXT_SCALE, size, space, useTextScale} from '../../styles';
 import {MarketList} from './MarketList';
 import {FILTERS, SORT_OPTIONS, sortFor} from './listPairs';
-
-const CURRENCY_OPTIONS = CURRENCIES.map(value => ({value, label: value}));
 
 export default function Markets() {
   const displayCurrency = useSelector(selectDisplayCurrency);
@@ -70,9 +67,8 @@ export default function Markets() {
               <SortButton value={sort} onChange={setSort} />
               <LiveMarker />
             </Row>
-            <Segmented
+            <CurrencyChoice
               label="Prices in"
-              options={CURRENCY_OPTIONS}
               value={currency}
               onChange={setCurrency}
             />

@@ -5,16 +5,10 @@ import {useDispatch, useSelector} from 'react-redux';
 import {selectIsOffline} from '../../store/connection';
 import {selectIsEnabled, selectIsStale, selectTicker} from '../../store/market';
 import {useCardAllowanceQuery} from '../../store/payments';
-import {selectBalance, selectHasPortfolio} from '../../store/portfolio';
+import {selectAvailable} from '../../store/portfolio';
 import {preferencesChanged, selectPreferences} from '../../store/preferences';
 import {draftChanged} from '../../store/trade';
 import {estimate, shownText} from './estimate';
-
-/** Undefined until the portfolio is known. */
-export const selectAvailable = (state, symbol) =>
-  selectHasPortfolio(state)
-    ? (selectBalance(state, symbol)?.available ?? '0')
-    : undefined;
 
 /** The method chosen now, else the last one used. An empty balance is never offered. */
 function selectPayMethod(state, {side, currency, payMethod}) {

@@ -18,11 +18,9 @@ import {MarketRow} from '../../components/MarketRow';
 import {selectIsOffline, selectIsSandbox} from '../../store/connection';
 import {selectSignOutReason, trySandbox} from '../../store/session';
 import {makeStyles, space} from '../../styles';
-import {goTo} from '../../utils/navigation';
+import {goTo, showPair} from '../../utils/navigation';
 
 const PAIRS = TRADABLE_ASSETS.map(({symbol}) => pairOf(symbol, 'EUR'));
-
-const showPair = pair => goTo('AssetDetail', {pair});
 
 function SandboxOffer() {
   const dispatch = useDispatch();

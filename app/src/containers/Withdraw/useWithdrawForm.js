@@ -14,14 +14,14 @@ import {useWatch} from 'react-hook-form';
 import {shallowEqual, useSelector} from 'react-redux';
 import {useAccountGate} from '../../hooks/useAccountGate';
 import {useServerForm} from '../../hooks/useServerForm';
-import {selectBalance, selectHasPortfolio} from '../../store/portfolio';
+import {selectAvailable} from '../../store/portfolio';
 import {usePayoutWalletsQuery} from '../../store/withdrawals';
 
 const BLANK = {address: '', memo: '', amount: ''};
 
 const selectHeld = state =>
   ALL_SYMBOLS.filter(asset =>
-    Decimal(selectBalance(state, asset)?.available ?? 0).gt(0),
+    Decimal(selectAvailable(state, asset) ?? 0).gt(0),
   );
 
 function coinDestination(asset, values) {
@@ -34,11 +34,7 @@ export function useWithdrawForm(wanted, onDraft) {
   const held = useSelector(selectHeld, shallowEqual);
   const [chosen, setChosen] = useState(ALL_SYMBOLS.find(one => one === wanted));
   const asset = chosen ?? held[0] ?? ALL_SYMBOLS[0];
-  const available = useSelector(state =>
-    selectHasPortfolio(state)
-      ? (selectBalance(state, asset)?.available ?? '0')
-      : undefined,
-  );
+  const available = useSelector(state => selectAvailable(state, asset));
   const wallets = usePayoutWalletsQuery(undefined, {skip: !isFiat(asset)});
   const [method, setMethod] = useState();
   const wallet =

@@ -1,25 +1,24 @@
-import {CURRENCIES, TRADABLE_ASSETS, pairOf} from '@exchange/core/assets';
+import {TRADABLE_ASSETS, pairOf} from '@exchange/core/assets';
 import {formatPrice} from '@exchange/core/format';
 import {Decimal} from '@exchange/core/money';
 import {memo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {
   AssetIcon,
+  CurrencyChoice,
   Icon,
   Picker,
-  Segmented,
   Text,
   Touchable,
   assetOptions,
 } from '../../../components';
 import {useMask} from '../../../hooks/useMask';
 import {selectTicker} from '../../../store/market';
+import {selectAvailable} from '../../../store/portfolio';
 import {makeStyles, radius, size, space} from '../../../styles';
 import {formatShortAmount} from '../../../utils/amounts';
-import {selectAvailable} from '../useDraft';
 
 const ASSET_OPTIONS = assetOptions(TRADABLE_ASSETS.map(({symbol}) => symbol));
-const CURRENCY_OPTIONS = CURRENCIES.map(value => ({value, label: value}));
 
 function Price({asset, currency}) {
   const price = useSelector(
@@ -70,9 +69,7 @@ export const PairChoice = memo(function PairChoice({
         value={asset}
         onSelect={symbol => onChange({asset: symbol})}
         onClose={() => setOpen(false)}>
-        <Segmented
-          label="Currency"
-          options={CURRENCY_OPTIONS}
+        <CurrencyChoice
           value={currency}
           onChange={symbol => onChange({currency: symbol})}
         />

@@ -1,6 +1,7 @@
 import {pairOf} from '@exchange/core/assets';
 import {formatFiat} from '@exchange/core/format';
-import {sum} from '@exchange/core/money';
+import {Decimal} from '@exchange/core/money';
+import {amountHeld} from '@exchange/core/portfolio';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {AssetCard, AssetIcon, Row, Text} from '../../../components';
@@ -17,7 +18,7 @@ export function NowHeld({asset, currency}) {
   const price = useSelector(
     state => selectTicker(state, pairOf(asset, currency))?.last,
   );
-  const held = sum(balance ? [balance.available, balance.locked] : []);
+  const held = balance ? amountHeld(balance) : Decimal(0);
   return (
     <AssetCard asset={asset} watermark={false}>
       <Row gap={space.m}>
