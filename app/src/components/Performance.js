@@ -2,7 +2,7 @@ import {Decimal} from '@exchange/core/money';
 import {unrealisedProfit} from '@exchange/core/performance';
 import {View} from 'react-native';
 import {UNKNOWN, useValuation} from '../hooks/useValuation';
-import {totalOf} from '../store/portfolio';
+import {totalOf} from '../utils/amounts';
 import {Section, Text, ValueRow} from '.';
 
 function colorOf(profit = 0) {

@@ -2,7 +2,7 @@ import {useEffect, useRef} from 'react';
 import {useForm} from 'react-hook-form';
 import {useDispatch, useSelector, useStore} from 'react-redux';
 import {selectIsOffline} from '../store/connection';
-import {draftChanged, selectDraft} from '../store/session';
+import {formDraftChanged, selectFormDraft} from '../store/session';
 
 /**
  * react-hook-form's form, which `send`s its values. A refusal appears beside the
@@ -16,7 +16,7 @@ export function useServerForm(defaultValues, send, {draft} = {}) {
   const isSending = useRef(false);
   const inputs = useRef({});
   const form = useForm({
-    defaultValues: selectDraft(store.getState(), draft) ?? defaultValues,
+    defaultValues: selectFormDraft(store.getState(), draft) ?? defaultValues,
   });
   const {control, formState, subscribe} = form;
 
@@ -24,7 +24,7 @@ export function useServerForm(defaultValues, send, {draft} = {}) {
     if (!draft) return undefined;
     return subscribe({
       formState: {values: true},
-      callback: ({values}) => dispatch(draftChanged(draft, {...values})),
+      callback: ({values}) => dispatch(formDraftChanged(draft, {...values})),
     });
   }, [dispatch, draft, subscribe]);
 
@@ -41,7 +41,7 @@ export function useServerForm(defaultValues, send, {draft} = {}) {
     }
     if (!draft) return;
     form.reset(defaultValues);
-    dispatch(draftChanged(draft, undefined));
+    dispatch(formDraftChanged(draft, undefined));
   }
 
   // Enter reaches this without passing the button, and faster than a render.

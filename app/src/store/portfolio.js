@@ -1,5 +1,5 @@
 import {isFiat, pairOf} from '@exchange/core/assets';
-import {Decimal, sum} from '@exchange/core/money';
+import {Decimal} from '@exchange/core/money';
 import {dayChange} from '@exchange/core/performance';
 import {amountHeld, inCurrency, valuePortfolio} from '@exchange/core/portfolio';
 import {createSelector} from '@reduxjs/toolkit';
@@ -110,6 +110,3 @@ export const selectValuation = createSelector(
     };
   },
 );
-
-export const totalOf = (balances, field) =>
-  sum(balances.map(balance => balance[field] ?? 0)).toFixed();

@@ -23,7 +23,7 @@ export const sessionSlice = defineSlice({
     refusal: null,
     signOutReason: null,
     // What is typed and not yet sent, by form. Personal details stay off the disk.
-    drafts: {},
+    formDrafts: {},
   },
   cached: ['user', 'isTrial'],
   shared: ['isStarted', 'signOutReason'],
@@ -35,10 +35,10 @@ export const sessionSlice = defineSlice({
       state.isTrial = true;
     },
     userUpdated: (state, {payload: user}) => keepIfCurrent(state, user),
-    draftChanged: {
+    formDraftChanged: {
       prepare: (name, values) => ({payload: {name, values}}),
       reducer(state, {payload: {name, values}}) {
-        state.drafts[name] = values;
+        state.formDrafts[name] = values;
       },
     },
     /** Carries the reason why this account may not move money, or null. */
@@ -61,14 +61,14 @@ export const sessionSlice = defineSlice({
 });
 
 const {trialOpened} = sessionSlice.actions;
-export const {started, userUpdated, draftChanged, refusalShown} =
+export const {started, userUpdated, formDraftChanged, refusalShown} =
   sessionSlice.actions;
 
 export const selectUser = state => state.session.user;
 export const selectIsSignedIn = state => state.session.user !== null;
 export const selectIsStarted = state => state.session.isStarted;
 export const selectIsTrial = state => state.session.isTrial;
-export const selectDraft = (state, name) => state.session.drafts[name];
+export const selectFormDraft = (state, name) => state.session.formDrafts[name];
 export const selectSignOutReason = state => state.session.signOutReason;
 export const selectRefusal = state => state.session.refusal;
 export const selectDisplayCurrency = state =>

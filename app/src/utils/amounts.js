@@ -1,5 +1,5 @@
 import {formatAmount} from '@exchange/core/format';
-import {Decimal} from '@exchange/core/money';
+import {Decimal, sum} from '@exchange/core/money';
 
 const MOST_DECIMALS = 8;
 const FEWEST_DECIMALS = 2;
@@ -21,3 +21,6 @@ export function formatShortAmount(value, asset, options) {
     return formatAmount(amount, asset, options);
   return formatAmount(cut, asset, options).replace(' ', '… ');
 }
+
+export const totalOf = (items, field) =>
+  sum(items.map(item => item[field] ?? 0)).toFixed();

@@ -2,8 +2,8 @@ import {Decimal} from '@exchange/core/money';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Row, Stack, Text} from '../../components';
-import {totalOf} from '../../store/portfolio';
 import {assetColor, radius, space, useTheme} from '../../styles';
+import {totalOf} from '../../utils/amounts';
 
 const shareText = percent => (percent < 1 ? '<1%' : `${Math.round(percent)}%`);
 

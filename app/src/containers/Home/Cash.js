@@ -5,7 +5,7 @@ import {amountHeld} from '@exchange/core/portfolio';
 import {memo} from 'react';
 import {AssetIcon, Divided, ListRow, Section} from '../../components';
 import {useValuation} from '../../hooks/useValuation';
-import {totalOf} from '../../store/portfolio';
+import {totalOf} from '../../utils/amounts';
 import {goTo} from '../../utils/navigation';
 
 function describe(balance, {currency, gbpRate, mask}) {

@@ -7,9 +7,8 @@ import {Button, Section} from '../../components';
 import {HoldingCard} from '../../components/HoldingCard';
 import {useIsFirstFrame} from '../../hooks/useIsFirstFrame';
 import {useValuation} from '../../hooks/useValuation';
-import {totalOf} from '../../store/portfolio';
 import {space, useTextScale} from '../../styles';
-import {formatShortAmount} from '../../utils/amounts';
+import {formatShortAmount, totalOf} from '../../utils/amounts';
 import {goTo} from '../../utils/navigation';
 import {Allocation} from './Allocation';
 

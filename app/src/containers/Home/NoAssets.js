@@ -1,25 +1,13 @@
-import {pairOf} from '@exchange/core/assets';
 import {formatFiat} from '@exchange/core/format';
 import {MIN_ORDER_TOTAL} from '@exchange/core/limits';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {
-  AssetCard,
-  AssetIcon,
-  Divided,
-  Empty,
-  Row,
-  Section,
-  SeeAll,
-} from '../../components';
-import {LiveMarker} from '../../components/LiveMarker';
-import {MarketRow} from '../../components/MarketRow';
+import {AssetCard, AssetIcon, Empty, Section} from '../../components';
 import {useAccountGate} from '../../hooks/useAccountGate';
 import {selectDisplayCurrency} from '../../store/session';
 import {makeStyles, radius, space} from '../../styles';
-import {goTo, showPair} from '../../utils/navigation';
+import {goTo} from '../../utils/navigation';
 
-const POPULAR = ['BTC', 'ETH', 'XRP'];
 const FAN = [
   [
     'ETH',
@@ -73,32 +61,7 @@ export function NoAssets() {
   );
 }
 
-export function PopularMarkets() {
-  const currency = useSelector(selectDisplayCurrency);
-  return (
-    <Section
-      title="Markets"
-      aside={
-        <Row justify="space-between" style={useStyles().aside}>
-          <LiveMarker />
-          <SeeAll what="markets" onPress={() => goTo('Markets')} />
-        </Row>
-      }>
-      <Divided>
-        {POPULAR.map(asset => (
-          <MarketRow
-            key={asset}
-            pair={pairOf(asset, currency)}
-            onPress={showPair}
-          />
-        ))}
-      </Divided>
-    </Section>
-  );
-}
-
 const useStyles = makeStyles(({colors}) => ({
-  aside: {flexGrow: 1},
   fan: {width: 116, height: 100},
   card: {
     position: 'absolute',

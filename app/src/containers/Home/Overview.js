@@ -10,8 +10,9 @@ import {selectBalances} from '../../store/portfolio';
 import {space, useIsWide} from '../../styles';
 import {Cash} from './Cash';
 import {Holdings} from './Holdings';
-import {NoAssets, PopularMarkets} from './NoAssets';
+import {NoAssets} from './NoAssets';
 import {PendingOrders, RecentOrders} from './Orders';
+import {PopularMarkets} from './PopularMarkets';
 
 export function Overview() {
   const isWide = useIsWide();

@@ -1,6 +1,5 @@
 import {assetOf} from '@exchange/core/assets';
 import {formatFiat, formatPrice, formatRate} from '@exchange/core/format';
-import {sum} from '@exchange/core/money';
 import {TRADING_FEE_RATE} from '@exchange/core/pricing';
 import {
   AssetIcon,
@@ -11,10 +10,7 @@ import {
   Text,
   ValueRow,
 } from '../../components';
-import {formatShortAmount} from '../../utils/amounts';
-
-export const totalOf = (items, currency, field = 'total') =>
-  formatFiat(sum(items.map(item => item[field])), currency);
+import {formatShortAmount, totalOf} from '../../utils/amounts';
 
 /** One small balance. With `onToggle` it is a checkbox. */
 export function Line({
@@ -47,10 +43,10 @@ export function Line({
 }
 
 export const Totals = ({items, currency, label}) => (
-  <Receipt label={label} total={totalOf(items, currency)}>
+  <Receipt label={label} total={formatFiat(totalOf(items, 'total'), currency)}>
     <ValueRow
       label={`Fee, already deducted (${formatRate(TRADING_FEE_RATE)})`}
-      value={totalOf(items, currency, 'fee')}
+      value={formatFiat(totalOf(items, 'fee'), currency)}
     />
   </Receipt>
 );

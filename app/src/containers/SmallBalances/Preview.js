@@ -17,8 +17,9 @@ import {
 import {useAccountGate} from '../../hooks/useAccountGate';
 import {selectDisplayCurrency} from '../../store/session';
 import {useSweepPreviewQuery} from '../../store/sweeps';
+import {totalOf} from '../../utils/amounts';
 import {goBack} from '../../utils/navigation';
-import {Line, Totals, totalOf} from './Lines';
+import {Line, Totals} from './Lines';
 
 const REPRICE_EVERY_MS = 5_000;
 const TARGETS = CURRENCIES.map(value => ({value, label: `To ${value}`}));
@@ -81,7 +82,7 @@ export function Preview({onConvert, isConverting, failure}) {
       footer={
         items.length > 0 && (
           <Button
-            label={`Convert to ${totalOf(chosen, currency)}`}
+            label={`Convert to ${formatFiat(totalOf(chosen, 'total'), currency)}`}
             onPress={guard(convert)}
             loading={isConverting}
             disabled={offline || Boolean(error) || chosen.length === 0}

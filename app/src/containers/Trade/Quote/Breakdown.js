@@ -40,14 +40,14 @@ export function Breakdown({quote, trade}) {
 /** What a purchase costs beside the alternatives: paying from cash, and selling back. */
 export function Comparison({quote, trade}) {
   const {currency} = splitPair(trade.pair);
-  const totalOf = side =>
+  const inCash = side =>
     priceTrade({...trade, side, payMethod: 'balance'}).total;
-  const saving = Decimal(quote.total).minus(totalOf('buy'));
+  const saving = Decimal(quote.total).minus(inCash('buy'));
   return (
     <Text variant="small" color="muted">
       {saving.gt(0) &&
         `Paying from your balance would save ${formatFiat(saving, currency)}. `}
-      {`Selling straight back would return ${formatFiat(totalOf('sell'), currency)}.`}
+      {`Selling straight back would return ${formatFiat(inCash('sell'), currency)}.`}
     </Text>
   );
 }
