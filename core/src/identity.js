@@ -1,3 +1,7 @@
+import {calendarDay, parseDay} from './days.js';
+
+export {calendarDay, parseDay as parseBirthDate};
+
 export const MIN_AGE = 18;
 export const MAX_SUBMISSIONS_PER_DAY = 3;
 export const MAX_PHOTO_MEGABYTES = 10;
@@ -5,59 +9,6 @@ export const MAX_PHOTO_MEGAPIXELS = 50;
 
 const MAX_AGE = 120;
 const MAX_TEXT_LENGTH = 120;
-
-// A birth date is a calendar day, kept as YYYY-MM-DD. It never becomes a moment
-// in time, which would fall on another day in another zone.
-
-const MONTHS = [
-  'January',
-  'February',
-  'March',
-  'April',
-  'May',
-  'June',
-  'July',
-  'August',
-  'September',
-  'October',
-  'November',
-  'December',
-];
-
-const DATE_SPELLINGS = [
-  /^(?<year>\d{4}) (?<month>\d\d?) (?<day>\d\d?)$/,
-  /^(?<day>\d\d?)(?:st|nd|rd|th)? (?<month>\d\d?|[a-z]{3,}) (?<year>\d{4})$/,
-  /^(?<month>[a-z]{3,}) (?<day>\d\d?)(?:st|nd|rd|th)? (?<year>\d{4})$/,
-  /^(?<day>\d\d)(?<month>\d\d)(?<year>\d{4})$/,
-];
-
-const monthNumber = text =>
-  Number(text) ||
-  MONTHS.findIndex(name => name.toLowerCase().startsWith(text)) + 1;
-
-/** YYYY-MM-DD for a date typed day first, year first or with the month's name. */
-export function parseBirthDate(text) {
-  const words = text
-    .toLowerCase()
-    .replace(/[\s./,-]+/g, ' ')
-    .trim();
-  const parts = DATE_SPELLINGS.map(spelling => spelling.exec(words)).find(
-    Boolean,
-  )?.groups;
-  if (!parts) return undefined;
-  const month = monthNumber(parts.month);
-  const date = new Date(
-    Date.UTC(Number(parts.year), month - 1, Number(parts.day)),
-  );
-  const exists =
-    date.getUTCMonth() === month - 1 &&
-    date.getUTCFullYear() === Number(parts.year);
-  return exists ? calendarDay(date) : undefined;
-}
-
-/** The day, in UTC, on which a moment falls. */
-export const calendarDay = moment =>
-  new Date(moment).toISOString().slice(0, 10);
 
 export function ageOn(today, birthDate) {
   const years = Number(today.slice(0, 4)) - Number(birthDate.slice(0, 4));
@@ -68,7 +19,7 @@ export const tidyText = text =>
   text.normalize('NFC').replace(/\s+/g, ' ').trim();
 
 function birthDateProblem(text, today) {
-  const birthDate = parseBirthDate(text);
+  const birthDate = parseDay(text);
   if (!birthDate)
     return 'Enter a real date as day, month and year, such as 31/12/1990';
   const age = ageOn(today, birthDate);

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {
-  Button,
   Chip,
   FormField,
   Notice,
@@ -9,7 +8,7 @@ import {
   Section,
   Text,
 } from '../../components';
-import {useAccountGate} from '../../hooks/useAccountGate';
+import {SubmitButton} from '../../components/SubmitButton';
 import {useServerForm} from '../../hooks/useServerForm';
 import {space} from '../../styles';
 import {formatCalendarDay} from '../../utils/dates';
@@ -41,37 +40,31 @@ async function exportStatement(days) {
 }
 
 export default function Statement() {
-  const {offline} = useAccountGate();
   const [period, setPeriod] = useState('all');
   const [outcome, setOutcome] = useState();
-  const {control, submit, isSubmitting, failure} = useServerForm(
-    {first: '', last: ''},
-    async typed => setOutcome(await exportStatement(daysOf(period, typed))),
-  );
-  const isCustom = period === 'custom';
+  const form = useServerForm({first: '', last: ''}, async typed => {
+    setOutcome(undefined);
+    setOutcome(await exportStatement(daysOf(period, typed)));
+  });
 
   function choose(value) {
     setOutcome(undefined);
     setPeriod(value);
   }
 
-  function start() {
-    setOutcome(undefined);
-    submit();
-  }
+  const footer = (
+    <>
+      {outcome && form.formState.isSubmitSuccessful && <Notice {...outcome} />}
+      <SubmitButton
+        form={form}
+        icon="file-download-outline"
+        label="Export CSV"
+      />
+    </>
+  );
 
   return (
-    <Screen
-      title="Statement"
-      footer={
-        <Button
-          icon="file-download-outline"
-          label="Export CSV"
-          onPress={start}
-          loading={isSubmitting}
-          disabled={offline}
-        />
-      }>
+    <Screen title="Statement" footer={footer}>
       <Text color="muted">
         Every movement of your cash and coins, with its fee, its value in euros
         and the balance after it. The file opens in any spreadsheet.
@@ -89,22 +82,19 @@ export default function Statement() {
             />
           ))}
         </Row>
-        {isCustom ? (
+        {period === 'custom' ? (
           <>
             <FormField
               {...DAY_FIELD}
-              control={control}
-              name="first"
+              {...form.field('first', {next: 'last'})}
               label="First day"
               problem={dayProblem}
             />
             <FormField
               {...DAY_FIELD}
-              control={control}
-              name="last"
+              {...form.field('last')}
               label="Last day"
               problem={lastDayProblem}
-              onSubmitEditing={start}
             />
           </>
         ) : (
@@ -117,8 +107,6 @@ export default function Statement() {
           Days follow your time zone. Times in the file are UTC.
         </Text>
       </Section>
-      {failure && <Notice tone="error">{failure}</Notice>}
-      {outcome && <Notice {...outcome} />}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import {parseBirthDate as parseDay} from '@exchange/core/identity';
+import {parseDay} from '@exchange/core/days';
 import {
   addDays,
   endOfMonth,
