@@ -1,8 +1,8 @@
 // A request that moves money is stored before it is sent, and kept until the
 // server answers. Sending it again is safe: its key makes the server repeat
 // the first result. There is at most one of each kind, such as 'order'.
-import {nanoid} from '@reduxjs/toolkit';
 import {ApiError, request} from '../utils/api';
+import {randomId} from '../utils/device/randomId';
 import {removeRecord, writeRecord} from '../utils/storage/records';
 import {defineSlice} from './defineSlice';
 import {storageRead} from './events';
@@ -83,7 +83,7 @@ export const sendSaved =
         message: 'Your last request has no answer yet. Check that one first.',
       });
     }
-    const saved = earlier ?? {url, body, key: nanoid()};
+    const saved = earlier ?? {url, body, key: randomId()};
     if (!repliesUnderWay.has(saved.key)) {
       repliesUnderWay.set(
         saved.key,
