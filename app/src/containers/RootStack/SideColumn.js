@@ -3,12 +3,12 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 import {Loading, Row, SearchField} from '../../components';
+import {Boundary} from '../../components/Boundary';
 import {onDemand} from '../../components/onDemand';
 import {Bell, Eye} from '../../components/Screen/HeaderButtons';
 import {selectIsTradeOpen} from '../../store/trade';
 import {makeStyles, radius, size, space} from '../../styles';
 import Trade from '../Trade';
-import {Boundary} from './Boundary';
 
 const MarketPanel = onDemand(() => import('../Markets/MarketPanel'), Loading);
 

@@ -1,6 +1,6 @@
 import {Component} from 'react';
-import {ErrorState} from '../../components';
-import {restartApp} from './restartApp';
+import {restartApp} from '../utils/device/restartApp';
+import {ErrorState} from './states';
 
 const FAULT = {
   message: 'Your money is not affected. Check your connection and try again.',
