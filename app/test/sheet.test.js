@@ -7,7 +7,12 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import {useState} from 'react';
-import {BackHandler, DeviceEventEmitter, Platform} from 'react-native';
+import {
+  BackHandler,
+  DeviceEventEmitter,
+  Keyboard,
+  Platform,
+} from 'react-native';
 import {
   GestureDetector,
   GestureHandlerRootView,
@@ -159,6 +164,13 @@ test('a sheet rises above the keyboard, and comes down with it', async () => {
   await restsAt(top - 250);
   keyboard('Hide', 0);
   await restsAt(top);
+});
+
+test('a sheet puts away the keyboard of the page as it opens', async () => {
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  await open({});
+  screen.rerender(<Page />);
+  expect(dismiss).toHaveBeenCalledTimes(1);
 });
 
 test('the back button closes only the upper of two sheets', async () => {

@@ -2,8 +2,8 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import {useCallback, useEffect} from 'react';
-import {BackHandler, StyleSheet, View} from 'react-native';
+import {useCallback, useEffect, useLayoutEffect} from 'react';
+import {BackHandler, Keyboard, StyleSheet, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 import Animated, {FadeOut} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -61,6 +61,10 @@ function OpenSheet({
   const close = useStableCallback(() => locked || onClose());
   const goBack = () => locked || (onBack ?? onClose)();
   useBackButton(goBack);
+  // The sheet makes room only for its own fields' keyboard. This runs before one takes the focus.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   const backdrop = useCallback(
     props => (
