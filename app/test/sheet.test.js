@@ -197,3 +197,14 @@ test('the back button closes only the upper of two sheets', async () => {
   await screen.findByLabelText('Lower');
   expect(dialog('Upper')).toBeNull();
 });
+
+test('a fault inside a sheet leaves the page, and a way back to it', async () => {
+  function Faulty() {
+    throw new Error('A fault');
+  }
+  console.error.mockImplementationOnce(() => {});
+  render(<Page locked footer={<Faulty />} />);
+  await screen.findByText('That did not load');
+  fireEvent.press(screen.getByLabelText('Close'));
+  await screen.findByText('The page');
+});

@@ -8,6 +8,7 @@ import {Portal} from 'react-native-paper';
 import Animated, {FadeOut} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStableCallback} from '../../hooks/useStableCallback';
+import {Boundary} from '../Boundary';
 import {useIsCovered} from './layers';
 import {Handle, SheetHeader} from './SheetHeader';
 import {TOP_GAP, useSheetStyles} from './styles';
@@ -25,9 +26,20 @@ const LEAVING = FadeOut.duration(150);
 export const Sheet = ({visible = true, ...props}) =>
   visible ? (
     <Portal>
-      <OpenSheet {...props} />
+      <GuardedSheet {...props} />
     </Portal>
   ) : null;
+
+/** The portal lies outside its screen's boundary. A failed sheet can still be closed. */
+function GuardedSheet(props) {
+  const {title, onClose} = props;
+  return (
+    <Boundary
+      frame={content => <OpenSheet {...{title, onClose}}>{content}</OpenSheet>}>
+      <OpenSheet {...props} />
+    </Boundary>
+  );
+}
 
 /** Listeners are asked last first, so adding this one only once keeps sheets in order. */
 function useBackButton(handler) {

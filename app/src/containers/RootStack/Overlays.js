@@ -1,8 +1,9 @@
 import {memo} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button, Notice, Sheet} from '../../components';
+import {Boundary} from '../../components/Boundary';
 import {refusalShown, selectRefusal} from '../../store/session';
-import {selectIsTradeOpen} from '../../store/trade';
+import {selectIsTradeOpen, tradeClosed} from '../../store/trade';
 import {useIsWide} from '../../styles';
 import {goTo} from '../../utils/navigation';
 import Banners from '../Banners';
@@ -29,15 +30,31 @@ function Refusal() {
   );
 }
 
+function TradeSheet() {
+  const dispatch = useDispatch();
+  const frame = content => (
+    <Sheet title="Buy or sell" onClose={() => dispatch(tradeClosed())}>
+      {content}
+    </Sheet>
+  );
+  return (
+    <Boundary frame={frame}>
+      <Trade />
+    </Boundary>
+  );
+}
+
 /** What can appear over any screen of a signed-in user. */
 export const Overlays = memo(function Overlays() {
   const isWide = useIsWide();
   const isTrading = useSelector(selectIsTradeOpen);
   return (
     <>
-      {isTrading && !isWide && <Trade />}
+      {isTrading && !isWide && <TradeSheet />}
       <Refusal />
-      <Banners />
+      <Boundary frame={() => null}>
+        <Banners />
+      </Boundary>
     </>
   );
 });
