@@ -46,18 +46,19 @@ function matching(options, search) {
 }
 
 /** A sheet with a list to choose from. Choosing closes it. */
-export const Picker = ({visible = true, ...props}) =>
-  visible ? <OpenPicker {...props} /> : null;
+export const Picker = ({visible, children, ...props}) => (
+  <Sheet
+    visible={visible}
+    title={props.title}
+    onClose={props.onClose}
+    tall={props.searchable}>
+    {children}
+    <Choices {...props} />
+  </Sheet>
+);
 
-function OpenPicker({
-  title,
-  options,
-  value,
-  onSelect,
-  onClose,
-  searchable,
-  children,
-}) {
+/** The search is kept inside the sheet: on a phone, its props arrive a render late. */
+function Choices({title, options, value, onSelect, onClose, searchable}) {
   const [search, setSearch] = useState('');
   const shown = matching(options, search);
 
@@ -67,8 +68,7 @@ function OpenPicker({
   }
 
   return (
-    <Sheet title={title} onClose={onClose} tall={searchable}>
-      {children}
+    <>
       {searchable && (
         <SearchField
           value={search}
@@ -108,7 +108,7 @@ function OpenPicker({
           detail="Try another spelling."
         />
       )}
-    </Sheet>
+    </>
   );
 }
 
