@@ -1,5 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import axios from 'axios';
 import {
   dropSession,
@@ -107,6 +113,17 @@ test('signing in leads to Verification until it is passed', async () => {
   await tap('Sign in');
   await signInAs(account);
   await screen.findByLabelText('Legal name');
+});
+
+test('a focused field is kept above the footer, however tall that grows', async () => {
+  await openApp();
+  await tap('Sign in');
+  const around = (node, prop) => node.props[prop] ?? around(node.parent, prop);
+  const field = await screen.findByLabelText('Password');
+  fireEvent(screen.getByRole('button', {name: 'Sign in'}), 'layout', {
+    nativeEvent: {layout: {height: 180}},
+  });
+  expect(around(field, 'bottomOffset')).toBeGreaterThan(180);
 });
 
 test('signing up checks each field, then leads to Verification', async () => {

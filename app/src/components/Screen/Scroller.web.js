@@ -1,4 +1,4 @@
-import {ScrollView} from 'react-native';
+import {ScrollView, View} from 'react-native';
 
 /** Browsers have their own reload, and make room for the keyboard themselves. */
 export const Scroller = ({style, contentContainerStyle, children}) => (
@@ -7,4 +7,6 @@ export const Scroller = ({style, contentContainerStyle, children}) => (
   </ScrollView>
 );
 
-export {View as AboveKeyboard} from 'react-native';
+export const AboveKeyboard = ({style, children}) => (
+  <View style={style}>{children}</View>
+);

@@ -1,4 +1,5 @@
 import {useRoute} from '@react-navigation/native';
+import {useState} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {makeStyles, radius, space, useIsWide, useTheme} from '../../styles';
@@ -29,6 +30,7 @@ export function Screen({
   const {colors} = useTheme();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
   const isTab = TAB_NAMES.includes(useRoute().name);
   const isLoose = cards && isWide;
   const surface = {backgroundColor: isWide ? colors.card : colors.page};
@@ -90,6 +92,7 @@ export function Screen({
             ]}
             contentContainerStyle={styles.grow}
             onBar={Boolean(hero)}
+            footerHeight={footer ? footerHeight : 0}
             {...{onRefresh, refreshing}}>
             {content}
           </Scroller>
@@ -98,6 +101,8 @@ export function Screen({
         )}
         {footer && (
           <AboveKeyboard
+            gapBelow={insets.bottom + (isWide ? space.xl : 0)}
+            onHeight={setFooterHeight}
             style={[styles.footer, surface, isLoose && styles.card]}>
             {footer}
           </AboveKeyboard>
