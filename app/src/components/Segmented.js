@@ -64,7 +64,9 @@ export function HeaderTabs({options, value, onChange, label}) {
 const useStyles = makeStyles(({colors}) => ({
   track: {
     flexDirection: 'row',
-    borderRadius: radius.pill,
+    flexWrap: 'wrap',
+    // A pill on one line, which large text can make two.
+    borderRadius: radius.sheet,
     backgroundColor: colors.well,
   },
   segment: {

@@ -7,7 +7,8 @@ import {
   format,
 } from 'date-fns';
 
-const GRID_LINES = 4;
+// A step is at most twice the rough one, which leaves at least half as many lines.
+const MOST_GRID_LINES = 6;
 const HEADROOM = 0.06;
 
 /** Bounds that keep the line off the edges, and put a flat one in the middle. */
@@ -29,14 +30,14 @@ export function placeIn({points, bounds, width, height}, {time, value}) {
 
 /** Round values between the bounds, as decimal strings. */
 export function gridValues({min, max}) {
-  const roughStep = Decimal(String(max - min)).div(GRID_LINES + 1);
+  const roughStep = Decimal(String(max - min)).div(MOST_GRID_LINES);
   const step = [1, 2, 2.5, 5, 10]
     .map(digit => Decimal(digit).shiftedBy(roughStep.e))
     .find(candidate => candidate.gte(roughStep));
   const first = Decimal(String(Math.max(min, 0)))
     .div(step)
     .integerValue(Decimal.ROUND_CEIL);
-  return Array.from({length: GRID_LINES + 1}, (_, index) =>
+  return Array.from({length: MOST_GRID_LINES}, (_, index) =>
     first.plus(index).times(step).toFixed(),
   ).filter(value => Number(value) <= max);
 }

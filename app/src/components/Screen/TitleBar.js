@@ -61,7 +61,7 @@ const useStyles = makeStyles(({colors}) => ({
   bar: {minHeight: size.header, paddingLeft: space.l, paddingRight: space.s},
   wideBar: {minHeight: size.wideHeader},
   back: {marginLeft: -space.m},
-  titles: {flex: 1, rowGap: 0},
+  titles: {flex: 1, rowGap: 0, paddingVertical: space.xs},
   title: {flexShrink: 1},
   badge: {
     paddingHorizontal: space.s,
