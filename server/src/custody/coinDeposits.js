@@ -23,6 +23,12 @@ const APPEARANCES = {
     outcome: 'did not arrive.',
     failReason: 'The network dropped this transfer before confirming it.',
   },
+  retracted: {
+    status: 'failed',
+    title: 'Deposit failed',
+    outcome: 'was not meant for your account.',
+    failReason: 'This transfer was listed in your account by mistake.',
+  },
 };
 
 /** What an incoming transfer means for the books and for its owner. */
@@ -72,7 +78,8 @@ export function createCoinDeposits({
       `INSERT INTO deposits
          (user_id, id, asset, amount, method, provider_ref, created_at, status, fail_reason, completed_at)
        VALUES ($1, $2, $3, $4, 'crypto', $5, $6, $7, $8, $9)
-       ON CONFLICT (user_id, id) DO UPDATE SET status = $7, fail_reason = $8, completed_at = $9
+       ON CONFLICT (user_id, id)
+         DO UPDATE SET amount = $4, status = $7, fail_reason = $8, completed_at = $9
        RETURNING *`,
       [
         userId,
@@ -95,7 +102,7 @@ export function createCoinDeposits({
     });
   }
 
-  /** Call it once for each change of status, with the `owner`, if there is one, locked. */
+  /** Call it once for each change, with the `owner`, if there is one, locked. */
   async function follow(tx, transfer, owner) {
     const hasOwner = owner && !owner.deletedAt;
     if (transfer.status === 'confirmed') {
@@ -103,6 +110,10 @@ export function createCoinDeposits({
     }
     if (hasOwner) await show(tx, transfer);
   }
+
+  /** Fails the unconfirmed deposit that `formerOwner` was shown under a wrong memo. */
+  const retract = (tx, transfer, formerOwner) =>
+    follow(tx, {...transfer, status: 'retracted'}, formerOwner);
 
   /** Turns coins in suspense into a deposit of `owner`, who has shown staff that they sent them. */
   async function giveTo(tx, {reference}, owner) {
@@ -114,5 +125,5 @@ export function createCoinDeposits({
     await show(tx, transfer);
   }
 
-  return {follow, giveTo};
+  return {follow, retract, giveTo};
 }

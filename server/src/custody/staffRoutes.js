@@ -1,6 +1,7 @@
 import {CRYPTO_SYMBOLS} from '@exchange/core/assets';
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
-import {DECIMAL, nullable, object, text} from '../platform/schemas.js';
+import {BOOLEAN, DECIMAL, nullable, object, text} from '../platform/schemas.js';
+import {readTxHash} from './txHash.js';
 import {staffViewOf} from './withdrawalRows.js';
 
 const COIN = {enum: CRYPTO_SYMBOLS};
@@ -45,10 +46,13 @@ export function addStaffRoutes(
         {
           memo: nullable(text(1000)),
           output: {type: 'integer', minimum: 0, maximum: 1_000_000},
+          anotherOutput: BOOLEAN,
+          correction: BOOLEAN,
         },
       ),
     }),
-    ({body}) => transfers.report(body),
+    ({body}) =>
+      transfers.report({...body, txHash: readTxHash(body.txHash, body.asset)}),
   );
 
   app.get(

@@ -3,22 +3,56 @@ import {assetOf} from '@exchange/core/assets';
 import {Decimal} from '@exchange/core/money';
 import {v7 as newId} from 'uuid';
 import {lockUser} from '../accounts/users.js';
-import {ApiError} from '../platform/errors.js';
+import {ApiError, conflict} from '../platform/errors.js';
 import {assertAmount} from '../platform/schemas.js';
 
 /** What a report may turn each status into. Reports come late and repeated, so others are ignored. */
 const NEXT_STATUSES = {
-  new: ['pending', 'confirmed', 'dropped'],
   pending: ['confirmed', 'dropped'],
   dropped: ['confirmed'],
   confirmed: [],
 };
 
-/** One transaction must not pass for two by being spelt with capitals or "0x". */
-const canonicalHash = hash =>
-  /^(0x)?[0-9a-f]+$/i.test(hash) ? hash.toLowerCase().replace(/^0x/, '') : hash;
+const contradiction = message => conflict('transfer_conflict', message);
 
-const conflict = message => new ApiError(409, 'transfer_conflict', message);
+const differs = (stored, reported) =>
+  !Decimal(stored.amount).eq(reported.amount) || stored.memo !== reported.memo;
+
+function assertCompatible(stored, reported, {status, correction}) {
+  const isChanged = differs(stored, reported);
+  if (stored.status === 'confirmed' && (isChanged || status === 'dropped')) {
+    throw contradiction(
+      `This transfer is confirmed at ${stored.amount} ${stored.asset}, and can no longer change. If the transaction holds two, give each its own output.`,
+    );
+  }
+  if (isChanged && !correction) {
+    throw contradiction(
+      'This transfer was reported with another amount or memo. Mark this report as a correction or, if the transaction holds two, give each its own output.',
+    );
+  }
+}
+
+/** A Base58 hash can lose a letter and keep its form, so one within another counts as the same. */
+async function assertNoTwin(tx, {asset, txHash, address, output, amount}) {
+  const twin = await tx.one(
+    `SELECT tx_hash, output FROM incoming_transfers
+     WHERE asset = $1 AND address = $3 AND amount = $5 AND (tx_hash, output) <> ($2, $4)
+       AND (strpos(tx_hash, $2) > 0 OR strpos($2, tx_hash) > 0)`,
+    [asset, txHash, address, output, amount],
+  );
+  if (!twin) return;
+  throw contradiction(
+    `This payment is already known as output ${twin.output} of ${twin.txHash}. If the transaction really pays it twice, mark this report as another output.`,
+  );
+}
+
+/** The users by id. They are locked in order, so that two corrections cannot deadlock. */
+async function lockOwners(tx, userIds) {
+  const owners = new Map();
+  for (const id of new Set(userIds.filter(Boolean).sort()))
+    owners.set(id, await lockUser(tx, id));
+  return owners;
+}
 
 /** Coins that staff report as sent to our addresses. Each is credited once. */
 export function createTransfers({db, clock, pool, coinDeposits}) {
@@ -28,6 +62,7 @@ export function createTransfers({db, clock, pool, coinDeposits}) {
     address: text,
     memo: typed,
     txHash,
+    amount,
     output = 0,
   }) {
     const reading = parseAddress(text, asset);
@@ -38,7 +73,7 @@ export function createTransfers({db, clock, pool, coinDeposits}) {
       const message = `This is not one of our ${asset} deposit addresses`;
       throw new ApiError(422, 'invalid_address', message, 'address');
     }
-    const known = {asset, address, output, txHash: canonicalHash(txHash)};
+    const known = {asset, address, output, txHash, amount};
     if (!assetOf(asset).needsMemo) {
       return {...known, memo: null, userId: pooled.userId};
     }
@@ -52,13 +87,26 @@ export function createTransfers({db, clock, pool, coinDeposits}) {
     return {...known, memo, userId: owner?.userId ?? null};
   }
 
-  /** The stored transfer, locked; the first report of it stores it. */
-  const claim = (tx, {asset, txHash, address, output, memo, userId}, amount) =>
+  /** The transfer as it is stored, if it is. Other reports for its address wait for `tx`. */
+  async function lock(tx, {asset, txHash, address, output}) {
+    await tx.query('SELECT pg_advisory_xact_lock(hashtext($1))', [address]);
+    return tx.one(
+      'SELECT * FROM incoming_transfers WHERE (asset, tx_hash, address, output) = ($1, $2, $3, $4)',
+      [asset, txHash, address, output],
+    );
+  }
+
+  const save = (
+    tx,
+    {asset, txHash, address, output, memo, userId, amount},
+    status,
+  ) =>
     tx.one(
       `INSERT INTO incoming_transfers
          (id, asset, tx_hash, address, output, memo, user_id, amount, status, created_at)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, 'new', $9)
-       ON CONFLICT (asset, tx_hash, address, output) DO UPDATE SET output = excluded.output
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+       ON CONFLICT (asset, tx_hash, address, output)
+         DO UPDATE SET memo = $6, user_id = $7, amount = $8, status = $9
        RETURNING *`,
       [
         newId(),
@@ -69,29 +117,30 @@ export function createTransfers({db, clock, pool, coinDeposits}) {
         memo,
         userId,
         amount,
+        status,
         new Date(clock.now()),
       ],
     );
 
-  async function apply(tx, reported, {amount, status}) {
-    const user = reported.userId && (await lockUser(tx, reported.userId));
-    const stored = await claim(tx, reported, amount);
-    if (!Decimal(stored.amount).eq(amount) || stored.memo !== reported.memo) {
-      throw conflict(
-        'This transfer was reported with another amount or memo. If the transaction holds two, give each its own output.',
-      );
-    }
-    if (stored.status === 'confirmed' && status === 'dropped') {
-      throw conflict('This transfer is confirmed, and has been credited.');
-    }
-    if (!NEXT_STATUSES[stored.status].includes(status)) return stored;
+  async function apply(tx, reported, claims) {
+    const stored = await lock(tx, reported);
+    if (stored) assertCompatible(stored, reported, claims);
+    const isNews = !stored || differs(stored, reported);
+    const movesOn =
+      !stored || NEXT_STATUSES[stored.status].includes(claims.status);
+    if (!isNews && !movesOn) return stored;
+    if (isNews && !claims.anotherOutput) await assertNoTwin(tx, reported);
 
-    // The address may have found its owner since the first report.
-    const transfer = await tx.one(
-      'UPDATE incoming_transfers SET status = $2, user_id = $3 WHERE id = $1 RETURNING *',
-      [stored.id, status, reported.userId],
+    // A corrected memo can name another owner, and an address may have found one since.
+    const owners = await lockOwners(tx, [stored?.userId, reported.userId]);
+    const transfer = await save(
+      tx,
+      reported,
+      (movesOn ? claims : stored).status,
     );
-    await coinDeposits.follow(tx, transfer, user);
+    if (stored?.userId && stored.userId !== transfer.userId)
+      await coinDeposits.retract(tx, stored, owners.get(stored.userId));
+    await coinDeposits.follow(tx, transfer, owners.get(transfer.userId));
     return transfer;
   }
 

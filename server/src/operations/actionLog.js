@@ -1,8 +1,7 @@
 // What was decided, without free text or addresses, which can be personal data.
 const DETAILS =
-  'asset amount cold hot status outcome userId frozen paused enabled replace'.split(
-    ' ',
-  );
+  `asset amount cold hot status outcome userId frozen paused enabled
+  replace anotherOutput correction`.split(/\s+/);
 
 const detailsOf = ({params, body}) => ({
   ...params,

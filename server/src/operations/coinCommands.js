@@ -73,8 +73,16 @@ function addTransferCommand(ops) {
     .argument('<amount>')
     .requiredOption('--address <address>', 'the deposit address')
     .option('--memo <memo>', 'its memo or tag, for XRP and EOS')
-    .requiredOption('--tx-hash <hash>', 'the transaction')
+    .requiredOption('--tx-hash <hash>', 'the transaction’s whole hash')
     .option('--output <index>', 'its place in the transaction', Number, 0)
+    .option(
+      '--another-output',
+      'the transaction really pays this amount here more than once',
+    )
+    .option(
+      '--correction',
+      'replace the amount or memo of an unconfirmed transfer',
+    )
     .addOption(
       new Option('--status <status>', 'only "confirmed" credits it')
         .choices(['pending', 'confirmed', 'dropped'])

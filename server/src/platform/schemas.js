@@ -2,6 +2,7 @@ import {decimalsOf} from '@exchange/core/assets';
 import {DECIMAL_PATTERN, Decimal, fitsDecimals} from '@exchange/core/money';
 import {ApiError} from './errors.js';
 
+export const BOOLEAN = {type: 'boolean'};
 export const DECIMAL = {type: 'string', pattern: DECIMAL_PATTERN};
 export const TIME = {type: 'string', format: 'date-time'};
 export const text = maxLength => ({type: 'string', maxLength});

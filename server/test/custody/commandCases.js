@@ -7,7 +7,13 @@ import {DAY_MS, openTimeOf} from '@exchange/core/candles';
 import {eventually} from '../../../testing/eventually.js';
 import {opsCommand} from '../../src/operations/commands.js';
 import {submit} from '../identity/forms.js';
-import {BITCOIN, balanceOf, postWithdrawal, refuses} from './support.js';
+import {
+  BITCOIN,
+  balanceOf,
+  newTxHash,
+  postWithdrawal,
+  refuses,
+} from './support.js';
 
 export function commandCases(server) {
   let folder;
@@ -46,8 +52,11 @@ export function commandCases(server) {
   test('staff report a transfer, then list and release its withdrawal', async () => {
     const account = await server.createUser();
     const {address} = await account.api.get('/deposit-addresses/BTC');
+    const to = `--address ${address} --tx-hash ${newTxHash()}`;
+    await ops(`transfer btc 2,5 ${to}`);
+    await ops(`transfer btc 0,25 ${to} --status confirmed --correction`);
     await ops(
-      `transfer btc 0,5 --address ${address} --tx-hash f1 --status confirmed`,
+      `transfer btc 0,25 ${to} --status confirmed --output 1 --another-output`,
     );
     assert.equal((await balanceOf(account, 'BTC')).available, '0.5');
 
@@ -88,7 +97,8 @@ export function commandCases(server) {
         reason.includes(hash),
       );
     }
-    const claimed = await sendWithoutTag('c1a1');
+    const txHash = newTxHash();
+    const claimed = await sendWithoutTag(txHash);
     await Promise.all(
       [1, 2].map(() =>
         server.ops.post(`/ops/suspense/${claimed.id}/resolve`, {
@@ -98,13 +108,13 @@ export function commandCases(server) {
       ),
     );
     await ops(`suspense credit ${claimed.id} ${account.user.id}`);
-    assert.equal(await sendWithoutTag('c1a1'), undefined);
+    assert.equal(await sendWithoutTag(txHash), undefined);
     await assert.rejects(
       ops(`suspense returned ${claimed.id}`),
       /already credited/,
     );
 
-    const unclaimed = await sendWithoutTag('c2a2');
+    const unclaimed = await sendWithoutTag(newTxHash());
     assert.equal(
       (await ops(`suspense returned ${unclaimed.id}`)).resolution,
       'returned',
@@ -113,7 +123,7 @@ export function commandCases(server) {
     const {items} = await account.api.get('/deposits');
     assert.deepEqual(
       items.map(({status, providerRef}) => [status, providerRef]),
-      [['completed', 'c1a1']],
+      [['completed', txHash]],
     );
     assert.deepEqual(await ops('audit'), {ok: true, problems: []});
   });

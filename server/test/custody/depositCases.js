@@ -2,10 +2,12 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {parseAddress} from '@exchange/core/addresses';
 import {CRYPTO_SYMBOLS} from '@exchange/core/assets';
-import {balanceOf, postWithdrawal, refuses} from './support.js';
+import {balanceOf, newTxHash, postWithdrawal, refuses} from './support.js';
 
 export function depositCases(server) {
   const report = transfer => server.ops.post('/ops/transfers', transfer);
+  const conflicts = transfer =>
+    refuses(report(transfer), 409, 'transfer_conflict');
   const depositsOf = async ({api}) => (await api.get('/deposits')).items;
 
   async function customerOf(asset) {
@@ -59,39 +61,98 @@ export function depositCases(server) {
 
   test('a transfer is pending until confirmed, and credited once however it is repeated', async () => {
     const {account, to} = await customerOf('BTC');
-    const transfer = {...to, amount: '0.25', txHash: 'ab12'};
+    const hash = newTxHash();
+    const transfer = {...to, amount: '0.25', txHash: hash};
     await report({...transfer, status: 'pending'});
     assert.equal((await depositsOf(account))[0].status, 'pending');
     assert.equal((await balanceOf(account, 'BTC')).available, '0');
 
     await Promise.all(
-      ['ab12', 'AB12', '0xab12', 'ab12'].map(txHash =>
+      [hash, hash.toUpperCase(), `0x${hash}`, hash].map(txHash =>
         report({...transfer, txHash, status: 'confirmed'}),
       ),
     );
     await report({...transfer, status: 'pending'});
-    await refuses(
-      report({...transfer, status: 'dropped'}),
-      409,
-      'transfer_conflict',
-    );
-    await refuses(
-      report({...transfer, amount: '1', status: 'confirmed'}),
-      409,
-      'transfer_conflict',
-    );
+    await conflicts({...transfer, status: 'dropped'});
+    await conflicts({...transfer, amount: '1', status: 'confirmed'});
     assert.deepEqual(
       (await depositsOf(account)).map(({status}) => status),
       ['completed'],
     );
+    assert.equal((await balanceOf(account, 'BTC')).available, '0.25');
+  });
 
-    await report({...transfer, output: 1, status: 'confirmed'});
-    assert.equal((await balanceOf(account, 'BTC')).available, '0.5');
+  test('a payment under a second output is credited only if staff say that it is another', async () => {
+    const {account, to} = await customerOf('BTC');
+    const transfer = {
+      ...to,
+      amount: '0.25',
+      txHash: newTxHash(),
+      status: 'confirmed',
+    };
+    await Promise.allSettled(
+      [1, 2, 3].map(output => report({...transfer, output})),
+    );
+    await conflicts(transfer);
+    assert.equal((await balanceOf(account, 'BTC')).available, '0.25');
+
+    await report({...transfer, anotherOutput: true});
+    await report(transfer);
+    await report({...transfer, output: 4, amount: '0.1'});
+    assert.equal((await balanceOf(account, 'BTC')).available, '0.6');
+  });
+
+  for (const [asset, txHash, refusal] of [
+    ['BTC', newTxHash(), [400, 'invalid_request']],
+    // Without its last letter, this is still 32 bytes.
+    [
+      'IOTA',
+      'HgVyQ3kUa8f5Zp1nR7cWm2TxE9sLbD4jNq6YhK3vGtAu',
+      [409, 'transfer_conflict'],
+    ],
+  ]) {
+    test(`a hash of ${asset} that is cut short does not pass for another transfer`, async () => {
+      const {account, to} = await customerOf(asset);
+      const transfer = {...to, amount: '3', status: 'confirmed'};
+      const cutBy = letters =>
+        report({...transfer, txHash: txHash.slice(0, -letters)});
+      await report({...transfer, txHash});
+      await refuses(cutBy(1), ...refusal);
+      await refuses(cutBy(20), 400, 'invalid_request');
+      assert.equal((await balanceOf(account, asset)).available, '3');
+    });
+  }
+
+  test('staff correct a transfer’s amount and memo until it is confirmed', async () => {
+    const [wrong, right] = [await customerOf('XRP'), await customerOf('XRP')];
+    const seenBy = async ({account}) =>
+      (await depositsOf(account)).map(
+        ({amount, status}) => `${amount} ${status}`,
+      );
+    const first = {
+      ...wrong.to,
+      amount: '90',
+      txHash: newTxHash(),
+      status: 'pending',
+    };
+    await report(first);
+    await conflicts({...first, amount: '9'});
+    await report({...first, amount: '9', correction: true});
+    assert.deepEqual(await seenBy(wrong), ['9 pending']);
+
+    const corrected = {...first, ...right.to, amount: '9'};
+    await report({...corrected, correction: true});
+    await report({...corrected, status: 'confirmed'});
+    await conflicts({...first, correction: true});
+    assert.deepEqual(await seenBy(wrong), ['9 failed']);
+    assert.deepEqual(await seenBy(right), ['9 completed']);
+    assert.equal((await balanceOf(wrong.account, 'XRP')).available, '0');
+    assert.equal((await balanceOf(right.account, 'XRP')).available, '9');
   });
 
   test('a dropped transfer fails, and is credited if it confirms after all', async () => {
     const {account, to} = await customerOf('ADA');
-    const transfer = {...to, amount: '7', txHash: 'cd34'};
+    const transfer = {...to, amount: '7', txHash: newTxHash()};
     await report({...transfer, status: 'dropped'});
     assert.equal((await depositsOf(account))[0].status, 'failed');
     await report({...transfer, status: 'confirmed'});
@@ -108,16 +169,17 @@ export function depositCases(server) {
       frozen: true,
     });
     const transfer = {...to, amount: '40', status: 'confirmed'};
-    await report({...transfer, txHash: 'e1'});
-    await report({...transfer, txHash: 'e2', memo: null});
-    await report({...transfer, txHash: 'e2', memo: null});
+    await report({...transfer, txHash: newTxHash()});
+    const untagged = {...transfer, txHash: newTxHash(), memo: null};
+    await report(untagged);
+    await report(untagged);
 
     assert.equal((await balanceOf(account, 'XRP')).available, '40');
     assert.deepEqual(await depositsOf(other.account), []);
     const {items} = await server.ops.get('/ops/suspense');
     assert.equal(items.filter(({asset}) => asset === 'XRP').length, 1);
     await refuses(
-      report({...transfer, txHash: 'e3', amount: '0.0000001'}),
+      report({...transfer, txHash: newTxHash(), amount: '0.0000001'}),
       400,
       'invalid_request',
     );

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
-import {randomUUID} from 'node:crypto';
+import {randomBytes, randomUUID} from 'node:crypto';
 
 export const BITCOIN = 'bc1qw508d6qejxtdg4y5r3zarvary0c5xw7kv8f3t4';
 export const RIPPLE = 'rHb9CJAWyB4rj91VRWn96DkukG4bwdtyTh';
+
+export const newTxHash = () => randomBytes(32).toString('hex');
 
 export const refuses = (call, status, code) =>
   assert.rejects(call, {status, message: new RegExp(`"code":"${code}"`)});
