@@ -1,4 +1,5 @@
-import {PayoutRefused, SkrillError} from './skrill/client.js';
+import {findUser} from '../accounts/users.js';
+import {PayoutRefused, PayoutRepeated, SkrillError} from './skrill/client.js';
 import {SESSION_LIFETIME_MS} from './skrill/protocol.js';
 
 // Leaves room for a transfer asked for in the session's last second to show up.
@@ -65,6 +66,14 @@ export function createPayouts({db, clock, log, skrill}) {
     return Boolean(known);
   }
 
+  /**
+   * Hands a payout that has no session back to staff. Skrill is asked first, since a
+   * database restored from a backup can have forgotten a transfer that it made.
+   */
+  async function callOff(payout, reason) {
+    if (!(await catchUp(payout))) await refuse(payout, reason);
+  }
+
   async function withNewSession(payout) {
     const sessionId = await skrill.preparePayout({
       ...payout,
@@ -88,8 +97,10 @@ export function createPayouts({db, clock, log, skrill}) {
       if (payout.sessionId || !(error instanceof SkrillError)) throw error;
       if (error instanceof PayoutRefused)
         return refuse(claimed ?? payout, error.message);
-      // A database restored from a backup can have forgotten a transfer that Skrill made.
-      if (claimed || !(await catchUp(payout))) throw error;
+      if (claimed) throw error;
+      if (!(error instanceof PayoutRepeated))
+        return callOff(payout, error.message);
+      if (!(await catchUp(payout))) throw error;
     }
   }
 
@@ -98,7 +109,9 @@ export function createPayouts({db, clock, log, skrill}) {
       if (await catchUp(payout)) return;
       if (clock.now() - payout.sessionAt < SESSION_IS_DEAD_AFTER_MS) return;
     }
-    await attempt(payout);
+    const {frozen} = await findUser(db, payout.userId);
+    if (!frozen) await attempt(payout);
+    else if (!payout.sessionId) await callOff(payout, 'ACCOUNT_FROZEN');
   }
 
   /**

@@ -122,6 +122,52 @@ export const describePayouts = () =>
       assert.deepEqual(await payout.drive(), sent);
     });
 
+    /** A payout whose first step Skrill answers with this error. */
+    async function failingToPrepare(t, code) {
+      await payFrom('skrill', 'payer@example.com');
+      const realFetch = globalThis.fetch;
+      t.mock.method(globalThis, 'fetch', async (url, request) =>
+        String(request?.body).includes('action=prepare')
+          ? new Response(
+              `<response><error><error_msg>${code}</error_msg></error></response>`,
+            )
+          : realFetch(url, request),
+      );
+      return start('skrill');
+    }
+
+    test('that cannot be prepared, for a reason not on Skrill’s list, goes back to staff', async t => {
+      const payout = await failingToPrepare(t, 'LIMIT_EXCEEDED');
+      assert.match((await payout.drive()).reason, /LIMIT_EXCEEDED/);
+      assert.equal(await payout.hasStarted(), false);
+    });
+
+    test('that Skrill calls a repeat stays locked, even if no query finds it', async t => {
+      const payout = await failingToPrepare(t, 'ALREADY_EXECUTED');
+      assert.equal((await payout.drive()).status, 'pending');
+    });
+
+    const setFrozen = frozen =>
+      server.ops.post(`/ops/users/${account.user.id}/freeze`, {frozen});
+
+    test('goes back to staff if the account is frozen before its first attempt', async () => {
+      await payFrom('skrill', 'payer@example.com');
+      const payout = await start('skrill');
+      await setFrozen(true);
+      assert.equal((await payout.drive()).reason, 'ACCOUNT_FROZEN');
+      assert.deepEqual(await payout.recipients(), []);
+    });
+
+    test('is not tried again while the account is frozen', async t => {
+      const payout = await unanswered(t, {isExecuted: false});
+      await setFrozen(true);
+      await payout.lapse();
+      assert.equal((await payout.drive()).status, 'pending');
+      assert.equal(payout.transfers(), 1);
+      await setFrozen(false);
+      assert.equal((await payout.drive()).status, 'sent');
+    });
+
     test('that Skrill refuses has not started', async () => {
       await payFrom('skrill', 'closed@example.com');
       const payout = await start('skrill');

@@ -220,12 +220,13 @@ describe('the client', () => {
   test('calls a payout refused only when Skrill clearly says so', async () => {
     reply = errorReply('BALANCE_NOT_ENOUGH');
     await assert.rejects(skrill.transfer('sid'), PayoutRefused);
-    for (reply of [
-      'ALREADY_EXECUTED',
-      'EXECUTION_PENDING',
-      'GENERIC_ERROR',
-    ].map(errorReply)) {
-      await assert.rejects(skrill.transfer('sid'), {name: 'SkrillError'});
+    for (const [code, name] of [
+      ['ALREADY_EXECUTED', 'PayoutRepeated'],
+      ['EXECUTION_PENDING', 'PayoutRepeated'],
+      ['GENERIC_ERROR', 'SkrillError'],
+    ]) {
+      reply = errorReply(code);
+      await assert.rejects(skrill.transfer('sid'), {name});
     }
     for (reply of [
       'Bad gateway',

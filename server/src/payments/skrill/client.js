@@ -16,6 +16,7 @@ const TRANSACTION_NOT_FOUND = /^\s*403\b.*not found/i;
  */
 const DEFINITE_REFUSAL =
   /^(CANNOT_LOGIN|LOGIN_INVALID|PAYMENT_DENIED|PAYOUTS_NOT_ENABLED|BALANCE_NOT_ENOUGH|DISALLOWED_RECIPIENT|COUNTRY_BLOCKED_FOR_PAYMENTS|INVALID_\w+|MISSING_\w+)$/;
+const REPEAT = /^(ALREADY_EXECUTED|EXECUTION_PENDING)$/;
 
 const xml = new XMLParser({parseTagValue: false, processEntities: false});
 
@@ -27,6 +28,11 @@ export class SkrillError extends Error {
 /** Skrill said no to a payout, and no money moved. The message is Skrill's code. */
 export class PayoutRefused extends SkrillError {
   name = 'PayoutRefused';
+}
+
+/** Skrill has, or is making, a transfer with this reference. */
+export class PayoutRepeated extends SkrillError {
+  name = 'PayoutRepeated';
 }
 
 /** Skrill wants "50" and "50.5", never "50.00". */
@@ -123,6 +129,7 @@ export function createSkrillClient(settings) {
     );
     const error = response?.error?.error_msg;
     if (DEFINITE_REFUSAL.test(error)) throw new PayoutRefused(error);
+    if (REPEAT.test(error)) throw new PayoutRepeated(error);
     if (error) throw new SkrillError(`The payout interface answered ${error}`);
     return response;
   }
