@@ -1,22 +1,25 @@
 import {negate} from '@exchange/core/money';
 import {v7 as newId} from 'uuid';
+import {transactionOf} from './skrill/report.js';
 import {NOBODY} from './suspense.js';
 
 /** A chargeback never takes from a balance: the exchange bears the loss, and staff follow it up. */
 export function createChargebacks({clock, ledger, accounts, suspense}) {
-  /** `payment` is as it stood before, and is missing if the reference is not ours. */
-  async function record(
-    tx,
-    payment,
-    {reference, providerRef, amount, currency},
-  ) {
+  /**
+   * Records it once for each of Skrill's transactions. `payment` is as it stood
+   * before, and is missing if the reference is not ours.
+   */
+  async function record(tx, payment, report) {
+    const {providerRef, amount, currency} = report;
+    const reference = transactionOf(report);
     const id = newId();
     const isNew = await tx.one(
-      `insert into chargebacks (id, reference, user_id, amount, currency, is_loss, created_at)
-       values ($1, $2, $3, $4, $5, false, $6) on conflict (reference) do nothing returning id`,
+      `INSERT INTO chargebacks (id, reference, payment_id, user_id, amount, currency, is_loss, created_at)
+       VALUES ($1, $2, $3, $4, $5, $6, false, $7) ON CONFLICT (reference) DO NOTHING RETURNING id`,
       [
         id,
-        reference || providerRef,
+        reference,
+        payment?.id ?? null,
         payment?.userId ?? null,
         amount,
         currency,
@@ -28,11 +31,8 @@ export function createChargebacks({clock, ledger, accounts, suspense}) {
 
     // Money that was never credited is simply gone again.
     const isLoss =
-      payment?.status === 'paid' ||
-      (await suspense.takeBack(
-        tx,
-        `skrill:${payment?.providerRef ?? providerRef}`,
-      ));
+      (await suspense.takeBack(tx, reference)) ||
+      (payment?.status === 'paid' && payment.providerRef === providerRef);
     if (!isLoss) return;
     await tx.query('update chargebacks set is_loss = true where id = $1', [id]);
     await ledger.post(tx, {
@@ -46,5 +46,12 @@ export function createChargebacks({clock, ledger, accounts, suspense}) {
     });
   }
 
-  return {record};
+  const covers = async (tx, report) =>
+    Boolean(
+      await tx.one('SELECT id FROM chargebacks WHERE reference = $1', [
+        transactionOf(report),
+      ]),
+    );
+
+  return {record, covers};
 }

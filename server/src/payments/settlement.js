@@ -2,6 +2,7 @@ import {validate as isUuid} from 'uuid';
 import {lockUser} from '../accounts/users.js';
 import {CHARGEBACK_WATCH} from './followUp.js';
 import {declineReason} from './skrill/declines.js';
+import {transactionOf} from './skrill/report.js';
 import {reasonToHold} from './verdict.js';
 
 const CANCELLED_BY_PROVIDER =
@@ -64,7 +65,7 @@ export function createSettlement({
 
   async function hold(tx, {payment, report, reason}) {
     await suspense.hold(tx, {
-      reference: `skrill:${report.providerRef}`,
+      reference: transactionOf(report),
       reason,
       userId: payment?.userId,
       asset: report.currency,
@@ -88,7 +89,7 @@ export function createSettlement({
   async function paid(tx, {payment, user}, report) {
     if (
       payment?.providerRef === report.providerRef ||
-      payment?.status === 'charged_back'
+      (await chargebacks.covers(tx, report))
     )
       return;
     const reason = reasonToHold({payment, user, report});
@@ -102,12 +103,13 @@ export function createSettlement({
   }
 
   async function chargeback(tx, {payment}, report) {
-    if (payment?.status === 'charged_back') return;
-    if (payment) {
+    const {providerRef} = report;
+    // Taking back a second payment for the same checkout leaves the first standing.
+    if (payment && (payment.providerRef ?? providerRef) === providerRef) {
       await closeIfOpen(tx, payment, {reason: TAKEN_BACK});
       await tx.query(
-        `update payments set status = 'charged_back', next_query_at = null where id = $1`,
-        [payment.id],
+        `update payments set status = 'charged_back', provider_ref = $2, next_query_at = null where id = $1`,
+        [payment.id, providerRef],
       );
     }
     await chargebacks.record(tx, payment, report);

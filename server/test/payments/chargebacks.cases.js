@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import {randomInt} from 'node:crypto';
 import {describe, test} from 'node:test';
 import {eventually} from '../../../testing/eventually.js';
+import {STATUS_CODES} from '../../src/payments/skrill/protocol.js';
 import {
   COINS,
   account,
@@ -8,7 +10,9 @@ import {
   assertOutcome,
   buy,
   deposit,
+  heldFor,
   mine,
+  postReport,
   refusedWith,
   server,
   settle,
@@ -64,6 +68,51 @@ export const describeChargebacks = () =>
       await settle(order);
       assert.deepEqual(await losses(), [false]);
       await assertOutcome(order, 'failed', {});
+    });
+
+    /** Gives a paid checkout a second transaction at Skrill, and resolves with a way to report on it. */
+    async function payAgain(order) {
+      const id = String(randomInt(1e12));
+      await server.parts.db.query(
+        `INSERT INTO sandbox_skrill_transactions
+         SELECT $2, $2, progress, report FROM sandbox_skrill_transactions WHERE reference = $1`,
+        [order.id, id],
+      );
+      return async outcome =>
+        assert.equal(
+          await postReport(order, {
+            mb_transaction_id: id,
+            status: STATUS_CODES[outcome],
+          }),
+          200,
+        );
+    }
+
+    for (const outcomes of [
+      ['paid', 'chargeback'],
+      ['chargeback', 'paid'],
+    ]) {
+      test(`of a second payment (${outcomes.join(', then ')}) is no loss, and hides none of the first`, async () => {
+        const order = await buy('50');
+        await settle(order);
+        const reportSecond = await payAgain(order);
+        for (const outcome of [...outcomes, ...outcomes])
+          await reportSecond(outcome);
+        assert.deepEqual(await losses(), [false]);
+        assert.deepEqual(await heldFor(), []);
+
+        await settle(order, 'chargeback');
+        assert.deepEqual(await losses(), [true, false]);
+      });
+    }
+
+    test('of the first payment does not swallow a second', async () => {
+      const order = await buy('50');
+      await settle(order);
+      const reportSecond = await payAgain(order);
+      await settle(order, 'chargeback');
+      await reportSecond('paid');
+      assert.deepEqual(await heldFor(), ['paid_twice']);
     });
 
     test('of held money takes it out of suspense', async () => {

@@ -83,3 +83,6 @@ export function readQueriedReport(form) {
     payerEmail: EMAIL.test(email) ? email : undefined,
   };
 }
+
+/** What suspense items and chargebacks know one of Skrill's transactions by. */
+export const transactionOf = ({providerRef}) => `skrill:${providerRef}`;
