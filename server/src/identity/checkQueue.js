@@ -1,6 +1,7 @@
 import {createHmac} from 'node:crypto';
 import {calendarDay} from '@exchange/core/identity';
 import {lockUser} from '../accounts/users.js';
+import {doubtsFromHistory} from './history.js';
 
 // Short, so that a check cut off by a crash is soon run again. If a slow one is
 // claimed twice, the first verdict counts and the second is dropped.
@@ -38,16 +39,6 @@ export function createCheckQueue(
     return {...verdict, documentKey};
   }
 
-  async function otherHolder(tx, userId, documentKey) {
-    // Two accounts that send one document together are decided in turn.
-    await tx.query('SELECT pg_advisory_xact_lock(hashtext($1))', [documentKey]);
-    return tx.one(
-      `SELECT user_id FROM kyc_submissions
-       WHERE document_key = $1 AND user_id <> $2 AND status <> 'rejected' LIMIT 1`,
-      [documentKey, userId],
-    );
-  }
-
   const settle = ({userId, id}, verdict) =>
     db.transaction(async tx => {
       await lockUser(tx, userId);
@@ -57,17 +48,15 @@ export function createCheckQueue(
       );
       if (!isWaiting) return;
       const {status, documentKey, note} = verdict;
-      const other =
-        status !== 'rejected' &&
-        documentKey &&
-        (await otherHolder(tx, userId, documentKey));
-      const notes =
-        other &&
-        [`User ${other.userId} has used this document`, note].filter(Boolean);
+      const doubts =
+        status === 'rejected'
+          ? []
+          : await doubtsFromHistory(tx, userId, documentKey);
+      const notes = [...doubts, note].filter(Boolean).join('; ');
       await submissions.record(
         tx,
         {userId, id},
-        other ? {...verdict, ...leftToStaff(notes.join('; '))} : verdict,
+        doubts.length > 0 ? {...verdict, ...leftToStaff(notes)} : verdict,
       );
     });
 

@@ -109,9 +109,7 @@ export function addStaffRoutes(app, {db}, {submissions, photoStore}) {
             `The customer has since sent submission ${latest.id}.`,
           );
         }
-        if (latest.status !== status || latest.rejectReason !== reason) {
-          await submissions.record(tx, latest, {status, reason});
-        }
+        await submissions.decide(tx, latest, {status, reason});
         return find(tx, id);
       }),
   );

@@ -125,5 +125,15 @@ export function createSubmissions(
       });
   }
 
-  return {latest, assertMaySubmit, submit, record};
+  /** Like `record`, for a decision by staff. Repeating one tells the user nothing new. */
+  async function decide(tx, submission, {status, reason}) {
+    await tx.query(
+      'UPDATE kyc_submissions SET rejected_by_staff = $3 WHERE user_id = $1 AND id = $2',
+      [submission.userId, submission.id, status === 'rejected'],
+    );
+    if (submission.status !== status || submission.rejectReason !== reason)
+      await record(tx, submission, {status, reason});
+  }
+
+  return {latest, assertMaySubmit, submit, record, decide};
 }

@@ -70,6 +70,24 @@ describe('verification', {skip, timeout: 240_000}, () => {
     );
   });
 
+  test('after a rejection by staff, neither that user nor that document passes without them', async () => {
+    const document = await passport(server);
+    const {account, id} = await verify({document});
+    await server.ops.post(`/ops/kyc/${id}/decision`, {
+      status: 'rejected',
+      reason: 'The document is forged',
+    });
+
+    await submit(server, account);
+    for (const retry of [await verdictFor(account), await verify({document})]) {
+      const {status, note} = await server.ops.get(`/ops/kyc/${retry.id}`);
+      assert.deepEqual(
+        [status, note],
+        ['pending', `Staff rejected submission ${id}`],
+      );
+    }
+  });
+
   const rejections = [
     [
       'another person’s face',
