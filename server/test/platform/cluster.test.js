@@ -131,6 +131,27 @@ describe('two servers on one database', {skip}, () => {
     );
   });
 
+  test('one that stalls in a transaction loses its locks, and then recovers', async () => {
+    const TIMEOUT = 'idle_in_transaction_session_timeout';
+    const {limit} = await db.one('SELECT current_setting($1) AS limit', [
+      TIMEOUT,
+    ]);
+    assert.equal(limit, '20s');
+
+    await setMarket('silent');
+    let report;
+    await assert.rejects(
+      db.transaction(async tx => {
+        await tx.script(
+          `UPDATE market SET version = version; SET LOCAL ${TIMEOUT} = 100`,
+        );
+        report = await second.ops.post('/ops/prices', tickAt('60200'));
+      }),
+    );
+    assert.equal(report.accepted, 1);
+    assert.equal((await first.ops.get('/ops/audit')).ok, true);
+  });
+
   test('SIGTERM refuses new work, finishes an order under way, and exits cleanly', async t => {
     await setMarket('held');
     const third = await launchServer(database.settings);

@@ -8,6 +8,8 @@ const CONNECT_TIMEOUT_MS = 10_000;
 const PROBE_AFTER_IDLE_MS = 10_000;
 // A rush then finds its connections open and their statements prepared.
 const IDLE_KEPT_MS = 10 * 60_000;
+// A stalled server must lose its locks before the prices waiting behind them go stale.
+const STALLED_TRANSACTION_MS = 20_000;
 const RECONNECT_AFTER_MS = 500;
 
 const types = {
@@ -34,6 +36,7 @@ export function openEngine({settings, log}) {
     connectionString: settings.databaseUrl,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     options: '-c timezone=UTC',
+    idle_in_transaction_session_timeout: STALLED_TRANSACTION_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: PROBE_AFTER_IDLE_MS,
     types,
