@@ -72,6 +72,8 @@ export function createEmailLinks({db, clock, mail, settings}) {
     send,
     ownerOf,
     redeem,
+    voidAll: (tx, userId) =>
+      tx.query('DELETE FROM email_links WHERE user_id = $1', [userId]),
     prune: () =>
       db.query('DELETE FROM email_links WHERE expires_at < $1', [now()]),
   };

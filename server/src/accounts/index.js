@@ -7,6 +7,7 @@ import {addProfileRoutes} from './profileRoutes.js';
 import {addRecoveryRoutes} from './recoveryRoutes.js';
 import {createSessions} from './sessions.js';
 import {addSignInRoutes} from './signInRoutes.js';
+import {addStaffRoutes} from './staffRoutes.js';
 import {createThrottle} from './throttle.js';
 import {createTransport} from './transport.js';
 import {createUsers} from './users.js';
@@ -40,6 +41,7 @@ export async function setUpAccounts(app, parts) {
   addSignInRoutes(app, parts, services);
   addRecoveryRoutes(app, parts, services);
   addProfileRoutes(app, parts, services);
+  addStaffRoutes(app, parts, services);
 
   parts.jobs.every('prune sign-ins', PRUNE_EVERY_MS, async () => {
     for (const expiring of [sessions, emailLinks, throttle])

@@ -1,12 +1,9 @@
 import {NOTIFICATION_TYPES} from '@exchange/core/accounts';
 import {CRYPTO_SYMBOLS, CURRENCIES} from '@exchange/core/assets';
 import {ApiError} from '../platform/errors.js';
-import {ID_PARAMS} from '../platform/paging.js';
-import {object} from '../platform/schemas.js';
+import {BOOLEAN} from '../platform/schemas.js';
 import {deleteAccount} from './deletion.js';
 import {bodyOf} from './fields.js';
-
-const BOOLEAN = {type: 'boolean'};
 
 const PREFERENCES = {
   type: 'object',
@@ -56,25 +53,6 @@ export function addProfileRoutes(
         }),
       );
       return reply.code(204).send();
-    },
-  );
-
-  app.post(
-    '/ops/users/:id/freeze',
-    {
-      config: {access: 'ops'},
-      schema: {
-        summary: 'Freeze or unfreeze an account',
-        params: ID_PARAMS,
-        body: object({frozen: BOOLEAN}),
-      },
-    },
-    async ({params, body}) => {
-      const user = await db.transaction(tx =>
-        users.setFrozen(tx, params.id, body.frozen),
-      );
-      if (!user) throw new ApiError(404, 'not_found', 'There is no such user.');
-      return user;
     },
   );
 }

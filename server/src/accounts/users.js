@@ -110,6 +110,8 @@ export function createUsers({clock, tellUser}) {
     add,
     setPreferences,
     confirmEmail: (tx, id) => update(tx, id, 'email_confirmed = true'),
+    setEmail: (tx, id, email, isConfirmed) =>
+      update(tx, id, 'email = $2, email_confirmed = $3', [email, isConfirmed]),
     setFrozen: (tx, id, frozen) => update(tx, id, 'frozen = $2', [frozen]),
     setKycStatus: (tx, id, status, reason = null) =>
       update(tx, id, 'kyc_status = $2, kyc_reject_reason = $3', [

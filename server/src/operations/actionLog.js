@@ -1,7 +1,7 @@
 // What was decided, without free text or addresses, which can be personal data.
 const DETAILS =
   `asset amount cold hot status outcome userId frozen paused enabled
-  replace anotherOutput correction`.split(/\s+/);
+  replace anotherOutput correction confirmed`.split(/\s+/);
 
 const detailsOf = ({params, body}) => ({
   ...params,

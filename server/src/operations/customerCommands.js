@@ -12,6 +12,13 @@ export function addCustomerCommands(ops) {
     .command('customer <email-or-id>')
     .description('show a customer, with their id and balances')
     .action(who => send('GET', path`/ops/customer?who=${who}`));
+  ops
+    .command('set-email <user-id> <email>')
+    .description('change a customer’s address, and send a link to confirm it')
+    .option('--confirmed', 'you know that it is theirs, so send no link')
+    .action((id, email, options) =>
+      send('POST', path`/ops/users/${id}/email`, {email, ...options}),
+    );
   for (const [name, frozen, description] of [
     [
       'freeze',

@@ -45,6 +45,20 @@ export const describeEmailLinks = () =>
       );
     });
 
+    test('an address set by staff gets a link; the old one is told, and its links die', async () => {
+      const {account, token} = await forgetful();
+      const user = await server.ops.post(
+        `/ops/users/${account.user.id}/email`,
+        {email: newEmail()},
+      );
+      assert.equal(user.emailConfirmed, false);
+      assert.equal(await reset(token), 400);
+      assert.match((await mailTo(account))[0].subject, /address was changed/);
+      const moved = await signIn(user.email);
+      const {emailConfirmed} = await confirm(moved, await latestToken(moved));
+      assert.equal(emailConfirmed, true);
+    });
+
     test('a reset link lasts an hour', async () => {
       const {token} = await forgetful();
       server.parts.clock.advance(61 * MINUTE_MS);

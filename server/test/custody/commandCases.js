@@ -147,6 +147,18 @@ export function commandCases(server) {
     await api.get('/deposit-addresses/BTC');
   });
 
+  test('staff give a customer another address, but not one that is taken', async () => {
+    const [{user}, other] = [
+      await server.createUser(),
+      await server.createUser(),
+    ];
+    const setEmail = text => ops(`set-email ${user.id} ${text} --confirmed`);
+    await assert.rejects(setEmail(other.user.email), /Another account/);
+    await assert.rejects(setEmail('meant.example.com'), /Enter an e-mail/);
+    const {email, emailConfirmed} = await setEmail('Meant@Example.com');
+    assert.deepEqual([email, emailConfirmed], ['meant@example.com', true]);
+  });
+
   test('a chargeback is listed', async () => {
     const account = await server.createUser();
     const {id} = await account.api.post('/deposits', {
