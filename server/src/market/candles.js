@@ -29,6 +29,10 @@ const ON_CONFLICT = {
   keep: 'NOTHING',
 };
 
+// One corrected hour must not become the whole day's candle.
+const ONLY_WHOLE =
+  'HAVING count(DISTINCT time_ms) * min(bars.span_ms) = min(intervals.span_ms)';
+
 /**
  * Rolls bars up into every interval that is at least as long, and resolves with
  * the number of candles written. A bar is `{pair, timeMs, spanMs, open, high,
@@ -49,6 +53,7 @@ export async function storeBars(db, bars, {nowMs, existing}) {
        JOIN ${INTERVALS} ON intervals.span_ms >= bars.span_ms
         AND time_ms - time_ms % intervals.span_ms >= $9::bigint - intervals.kept_ms
        GROUP BY pair, intervals.name, open_time
+       ${existing === 'replace' ? ONLY_WHOLE : ''}
        ON CONFLICT (pair, interval, open_time) DO ${ON_CONFLICT[existing]}
        RETURNING 1)
      SELECT count(*)::int AS count FROM written`,

@@ -1,4 +1,3 @@
-import {CANDLE_INTERVALS} from '@exchange/core/candles';
 import {Decimal} from '@exchange/core/money';
 import {dayStartOf, storeBars} from './candles.js';
 import {judgeTick, timeProblem} from './tickRules.js';
@@ -124,10 +123,3 @@ export function createIntake({clock, news}) {
     },
   };
 }
-
-export const barOfCandle = ({interval, openTime, volume = '0', ...candle}) => ({
-  ...candle,
-  volume,
-  timeMs: Date.parse(openTime),
-  spanMs: CANDLE_INTERVALS[interval].spanMs,
-});

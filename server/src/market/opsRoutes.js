@@ -1,8 +1,8 @@
 import {CRYPTO_SYMBOLS} from '@exchange/core/assets';
-import {CANDLE_INTERVALS, candleProblem} from '@exchange/core/candles';
+import {candleProblem} from '@exchange/core/candles';
 import {ApiError} from '../platform/errors.js';
 import {DECIMAL, TIME, object} from '../platform/schemas.js';
-import {barOfCandle} from './intake.js';
+import {importCandles} from './candleImport.js';
 import {MAX_IMPORTED_CANDLES, MAX_TICKS_A_REQUEST} from './limits.js';
 import {INTERVAL, PAIR, POSITIVE_PRICE} from './schemas.js';
 
@@ -66,19 +66,9 @@ export function addOpsRoutes(app, {db, clock, market, editor}) {
         const reason = candleProblem(item, clock.now());
         if (reason) throw invalid(`candles.${index}`, reason);
       });
-      const existing = replace ? 'replace' : 'keep';
-      const stored = await db.transaction(async tx => {
-        let count = 0;
-        // Longest first and apart, or a day and its own hours would add up.
-        for (const interval of Object.keys(CANDLE_INTERVALS).reverse()) {
-          const bars = candles
-            .filter(item => item.interval === interval)
-            .map(barOfCandle);
-          if (bars.length > 0)
-            count += await market.takeHistory(tx, bars, {existing});
-        }
-        return count;
-      });
+      const stored = await db.transaction(tx =>
+        importCandles(tx, market, {candles, replace}),
+      );
       return {stored};
     },
   );

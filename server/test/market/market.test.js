@@ -169,6 +169,34 @@ describe('the price intake', () => {
     const [{open, close, volume}] = await candlesOf('XD-EUR', '1d');
     assert.deepEqual([open, close, volume], ['2', '4', '4']);
   });
+
+  test('replaces a longer candle only with an import that covers all of it', async () => {
+    const dayMs = openTimeOf(market.now(), '1d') - 390 * DAY_MS;
+    const flat = (price, hours, interval = '4h') => ({
+      pair: 'GRN-EUR',
+      interval,
+      openTime: new Date(dayMs + hours * 3_600_000).toISOString(),
+      ...{open: price, high: price, low: price, close: price},
+    });
+    const wholeDay = price =>
+      [0, 4, 8, 12, 16, 20].map(hours => flat(price, hours));
+    async function closesAfter(candles) {
+      await ops.post('/ops/candles', {candles, replace: true});
+      const rows = await market.parts.db.query(
+        `SELECT interval, close FROM candles WHERE pair = 'GRN-EUR' AND open_time = $1`,
+        [new Date(dayMs)],
+      );
+      return Object.fromEntries(rows.map(Object.values));
+    }
+    for (const [candles, closes] of [
+      [[flat('1', 0)], {'4h': '1', '1d': '1'}],
+      [wholeDay('2'), {'4h': '2', '1d': '2'}],
+      [[flat('3', 0)], {'4h': '3', '1d': '2'}],
+      [[flat('5', 0, '1d'), ...wholeDay('4')], {'4h': '4', '1d': '5'}],
+    ]) {
+      assert.deepEqual(await closesAfter(candles), closes);
+    }
+  });
 });
 
 test('the sandbox fills the gap after a pause', async () => {
