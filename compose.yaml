@@ -13,7 +13,8 @@ services:
       # The published port relies on these, whatever .env says.
       HOST: 0.0.0.0
       PORT: 8080
-    # Loopback only: a proxy on this machine adds HTTPS.
+    # Loopback only: a proxy on this machine adds HTTPS. It arrives from Docker's gateway, so live
+    # mode needs that network as TRUST_PROXY in .env, usually within 172.16.0.0/12.
     ports: ['127.0.0.1:8080:8080']
     depends_on:
       database: {condition: service_healthy}

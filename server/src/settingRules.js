@@ -5,6 +5,7 @@ const SHORTEST_SECRET = 32;
 const LOG_LEVELS = 'trace debug info warn error fatal silent'.split(' ');
 const NEEDED_LIVE = [
   'PUBLIC_URL',
+  'TRUST_PROXY',
   'DATABASE_URL',
   'EXCHANGE_SECRET',
   'OPS_TOKEN',
@@ -55,12 +56,15 @@ const PROVIDER = rule(
   address('https').wanted,
 );
 
+export const isNone = text => text.toLowerCase() === 'none';
+
 const PROXIES = rule(
   text =>
+    isNone(text) ||
     text
       .split(',')
       .every(range => isIP(range.trim().replace(/\/[1-9]\d{0,2}$/, ''))),
-  'addresses or CIDR ranges, such as 127.0.0.1,10.0.0.0/8',
+  'addresses or CIDR ranges, such as 127.0.0.1,10.0.0.0/8, or none',
 );
 
 const SECRET = rule(
@@ -115,5 +119,8 @@ export function problemsOf(env) {
     problems.push(
       'EXCHANGE_MODE is not set, but live settings are: set it to live or sandbox',
     );
+  // Staff and the price feed hold the token, and the secret can forge any sign-in.
+  if (isLive && env.OPS_TOKEN && env.OPS_TOKEN === env.EXCHANGE_SECRET)
+    problems.push('OPS_TOKEN must differ from EXCHANGE_SECRET');
   return problems;
 }

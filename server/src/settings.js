@@ -1,5 +1,5 @@
 import path from 'node:path';
-import {problemsOf} from './settingRules.js';
+import {isNone, problemsOf} from './settingRules.js';
 
 /** Reads the settings from environment variables, or throws with all that is wrong. */
 export function readSettings(variables) {
@@ -19,7 +19,7 @@ export function readSettings(variables) {
     host: env.HOST ?? '127.0.0.1',
     port: Number(env.PORT ?? 8080),
     publicUrl: env.PUBLIC_URL?.replace(/\/+$/, ''),
-    trustProxy: env.TRUST_PROXY ?? false,
+    trustProxy: isNone(env.TRUST_PROXY ?? 'none') ? false : env.TRUST_PROXY,
     dataDir: path.resolve(env.DATA_DIR ?? '.data'),
     webDir: path.resolve(
       env.WEB_DIR ?? path.join(import.meta.dirname, '../../app/web/dist'),

@@ -14,7 +14,7 @@ function problemsWith(env) {
 test('live mode lists all that is missing at once', () => {
   assert.deepEqual(
     problemsWith({EXCHANGE_MODE: 'live', SMTP_URL: ' '}),
-    `PUBLIC_URL DATABASE_URL EXCHANGE_SECRET OPS_TOKEN SMTP_URL MAIL_FROM SUPPORT_EMAIL
+    `PUBLIC_URL TRUST_PROXY DATABASE_URL EXCHANGE_SECRET OPS_TOKEN SMTP_URL MAIL_FROM SUPPORT_EMAIL
      SKRILL_MERCHANT_ID SKRILL_EMAIL SKRILL_SECRET_WORD SKRILL_API_PASSWORD`
       .split(/\s+/)
       .map(name => `${name} is not set`),
@@ -46,6 +46,19 @@ test('a bad setting is named, and its value is not printed', () => {
     assert.ok(!problems.join().includes(value));
   }
 });
+
+test('live mode refuses one value for both secrets', () => {
+  const secret = '0123456789abcdef'.repeat(4);
+  const problems = problemsWith({
+    EXCHANGE_MODE: 'live',
+    EXCHANGE_SECRET: secret,
+    OPS_TOKEN: secret,
+  });
+  assert.ok(problems.includes('OPS_TOKEN must differ from EXCHANGE_SECRET'));
+});
+
+test('a server can be told that it has no proxy', () =>
+  assert.equal(readSettings({TRUST_PROXY: 'None'}).trustProxy, false));
 
 test('live settings without a mode do not start a sandbox', () => {
   const live = {SKRILL_MERCHANT_ID: '1234567'};

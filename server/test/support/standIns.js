@@ -40,6 +40,7 @@ export async function startStandIns() {
       EXCHANGE_MODE: 'live',
       EXCHANGE_SECRET: randomBytes(32).toString('hex'),
       PUBLIC_URL: 'https://127.0.0.1',
+      TRUST_PROXY: 'none',
       ECB_URL: `http://${await listen(ecb)}`,
       SMTP_URL: `smtp://${await listen(smtp)}`,
       MAIL_FROM: 'exchange@example.com',
