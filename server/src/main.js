@@ -36,8 +36,7 @@ export async function startExchange(settings) {
   let app;
 
   async function stop() {
-    await parts.jobs.stop();
-    await app?.close();
+    await Promise.all([parts.jobs.stop(), app?.close()]);
     await parts.bus.flush();
     await parts.db.close();
   }

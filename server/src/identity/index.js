@@ -24,7 +24,11 @@ export function setUpIdentity(app, parts) {
     CHECK_EVERY_MS,
     createCheckQueue(parts, {checker, photoStore, submissions, documentSecret}),
   );
-  app.addHook('preClose', async () => checker.close());
+  app.addHook('onClose', async () => {
+    // A check under way still needs its worker.
+    await jobs.stop();
+    checker.close();
+  });
   enforceRetention(parts);
 
   app.get(

@@ -58,6 +58,16 @@ test('faults make a route fail, refuse, or do its work and lose the reply', asyn
   assert.equal((await api.get('/portfolio')).currency, 'GBP');
 });
 
+test('a stopping server refuses requests while its jobs finish', async t => {
+  const {jobs} = server.parts;
+  const stopJobs = jobs.stop;
+  const refusal = eventually(() => assert.rejects(server.api.get('/health')));
+  t.mock.method(jobs, 'stop', () => refusal.finally(stopJobs));
+  await server.stop();
+  await assert.doesNotReject(refusal);
+  server = await startServer(database.settings);
+});
+
 describe('after a restart', () => {
   const CANDLES = '/candles?pair=BTC-EUR&interval=5m';
   const tick = price =>
