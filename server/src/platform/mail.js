@@ -8,6 +8,15 @@ const SMTP_TIMEOUTS = {connectionTimeout: 20_000, socketTimeout: 60_000};
 const PRUNE_EVERY_MS = 60 * 60_000;
 const KEPT_MS = 7 * 24 * 60 * 60_000;
 
+/** The mail server works, and objects to this letter only. */
+const isAboutLetter = ({command}) => ['RCPT TO', 'DATA'].includes(command);
+
+/** 530 and 5.7.x, such as "relaying denied", mean that our own set-up is wrong. */
+const isUndeliverable = ({command, responseCode, response}) =>
+  command === 'RCPT TO' &&
+  responseCode >= 500 &&
+  !/^(530|\d+[ -]5\.7\.)/.test(response);
+
 /**
  * Mail is queued in the transaction that causes it and sent afterwards, at least
  * once. Without an SMTP server it stays in the queue, where the sandbox shows it.
@@ -24,24 +33,26 @@ export function createMail({db, clock, jobs, settings, log}) {
       [fromNow(0), fromNow(RETRY_AFTER_MS)],
     );
 
+  const remove = id => db.query('DELETE FROM mail WHERE id = $1', [id]);
+
+  async function noteFailure(id, err) {
+    const isFinal = isUndeliverable(err);
+    const fate = isFinal ? 'is dropped' : 'will be tried again';
+    log.warn({err, mailId: id}, `Mail was not sent and ${fate}`);
+    if (isFinal) await remove(id);
+  }
+
   async function sendDue(smtp) {
     for (let letter = await claim(); letter; letter = await claim()) {
-      const {id, recipient, subject, text} = letter;
+      const {id, recipient: to, subject, text} = letter;
       try {
-        await smtp.sendMail({
-          from: settings.mailFrom,
-          to: recipient,
-          subject,
-          text,
-        });
+        await smtp.sendMail({from: settings.mailFrom, to, subject, text});
       } catch (err) {
-        log.warn(
-          {err, mailId: id},
-          'Mail was not sent and will be tried again',
-        );
+        await noteFailure(id, err);
+        if (isAboutLetter(err)) continue;
         return;
       }
-      await db.query('DELETE FROM mail WHERE id = $1', [id]);
+      await remove(id);
     }
   }
 

@@ -33,4 +33,32 @@ export const describeMail = () =>
       assert.equal(received.length, 1);
       assert.match(received[0], /^To: ada@example.com/m);
     });
+
+    test('to an address that does not exist is dropped, and no refusal holds up the rest', async t => {
+      const refusals = {
+        'unknown@example.com': [550, '5.1.1 No such user'],
+        'full@example.com': [452, '4.2.2 Mailbox full'],
+        'relayed@example.com': [554, '5.7.1 Relay access denied'],
+      };
+      const accepted = [];
+      const send = await sendingThrough(t, {
+        onRcptTo({address}, session, done) {
+          const [responseCode, message] = refusals[address] ?? [];
+          if (!message) accepted.push(address);
+          done(message && Object.assign(new Error(message), {responseCode}));
+        },
+      });
+      const {db, clock, mail} = server.parts;
+      await db.query('DELETE FROM mail');
+      for (const to of [...Object.keys(refusals), 'ada@example.com']) {
+        await mail.queue(db, {to, subject: 'Hello', text: 'Hello'});
+        clock.advance(1);
+      }
+      await send();
+      assert.deepEqual(accepted, ['ada@example.com']);
+      assert.deepEqual(
+        await db.query('SELECT recipient FROM mail ORDER BY id'),
+        [{recipient: 'full@example.com'}, {recipient: 'relayed@example.com'}],
+      );
+    });
   });
