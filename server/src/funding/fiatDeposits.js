@@ -8,7 +8,18 @@ import {assertAmount} from '../platform/schemas.js';
 import {depositOf} from './depositRows.js';
 
 const DEPOSIT_WINDOW_MS = 30 * 60_000;
+const MOST_AWAITING_PAYMENT = 200;
 const CANCELLED = {reason: 'You cancelled this deposit.', isCancelled: true};
+
+async function assertRoomForAnother(source, userId) {
+  const {count} = await source.one(
+    `SELECT count(*) FROM deposits WHERE user_id = $1 AND status = 'pending' AND method <> 'crypto'`,
+    [userId],
+  );
+  if (count < MOST_AWAITING_PAYMENT) return;
+  const message = `You have ${count} deposits awaiting payment. Pay or cancel one of them first.`;
+  throw new ApiError(422, 'too_many_pending', message);
+}
 
 /** Deposits by card or e-wallet, and the cash that a payment becomes when its order is off. */
 export function createFiatDeposits({
@@ -72,6 +83,7 @@ export function createFiatDeposits({
     const problem = depositProblem(request);
     if (problem)
       throw new ApiError(422, problem.code, problem.message, 'amount');
+    await assertRoomForAnother(db, userId);
 
     const payment = await payments.prepare(
       {
@@ -88,6 +100,7 @@ export function createFiatDeposits({
       const user = await lockUser(tx, userId);
       const winner = await repeatOf(tx, userId, key, request);
       if (winner) return winner;
+      await assertRoomForAnother(tx, userId);
       await payments.open(tx, user, payment, DEPOSIT_WINDOW_MS);
       await insert(tx, payment);
       await tx.query(

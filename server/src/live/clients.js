@@ -15,46 +15,62 @@ export function send({socket}, bytes) {
   else socket.send(bytes, AS_TEXT);
 }
 
-/** The sockets of this process. A client is `{socket, signIn, …}`. */
+/** The sockets of this process. A client is `{socket, network, signIn, …}`. */
 export function createClients() {
   const all = new Set();
   const byUser = new Map();
+  const visitorCounts = new Map();
+
+  const visitorsFrom = network => visitorCounts.get(network) ?? 0;
+
+  function countVisitor({network}, change) {
+    const count = visitorsFrom(network) + change;
+    if (count === 0) visitorCounts.delete(network);
+    else visitorCounts.set(network, count);
+  }
 
   function forgetUser(client) {
-    const userId = client.signIn?.userId;
+    if (!client.signIn) return;
+    const {userId} = client.signIn;
     const own = byUser.get(userId);
-    own?.delete(client);
-    if (own?.size === 0) byUser.delete(userId);
+    own.delete(client);
+    if (own.size === 0) byUser.delete(userId);
     client.signIn = undefined;
+    countVisitor(client, +1);
   }
 
   return {
     all,
     ofUser: userId => [...(byUser.get(userId) ?? [])],
     signedIn: () => [...byUser.values()].flatMap(own => [...own]),
+    visitorsFrom,
     forgetUser,
 
-    add(socket) {
+    add(socket, network) {
       const client = {
         socket,
+        network,
         signIn: undefined,
         isBehind: false,
         messages: 0,
         quietBeats: 0,
       };
       all.add(client);
+      countVisitor(client, +1);
       return client;
     },
 
     remove(client) {
       all.delete(client);
       forgetUser(client);
+      countVisitor(client, -1);
     },
 
     /** `signIn` is `{userId, sessionId, expiresAtMs}`. The oldest socket makes room. */
     attachUser(client, signIn) {
       forgetUser(client);
       client.signIn = signIn;
+      countVisitor(client, -1);
       const own = byUser.get(signIn.userId) ?? new Set();
       byUser.set(signIn.userId, own.add(client));
       if (own.size <= MOST_SOCKETS_A_USER) return;

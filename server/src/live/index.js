@@ -1,5 +1,6 @@
 import {HEARTBEAT_MS} from '@exchange/core/tickers';
 import websocket from '@fastify/websocket';
+import {networkOf} from '../accounts/throttle.js';
 import {ApiError} from '../platform/errors.js';
 import {CLOSE, createClients} from './clients.js';
 import {createPriceBroadcast} from './priceBroadcast.js';
@@ -43,8 +44,24 @@ export async function setUpLive(app, parts) {
     });
   }
 
-  function accept(socket) {
-    const client = clients.add(socket);
+  async function assertRoom(request) {
+    if (clients.all.size >= settings.maxSockets)
+      throw new ApiError(
+        503,
+        'overloaded',
+        'We are busy. Try again in a moment.',
+      );
+    // A network may keep as many as it may open in a minute.
+    if (clients.visitorsFrom(networkOf(request)) >= settings.rateLimitPerMinute)
+      throw new ApiError(
+        429,
+        'rate_limited',
+        'Too many connections from your network. Close some and try again.',
+      );
+  }
+
+  function accept(socket, request) {
+    const client = clients.add(socket, networkOf(request));
     socket.on('message', data => receive(client, data));
     socket.on('pong', () => (client.quietBeats = 0));
     socket.on('close', () => clients.remove(client));
@@ -79,14 +96,7 @@ export async function setUpLive(app, parts) {
         summary: 'The WebSocket of prices and account changes',
         tags: ['market'],
       },
-      async preValidation() {
-        if (clients.all.size < settings.maxSockets) return;
-        throw new ApiError(
-          503,
-          'overloaded',
-          'We are busy. Try again in a moment.',
-        );
-      },
+      preValidation: assertRoom,
     },
     accept,
   );

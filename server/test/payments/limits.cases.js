@@ -76,6 +76,19 @@ export const describeLimits = () =>
       assert.deepEqual((await account.api.get('/payout-wallets')).items, []);
     });
 
+    test('at most 200 deposits await payment', async () => {
+      await server.parts.db.query(
+        `INSERT INTO deposits (user_id, id, asset, amount, method, status, created_at)
+         SELECT $1, gen_random_uuid(), 'EUR', 1, 'skrill', 'pending', now() FROM generate_series(1, 198)`,
+        [account.user.id],
+      );
+      const made = await accepted(times(4, () => deposit('10')));
+      assert.equal(made.length, 2);
+      await refusedWith(deposit('10'), 'too_many_pending');
+      await settle(made[0].value);
+      assert.equal((await deposit('10')).status, 'pending');
+    });
+
     test('at most five orders await payment', async () => {
       const offers = await Promise.all(times(8, () => quote('50', 'skrill')));
       assert.equal(

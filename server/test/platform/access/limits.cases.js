@@ -3,6 +3,7 @@ import {once} from 'node:events';
 import {request} from 'node:http';
 import {describe, test} from 'node:test';
 import {WebSocket} from 'ws';
+import {eventually} from '../../../../testing/eventually.js';
 import {
   PASSWORD,
   call,
@@ -45,6 +46,14 @@ async function admitted(send) {
   assert.fail('No request was refused');
 }
 
+async function openSocket(from = newNetwork()) {
+  const socket = new WebSocket(`${server.url.replace('http', 'ws')}/live`, {
+    headers: {'x-forwarded-for': from},
+  });
+  await once(socket, 'open');
+  return socket;
+}
+
 export function describeLimits() {
   describe('a stated limit', () => {
     for (const [path, type, most] of [
@@ -85,13 +94,31 @@ export function describeLimits() {
       assert.equal(await statusOf('GET /me', {as: other}), 200);
     });
 
+    test('bounds one network’s sockets, until they sign in or close', async t => {
+      const {live, settings} = server.parts;
+      const {accessToken: token} = await signUp();
+      // The request limit was read at start-up, so this lowers only the sockets'.
+      settings.rateLimitPerMinute = 2;
+      t.after(() => (settings.rateLimitPerMinute = RATE));
+      t.after(live.dropSockets);
+      const network = newNetwork();
+      const open = () => openSocket(network);
+      const [first, second] = [await open(), await open()];
+      await assert.rejects(open(), /429/);
+      await openSocket(newNetwork());
+
+      first.send(JSON.stringify({type: 'auth', token}));
+      await eventually(open);
+      second.close();
+      await eventually(open);
+      await assert.rejects(open(), /429/);
+    });
+
     test('refuses a socket once the server is full', async t => {
       const {live} = server.parts;
       t.after(live.dropSockets);
-      const open = () =>
-        once(new WebSocket(`${server.url.replace('http', 'ws')}/live`), 'open');
-      while (live.socketCount() < SOCKETS) await open();
-      await assert.rejects(open(), /503/);
+      while (live.socketCount() < SOCKETS) await openSocket();
+      await assert.rejects(openSocket(), /503/);
     });
   });
 
