@@ -52,6 +52,7 @@ export async function setUpAccounts(app, parts) {
     checkPassword: passwords.check,
     setFrozen: users.setFrozen,
     setKycStatus: users.setKycStatus,
+    endedAmong: sessions.endedAmong,
 
     async verifyToken(token) {
       const signIn = await sessions.authenticate(token);

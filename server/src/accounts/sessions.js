@@ -141,10 +141,22 @@ export function createSessions({db, clock, bus, secrets}, jwt) {
     };
   }
 
+  /** Those of these `{userId, sessionId}` sign-ins that no longer exist. */
+  const endedAmong = signIns =>
+    db.query(
+      `SELECT DISTINCT * FROM unnest($1::uuid[], $2::uuid[]) AS asked (user_id, session_id)
+       WHERE NOT EXISTS (SELECT FROM sessions WHERE id = session_id)`,
+      [
+        signIns.map(({userId}) => userId),
+        signIns.map(({sessionId}) => sessionId),
+      ],
+    );
+
   return {
     start,
     endAll,
     authenticate,
+    endedAmong,
     refresh: withClaim(rotate),
     signOut: withClaim((tx, {id}) => end(tx, id)),
     prune: () =>

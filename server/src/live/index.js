@@ -11,6 +11,7 @@ const MOST_MESSAGES_A_BEAT = 20;
 const PING_AFTER_BEATS = 3;
 const DEAD_AFTER_BEATS = 6;
 const STALENESS_CHECK_MS = 1000;
+const SIGN_IN_CHECK_MS = 60_000;
 
 function tokenIn(data) {
   try {
@@ -23,13 +24,14 @@ function tokenIn(data) {
 
 /** The WebSocket: prices for everyone, and each user's own frames. */
 export async function setUpLive(app, parts) {
-  const {settings, log, clock, bus, market, accounts} = parts;
+  const {settings, log, clock, bus, jobs, market, accounts} = parts;
   const clients = createClients();
   const prices = createPriceBroadcast({clients, market, clock});
   const streams = createStreams({
     clients,
     clock,
     verifyToken: accounts.verifyToken,
+    endedAmong: accounts.endedAmong,
   });
 
   function receive(client, data) {
@@ -106,6 +108,7 @@ export async function setUpLive(app, parts) {
   bus.subscribe('user', ({userId, frame}) => streams.deliver(userId, frame));
   bus.subscribe('signedOut', streams.revoke);
   bus.onReconnect(streams.recheck);
+  jobs.every('sign sockets out', SIGN_IN_CHECK_MS, streams.revokeEnded);
 
   const timers = [
     setInterval(beat, HEARTBEAT_MS),
@@ -115,6 +118,7 @@ export async function setUpLive(app, parts) {
   app.addHook('preClose', async () => timers.forEach(clearInterval));
 
   return {
+    revokeEnded: streams.revokeEnded,
     socketCount: () => clients.all.size,
     /** Cuts every socket, as a failing network would. */
     dropSockets: () => clients.all.forEach(({socket}) => socket.terminate()),

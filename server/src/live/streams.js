@@ -11,7 +11,7 @@ const WARNING_MS = 3 * HEARTBEAT_MS;
  * Users' own frames. A stream lasts as long as its access token and its sign-in;
  * when it ends the socket stays, as a visitor's.
  */
-export function createStreams({clients, clock, verifyToken}) {
+export function createStreams({clients, clock, verifyToken, endedAmong}) {
   function end(client) {
     clients.forgetUser(client);
     send(client, UNAUTHENTICATED);
@@ -37,12 +37,27 @@ export function createStreams({clients, clock, verifyToken}) {
     }
   }
 
+  /** Ends the streams of one sign-in, or without `sessionId` all of a user's. */
+  function revoke(ending) {
+    checks.forEach(endings => endings.push(ending));
+    clients
+      .ofUser(ending.userId)
+      .filter(({signIn}) => covers(ending, signIn))
+      .forEach(end);
+  }
+
+  /** News of a sign-out is lost if its server dies just after the commit. */
+  async function revokeEnded() {
+    const signIns = clients.signedIn().map(({signIn}) => signIn);
+    (await endedAmong(signIns)).forEach(revoke);
+  }
+
   return {
     async authenticate(client, token) {
       const signIn = await verify(token);
       if (!clients.all.has(client)) return;
       if (!signIn) return end(client);
-      clients.attachUser(client, {...signIn, token});
+      clients.attachUser(client, signIn);
       send(client, AUTHENTICATED);
     },
 
@@ -54,24 +69,13 @@ export function createStreams({clients, clock, verifyToken}) {
       }
     },
 
-    /** Ends the streams of one sign-in, or without `sessionId` all of a user's. */
-    revoke(ending) {
-      checks.forEach(endings => endings.push(ending));
-      clients
-        .ofUser(ending.userId)
-        .filter(({signIn}) => covers(ending, signIn))
-        .forEach(end);
-    },
+    revoke,
+    revokeEnded,
 
     /** For when the bus was away: both frames and sign-outs may have been missed. */
     async recheck() {
-      for (const client of clients.signedIn()) {
-        const {signIn} = client;
-        const isValid =
-          signIn && (await verify(signIn.token).catch(() => false));
-        if (isValid) send(client, REFETCH);
-        else if (signIn && client.signIn === signIn) end(client);
-      }
+      for (const client of clients.signedIn()) send(client, REFETCH);
+      await revokeEnded();
     },
 
     /** Asks for a new token in good time, so that the stream has no gap. */

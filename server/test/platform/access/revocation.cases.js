@@ -56,6 +56,18 @@ export const describeRevocation = () =>
       });
     }
 
+    test('a sign-out whose event is lost holds from the next check', async t => {
+      const {bus, live} = server.parts;
+      const phone = await withSocket(await trader());
+      const tablet = await withSocket(await signIn(phone.user.email));
+      const silence = t.mock.method(bus, 'publish', () => {});
+      await signOut(phone);
+      silence.mock.restore();
+      await live.revokeEnded();
+      await assertSignedOut(phone);
+      await assertSignedIn(tablet);
+    });
+
     test('a freeze holds at once, and leaves reading and support open', async () => {
       const as = await withSocket(await trader(FUNDS));
       const {token: quoteToken} = await as.api.post('/quotes', BUY);
