@@ -9,6 +9,7 @@ import {setUpMarket} from './market/index.js';
 import {setUpNotifications} from './notifications/index.js';
 import {setUpActionLog} from './operations/actionLog.js';
 import {setUpMetrics} from './operations/metrics.js';
+import {addSuspenseRoutes} from './operations/suspenseRoutes.js';
 import {setUpPayments} from './payments/index.js';
 import {createHttpServer} from './platform/http/index.js';
 import {setUpPortfolio} from './portfolio/index.js';
@@ -28,10 +29,11 @@ export async function buildApp(parts) {
   parts.payments = await setUpPayments(app, parts);
   parts.custody = await setUpCustody(app, parts);
   await setUpTrading(app, parts);
-  await setUpFunding(app, parts);
+  parts.funding = await setUpFunding(app, parts);
   await setUpPortfolio(app, parts);
   await setUpIdentity(app, parts);
   await setUpAlerts(app, parts);
   await setUpSupport(app, parts);
+  addSuspenseRoutes(app, parts);
   return app;
 }

@@ -17,7 +17,7 @@ const RESUME_PAYOUTS_EVERY_MS = 2_000;
 
 /** Coins in, money out, and the reserves behind them. The server holds no private key. */
 export function setUpCustody(app, parts) {
-  const {payouts, suspense} = parts.payments;
+  const {payouts} = parts.payments;
   const pool = createAddressPool(parts);
   const biometricKeys = createBiometricKeys(parts);
   const books = createWithdrawalBooks(parts);
@@ -25,7 +25,6 @@ export function setUpCustody(app, parts) {
   const shared = {...parts, payouts, pool, biometricKeys, books, coinDeposits};
   const transfers = createTransfers(shared);
   const decisions = createWithdrawalDecisions(shared);
-  suspense.creditors.chain = coinDeposits.giveTo;
 
   addDepositRoutes(app, shared);
   addBiometricRoutes(app, shared);
@@ -45,5 +44,5 @@ export function setUpCustody(app, parts) {
     decisions.resumePayouts,
   );
 
-  return {pool, transfers};
+  return {pool, transfers, giveTo: coinDeposits.giveTo};
 }

@@ -1,9 +1,10 @@
+import {isFiat} from '@exchange/core/assets';
 import {formatFiat} from '@exchange/core/format';
 import {depositProblem} from '@exchange/core/limits';
-import {Decimal, negate} from '@exchange/core/money';
+import {Decimal, fitsDecimals, negate} from '@exchange/core/money';
 import {v7 as newId} from 'uuid';
 import {lockUser} from '../accounts/users.js';
-import {ApiError} from '../platform/errors.js';
+import {ApiError, conflict} from '../platform/errors.js';
 import {assertAmount} from '../platform/schemas.js';
 import {depositOf} from './depositRows.js';
 
@@ -123,14 +124,14 @@ export function createFiatDeposits({
     );
   }
 
-  async function complete(tx, payment, note = null) {
+  async function complete(tx, payment, {note = null, from = 'provider'} = {}) {
     const {userId, id, amount, currency: asset} = payment;
     await ledger.post(tx, {
       userId,
       type: 'deposit',
       reference: id,
       legs: [
-        {account: 'provider', asset, amount: negate(amount)},
+        {account: from, asset, amount: negate(amount)},
         {account: 'available', asset, amount},
       ],
     });
@@ -171,13 +172,38 @@ export function createFiatDeposits({
     /** Credits an order's payment as a deposit, which takes the order's id. */
     async takeOver(tx, payment) {
       await insert(tx, payment);
-      await complete(
-        tx,
-        payment,
-        'It was paid for an order that did not go through.',
-      );
+      await complete(tx, payment, {
+        note: 'It was paid for an order that did not go through.',
+      });
     },
   };
 
-  return {create, cancel, find};
+  /** Turns cash in suspense into a deposit of `owner`, which takes the item's id. */
+  async function giveTo(tx, {id, asset, amount, method}, owner) {
+    if (
+      !isFiat(asset) ||
+      !fitsDecimals(amount, asset) ||
+      Decimal(amount).isZero()
+    ) {
+      throw conflict(
+        'not_creditable',
+        'Only whole cents of euros or pounds can be credited. Return this instead.',
+      );
+    }
+    // As with the card cap, a payment of unknown type is taken for a card's.
+    const payment = {
+      id,
+      userId: owner.id,
+      currency: asset,
+      amount,
+      method: method ?? 'card',
+    };
+    await insert(tx, payment);
+    await complete(tx, payment, {
+      note: 'Our team credited it after checking the payment.',
+      from: 'suspense',
+    });
+  }
+
+  return {create, cancel, find, giveTo};
 }

@@ -74,4 +74,6 @@ export function setUpFunding(app, parts) {
     },
     ({user, params}) => deposits.cancel(user.id, params.id),
   );
+
+  return {giveTo: deposits.giveTo};
 }

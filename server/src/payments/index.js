@@ -3,7 +3,6 @@ import {createCardCap} from './cardCap.js';
 import {createChargebacks} from './chargebacks.js';
 import {createCheckouts} from './checkouts.js';
 import {createFollowUp} from './followUp.js';
-import {addOpsRoutes} from './opsRoutes.js';
 import {createPayouts} from './payouts.js';
 import {addReportRoute} from './reportRoute.js';
 import {createSettlement} from './settlement.js';
@@ -46,7 +45,6 @@ export function setUpPayments(app, parts) {
   );
 
   addReportRoute(app, {...parts, skrill, settlement});
-  addOpsRoutes(app, {...parts, suspense});
   app.get(
     '/card-allowance',
     {schema: {summary: 'What is left of the daily card cap'}},

@@ -71,6 +71,7 @@ export function createSettlement({
       asset: report.currency,
       amount: report.amount,
       from: 'provider',
+      method: report.method ?? payment?.method,
     });
     if (!payment || payment.providerRef) return;
     await closeIfOpen(tx, payment, {reason: UNDER_REVIEW});

@@ -64,5 +64,24 @@ export const describeSuspense = () =>
       await refusedWith(resolve({outcome: 'returned'}), 'already_decided');
       assert.deepEqual(await balances(), {EUR: '40.00'});
       assert.deepEqual(await mine('/ops/suspense'), []);
+      const {items} = await account.api.get('/deposits');
+      assert.deepEqual(
+        items.map(item => [item.id, item.amount, item.method, item.status]),
+        [[id, '40.00', 'card', 'completed']],
+      );
+    });
+
+    test('and staff see cash with two places, or all that Skrill gave', async () => {
+      const amountsIn = async path =>
+        (await mine(path)).map(({amount}) => amount);
+      const order = await buy('50');
+      await settle(order, 'paid', {amount: '40'});
+      await settle(await buy('50'), 'paid', {
+        amount: '0.735741',
+        currency: 'USD',
+      });
+      assert.deepEqual(await amountsIn('/ops/suspense'), ['0.735741', '40.00']);
+      await settle(order, 'chargeback', {amount: '40'});
+      assert.deepEqual(await amountsIn('/ops/chargebacks'), ['40.00']);
     });
   });
