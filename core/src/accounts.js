@@ -21,7 +21,11 @@ export const UK_RISK_WARNING =
 const EMAIL_PATTERN =
   /^[^\s\p{Cc}@,;:<>()[\]\\"]+@(?:[\p{L}\d-]+\.)+[\p{L}\d-]{2,}$/u;
 
-export const normaliseEmail = text => text.trim().toLowerCase();
+const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
+
+/** Pasted text can carry invisible characters, and keyboards differ in how they compose an accent. */
+export const normaliseEmail = text =>
+  text.replace(INVISIBLE, '').normalize('NFKC').trim().toLowerCase();
 
 // Each of these gives a message for the user, or undefined when all is well.
 

@@ -32,6 +32,17 @@ describe('signing up and in', () => {
     assert.equal((await signUp({email: 'ada@example.com'})).status, 409);
   });
 
+  test('an address that only looks the same is the same', async () => {
+    const {user} = await signUp({email: 'zo\u200bë@example.com'});
+    assert.equal(user.email, 'zoë@example.com');
+    for (const email of [
+      'zoe\u0308@example.com',
+      '\u202azoë@exam\u00adple.com \u2060',
+      'ｚoë＠example.com',
+    ])
+      assert.equal((await signUp({email})).status, 409);
+  });
+
   test('a bad field is named', async () => {
     for (const [field, value] of [
       ['email', 'a@b.com, c@d.com'],

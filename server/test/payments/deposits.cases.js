@@ -47,7 +47,7 @@ export const describeDeposits = () =>
     test('keeps to its limits', async () => {
       await refusedWith(deposit('0.99'), 'below_minimum');
       await refusedWith(deposit('50000.01'), 'above_maximum');
-      for (const amount of ['0', '10.001', '1e3', '-5']) {
+      for (const amount of ['0', '10.001', '10.000', '1e3', '-5']) {
         await refusedWith(deposit(amount), 'invalid_request');
       }
     });

@@ -91,6 +91,19 @@ test('a withdrawal is on the statement once it is sent, with its fee', async () 
   assert.deepEqual(await statementOf(user, '?to=2020-01-01T00:00:00Z'), []);
 });
 
+test('a statement’s times are checked before any of it is sent', async () => {
+  const user = await server.createUser({balances: {BTC: '1'}});
+  const since = from => statementOf(user, `?${new URLSearchParams({from})}`);
+  for (const from of [
+    '0000-01-01T00:00:00Z',
+    '2020-01-01T00:00:00+16:00',
+    '2020-02-30T00:00:00Z',
+    '2016-12-31T23:59:60.5Z',
+  ])
+    await assert.rejects(since(from), {status: 400, message: /"field":"from"/});
+  assert.equal((await since('2020-01-01T00:00:00.123456+14:00')).length, 1);
+});
+
 async function deposit({api}, amount) {
   const {id} = await api.post('/deposits', {
     asset: 'EUR',
