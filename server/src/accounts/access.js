@@ -22,7 +22,13 @@ export function guardRoutes(app, {settings}, {sessions, transport}) {
   async function identify(request) {
     const access = accessOf(request);
     const token = bearerOf(request);
-    if (access === 'public' || !token) return;
+    if (!token) return;
+    if (access === 'public') {
+      // Signing up and in stay counted by address, or more accounts would buy more guesses.
+      if (request.method === 'GET')
+        request.bearerId = sessions.bearerIdOf(token);
+      return;
+    }
     if (access === 'ops') {
       request.isStaff = timingSafeEqual(
         digest(token),
@@ -33,6 +39,7 @@ export function guardRoutes(app, {settings}, {sessions, transport}) {
     const signIn = await sessions.authenticate(token);
     request.user = signIn?.user;
     request.sessionId = signIn?.sessionId;
+    request.bearerId = signIn?.user.id;
   }
 
   const guards = {
@@ -49,6 +56,7 @@ export function guardRoutes(app, {settings}, {sessions, transport}) {
   };
 
   app.decorateRequest('sessionId', null);
+  app.decorateRequest('bearerId', null);
   app.decorateRequest('isStaff', false);
   // The rate limit runs between these two, so that it also counts those who are refused.
   app.addHook('onRequest', identify);

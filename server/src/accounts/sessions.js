@@ -157,6 +157,8 @@ export function createSessions({db, clock, bus, secrets}, jwt) {
     endAll,
     authenticate,
     endedAmong,
+    /** Whom a token was issued to. It admits nobody, since the sign-in may have ended. */
+    bearerIdOf: accessToken => readAccessToken(accessToken)?.sub,
     refresh: withClaim(rotate),
     signOut: withClaim((tx, {id}) => end(tx, id)),
     prune: () =>

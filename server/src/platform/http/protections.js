@@ -29,7 +29,7 @@ export const addRateLimit = (app, {settings}) =>
     max: settings.rateLimitPerMinute,
     timeWindow: 60_000,
     cache: MOST_CALLERS_COUNTED,
-    keyGenerator: request => request.user?.id ?? normalizeIP(request.ip),
+    keyGenerator: request => request.bearerId ?? normalizeIP(request.ip),
     allowList: request => request.isStaff,
     errorResponseBuilder: () =>
       new ApiError(

@@ -86,12 +86,17 @@ export function describeLimits() {
 
     test('counts a user’s requests from any address, and nobody else’s', async () => {
       const [as, other] = [await signUp(), await signUp()];
-      const {count, retryAfter} = await admitted(() =>
-        call('GET /me', {as, from: newNetwork()}),
+      const {count, retryAfter} = await admitted(turn =>
+        call(turn % 2 ? 'GET /me' : 'GET /assets', {as, from: newNetwork()}),
       );
       assert.equal(count, RATE);
       assert.match(retryAfter, /^\d+$/);
       assert.equal(await statusOf('GET /me', {as: other}), 200);
+      const again = await signIn(as.user.email, PASSWORD, {
+        as,
+        from: newNetwork(),
+      });
+      assert.equal(again.status, 200);
     });
 
     test('bounds one network’s sockets, until they sign in or close', async t => {
