@@ -3,16 +3,12 @@ import {lockUser} from '../accounts/users.js';
 import {ApiError} from '../platform/errors.js';
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
 import {object, text} from '../platform/schemas.js';
+import {forStaff} from '../platform/staffRoute.js';
 import {COLUMNS} from './submissions.js';
 
 const STAFF_VIEW = `SELECT ${COLUMNS}, note,
   (SELECT email FROM users WHERE users.id = user_id) AS email
   FROM kyc_submissions`;
-
-const forStaff = (summary, schema) => ({
-  config: {access: 'ops'},
-  schema: {summary, params: ID_PARAMS, ...schema},
-});
 
 const LIST_QUERY = object(
   {},
@@ -36,13 +32,7 @@ export function addStaffRoutes(app, {db}, {submissions, photoStore}) {
 
   app.get(
     '/ops/kyc',
-    {
-      config: {access: 'ops'},
-      schema: {
-        summary: 'List verification submissions',
-        querystring: LIST_QUERY,
-      },
-    },
+    forStaff('List verification submissions', {querystring: LIST_QUERY}),
     async ({query: {status, cursor = null, limit}}) =>
       pageOf(
         await db.query(
@@ -53,19 +43,25 @@ export function addStaffRoutes(app, {db}, {submissions, photoStore}) {
       ),
   );
 
-  app.get('/ops/kyc/:id', forStaff('One submission'), ({params}) =>
-    find(db, params.id),
+  app.get(
+    '/ops/kyc/:id',
+    forStaff('One submission', {params: ID_PARAMS}),
+    ({params}) => find(db, params.id),
   );
 
   app.get(
     '/ops/kyc/:id/photos/:name',
-    forStaff('A photo from a submission', {
-      params: object({
-        ...ID_PARAMS.properties,
-        name: {enum: Object.keys(PHOTOS)},
-      }),
-    }),
-    async ({params, log}, reply) => {
+    forStaff(
+      'A photo from a submission',
+      {
+        params: object({
+          ...ID_PARAMS.properties,
+          name: {enum: Object.keys(PHOTOS)},
+        }),
+      },
+      {isSensitive: true},
+    ),
+    async ({params}, reply) => {
       const photos = await photoStore.load(db, await find(db, params.id));
       if (!photos[params.name])
         throw new ApiError(
@@ -73,10 +69,6 @@ export function addStaffRoutes(app, {db}, {submissions, photoStore}) {
           'not_found',
           'The submission has no such photo.',
         );
-      log.info(
-        {submissionId: params.id, photo: params.name},
-        'Staff viewed a verification photo',
-      );
       return reply
         .type('image/jpeg')
         .header('cache-control', 'no-store')
@@ -86,7 +78,10 @@ export function addStaffRoutes(app, {db}, {submissions, photoStore}) {
 
   app.post(
     '/ops/kyc/:id/decision',
-    forStaff('Decide a submission, or override its verdict', {body: DECISION}),
+    forStaff('Decide a submission, or override its verdict', {
+      params: ID_PARAMS,
+      body: DECISION,
+    }),
     ({params, body}) =>
       db.transaction(async tx => {
         const {status} = body;

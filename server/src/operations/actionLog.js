@@ -8,22 +8,20 @@ const detailsOf = ({params, body}) => ({
   ...Object.fromEntries(DETAILS.map(name => [name, body?.[name]])),
 });
 
-/** Records every staff action that changes something, apart from the price feed. */
+/** Every change but the price feed, and any reading of a route with `config.isSensitive`. */
+const isRecorded = ({method, routeOptions: {url, config}}) =>
+  config.access === 'ops' &&
+  (method === 'GET' ? config.isSensitive : url !== '/ops/prices');
+
+/** Records what staff do, at any log level that shows warnings. */
 export function setUpActionLog(app, {log}) {
-  const actions = log.child(
-    {},
-    {level: log.isLevelEnabled('warn') ? 'info' : 'silent'},
-  );
+  const actions = log.child({}, {level: 'info'});
   app.addHook('onResponse', (request, {statusCode: status}, done) => {
-    const {url, config} = request.routeOptions;
-    if (
-      config.access === 'ops' &&
-      request.method !== 'GET' &&
-      url !== '/ops/prices'
-    ) {
+    if (isRecorded(request) && log.isLevelEnabled('warn')) {
+      const action = request.routeOptions.url;
       // A refused request may hold anything, such as an e-mail address typed for an id.
       const subject = status < 400 ? detailsOf(request) : undefined;
-      actions.info({action: url, subject, status}, 'Staff action');
+      actions.info({action, subject, status}, 'Staff action');
     }
     done();
   });

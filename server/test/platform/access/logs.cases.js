@@ -26,12 +26,12 @@ const PRIVATE_WORDS = 'something private';
 /** An e-mail address, an access token, a password's hash, and a signature or secret in hex. */
 const TELLTALES = /\w@\w|eyJ|\$argon2|[\da-f]{32}/i;
 
-/** Turns the log up as far as it goes, and gives a function that reads it. */
-function recordLog(t) {
+/** Turns the log up, by default as far as it goes, and gives a function that reads it. */
+function recordLog(t, wanted = 'trace') {
   const {log} = server.parts;
   const {level} = log;
   const write = t.mock.method(log[symbols.streamSym], 'write', () => true);
-  log.level = 'trace';
+  log.level = wanted;
   t.after(() => (log.level = level));
   return () => write.mock.calls.map(({arguments: [line]}) => line).join('');
 }
@@ -123,6 +123,20 @@ export const describeLogs = () =>
         DETAILS.dob,
         DETAILS.addressLine,
       ]);
+    });
+
+    test('but says, at its default level, which photo staff viewed', async t => {
+      const readLog = recordLog(t, 'warn');
+      const photo = await blankPhoto(64, 64);
+      const {id} = await call('POST /kyc', {
+        as: await signUp(),
+        body: formOf({document: photo, selfie: photo}),
+      });
+      await server.ops.get(`/ops/kyc/${id}/photos/selfie`);
+      await eventually(() =>
+        assert.match(readLog(), new RegExp(`"id":"${id}","name":"selfie"`)),
+      );
+      assertClean(readLog());
     });
 
     test('after bad requests, and failures of the database, the mail server and Skrill', async t => {
