@@ -1,5 +1,7 @@
+import assert from 'node:assert/strict';
 import {randomBytes} from 'node:crypto';
 import {DELIVERIES} from '../../server/src/sandbox/skrill/reports.js';
+import {eventually} from '../eventually.js';
 
 const PAIRS = ['BTC-EUR', 'ETH-EUR', 'BTC-GBP'];
 const METHODS = ['card', 'card', 'skrill'];
@@ -9,8 +11,10 @@ const TRADES_TO_EACH_OTHER_ACTION = 16;
 
 const newTxHash = () => randomBytes(32).toString('hex');
 
-/** What a customer may do next, each listed as often as it is likely. */
+/** What a customer may do: the `usual` actions, each listed as often as it is likely, and `chargeBack`. */
 export function createActions({random, tally, client, staff, password, diary}) {
+  const credited = [];
+
   function note(kind, operation, record) {
     if (!record) return undefined;
     diary[kind].set(record.id, record);
@@ -41,9 +45,25 @@ export function createActions({random, tally, client, staff, password, diary}) {
 
   async function settle(reference, outcome) {
     const delivery = random.pick(DELIVERIES);
-    await client.post('/sandbox/payments', {reference, outcome, delivery});
+    const {delivered} = await client.post('/sandbox/payments', {
+      reference,
+      outcome,
+      delivery,
+    });
     if (outcome === 'paid') diary.paid.add(reference);
+    if (outcome === 'paid' && delivered) credited.push(reference);
     tally.add('provider reports', delivery);
+    return delivered;
+  }
+
+  /** It freezes the account, so nothing can follow it. */
+  async function chargeBack() {
+    if (credited.length === 0) return;
+    diary.chargedBack = random.pick(credited);
+    await eventually(async () =>
+      assert.ok(await settle(diary.chargedBack, 'chargeback')),
+    );
+    tally.add('customers', 'payments charged back');
   }
 
   function finishCheckout(kind, {id}) {
@@ -122,7 +142,7 @@ export function createActions({random, tally, client, staff, password, diary}) {
     await race([[release], [reject], [release, reject], []]);
   }
 
-  return [
+  const usual = [
     ...Array(TRADES_TO_EACH_OTHER_ACTION).fill(trade),
     buyThroughProvider,
     buyThroughProvider,
@@ -130,4 +150,5 @@ export function createActions({random, tally, client, staff, password, diary}) {
     depositCoins,
     withdraw,
   ];
+  return {usual, chargeBack};
 }

@@ -31,6 +31,7 @@ export async function createCustomer(actor) {
     withdrawals: new Map(),
     /** The orders and deposits whose money has really been sent. */
     paid: new Set(),
+    chargedBack: undefined,
   };
   const actions = createActions({
     ...actor,
@@ -48,7 +49,7 @@ export async function createCustomer(actor) {
 
   async function useDevice(isOver) {
     for (let n = 0; n < ACTIONS_A_TOKEN / DEVICES && !isOver(); n++)
-      await actor.random.pick(actions)();
+      await actor.random.pick(actions.usual)();
   }
 
   /** Acts until the customer retires or `isOver()`. */
@@ -57,6 +58,7 @@ export async function createCustomer(actor) {
       await renewTokens();
       await Promise.all(Array.from({length: DEVICES}, () => useDevice(isOver)));
     }
+    await actions.chargeBack();
   }
 
   actor.tally.add('customers', 'accounts opened');

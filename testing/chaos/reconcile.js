@@ -98,6 +98,23 @@ async function payoutProblems(cluster) {
   );
 }
 
+/** The payment that was taken back must be the customer's only loss, and have frozen them. */
+async function chargebackProblems(cluster, {userId, chargedBack = null}) {
+  const [{frozen, lost, due}] = await cluster.query(
+    `select frozen,
+       (select coalesce(-sum(amount), 0) from entries where user_id = $1 and account = 'loss') as lost,
+       (select coalesce(sum(amount), 0) from payments where id = $2) as due
+     from users where id = $1`,
+    [userId, chargedBack],
+  );
+  return [
+    !Decimal(lost).eq(due) &&
+      `${userId} has cost ${lost} in chargebacks, not ${due}`,
+    frozen !== Boolean(chargedBack) &&
+      `${userId} is wrongly ${frozen ? 'frozen' : 'not frozen'}`,
+  ].filter(Boolean);
+}
+
 /** Every difference between what customers were told and what the database holds. */
 export async function reconcile(cluster, diaries) {
   const problems = await payoutProblems(cluster);
@@ -115,6 +132,7 @@ export async function reconcile(cluster, diaries) {
       problems.push(...recordProblems(diary, stored, kind));
     }
     problems.push(...balanceProblems(diary, stored, await rowsOf('balances')));
+    problems.push(...(await chargebackProblems(cluster, diary)));
   }
   return problems;
 }
