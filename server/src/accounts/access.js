@@ -1,9 +1,6 @@
 import {createHash, timingSafeEqual} from 'node:crypto';
-import {ApiError} from '../platform/errors.js';
+import {unauthenticated} from '../platform/errors.js';
 import {assertMayTrade} from './users.js';
-
-export const unauthenticated = (message = 'Sign in to continue.') =>
-  new ApiError(401, 'unauthenticated', message);
 
 const bearerOf = ({headers}) =>
   /^Bearer +(\S+)$/i.exec(headers.authorization)?.[1] ?? '';

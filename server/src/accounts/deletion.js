@@ -1,4 +1,4 @@
-import {ApiError} from '../platform/errors.js';
+import {conflict} from '../platform/errors.js';
 import {assertActive, lockUser} from './users.js';
 
 const ERASED_TABLES = [
@@ -12,21 +12,19 @@ async function assertSettled(tx, userId) {
   const {hasFunds, hasPending} = await tx.one(
     `SELECT
        EXISTS (SELECT FROM balances WHERE user_id = $1 AND (available <> 0 OR locked <> 0)) AS has_funds,
-       EXISTS (SELECT FROM orders WHERE user_id = $1 AND status IN ('created', 'awaiting_payment'))
+       EXISTS (SELECT FROM orders WHERE user_id = $1 AND status = 'awaiting_payment')
          OR EXISTS (SELECT FROM deposits WHERE user_id = $1 AND status = 'pending')
          OR EXISTS (SELECT FROM withdrawals WHERE user_id = $1 AND status = 'processing') AS has_pending`,
     [userId],
   );
   if (hasFunds) {
-    throw new ApiError(
-      409,
+    throw conflict(
       'balance_not_zero',
       'Withdraw your funds first. An account can be deleted only when it is empty.',
     );
   }
   if (hasPending) {
-    throw new ApiError(
-      409,
+    throw conflict(
       'balance_not_zero',
       'An order, deposit or withdrawal is still under way. Cancel it in History or wait for it to finish.',
     );

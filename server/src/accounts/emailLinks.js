@@ -1,5 +1,5 @@
 import {createHash, randomBytes} from 'node:crypto';
-import {ApiError} from '../platform/errors.js';
+import {invalid} from '../platform/errors.js';
 
 const HOUR_MS = 60 * 60_000;
 
@@ -24,9 +24,7 @@ const LETTERS = {
 const digest = token => createHash('sha256').update(token).digest('base64url');
 
 const deadLink = () =>
-  new ApiError(
-    400,
-    'invalid_request',
+  invalid(
     'This link has expired, was already used or is for another account. Ask for a new one.',
   );
 

@@ -4,7 +4,7 @@ import {
   normaliseEmail,
   passwordProblem,
 } from '@exchange/core/accounts';
-import {ApiError} from '../platform/errors.js';
+import {invalid} from '../platform/errors.js';
 import {object, text} from '../platform/schemas.js';
 
 export const TEXT = text(1000);
@@ -15,7 +15,7 @@ export const bodyOf = (...required) =>
 
 function checked(field, value, problemOf) {
   const problem = problemOf(value);
-  if (problem) throw new ApiError(400, 'invalid_request', problem, field);
+  if (problem) throw invalid(problem, field);
   return value;
 }
 

@@ -1,6 +1,6 @@
 import {NOTIFICATION_TYPES} from '@exchange/core/accounts';
 import {CRYPTO_SYMBOLS, CURRENCIES} from '@exchange/core/assets';
-import {ApiError} from '../platform/errors.js';
+import {wrongPassword} from '../platform/errors.js';
 import {BOOLEAN} from '../platform/schemas.js';
 import {deleteAccount} from './deletion.js';
 import {bodyOf} from './fields.js';
@@ -38,12 +38,7 @@ export function addProfileRoutes(
     {schema: {summary: 'Delete an empty account', body: bodyOf('password')}},
     async ({user, body}, reply) => {
       if (!(await passwords.check(user.id, body.password))) {
-        throw new ApiError(
-          403,
-          'confirmation_failed',
-          'That password is not right',
-          'password',
-        );
+        throw wrongPassword('password');
       }
       await db.transaction(tx =>
         deleteAccount(tx, {

@@ -1,6 +1,5 @@
-import {ApiError} from '../platform/errors.js';
+import {conflict, unauthenticated} from '../platform/errors.js';
 import {object} from '../platform/schemas.js';
-import {unauthenticated} from './access.js';
 import {TEXT, bodyOf, countryOf, emailOf, newPasswordOf} from './fields.js';
 import {hashPassword} from './passwords.js';
 import {networkOf} from './throttle.js';
@@ -56,8 +55,7 @@ export function addSignInRoutes(
         signUp(tx, {email, country, passwordHash}, networkOf(request)),
       );
       if (!grant) {
-        throw new ApiError(
-          409,
+        throw conflict(
           'email_taken',
           'This address already has an account. Sign in instead.',
           'email',

@@ -4,7 +4,7 @@ import {
   tradingProblem,
 } from '@exchange/core/accounts';
 import {v7 as newId} from 'uuid';
-import {ApiError} from '../platform/errors.js';
+import {forbidden, unauthenticated} from '../platform/errors.js';
 
 /** Everything but the password hash, which only `passwords.js` reads. */
 export const USER_COLUMNS = `id, email, email_confirmed, country, display_currency, favourites,
@@ -39,16 +39,9 @@ export const lockUser = (tx, id) =>
     id,
   ]);
 
-const forbidden = ({code, message}) => new ApiError(403, code, message);
-
 /** Ask again under the user's lock: a freeze or a deletion may land after a request is admitted. */
 export function assertActive(user) {
-  if (user.deletedAt)
-    throw new ApiError(
-      401,
-      'unauthenticated',
-      'This account has been deleted.',
-    );
+  if (user.deletedAt) throw unauthenticated('This account has been deleted.');
   if (user.frozen) throw forbidden(ACCOUNT_FROZEN);
 }
 

@@ -1,6 +1,6 @@
 import {ALERT_LIMIT, MAX_ACTIVE_ALERTS} from '@exchange/core/alerts';
 import {lockUser} from '../accounts/users.js';
-import {ApiError} from '../platform/errors.js';
+import {unprocessable} from '../platform/errors.js';
 
 const INACTIVE_KEPT = 200;
 
@@ -21,7 +21,7 @@ async function writeWithinLimit(tx, userId, sql, values) {
     [userId],
   );
   if (rows[0].count > MAX_ACTIVE_ALERTS) {
-    throw new ApiError(422, ALERT_LIMIT.code, ALERT_LIMIT.message);
+    throw unprocessable(ALERT_LIMIT);
   }
   return written[0];
 }

@@ -1,6 +1,6 @@
 import {createPublicKey, randomBytes, verify} from 'node:crypto';
 import {approvalText} from '@exchange/core/withdrawals';
-import {ApiError} from '../platform/errors.js';
+import {invalid, unconfirmed} from '../platform/errors.js';
 
 const CHALLENGE_LIFETIME_MS = 5 * 60_000;
 const LEAST_KEY_BITS = 2048;
@@ -21,7 +21,7 @@ export function createBiometricKeys({db, clock}) {
   async function enrol(sessionId, publicKey) {
     if (!readKey(publicKey)) {
       const message = `The key must be base64 SPKI RSA, of ${LEAST_KEY_BITS} bits or more`;
-      throw new ApiError(400, 'invalid_request', message, 'publicKey');
+      throw invalid(message, 'publicKey');
     }
     await db.query(
       `INSERT INTO biometric_keys (session_id, public_key) VALUES ($1, $2)
@@ -50,7 +50,7 @@ export function createBiometricKeys({db, clock}) {
     if (issued) return issued;
     const message =
       'Biometrics are not set up on this device. Use your password.';
-    throw new ApiError(403, 'confirmation_failed', message);
+    throw unconfirmed(message);
   }
 
   /** Whether the key signed this very withdrawal. Committing `tx` uses the challenge up. */

@@ -3,7 +3,7 @@ import {MAX_ADDRESS_TEXT_LENGTH} from '@exchange/core/addresses';
 import {ALL_SYMBOLS, CRYPTO_SYMBOLS} from '@exchange/core/assets';
 import {PAYOUT_METHODS} from '@exchange/core/withdrawals';
 import {IDEMPOTENCY_HEADERS} from '../platform/idempotency.js';
-import {ApiError} from '../platform/errors.js';
+import {notFound, wrongPassword} from '../platform/errors.js';
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
 import {DECIMAL, nullable, object, text} from '../platform/schemas.js';
 import {withdrawalOf} from './withdrawalRows.js';
@@ -86,8 +86,7 @@ export function addWithdrawalRoutes(app, {db, requests, payouts}) {
         'SELECT * FROM withdrawals WHERE user_id = $1 AND id = $2',
         [user.id, params.id],
       );
-      if (!row)
-        throw new ApiError(404, 'not_found', 'There is no such withdrawal.');
+      if (!row) throw notFound('withdrawal');
       return withdrawalOf(row);
     },
   );
@@ -121,11 +120,7 @@ export function addBiometricRoutes(app, {accounts, biometricKeys}) {
     },
     async ({user, sessionId, body}) => {
       if (!(await accounts.checkPassword(user.id, body.password))) {
-        throw new ApiError(
-          403,
-          'confirmation_failed',
-          'That password is not right',
-        );
+        throw wrongPassword();
       }
       await biometricKeys.enrol(sessionId, body.publicKey);
       return {enrolled: true};

@@ -1,11 +1,10 @@
 import {isFiat} from '@exchange/core/assets';
 import {lockUser} from '../accounts/users.js';
-import {ApiError} from '../platform/errors.js';
+import {conflict, invalid, notFound} from '../platform/errors.js';
 
 const ASK_AGAIN_AFTER_MS = 15_000;
 const PAYOUTS_AT_ONCE = 20;
 
-const conflict = (code, message) => new ApiError(409, code, message);
 const alreadyDecided = ({status}) =>
   conflict('already_decided', `This withdrawal is already ${status}.`);
 
@@ -19,8 +18,7 @@ export function createWithdrawalDecisions({db, clock, payouts, books}) {
   const changing = (id, change) =>
     db.transaction(async tx => {
       const seen = await find(tx, id);
-      if (!seen)
-        throw new ApiError(404, 'not_found', 'There is no such withdrawal.');
+      if (!seen) throw notFound('withdrawal');
       const user = await lockUser(tx, seen.userId);
       return change(tx, await find(tx, id), user);
     });
@@ -74,7 +72,7 @@ export function createWithdrawalDecisions({db, clock, payouts, books}) {
       if (!txHash) {
         const message =
           'Give the hash of the transaction that sends the coins.';
-        throw new ApiError(400, 'invalid_request', message, 'txHash');
+        throw invalid(message, 'txHash');
       }
       return decide(tx, id, user, {status: 'sent', txHash});
     });

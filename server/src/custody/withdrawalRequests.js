@@ -8,15 +8,14 @@ import {
 } from '@exchange/core/withdrawals';
 import {v7 as newId} from 'uuid';
 import {assertMayTrade, lockUser} from '../accounts/users.js';
-import {ApiError} from '../platform/errors.js';
+import {
+  conflict,
+  invalid,
+  unconfirmed,
+  unprocessable,
+  wrongPassword,
+} from '../platform/errors.js';
 import {assertAmount} from '../platform/schemas.js';
-
-const invalid = (message, field) =>
-  new ApiError(400, 'invalid_request', message, field);
-const unconfirmed = message =>
-  new ApiError(403, 'confirmation_failed', message);
-const refusal = ({code, message}, field) =>
-  new ApiError(422, code, message, field);
 
 /** What makes two requests the same. The password or signature is no part of it. */
 const fingerprintOf = ({asset, amount, address, memo, method}) =>
@@ -35,7 +34,7 @@ export function createWithdrawalRequests({
   async function walletDestination(userId, {method}) {
     if (!method) throw invalid('Choose Skrill or Neteller', 'method');
     const wallet = await payouts.walletOf(db, userId, method);
-    if (!wallet) throw refusal(NO_PAYOUT_WALLET, 'method');
+    if (!wallet) throw unprocessable(NO_PAYOUT_WALLET, 'method');
     return {method, address: wallet.email, memo: null};
   }
 
@@ -45,11 +44,11 @@ export function createWithdrawalRequests({
       address: text,
       memo: typed,
     });
-    if (problem) throw refusal(problem, problem.field);
+    if (problem) throw unprocessable(problem, problem.field);
     if (await pool.find(db, account)) {
       const message =
         'This is one of our own deposit addresses. Use an address outside the exchange';
-      throw refusal({code: 'invalid_address', message}, 'address');
+      throw unprocessable({code: 'invalid_address', message}, 'address');
     }
     return {method: 'crypto', address, memo};
   }
@@ -62,12 +61,12 @@ export function createWithdrawalRequests({
       ? await walletDestination(user.id, body)
       : await coinDestination(body);
     const problem = withdrawalAmountProblem(amount, asset);
-    if (problem) throw refusal(problem, 'amount');
+    if (problem) throw unprocessable(problem, 'amount');
     if (
       !signature &&
       !(password && (await accounts.checkPassword(user.id, password)))
     ) {
-      throw unconfirmed('That password is not right');
+      throw wrongPassword();
     }
     return destination;
   }
@@ -80,12 +79,12 @@ export function createWithdrawalRequests({
     if (!used) return undefined;
     if (used.request !== fingerprintOf(body)) {
       const message = 'This key was already used for another withdrawal.';
-      throw new ApiError(409, 'idempotency_conflict', message);
+      throw conflict('idempotency_conflict', message);
     }
     if (!used.withdrawalId) {
       const message =
         'That withdrawal did not reach us, so nothing was sent. You can send it again.';
-      throw new ApiError(409, 'withdrawal_not_received', message);
+      throw conflict('withdrawal_not_received', message);
     }
     const row = await source.one('SELECT * FROM withdrawals WHERE id = $1', [
       used.withdrawalId,

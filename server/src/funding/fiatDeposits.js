@@ -4,7 +4,12 @@ import {depositProblem} from '@exchange/core/limits';
 import {Decimal, fitsDecimals, negate} from '@exchange/core/money';
 import {v7 as newId} from 'uuid';
 import {lockUser} from '../accounts/users.js';
-import {ApiError, conflict} from '../platform/errors.js';
+import {
+  ApiError,
+  conflict,
+  notFound,
+  unprocessable,
+} from '../platform/errors.js';
 import {assertAmount} from '../platform/schemas.js';
 import {depositOf} from './depositRows.js';
 
@@ -36,7 +41,7 @@ export function createFiatDeposits({
       'select * from deposits where user_id = $1 and id = $2',
       [userId, id],
     );
-    if (!row) throw new ApiError(404, 'not_found', 'There is no such deposit.');
+    if (!row) throw notFound('deposit');
     const [deposit] = await payments.attach(source, [depositOf(row)]);
     return deposit;
   }
@@ -67,8 +72,7 @@ export function createFiatDeposits({
       deposit.method !== method ||
       !Decimal(deposit.amount).eq(amount)
     ) {
-      throw new ApiError(
-        409,
+      throw conflict(
         'idempotency_conflict',
         'That key was used for another deposit.',
       );
@@ -82,8 +86,7 @@ export function createFiatDeposits({
     const earlier = await repeatOf(db, userId, key, request);
     if (earlier) return earlier;
     const problem = depositProblem(request);
-    if (problem)
-      throw new ApiError(422, problem.code, problem.message, 'amount');
+    if (problem) throw unprocessable(problem, 'amount');
     await assertRoomForAnother(db, userId);
 
     const payment = await payments.prepare(
@@ -117,11 +120,7 @@ export function createFiatDeposits({
     await payments.close(id, CANCELLED);
     const deposit = await find(db, userId, id);
     if (deposit.status === 'failed') return deposit;
-    throw new ApiError(
-      409,
-      'not_cancellable',
-      'This deposit has already been paid.',
-    );
+    throw conflict('not_cancellable', 'This deposit has already been paid.');
   }
 
   async function complete(tx, payment, {note = null, from = 'provider'} = {}) {

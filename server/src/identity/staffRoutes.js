@@ -1,6 +1,6 @@
 import {PHOTOS, tidyText} from '@exchange/core/identity';
 import {lockUser} from '../accounts/users.js';
-import {ApiError} from '../platform/errors.js';
+import {ApiError, conflict, invalid, notFound} from '../platform/errors.js';
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
 import {object, text} from '../platform/schemas.js';
 import {forStaff} from '../platform/staffRoute.js';
@@ -25,8 +25,7 @@ const DECISION = object(
 export function addStaffRoutes(app, {db}, {submissions, photoStore}) {
   async function find(source, id) {
     const submission = await source.one(`${STAFF_VIEW} WHERE id = $1`, [id]);
-    if (!submission)
-      throw new ApiError(404, 'not_found', 'There is no such submission.');
+    if (!submission) throw notFound('submission');
     return submission;
   }
 
@@ -88,18 +87,12 @@ export function addStaffRoutes(app, {db}, {submissions, photoStore}) {
         const reason =
           status === 'rejected' ? tidyText(body.reason ?? '') : null;
         if (reason === '')
-          throw new ApiError(
-            400,
-            'invalid_request',
-            'Give the customer a reason',
-            'reason',
-          );
+          throw invalid('Give the customer a reason', 'reason');
         const {userId, id} = await find(tx, params.id);
         await lockUser(tx, userId);
         const latest = await submissions.latest(tx, userId);
         if (latest.id !== id) {
-          throw new ApiError(
-            409,
+          throw conflict(
             'submission_replaced',
             `The customer has since sent submission ${latest.id}.`,
           );

@@ -1,7 +1,7 @@
 import {MAX_SUBMISSIONS_PER_DAY} from '@exchange/core/identity';
 import {v7 as newId} from 'uuid';
 import {assertActive, lockUser} from '../accounts/users.js';
-import {ApiError} from '../platform/errors.js';
+import {ApiError, conflict} from '../platform/errors.js';
 
 const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
@@ -39,11 +39,7 @@ export function createSubmissions(
   async function assertMaySubmit(source, user) {
     assertActive(user);
     if (user.kycStatus === 'verified') {
-      throw new ApiError(
-        409,
-        'already_verified',
-        'Your identity is already verified.',
-      );
+      throw conflict('already_verified', 'Your identity is already verified.');
     }
     const made = await madeToday(source, user.id);
     if (made.length >= MAX_SUBMISSIONS_PER_DAY) {

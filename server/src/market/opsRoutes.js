@@ -1,6 +1,6 @@
 import {CRYPTO_SYMBOLS} from '@exchange/core/assets';
 import {candleProblem} from '@exchange/core/candles';
-import {ApiError} from '../platform/errors.js';
+import {invalid} from '../platform/errors.js';
 import {DECIMAL, TIME, object} from '../platform/schemas.js';
 import {importCandles} from './candleImport.js';
 import {MAX_IMPORTED_CANDLES, MAX_TICKS_A_REQUEST} from './limits.js';
@@ -36,9 +36,6 @@ const opsRoute = (summary, schema) => ({
   schema: {summary, tags: ['operations'], ...schema},
 });
 
-const invalid = (field, reason) =>
-  new ApiError(400, 'invalid_request', reason, field);
-
 export function addOpsRoutes(app, {db, clock, market, editor}) {
   app.post(
     '/ops/prices',
@@ -49,7 +46,7 @@ export function addOpsRoutes(app, {db, clock, market, editor}) {
       const report = await db.transaction(tx => market.takeTicks(tx, ticks));
       // One late pair must not hold up the others.
       if (report.refused.length < ticks.length) return report;
-      throw invalid('ticks.0', report.refused[0].reason);
+      throw invalid(report.refused[0].reason, 'ticks.0');
     },
   );
 
@@ -64,7 +61,7 @@ export function addOpsRoutes(app, {db, clock, market, editor}) {
     async ({body: {candles, replace}}) => {
       candles.forEach((item, index) => {
         const reason = candleProblem(item, clock.now());
-        if (reason) throw invalid(`candles.${index}`, reason);
+        if (reason) throw invalid(reason, `candles.${index}`);
       });
       const stored = await db.transaction(tx =>
         importCandles(tx, market, {candles, replace}),

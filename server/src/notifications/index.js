@@ -1,6 +1,6 @@
 import {v7 as newId} from 'uuid';
 import {findUser} from '../accounts/users.js';
-import {ApiError} from '../platform/errors.js';
+import {notFound} from '../platform/errors.js';
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
 import {object, text} from '../platform/schemas.js';
 import {notificationOf} from './rows.js';
@@ -31,8 +31,7 @@ export function setUpNotifications(app, {db, clock, tellUser}) {
       'SELECT unnest($2::uuid[]) EXCEPT SELECT id FROM notifications WHERE user_id = $1 AND id = ANY($2)',
       [userId, ids],
     );
-    if (foreign)
-      throw new ApiError(404, 'not_found', 'There is no such notification.');
+    if (foreign) throw notFound('notification');
   }
 
   app.get(

@@ -7,7 +7,7 @@ import {
   roundFiat,
   toEur,
 } from '@exchange/core/money';
-import {ApiError} from '../platform/errors.js';
+import {ApiError, unprocessable} from '../platform/errors.js';
 import {SESSION_LIFETIME_MS} from './skrill/protocol.js';
 
 const DAY_MS = 24 * 60 * 60_000;
@@ -65,7 +65,7 @@ export function createCardCap({clock, market}) {
       );
     }
     const problem = cardLimitProblem(amount, room, currency);
-    if (problem) throw new ApiError(422, problem.code, problem.message);
+    if (problem) throw unprocessable(problem);
 
     // A cancelled checkout frees its share, yet Skrill cannot withdraw its page and
     // late money is always credited. This bounds how far that can pass the cap.

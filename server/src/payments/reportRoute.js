@@ -1,4 +1,4 @@
-import {ApiError} from '../platform/errors.js';
+import {ApiError, invalid} from '../platform/errors.js';
 import {REPORT_PATH} from './checkouts.js';
 import {SkrillError} from './skrill/client.js';
 
@@ -39,11 +39,7 @@ export function addReportRoute(app, {log, skrill, settlement}) {
       async ({body}) => {
         const report = skrill.readReport(body);
         if (!report)
-          throw new ApiError(
-            400,
-            'invalid_request',
-            'The report is not signed for this merchant.',
-          );
+          throw invalid('The report is not signed for this merchant.');
         await settlement.apply(
           report.status === 'paid' ? await confirmed(report) : report,
         );

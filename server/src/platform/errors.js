@@ -9,8 +9,23 @@ export class ApiError extends Error {
 export const invalid = (message, field) =>
   new ApiError(400, 'invalid_request', message, field);
 
+export const unauthenticated = (message = 'Sign in to continue.') =>
+  new ApiError(401, 'unauthenticated', message);
+
+export const forbidden = ({code, message}) => new ApiError(403, code, message);
+
+export const unconfirmed = (message, field) =>
+  new ApiError(403, 'confirmation_failed', message, field);
+
+export const wrongPassword = field =>
+  unconfirmed('That password is not right', field);
+
 export const notFound = subject =>
   new ApiError(404, 'not_found', `There is no such ${subject}.`);
 
 export const conflict = (code, message, field) =>
   new ApiError(409, code, message, field);
+
+/** Like `forbidden`, it takes a problem as core's rules give it. */
+export const unprocessable = ({code, message}, field) =>
+  new ApiError(422, code, message, field);

@@ -1,6 +1,6 @@
 import {decimalsOf} from '@exchange/core/assets';
 import {DECIMAL_PATTERN, Decimal} from '@exchange/core/money';
-import {ApiError} from './errors.js';
+import {invalid} from './errors.js';
 
 export const BOOLEAN = {type: 'boolean'};
 export const DECIMAL = {type: 'string', pattern: DECIMAL_PATTERN};
@@ -27,6 +27,6 @@ export function assertAmount({asset, amount}, field = 'amount') {
   const [, decimals = ''] = amount.split('.');
   if (Decimal(amount).isZero() || decimals.length > decimalsOf(asset)) {
     const message = `Give an amount above zero, with at most ${decimalsOf(asset)} decimals.`;
-    throw new ApiError(400, 'invalid_request', message, field);
+    throw invalid(message, field);
   }
 }

@@ -4,7 +4,7 @@ import {Decimal, roundFiat, sum} from '@exchange/core/money';
 import {priceTrade} from '@exchange/core/pricing';
 import {v7 as newId} from 'uuid';
 import {assertMayTrade, lockUser} from '../accounts/users.js';
-import {ApiError} from '../platform/errors.js';
+import {ApiError, conflict} from '../platform/errors.js';
 import {inEuros} from '../trading/inEuros.js';
 import {tradePosting} from '../trading/tradePosting.js';
 import {readBalances} from './current.js';
@@ -79,8 +79,7 @@ export function createSweeps({db, market, ledger}) {
       if (earlier?.request === request)
         return {result: earlier.result, isNew: false};
       if (earlier)
-        throw new ApiError(
-          409,
+        throw conflict(
           'idempotency_conflict',
           'This key was already used for another conversion.',
         );

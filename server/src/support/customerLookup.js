@@ -1,7 +1,7 @@
 import {normaliseEmail} from '@exchange/core/accounts';
 import {roundAmount} from '@exchange/core/money';
 import {validate as isUuid} from 'uuid';
-import {ApiError} from '../platform/errors.js';
+import {notFound} from '../platform/errors.js';
 import {object, text} from '../platform/schemas.js';
 
 /** Customers write in by e-mail, and the other staff routes want their id. */
@@ -21,8 +21,7 @@ export function addCustomerLookup(app, {db}) {
          FROM users WHERE id = $1 OR email = $2`,
         [isUuid(who) ? who : null, normaliseEmail(who)],
       );
-      if (!customer)
-        throw new ApiError(404, 'not_found', 'There is no such customer.');
+      if (!customer) throw notFound('customer');
       const rows = await db.query(
         'SELECT * FROM balances WHERE user_id = $1 ORDER BY asset',
         [customer.id],

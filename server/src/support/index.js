@@ -1,5 +1,5 @@
 import {messageProblem, subjectProblem} from '@exchange/core/support';
-import {ApiError} from '../platform/errors.js';
+import {invalid} from '../platform/errors.js';
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
 import {object} from '../platform/schemas.js';
 import {addCustomerLookup} from './customerLookup.js';
@@ -13,7 +13,7 @@ const TEXT = {type: 'string'};
 
 function textOf(request, field) {
   const problem = PROBLEM_BY_FIELD[field](request.body[field]);
-  if (problem) throw new ApiError(400, 'invalid_request', problem, field);
+  if (problem) throw invalid(problem, field);
   return request.body[field].trim();
 }
 

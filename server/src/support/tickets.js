@@ -1,7 +1,7 @@
 import {formatReference} from '@exchange/core/format';
 import {v7 as newId} from 'uuid';
 import {lockUser} from '../accounts/users.js';
-import {ApiError} from '../platform/errors.js';
+import {ApiError, conflict, notFound} from '../platform/errors.js';
 
 const MOST_OPEN_TICKETS = 20;
 const MOST_REPLIES = 100;
@@ -29,8 +29,7 @@ export function createTickets({db, clock, notifications, mail, tellUser}) {
       'SELECT * FROM tickets WHERE id = $1 AND user_id = coalesce($2, user_id)',
       [id, userId],
     );
-    if (!ticket)
-      throw new ApiError(404, 'not_found', 'There is no such ticket.');
+    if (!ticket) throw notFound('ticket');
     return (await withReplies(source, [ticket]))[0];
   }
 
@@ -95,8 +94,7 @@ export function createTickets({db, clock, notifications, mail, tellUser}) {
   /** Resolves with whether it was added: the last message sent again is not. */
   async function addReply(tx, {id, status, replies}, {fromStaff, body}) {
     if (status === 'closed') {
-      throw new ApiError(
-        409,
+      throw conflict(
         'ticket_closed',
         'This ticket is closed. Please send a new message.',
       );

@@ -1,4 +1,4 @@
-import {ApiError} from '../errors.js';
+import {ApiError, invalid} from '../errors.js';
 
 const NUL_IN_TEXT = ['22021', '22P05'];
 
@@ -14,7 +14,7 @@ function invalidField({instancePath, params, keyword, message}, part) {
     enum: `must be one of ${params.allowedValues?.join(', ')}`,
   };
   const text = `${field || `The request's ${part}`} ${reasons[keyword] ?? message}.`;
-  return new ApiError(400, 'invalid_request', text, field || undefined);
+  return invalid(text, field || undefined);
 }
 
 function refusalOf(error) {
@@ -22,11 +22,7 @@ function refusalOf(error) {
   if (error.validation)
     return invalidField(error.validation[0], error.validationContext);
   if (NUL_IN_TEXT.includes(error.code)) {
-    return new ApiError(
-      400,
-      'invalid_request',
-      'Text cannot contain a null character.',
-    );
+    return invalid('Text cannot contain a null character.');
   }
   if (error.statusCode >= 400 && error.statusCode < 500) {
     return new ApiError(error.statusCode, 'invalid_request', error.message);
