@@ -2,7 +2,7 @@ import {MAX_PASSWORD_LENGTH} from '@exchange/core/accounts';
 import {MAX_ADDRESS_TEXT_LENGTH} from '@exchange/core/addresses';
 import {ALL_SYMBOLS, CRYPTO_SYMBOLS} from '@exchange/core/assets';
 import {PAYOUT_METHODS} from '@exchange/core/withdrawals';
-import {IDEMPOTENCY_HEADERS} from '../platform/idempotency.js';
+import {IDEMPOTENCY_HEADERS, idempotent} from '../platform/idempotency.js';
 import {notFound, wrongPassword} from '../platform/errors.js';
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
 import {DECIMAL, nullable, object, text} from '../platform/schemas.js';
@@ -51,13 +51,11 @@ export function addDepositRoutes(app, {pool}) {
 
 export function addWithdrawalRoutes(app, {db, requests, payouts}) {
   // Not for traders only: a user frozen since must still learn of the first result.
-  app.post('/withdrawals', {schema: NEW_WITHDRAWAL}, async (request, reply) => {
-    const {user, sessionId, headers, body} = request;
-    const key = headers['idempotency-key'];
-    const {row, isNew} = await requests.submit({user, sessionId, key, body});
-    reply.code(isNew ? 201 : 200);
-    return withdrawalOf(row);
-  });
+  app.post(
+    '/withdrawals',
+    {schema: NEW_WITHDRAWAL},
+    idempotent(requests.submit),
+  );
 
   app.get(
     '/withdrawals',

@@ -15,11 +15,18 @@ import {
   unprocessable,
   wrongPassword,
 } from '../platform/errors.js';
+import {idempotencyKeys} from '../platform/idempotency.js';
 import {assertAmount} from '../platform/schemas.js';
+import {withdrawalOf} from './withdrawalRows.js';
 
-/** What makes two requests the same. The password or signature is no part of it. */
-const fingerprintOf = ({asset, amount, address, memo, method}) =>
-  JSON.stringify([asset, roundAmount(amount, asset), address, memo, method]);
+const keys = idempotencyKeys({
+  subject: 'withdrawal',
+  table: 'withdrawal_keys',
+  resultColumn: 'withdrawal_id',
+  // The password or signature is no part of it.
+  fingerprintOf: ({asset, amount, address, memo, method}) =>
+    JSON.stringify([asset, roundAmount(amount, asset), address, memo, method]),
+});
 
 /** Takes customers' withdrawals: once for each Idempotency-Key, and only when confirmed. */
 export function createWithdrawalRequests({
@@ -71,50 +78,34 @@ export function createWithdrawalRequests({
     return destination;
   }
 
-  async function firstResult(source, userId, key, body) {
-    const used = await source.one(
-      'SELECT * FROM withdrawal_keys WHERE user_id = $1 AND key = $2',
-      [userId, key],
-    );
-    if (!used) return undefined;
-    if (used.request !== fingerprintOf(body)) {
-      const message = 'This key was already used for another withdrawal.';
-      throw conflict('idempotency_conflict', message);
-    }
-    if (!used.withdrawalId) {
+  async function firstResult(source, attempt) {
+    const spent = await keys.find(source, attempt);
+    if (!spent) return undefined;
+    if (!spent.result) {
       const message =
         'That withdrawal did not reach us, so nothing was sent. You can send it again.';
       throw conflict('withdrawal_not_received', message);
     }
     const row = await source.one('SELECT * FROM withdrawals WHERE id = $1', [
-      used.withdrawalId,
+      spent.result,
     ]);
-    return {row, isNew: false};
+    return {result: withdrawalOf(row), isNew: false};
   }
-
-  const useKey = (tx, userId, key, body, withdrawalId) =>
-    tx.query(
-      'INSERT INTO withdrawal_keys VALUES ($1, $2, $3, $4) ON CONFLICT DO NOTHING',
-      [userId, key, fingerprintOf(body), withdrawalId],
-    );
 
   /** Voids an unused key, so that a delayed copy of the request cannot land after this answer. */
-  async function check(userId, key, body) {
+  async function check(attempt) {
     await db.transaction(async tx => {
-      await lockUser(tx, userId);
-      await useKey(tx, userId, key, body, null);
+      await lockUser(tx, attempt.userId);
+      if (!(await keys.find(tx, attempt))) await keys.spend(tx, attempt, null);
     });
-    return firstResult(db, userId, key, body);
+    return firstResult(db, attempt);
   }
 
-  async function open(
-    tx,
-    {user, sessionId, key, body},
-    {method, address, memo},
-  ) {
+  async function open(tx, attempt, {sessionId, method, address, memo}) {
+    const {userId, body} = attempt;
     const {asset, amount} = body;
-    const locked = await lockUser(tx, user.id);
-    const raced = await firstResult(tx, user.id, key, body);
+    const locked = await lockUser(tx, userId);
+    const raced = await firstResult(tx, attempt);
     if (raced) return raced;
     assertMayTrade(locked);
     if (
@@ -128,7 +119,7 @@ export function createWithdrawalRequests({
          (user_id, id, asset, amount, fee, method, address, memo, status, created_at)
        VALUES ($1, $2, $3, $4, $5, $6, $7, $8, 'processing', $9) RETURNING *`,
       [
-        user.id,
+        userId,
         newId(),
         asset,
         amount,
@@ -139,19 +130,19 @@ export function createWithdrawalRequests({
         new Date(clock.now()),
       ],
     );
-    await useKey(tx, user.id, key, body, row.id);
+    await keys.spend(tx, attempt, row.id);
     await books.enter(tx, row, locked);
-    return {row, isNew: true};
+    return {result: withdrawalOf(row), isNew: true};
   }
 
-  async function submit(request) {
-    const {user, key, body} = request;
+  async function submit(attempt, {user, sessionId}) {
+    const {body} = attempt;
     assertAmount(body);
-    if (body.checkOnly) return check(user.id, key, body);
-    const first = await firstResult(db, user.id, key, body);
+    if (body.checkOnly) return check(attempt);
+    const first = await firstResult(db, attempt);
     if (first) return first;
     const destination = await vet(user, body);
-    return db.transaction(tx => open(tx, request, destination));
+    return db.transaction(tx => open(tx, attempt, {...destination, sessionId}));
   }
 
   return {submit};

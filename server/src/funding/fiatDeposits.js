@@ -1,7 +1,7 @@
 import {isFiat} from '@exchange/core/assets';
 import {formatFiat} from '@exchange/core/format';
 import {depositProblem} from '@exchange/core/limits';
-import {Decimal, fitsDecimals, negate} from '@exchange/core/money';
+import {Decimal, fitsDecimals, negate, roundFiat} from '@exchange/core/money';
 import {v7 as newId} from 'uuid';
 import {lockUser} from '../accounts/users.js';
 import {
@@ -10,12 +10,21 @@ import {
   notFound,
   unprocessable,
 } from '../platform/errors.js';
+import {idempotencyKeys} from '../platform/idempotency.js';
 import {assertAmount} from '../platform/schemas.js';
 import {depositOf} from './depositRows.js';
 
 const DEPOSIT_WINDOW_MS = 30 * 60_000;
 const MOST_AWAITING_PAYMENT = 200;
 const CANCELLED = {reason: 'You cancelled this deposit.', isCancelled: true};
+
+const keys = idempotencyKeys({
+  subject: 'deposit',
+  table: 'deposit_keys',
+  resultColumn: 'deposit_id',
+  fingerprintOf: ({asset, amount, method}) =>
+    [asset, roundFiat(amount), method].join(),
+});
 
 async function assertRoomForAnother(source, userId) {
   const {count} = await source.one(
@@ -60,32 +69,22 @@ export function createFiatDeposits({
     );
 
   /** What an earlier request with this key made, if there was one. */
-  async function repeatOf(source, userId, key, {asset, amount, method}) {
-    const used = await source.one(
-      'select deposit_id from deposit_keys where user_id = $1 and key = $2',
-      [userId, key],
-    );
-    if (!used) return undefined;
-    const deposit = await find(source, userId, used.depositId);
-    if (
-      deposit.asset !== asset ||
-      deposit.method !== method ||
-      !Decimal(deposit.amount).eq(amount)
-    ) {
-      throw conflict(
-        'idempotency_conflict',
-        'That key was used for another deposit.',
-      );
-    }
-    return {deposit, isNew: false};
+  async function repeatOf(source, attempt) {
+    const spent = await keys.find(source, attempt);
+    if (!spent) return undefined;
+    return {
+      result: await find(source, attempt.userId, spent.result),
+      isNew: false,
+    };
   }
 
-  async function create(userId, key, request) {
-    const {asset, amount, method} = request;
-    assertAmount(request);
-    const earlier = await repeatOf(db, userId, key, request);
+  async function create(attempt) {
+    const {userId, body} = attempt;
+    const {asset, amount, method} = body;
+    assertAmount(body);
+    const earlier = await repeatOf(db, attempt);
     if (earlier) return earlier;
-    const problem = depositProblem(request);
+    const problem = depositProblem(body);
     if (problem) throw unprocessable(problem, 'amount');
     await assertRoomForAnother(db, userId);
 
@@ -102,16 +101,13 @@ export function createFiatDeposits({
     );
     return db.transaction(async tx => {
       const user = await lockUser(tx, userId);
-      const winner = await repeatOf(tx, userId, key, request);
+      const winner = await repeatOf(tx, attempt);
       if (winner) return winner;
       await assertRoomForAnother(tx, userId);
       await payments.open(tx, user, payment, DEPOSIT_WINDOW_MS);
       await insert(tx, payment);
-      await tx.query(
-        'insert into deposit_keys (user_id, key, deposit_id) values ($1, $2, $3)',
-        [userId, key, payment.id],
-      );
-      return {deposit: await announce(tx, payment), isNew: true};
+      await keys.spend(tx, attempt, payment.id);
+      return {result: await announce(tx, payment), isNew: true};
     });
   }
 

@@ -1,6 +1,6 @@
 import {ALL_SYMBOLS, CURRENCIES} from '@exchange/core/assets';
 import {PROVIDER_METHODS} from '@exchange/core/pricing';
-import {IDEMPOTENCY_HEADERS} from '../platform/idempotency.js';
+import {IDEMPOTENCY_HEADERS, idempotent} from '../platform/idempotency.js';
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
 import {DECIMAL, object} from '../platform/schemas.js';
 import {depositOf} from './depositRows.js';
@@ -35,15 +35,7 @@ export function setUpFunding(app, parts) {
   app.post(
     '/deposits',
     {config: {access: 'trader'}, schema: NEW_DEPOSIT},
-    async ({user, headers, body}, reply) => {
-      const {deposit, isNew} = await deposits.create(
-        user.id,
-        headers['idempotency-key'],
-        body,
-      );
-      reply.code(isNew ? 201 : 200);
-      return deposit;
-    },
+    idempotent(deposits.create),
   );
 
   app.get('/deposits', {schema: DEPOSIT_LIST}, async ({user, query}) => {

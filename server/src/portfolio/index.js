@@ -1,4 +1,5 @@
 import {Readable} from 'node:stream';
+import {idempotent} from '../platform/idempotency.js';
 import {readPortfolio} from './current.js';
 import {
   NEW_SWEEP,
@@ -41,14 +42,6 @@ export function setUpPortfolio(app, parts) {
   app.post(
     '/sweeps',
     {schema: NEW_SWEEP, config: {access: 'trader'}},
-    async ({user, headers, body}, reply) => {
-      const {result, isNew} = await sweeps.convert(
-        user.id,
-        headers['idempotency-key'],
-        body,
-      );
-      reply.code(isNew ? 201 : 200);
-      return result;
-    },
+    idempotent(sweeps.convert),
   );
 }

@@ -4,10 +4,20 @@ import {Decimal, roundFiat, sum} from '@exchange/core/money';
 import {priceTrade} from '@exchange/core/pricing';
 import {v7 as newId} from 'uuid';
 import {assertMayTrade, lockUser} from '../accounts/users.js';
-import {ApiError, conflict} from '../platform/errors.js';
+import {ApiError} from '../platform/errors.js';
+import {idempotencyKeys} from '../platform/idempotency.js';
 import {inEuros} from '../trading/inEuros.js';
 import {tradePosting} from '../trading/tradePosting.js';
 import {readBalances} from './current.js';
+
+const keys = idempotencyKeys({
+  subject: 'conversion',
+  table: 'sweeps',
+  keyColumn: 'idempotency_key',
+  resultColumn: 'result',
+  fingerprintOf: ({assets, currency}) =>
+    [currency, ...assets.toSorted()].join(),
+});
 
 const isTooSmallToSell = ({asset, amount, total}) =>
   Decimal(total).lt(MIN_ORDER_TOTAL) ||
@@ -68,21 +78,13 @@ export function createSweeps({db, market, ledger}) {
     );
   }
 
-  const convert = (userId, key, {assets, currency}) =>
+  const convert = attempt =>
     db.transaction(async tx => {
+      const {userId} = attempt;
+      const {assets, currency} = attempt.body;
       const user = await lockUser(tx, userId);
-      const request = [currency, ...assets.toSorted()].join();
-      const earlier = await tx.one(
-        'SELECT request, result FROM sweeps WHERE user_id = $1 AND idempotency_key = $2',
-        [userId, key],
-      );
-      if (earlier?.request === request)
-        return {result: earlier.result, isNew: false};
-      if (earlier)
-        throw conflict(
-          'idempotency_conflict',
-          'This key was already used for another conversion.',
-        );
+      const spent = await keys.find(tx, attempt);
+      if (spent) return {result: spent.result, isNew: false};
       assertMayTrade(user);
 
       const coins = await coinsOf(tx, userId);
@@ -101,10 +103,7 @@ export function createSweeps({db, market, ledger}) {
         await ledger.post(tx, {...posting, type: 'sweep'});
       }
       const result = {id, ...resultOf(items, currency)};
-      await tx.query(
-        'INSERT INTO sweeps VALUES ($1, $2, $3, $4::text::jsonb)',
-        [userId, key, request, JSON.stringify(result)],
-      );
+      await keys.spend(tx, attempt, result);
       return {result, isNew: true};
     });
 
