@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import {createRequire} from 'node:module';
 import {Command} from 'commander';
-import {opsCommand} from './operations/commands.js';
+import {opsCommand} from './operations/cli/commands.js';
 import {readSettings} from './settings.js';
 
 const {version} = createRequire(import.meta.url)('../../package.json');

@@ -3,7 +3,7 @@ import {v7 as newId} from 'uuid';
 import {PAIR, POSITIVE_PRICE} from '../market/schemas.js';
 import {ApiError} from '../platform/errors.js';
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
-import {object} from '../platform/schemas.js';
+import {BOOLEAN, object} from '../platform/schemas.js';
 import {fireAlerts, tellOwners} from './firing.js';
 import {
   deleteAlert,
@@ -84,7 +84,7 @@ export function setUpAlerts(app, parts) {
     '/alerts/:id',
     route('Edit, re-arm or switch off a price alert', {
       params: ID_PARAMS,
-      body: object({}, {...TERMS, active: {type: 'boolean'}}),
+      body: object({}, {...TERMS, active: BOOLEAN}),
     }),
     ({user, params, body}) =>
       change(user, (tx, userId) => updateAlert(tx, userId, params.id, body)),

@@ -39,7 +39,7 @@ export function setUpCustody(app, parts) {
     reserves: createReserves(parts),
   });
   parts.jobs.every(
-    'resume-payouts',
+    'resume payouts',
     RESUME_PAYOUTS_EVERY_MS,
     decisions.resumePayouts,
   );

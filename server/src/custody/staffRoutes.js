@@ -1,17 +1,13 @@
 import {CRYPTO_SYMBOLS} from '@exchange/core/assets';
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
 import {BOOLEAN, DECIMAL, nullable, object, text} from '../platform/schemas.js';
+import {forStaff} from '../platform/staffRoute.js';
 import {readTxHash} from './txHash.js';
 import {staffViewOf} from './withdrawalRows.js';
 
 const COIN = {enum: CRYPTO_SYMBOLS};
 const ADDRESS = text(200);
 const TX_HASH = {type: 'string', pattern: '^[A-Za-z0-9_-]{1,128}$'};
-
-const forStaff = (summary, schema) => ({
-  config: {access: 'ops'},
-  schema: {summary, ...schema},
-});
 
 export function addStaffRoutes(
   app,

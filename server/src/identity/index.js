@@ -20,7 +20,7 @@ export function setUpIdentity(app, parts) {
   const documentSecret = secrets.key('identity documents');
 
   jobs.every(
-    'check-identity',
+    'check identity',
     CHECK_EVERY_MS,
     createCheckQueue(parts, {checker, photoStore, submissions, documentSecret}),
   );

@@ -3,8 +3,8 @@ import {removeOldCandles} from './candles.js';
 import {createRateRefresher} from './ecb.js';
 import {createIntake} from './intake.js';
 import {createNews} from './news.js';
-import {addOpsRoutes} from './opsRoutes.js';
 import {addPublicRoutes} from './routes.js';
+import {addStaffRoutes} from './staffRoutes.js';
 import {createStatusEditor, readStatus} from './status.js';
 import {readTickerRows} from './tickerRows.js';
 
@@ -57,6 +57,6 @@ export async function setUpMarket(app, {settings, log, clock, db, bus, jobs}) {
   }
 
   addPublicRoutes(app, {db, clock, market});
-  addOpsRoutes(app, {db, clock, market, editor});
+  addStaffRoutes(app, {db, clock, market, editor});
   return market;
 }

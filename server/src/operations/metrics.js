@@ -2,6 +2,7 @@ import {PAIRS} from '@exchange/core/assets';
 import {LRUCache} from 'lru-cache';
 import {Counter, Gauge, Histogram, Registry} from 'prom-client';
 import {audit} from '../ledger/audit.js';
+import {forStaff} from '../platform/staffRoute.js';
 
 // The audit reads the whole ledger, which is too much for every scrape.
 const AUDIT_KEPT_MS = 5 * 60_000;
@@ -116,10 +117,7 @@ export function setUpMetrics(app, parts) {
   measureExchange(parts, [registry]);
   app.get(
     '/ops/metrics',
-    {
-      config: {access: 'ops'},
-      schema: {summary: 'Metrics in the Prometheus text format'},
-    },
+    forStaff('Metrics in the Prometheus text format'),
     async (request, reply) => {
       const text = await registry.metrics();
       return reply.type(registry.contentType).send(text);

@@ -29,17 +29,17 @@ export function setUpPayments(app, parts) {
   const followUp = createFollowUp({...parts, skrill, settlement});
 
   parts.jobs.every(
-    'expire-payments',
+    'expire payments',
     FOLLOW_UP_EVERY_MS,
     followUp.expireOverdue,
   );
   parts.jobs.every(
-    'recover-lost-reports',
+    'recover lost reports',
     FOLLOW_UP_EVERY_MS,
     followUp.recoverLostReports,
   );
   parts.jobs.every(
-    'recover-lost-chargebacks',
+    'recover lost chargebacks',
     CHARGEBACKS_EVERY_MS,
     followUp.recoverLostChargebacks,
   );

@@ -3,18 +3,15 @@ import {roundAmount} from '@exchange/core/money';
 import {validate as isUuid} from 'uuid';
 import {notFound} from '../platform/errors.js';
 import {object, text} from '../platform/schemas.js';
+import {forStaff} from '../platform/staffRoute.js';
 
 /** Customers write in by e-mail, and the other staff routes want their id. */
 export function addCustomerLookup(app, {db}) {
   app.get(
     '/ops/customer',
-    {
-      config: {access: 'ops'},
-      schema: {
-        summary: 'A customer and their balances, by e-mail address or id',
-        querystring: object({who: text(300)}),
-      },
-    },
+    forStaff('A customer and their balances, by e-mail address or id', {
+      querystring: object({who: text(300)}),
+    }),
     async ({query: {who}}) => {
       const customer = await db.one(
         `SELECT id, email, country, kyc_status, frozen, created_at, deleted_at

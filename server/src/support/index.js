@@ -2,6 +2,7 @@ import {messageProblem, subjectProblem} from '@exchange/core/support';
 import {invalid} from '../platform/errors.js';
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
 import {object} from '../platform/schemas.js';
+import {forStaff} from '../platform/staffRoute.js';
 import {addCustomerLookup} from './customerLookup.js';
 import {helpPage} from './helpPage.js';
 import {createTickets} from './tickets.js';
@@ -89,23 +90,19 @@ function addCustomerRoutes(app, tickets) {
 }
 
 function addStaffRoutes(app, tickets) {
-  const config = {access: 'ops'};
   app.get(
     '/ops/tickets',
-    {
-      config,
-      schema: {summary: 'List everyone’s tickets', querystring: LIST_QUERY},
-    },
+    forStaff('List everyone’s tickets', {querystring: LIST_QUERY}),
     async ({query}) => pageOf(await tickets.list(null, query), query.limit),
   );
   app.post(
     '/ops/tickets/:id/replies',
-    {config, schema: {summary: 'Answer a ticket', ...REPLY}},
+    forStaff('Answer a ticket', REPLY),
     request => tickets.answer(request.params.id, textOf(request, 'body')),
   );
   app.post(
     '/ops/tickets/:id/close',
-    {config, schema: {summary: 'Close a ticket', params: ID_PARAMS}},
+    forStaff('Close a ticket', {params: ID_PARAMS}),
     ({params}) => tickets.close(params.id),
   );
 }

@@ -1,10 +1,10 @@
 import {after, before, describe} from 'node:test';
 import {startServer} from '../support/server.js';
-import {commandCases} from './commandCases.js';
-import {depositCases} from './depositCases.js';
-import {payoutCases} from './payoutCases.js';
-import {ticketCases} from './ticketCases.js';
-import {withdrawalCases} from './withdrawalCases.js';
+import {commandCases} from './commands.cases.js';
+import {depositCases} from './deposits.cases.js';
+import {payoutCases} from './payouts.cases.js';
+import {ticketCases} from './tickets.cases.js';
+import {withdrawalCases} from './withdrawals.cases.js';
 
 // One server serves them all, since starting it takes longer than the cases do.
 const server = {};

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import {Readable} from 'node:stream';
 import {describe, test} from 'node:test';
-import {readCandleCsv} from '../../src/operations/input/candleCsv.js';
-import {readTickLine} from '../../src/operations/input/tickLines.js';
-import {pipeTicks} from '../../src/operations/pipeTicks.js';
+import {readCandleCsv} from '../../src/operations/cli/input/candleCsv.js';
+import {readTickLine} from '../../src/operations/cli/input/tickLines.js';
+import {pipeTicks} from '../../src/operations/cli/pipeTicks.js';
 
 const NOW_MS = Date.parse('2027-02-01T00:00:00Z');
 const TS = '2027-01-13T09:00:00.000Z';

@@ -2,7 +2,7 @@ import {readFile} from 'node:fs/promises';
 import {CRYPTO_SYMBOLS} from '@exchange/core/assets';
 import {openTimeOf} from '@exchange/core/candles';
 import {Option} from 'commander';
-import {MAX_IMPORTED_CANDLES} from '../market/limits.js';
+import {MAX_IMPORTED_CANDLES} from '../../market/limits.js';
 import {assetArgument, print, send} from './actions.js';
 import {callOps} from './client.js';
 import {readCandleCsv} from './input/candleCsv.js';

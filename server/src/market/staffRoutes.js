@@ -1,12 +1,12 @@
 import {CRYPTO_SYMBOLS} from '@exchange/core/assets';
 import {candleProblem} from '@exchange/core/candles';
 import {invalid} from '../platform/errors.js';
-import {DECIMAL, TIME, object} from '../platform/schemas.js';
+import {BOOLEAN, DECIMAL, TIME, object} from '../platform/schemas.js';
+import {forStaff} from '../platform/staffRoute.js';
 import {importCandles} from './candleImport.js';
 import {MAX_IMPORTED_CANDLES, MAX_TICKS_A_REQUEST} from './limits.js';
 import {INTERVAL, PAIR, POSITIVE_PRICE} from './schemas.js';
 
-const BOOLEAN = {type: 'boolean'};
 const TICK = object(
   {pair: PAIR, price: POSITIVE_PRICE, ts: TIME},
   {volume: DECIMAL},
@@ -31,15 +31,10 @@ const list = (items, maxItems) => ({
   maxItems,
 });
 
-const opsRoute = (summary, schema) => ({
-  config: {access: 'ops'},
-  schema: {summary, tags: ['operations'], ...schema},
-});
-
-export function addOpsRoutes(app, {db, clock, market, editor}) {
+export function addStaffRoutes(app, {db, clock, market, editor}) {
   app.post(
     '/ops/prices',
-    opsRoute('Take in prices', {
+    forStaff('Take in prices', {
       body: object({ticks: list(TICK, MAX_TICKS_A_REQUEST)}),
     }),
     async ({body: {ticks}}) => {
@@ -52,7 +47,7 @@ export function addOpsRoutes(app, {db, clock, market, editor}) {
 
   app.post(
     '/ops/candles',
-    opsRoute('Import past candles', {
+    forStaff('Import past candles', {
       body: object(
         {candles: list(CANDLE, MAX_IMPORTED_CANDLES)},
         {replace: BOOLEAN},
@@ -72,7 +67,7 @@ export function addOpsRoutes(app, {db, clock, market, editor}) {
 
   app.post(
     '/ops/trading',
-    opsRoute('Pause or resume all trading', {
+    forStaff('Pause or resume all trading', {
       body: object({paused: BOOLEAN}),
     }),
     async ({body}) => {
@@ -83,7 +78,7 @@ export function addOpsRoutes(app, {db, clock, market, editor}) {
 
   app.post(
     '/ops/assets/:symbol',
-    opsRoute('Disable or enable trading in an asset', {
+    forStaff('Disable or enable trading in an asset', {
       params: object({symbol: {type: 'string', enum: CRYPTO_SYMBOLS}}),
       body: object({enabled: BOOLEAN}),
     }),

@@ -1,6 +1,6 @@
 import {createInterface} from 'node:readline';
 import {setImmediate as nextTurn} from 'node:timers/promises';
-import {MAX_TICKS_A_REQUEST} from '../market/limits.js';
+import {MAX_TICKS_A_REQUEST} from '../../market/limits.js';
 import {readTickLine} from './input/tickLines.js';
 
 const isWrongToken = ({status}) => status === 401 || status === 403;

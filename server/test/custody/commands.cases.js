@@ -5,7 +5,7 @@ import path from 'node:path';
 import {after, before, mock, test} from 'node:test';
 import {DAY_MS, openTimeOf} from '@exchange/core/candles';
 import {eventually} from '../../../testing/eventually.js';
-import {opsCommand} from '../../src/operations/commands.js';
+import {opsCommand} from '../../src/operations/cli/commands.js';
 import {submit} from '../identity/forms.js';
 import {
   BITCOIN,
