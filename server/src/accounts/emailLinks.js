@@ -1,7 +1,6 @@
 import {createHash, randomBytes} from 'node:crypto';
+import {HOUR_MS} from '../platform/durations.js';
 import {invalid} from '../platform/errors.js';
-
-const HOUR_MS = 60 * 60_000;
 
 /** By purpose, which is also the path of the screen that the link opens. */
 const LETTERS = {

@@ -1,5 +1,6 @@
 import cookie from '@fastify/cookie';
 import jwt from '@fastify/jwt';
+import {HOUR_MS} from '../platform/durations.js';
 import {guardRoutes} from './access.js';
 import {createEmailLinks} from './emailLinks.js';
 import {createPasswords, hashPassword} from './passwords.js';
@@ -12,7 +13,7 @@ import {createThrottle} from './throttle.js';
 import {createTransport} from './transport.js';
 import {createUsers} from './users.js';
 
-const PRUNE_EVERY_MS = 60 * 60_000;
+const PRUNE_EVERY_MS = HOUR_MS;
 
 export async function setUpAccounts(app, parts) {
   await app.register(cookie);

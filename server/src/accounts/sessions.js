@@ -1,10 +1,11 @@
 import {createHmac, randomUUID, timingSafeEqual} from 'node:crypto';
 import {LRUCache} from 'lru-cache';
 import {batched} from '../platform/database/batched.js';
+import {DAY_MS} from '../platform/durations.js';
 import {USER_COLUMNS, findUser, userOf} from './users.js';
 
 const ACCESS_LIFETIME_S = 15 * 60;
-export const IDLE_LIFETIME_MS = 30 * 24 * 60 * 60_000;
+export const IDLE_LIFETIME_MS = 30 * DAY_MS;
 /** How long the last refresh token still works, for a lost reply or a second tab. */
 const GRACE_MS = 60_000;
 

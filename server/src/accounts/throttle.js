@@ -1,8 +1,9 @@
 import {createHmac} from 'node:crypto';
 import {normalizeIP} from '@fastify/rate-limit';
+import {MINUTE_MS} from '../platform/durations.js';
 import {ApiError} from '../platform/errors.js';
 
-const WINDOW_MS = 15 * 60_000;
+const WINDOW_MS = 15 * MINUTE_MS;
 
 /** Where a request came from. One IPv6 customer has a whole /64 of addresses. */
 export const networkOf = request => normalizeIP(request.ip);
@@ -32,7 +33,10 @@ export function createThrottle({db, clock, secrets}) {
     );
 
   function tooMany(resetsAt) {
-    const minutes = Math.max(1, Math.ceil((resetsAt - clock.now()) / 60_000));
+    const minutes = Math.max(
+      1,
+      Math.ceil((resetsAt - clock.now()) / MINUTE_MS),
+    );
     return new ApiError(
       429,
       'rate_limited',

@@ -1,8 +1,9 @@
 import {createPublicKey, randomBytes, verify} from 'node:crypto';
 import {approvalText} from '@exchange/core/withdrawals';
+import {MINUTE_MS} from '../platform/durations.js';
 import {invalid, unconfirmed} from '../platform/errors.js';
 
-const CHALLENGE_LIFETIME_MS = 5 * 60_000;
+const CHALLENGE_LIFETIME_MS = 5 * MINUTE_MS;
 const LEAST_KEY_BITS = 2048;
 
 function readKey(base64) {

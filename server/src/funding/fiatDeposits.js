@@ -4,6 +4,7 @@ import {depositProblem} from '@exchange/core/limits';
 import {Decimal, fitsDecimals, negate, roundFiat} from '@exchange/core/money';
 import {v7 as newId} from 'uuid';
 import {lockUser} from '../accounts/users.js';
+import {MINUTE_MS} from '../platform/durations.js';
 import {
   ApiError,
   conflict,
@@ -14,7 +15,7 @@ import {idempotencyKeys} from '../platform/idempotency.js';
 import {assertAmount} from '../platform/schemas.js';
 import {depositOf} from './depositRows.js';
 
-const DEPOSIT_WINDOW_MS = 30 * 60_000;
+const DEPOSIT_WINDOW_MS = 30 * MINUTE_MS;
 const MOST_AWAITING_PAYMENT = 200;
 const CANCELLED = {reason: 'You cancelled this deposit.', isCancelled: true};
 

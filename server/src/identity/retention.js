@@ -1,4 +1,6 @@
-const ERASE_EVERY_MS = 60 * 60_000;
+import {HOUR_MS} from '../platform/durations.js';
+
+const ERASE_EVERY_MS = HOUR_MS;
 
 /** UK money laundering rules ask that a customer's identity records outlive the account by this long. */
 const KEPT_FOR_CUSTOMERS = '5 years';

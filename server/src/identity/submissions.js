@@ -1,10 +1,8 @@
 import {MAX_SUBMISSIONS_PER_DAY} from '@exchange/core/identity';
 import {v7 as newId} from 'uuid';
 import {assertActive, lockUser} from '../accounts/users.js';
+import {DAY_MS, HOUR_MS} from '../platform/durations.js';
 import {ApiError, conflict} from '../platform/errors.js';
-
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
 
 export const COLUMNS = `id, user_id, legal_name, dob::text, address_line, city, postcode,
   status, reject_reason, submitted_at, decided_at,

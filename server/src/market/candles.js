@@ -1,6 +1,7 @@
 import {CANDLE_INTERVALS, DAY_MS, openTimeOf} from '@exchange/core/candles';
+import {MINUTE_MS} from '../platform/durations.js';
 
-const SPARKLINE_STEP_MS = 30 * 60_000;
+const SPARKLINE_STEP_MS = 30 * MINUTE_MS;
 
 const INTERVALS = `(VALUES ${Object.entries(CANDLE_INTERVALS)
   .map(

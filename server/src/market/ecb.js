@@ -1,10 +1,11 @@
 import {DECIMAL_PATTERN, Decimal} from '@exchange/core/money';
 import {XMLParser} from 'fast-xml-parser';
+import {DAY_MS, HOUR_MS} from '../platform/durations.js';
 
 const TIMEOUT_MS = 15_000;
-const REFRESH_AFTER_MS = 3_600_000;
+const REFRESH_AFTER_MS = HOUR_MS;
 // Frankfurt's day starts before UTC's, and clocks differ.
-const MOST_AHEAD_MS = 24 * 3_600_000;
+const MOST_AHEAD_MS = DAY_MS;
 const DATE = /^\d{4}-\d\d-\d\d$/;
 const DECIMAL = new RegExp(DECIMAL_PATTERN);
 

@@ -1,3 +1,4 @@
+import {HOUR_MS, MINUTE_MS} from '../platform/durations.js';
 import {createBoard} from './board.js';
 import {removeOldCandles} from './candles.js';
 import {createRateRefresher} from './ecb.js';
@@ -8,8 +9,6 @@ import {addStaffRoutes} from './staffRoutes.js';
 import {createStatusEditor, readStatus} from './status.js';
 import {readTickerRows} from './tickerRows.js';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 /** News is lost if its process dies between the commit and the telling. */
 const RELOAD_EVERY_MS = 10_000;
 

@@ -2,10 +2,11 @@ import {PAIRS} from '@exchange/core/assets';
 import {LRUCache} from 'lru-cache';
 import {Counter, Gauge, Histogram, Registry} from 'prom-client';
 import {audit} from '../ledger/audit.js';
+import {MINUTE_MS} from '../platform/durations.js';
 import {forStaff} from '../platform/staffRoute.js';
 
 // The audit reads the whole ledger, which is too much for every scrape.
-const AUDIT_KEPT_MS = 5 * 60_000;
+const AUDIT_KEPT_MS = 5 * MINUTE_MS;
 
 const WAITING = {
   exchange_payments_pending: [

@@ -7,14 +7,14 @@ import {
   roundFiat,
   toEur,
 } from '@exchange/core/money';
+import {DAY_MS, MINUTE_MS} from '../platform/durations.js';
 import {ApiError, unprocessable} from '../platform/errors.js';
 import {SESSION_LIFETIME_MS} from './skrill/protocol.js';
 
-const DAY_MS = 24 * 60 * 60_000;
 // Twice the session's life, which also leaves time to learn of a payment whose report was lost.
 const PAYABLE_FOR_MS = 2 * SESSION_LIFETIME_MS;
 
-const TOO_MANY_ABANDONED = `Too many card payments were started and not finished. Try again in ${PAYABLE_FOR_MS / 60_000} minutes, or pay another way.`;
+const TOO_MANY_ABANDONED = `Too many card payments were started and not finished. Try again in ${PAYABLE_FOR_MS / MINUTE_MS} minutes, or pay another way.`;
 
 /** The cap on card orders and card deposits together, over any 24 hours. */
 export function createCardCap({clock, market}) {

@@ -1,7 +1,7 @@
+import {DAY_MS} from '../platform/durations.js';
 import {SkrillError} from './skrill/client.js';
 
 const BATCH = 50;
-const DAY_MS = 24 * 60 * 60_000;
 const NOT_PAID_IN_TIME =
   'The payment did not arrive in time. If you did pay, the money will be added to your cash balance.';
 

@@ -1,9 +1,10 @@
 import {findUser} from '../accounts/users.js';
+import {MINUTE_MS} from '../platform/durations.js';
 import {PayoutRefused, PayoutRepeated, SkrillError} from './skrill/client.js';
 import {SESSION_LIFETIME_MS} from './skrill/protocol.js';
 
 // Leaves room for a transfer asked for in the session's last second to show up.
-const SESSION_IS_DEAD_AFTER_MS = SESSION_LIFETIME_MS + 5 * 60_000;
+const SESSION_IS_DEAD_AFTER_MS = SESSION_LIFETIME_MS + 5 * MINUTE_MS;
 
 /**
  * Pays withdrawals to e-wallets, exactly once. A session is stored before its

@@ -1,12 +1,13 @@
 import {createBus} from './bus.js';
 import {createClock} from './clock.js';
 import {openDatabase} from './database/index.js';
+import {MINUTE_MS} from './durations.js';
 import {createJobs} from './jobs.js';
 import {createLog} from './log.js';
 import {createMail} from './mail.js';
 import {openSecrets} from './secrets.js';
 
-const VACUUM_EVERY_MS = 10 * 60_000;
+const VACUUM_EVERY_MS = 10 * MINUTE_MS;
 
 /** The parts that every feature builds on. */
 export async function openPlatform(settings) {

@@ -1,12 +1,13 @@
 import nodemailer from 'nodemailer';
 import {v7 as newId} from 'uuid';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from './durations.js';
 
 const SEND_EVERY_MS = 1000;
-const RETRY_AFTER_MS = 5 * 60_000;
+const RETRY_AFTER_MS = 5 * MINUTE_MS;
 // A silent mail server must be given up on well before another process may claim the letter.
 const SMTP_TIMEOUTS = {connectionTimeout: 20_000, socketTimeout: 60_000};
-const PRUNE_EVERY_MS = 60 * 60_000;
-const KEPT_MS = 7 * 24 * 60 * 60_000;
+const PRUNE_EVERY_MS = HOUR_MS;
+const KEPT_MS = 7 * DAY_MS;
 
 /** The mail server works, and objects to this letter only. */
 const isAboutLetter = ({command}) => ['RCPT TO', 'DATA'].includes(command);

@@ -10,6 +10,7 @@ import {
   QUOTE_LIFETIME_MS,
 } from '@exchange/core/limits';
 import {PAYMENT_FEE_RATE, TRADING_FEE_RATE} from '@exchange/core/pricing';
+import {MINUTE_MS} from '../platform/durations.js';
 
 const withdrawalFees = ASSETS.map(({symbol, withdrawFee}) =>
   formatAmount(withdrawFee, symbol),
@@ -21,7 +22,7 @@ export const HELP_TOPICS = {
     'What does it cost?': `Every trade has a fee of ${formatRate(TRADING_FEE_RATE)}. Paying by card, Skrill or Neteller adds ${formatRate(PAYMENT_FEE_RATE)}. You see the price, the fee and the total before you confirm.`,
     'How much can I buy?': `The smallest order is ${formatFiat(MIN_ORDER_TOTAL, 'EUR')} or ${formatFiat(MIN_ORDER_TOTAL, 'GBP')}. Card buys and card deposits together are limited to ${formatFiat(DAILY_CARD_CAP_EUR, 'EUR')} in any 24 hours.`,
     'Why did my price change?': `A quote lasts ${QUOTE_LIFETIME_MS / 1000} seconds. After that we fetch a new one and ask you again. Nothing is placed at a price that you have not confirmed.`,
-    'I paid, but my order failed': `A card or e-wallet order keeps its price for ${PAYMENT_WINDOW_MS / 60_000} minutes, unless the market rises by more than ${formatRate(PAYMENT_PRICE_TOLERANCE)}. If your money arrives too late, all of it goes to your cash balance.`,
+    'I paid, but my order failed': `A card or e-wallet order keeps its price for ${PAYMENT_WINDOW_MS / MINUTE_MS} minutes, unless the market rises by more than ${formatRate(PAYMENT_PRICE_TOLERANCE)}. If your money arrives too late, all of it goes to your cash balance.`,
     'Why can I not trade EOS?':
       'EOS can be deposited, held and withdrawn, but not bought or sold.',
   },

@@ -1,4 +1,5 @@
 import {createHash} from 'node:crypto';
+import {MINUTE_MS} from '../../platform/durations.js';
 
 /** Skrill's `status` field. Only `paid` means that money has moved. */
 export const STATUS_CODES = {
@@ -14,7 +15,7 @@ export const STATUS_CODES = {
 export const METHOD_CODES = {card: 'ACC', skrill: 'WLT', neteller: 'NTL'};
 
 /** Both a checkout and a prepared transfer lapse after this. */
-export const SESSION_LIFETIME_MS = 15 * 60_000;
+export const SESSION_LIFETIME_MS = 15 * MINUTE_MS;
 
 export const md5 = text => createHash('md5').update(text).digest('hex');
 

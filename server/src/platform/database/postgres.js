@@ -1,5 +1,6 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import pg from 'pg';
+import {MINUTE_MS} from '../durations.js';
 import {COLUMN_PARSERS} from './columnParsers.js';
 
 const POOL_SIZE = 20;
@@ -7,7 +8,7 @@ const CONNECT_TIMEOUT_MS = 10_000;
 // The listening connection only reads, so nothing else would notice that its far end has vanished.
 const PROBE_AFTER_IDLE_MS = 10_000;
 // A rush then finds its connections open and their statements prepared.
-const IDLE_KEPT_MS = 10 * 60_000;
+const IDLE_KEPT_MS = 10 * MINUTE_MS;
 // A stalled server must lose its locks before the prices waiting behind them go stale.
 const STALLED_TRANSACTION_MS = 20_000;
 const RECONNECT_AFTER_MS = 500;

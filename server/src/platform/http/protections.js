@@ -1,5 +1,6 @@
 import rateLimit, {normalizeIP} from '@fastify/rate-limit';
 import helmet from 'helmet';
+import {MINUTE_MS} from '../durations.js';
 import {ApiError} from '../errors.js';
 
 const MOST_CALLERS_COUNTED = 100_000;
@@ -27,7 +28,7 @@ export const addSecurityHeaders = app =>
 export const addRateLimit = (app, {settings}) =>
   app.register(rateLimit, {
     max: settings.rateLimitPerMinute,
-    timeWindow: 60_000,
+    timeWindow: MINUTE_MS,
     cache: MOST_CALLERS_COUNTED,
     keyGenerator: request => request.bearerId ?? normalizeIP(request.ip),
     allowList: request => request.isStaff,

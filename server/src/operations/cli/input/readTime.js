@@ -1,3 +1,5 @@
+import {MINUTE_MS} from '../../../platform/durations.js';
+
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const UNIX_TIME = /^(\d{10}|\d{13}|\d{16})(\.\d+)?$/;
 const DATE_AND_TIME =
@@ -63,6 +65,7 @@ export function readTime(text, {dateOrder} = {}) {
   if (!exists || hour > 23 || minute > 59 || second >= 60) return unreadable;
   const hours = half ? (hour % 12) + (/p/i.test(half) ? 12 : 0) : Number(hour);
   const minutes = hours * 60 + Number(minute) - offsetMinutes(zone);
-  const timeMs = date.getTime() + minutes * 60_000 + Math.round(second * 1000);
+  const timeMs =
+    date.getTime() + minutes * MINUTE_MS + Math.round(second * 1000);
   return {value: new Date(timeMs).toISOString()};
 }
