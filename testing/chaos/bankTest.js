@@ -12,7 +12,7 @@ const SETTLE_WITHIN_MS = 120_000;
 /** Makes a repeated order post again. The books still balance, so the audit alone misses it. */
 async function breakRepeatGuard(cluster) {
   const [{source}] = await cluster.query(
-    `select pg_get_functiondef('place_balance_order'::regproc) as source`,
+    `SELECT pg_get_functiondef('place_balance_order'::regproc) AS source`,
   );
   const guard = 'IF outcome IS NOT NULL THEN';
   const breach = `IF outcome = 'repeat' THEN PERFORM post_entries(posting); END IF;`;
@@ -24,16 +24,16 @@ async function awaitProvider(cluster) {
   const deadline = Date.now() + SETTLE_WITHIN_MS;
   while (Date.now() < deadline) {
     const unsettled = await cluster.query(
-      `with payment as (
-         update payments set next_query_at = 'epoch'
-         where next_query_at is not null and status in ('open', 'closed') and id::text in (
-           select reference from sandbox_skrill_transactions where report like '%&status=2&%')
-         returning id),
-       lapsed as (
-         update payouts set session_at = 'epoch' where status = 'pending' and session_at is not null),
-       payout as (
-         update withdrawals set payout_due_at = 'epoch' where payout_due_at is not null returning id)
-       table payment union all table payout`,
+      `WITH payment AS (
+         UPDATE payments SET next_query_at = 'epoch'
+         WHERE next_query_at IS NOT NULL AND status IN ('open', 'closed') AND id::text IN (
+           SELECT reference FROM sandbox_skrill_transactions WHERE report LIKE '%&status=2&%')
+         RETURNING id),
+       lapsed AS (
+         UPDATE payouts SET session_at = 'epoch' WHERE status = 'pending' AND session_at IS NOT NULL),
+       payout AS (
+         UPDATE withdrawals SET payout_due_at = 'epoch' WHERE payout_due_at IS NOT NULL RETURNING id)
+       TABLE payment UNION ALL TABLE payout`,
     );
     if (unsettled.length === 0) return;
     await sleep(250);

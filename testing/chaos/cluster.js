@@ -44,8 +44,8 @@ export async function startCluster() {
     query,
     cutConnections: () =>
       query(
-        `select pg_terminate_backend(pid) from pg_stat_activity
-         where backend_type = 'client backend' and pid <> pg_backend_pid()`,
+        `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+         WHERE backend_type = 'client backend' AND pid <> pg_backend_pid()`,
       ),
     async killServer(server) {
       servers.splice(servers.indexOf(server), 1);

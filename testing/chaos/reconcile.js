@@ -88,9 +88,9 @@ function balanceProblems(diary, stored, rows) {
 /** Cash must have left the provider for exactly those withdrawals that are marked as sent. */
 async function payoutProblems(cluster) {
   const rows = await cluster.query(
-    `select withdrawals.id, status from withdrawals
-     left join sandbox_skrill_transactions on reference = withdrawals.id::text
-     where method <> 'crypto' and (status = 'sent') <> (reference is not null)`,
+    `SELECT withdrawals.id, status FROM withdrawals
+     LEFT JOIN sandbox_skrill_transactions ON reference = withdrawals.id::text
+     WHERE method <> 'crypto' AND (status = 'sent') <> (reference IS NOT NULL)`,
   );
   return rows.map(
     ({id, status}) =>
@@ -101,10 +101,10 @@ async function payoutProblems(cluster) {
 /** The payment that was taken back must be the customer's only loss, and have frozen them. */
 async function chargebackProblems(cluster, {userId, chargedBack = null}) {
   const [{frozen, lost, due}] = await cluster.query(
-    `select frozen,
-       (select coalesce(-sum(amount), 0) from entries where user_id = $1 and account = 'loss') as lost,
-       (select coalesce(sum(amount), 0) from payments where id = $2) as due
-     from users where id = $1`,
+    `SELECT frozen,
+       (SELECT coalesce(-sum(amount), 0) FROM entries WHERE user_id = $1 AND account = 'loss') AS lost,
+       (SELECT coalesce(sum(amount), 0) FROM payments WHERE id = $2) AS due
+     FROM users WHERE id = $1`,
     [userId, chargedBack],
   );
   return [
@@ -123,7 +123,7 @@ export async function reconcile(cluster, diaries) {
     problems.push(...(await ops.get('/ops/audit')).problems);
   for (const diary of diaries) {
     const rowsOf = table =>
-      cluster.query(`select * from ${table} where user_id = $1`, [
+      cluster.query(`SELECT * FROM ${table} WHERE user_id = $1`, [
         diary.userId,
       ]);
     const stored = {};

@@ -48,7 +48,7 @@ export function createFiatDeposits({
 }) {
   async function find(source, userId, id) {
     const row = await source.one(
-      'select * from deposits where user_id = $1 and id = $2',
+      'SELECT * FROM deposits WHERE user_id = $1 AND id = $2',
       [userId, id],
     );
     if (!row) throw notFound('deposit');
@@ -64,8 +64,8 @@ export function createFiatDeposits({
 
   const insert = (tx, {userId, id, currency, amount, method}) =>
     tx.query(
-      `insert into deposits (user_id, id, asset, amount, method, provider_ref, status, created_at)
-       values ($1, $2, $3, $4, $5, $6, 'pending', $7)`,
+      `INSERT INTO deposits (user_id, id, asset, amount, method, provider_ref, status, created_at)
+       VALUES ($1, $2, $3, $4, $5, $6, 'pending', $7)`,
       [userId, id, currency, amount, method, id, new Date(clock.now())],
     );
 
@@ -132,8 +132,8 @@ export function createFiatDeposits({
       ],
     });
     await tx.query(
-      `update deposits set status = 'completed', fail_reason = null, note = $3, completed_at = $4
-       where user_id = $1 and id = $2`,
+      `UPDATE deposits SET status = 'completed', fail_reason = NULL, note = $3, completed_at = $4
+       WHERE user_id = $1 AND id = $2`,
       [userId, id, note, new Date(clock.now())],
     );
     await announce(tx, payment);
@@ -149,7 +149,7 @@ export function createFiatDeposits({
   async function unpaid(tx, payment, {reason, isCancelled}) {
     const {userId, id} = payment;
     await tx.query(
-      `update deposits set status = 'failed', fail_reason = $3 where user_id = $1 and id = $2`,
+      `UPDATE deposits SET status = 'failed', fail_reason = $3 WHERE user_id = $1 AND id = $2`,
       [userId, id, reason],
     );
     await announce(tx, payment);

@@ -41,10 +41,10 @@ export function setUpFunding(app, parts) {
   app.get('/deposits', {schema: DEPOSIT_LIST}, async ({user, query}) => {
     const {asset = null, status = null, cursor = null, limit} = query;
     const rows = await db.query(
-      `select * from deposits
-       where user_id = $1 and ($2::text is null or asset = $2)
-         and ($3::text is null or status = $3) and ($4::uuid is null or id < $4)
-       order by id desc limit $5`,
+      `SELECT * FROM deposits
+       WHERE user_id = $1 AND ($2::text IS NULL OR asset = $2)
+         AND ($3::text IS NULL OR status = $3) AND ($4::uuid IS NULL OR id < $4)
+       ORDER BY id DESC LIMIT $5`,
       [user.id, asset, status, cursor, limit + 1],
     );
     return pageOf(await payments.attach(db, rows.map(depositOf)), limit);

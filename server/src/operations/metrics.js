@@ -11,19 +11,19 @@ const AUDIT_KEPT_MS = 5 * MINUTE_MS;
 const WAITING = {
   exchange_payments_pending: [
     'Checkouts awaiting payment',
-    `payments where status = 'open'`,
+    `payments WHERE status = 'open'`,
   ],
   exchange_withdrawals_pending: [
     'Withdrawals not yet sent or rejected',
-    `withdrawals where status = 'processing'`,
+    `withdrawals WHERE status = 'processing'`,
   ],
   exchange_suspense_items: [
     'Sums that await a decision by staff',
-    'suspense_items where resolved_at is null',
+    'suspense_items WHERE resolved_at IS NULL',
   ],
   exchange_verifications_pending: [
     'Identity checks not yet decided',
-    `kyc_submissions where status = 'pending'`,
+    `kyc_submissions WHERE status = 'pending'`,
   ],
   exchange_mail_pending: ['Letters not yet sent', 'mail'],
 };
@@ -76,7 +76,7 @@ function measureExchange(parts, registers) {
 
   for (const [name, [help, rows]] of Object.entries(WAITING))
     gauge(name, help, async metric =>
-      metric.set((await db.one(`select count(*) from ${rows}`)).count),
+      metric.set((await db.one(`SELECT count(*) FROM ${rows}`)).count),
     );
 
   const audits = new LRUCache({

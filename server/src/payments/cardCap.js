@@ -80,7 +80,7 @@ export function createCardCap({clock, market}) {
   async function countAsCard(tx, payment) {
     const room = (await remaining(tx, payment.userId))[payment.currency];
     if (room === undefined || Decimal(payment.amount).gt(room)) return false;
-    await tx.query('update payments set card_eur = $2 where id = $1', [
+    await tx.query('UPDATE payments SET card_eur = $2 WHERE id = $1', [
       payment.id,
       inEuros(payment),
     ]);

@@ -34,7 +34,7 @@ export function createChargebacks({clock, ledger, accounts, suspense}) {
       (await suspense.takeBack(tx, reference)) ||
       (payment?.status === 'paid' && payment.providerRef === providerRef);
     if (!isLoss) return;
-    await tx.query('update chargebacks set is_loss = true where id = $1', [id]);
+    await tx.query('UPDATE chargebacks SET is_loss = true WHERE id = $1', [id]);
     await ledger.post(tx, {
       userId: payment?.userId ?? NOBODY,
       type: 'chargeback',

@@ -39,9 +39,9 @@ export function createCheckouts({clock, log, settings, skrill, cardCap}) {
     const cardEur = method === 'card' ? await cardCap.check(tx, payment) : null;
     const after = ms => new Date(clock.now() + ms);
     await tx.query(
-      `insert into payments (user_id, id, purpose, method, amount, currency, card_eur,
+      `INSERT INTO payments (user_id, id, purpose, method, amount, currency, card_eur,
          session_id, created_at, expires_at, next_query_at)
-       values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
       [
         userId,
         id,
@@ -67,7 +67,7 @@ export function createCheckouts({clock, log, settings, skrill, cardCap}) {
       .map(({id}) => id);
     if (ids.length === 0) return subjects;
     const payments = await source.query(
-      `select id, session_id, expires_at from payments where id = any($1) and status = 'open'`,
+      `SELECT id, session_id, expires_at FROM payments WHERE id = ANY($1) AND status = 'open'`,
       [ids],
     );
     const byId = new Map(

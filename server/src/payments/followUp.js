@@ -25,7 +25,7 @@ export function createFollowUp({db, clock, log, skrill, settlement}) {
 
   async function expireOverdue() {
     const overdue = await db.query(
-      `select id from payments where status = 'open' and expires_at <= $1 order by expires_at limit 1000`,
+      `SELECT id FROM payments WHERE status = 'open' AND expires_at <= $1 ORDER BY expires_at LIMIT 1000`,
       [fromNow(0)],
     );
     for (const {id} of overdue)
@@ -35,12 +35,12 @@ export function createFollowUp({db, clock, log, skrill, settlement}) {
   /** Booking the next query claims this one. Each wait is half the payment's age, up to a week. */
   const claimDue = ({statuses, shortestWaitMs, forMs}) =>
     db.query(
-      `update payments set next_query_at = case when created_at > $3 then
-         greatest($2, $1::timestamptz + least(($1::timestamptz - created_at) / 2, '7 days')) end
-       where id in (
-         select id from payments where next_query_at <= $1 and status = any($4)
-         order by next_query_at limit ${BATCH} for update skip locked)
-       returning id`,
+      `UPDATE payments SET next_query_at = CASE WHEN created_at > $3 THEN
+         greatest($2, $1::timestamptz + least(($1::timestamptz - created_at) / 2, '7 days')) END
+       WHERE id IN (
+         SELECT id FROM payments WHERE next_query_at <= $1 AND status = ANY($4)
+         ORDER BY next_query_at LIMIT ${BATCH} FOR UPDATE SKIP LOCKED)
+       RETURNING id`,
       [fromNow(0), fromNow(shortestWaitMs), fromNow(-forMs), statuses],
     );
 

@@ -14,7 +14,7 @@ const SESSION_IS_DEAD_AFTER_MS = SESSION_LIFETIME_MS + 5 * MINUTE_MS;
 export function createPayouts({db, clock, log, skrill}) {
   const walletsOf = (source, userId) =>
     source.query(
-      'select method, email, payment_id from payout_wallets where user_id = $1 order by method desc',
+      'SELECT method, email, payment_id FROM payout_wallets WHERE user_id = $1 ORDER BY method DESC',
       [userId],
     );
 
@@ -22,14 +22,14 @@ export function createPayouts({db, clock, log, skrill}) {
     (await walletsOf(source, userId)).find(wallet => wallet.method === method);
 
   const find = (source, id) =>
-    source.one('select * from payouts where id = $1', [id]);
+    source.one('SELECT * FROM payouts WHERE id = $1', [id]);
 
   /** Call it in the transaction that releases the withdrawal. It reopens a refused payout. */
   const start = (tx, {id, userId, method, amount, currency}) =>
     tx.query(
-      `insert into payouts (user_id, id, method, amount, currency) values ($1, $2, $3, $4, $5)
-       on conflict (id) do update set status = 'pending', session_id = null, reason = null
-         where payouts.status = 'refused'`,
+      `INSERT INTO payouts (user_id, id, method, amount, currency) VALUES ($1, $2, $3, $4, $5)
+       ON CONFLICT (id) DO UPDATE SET status = 'pending', session_id = NULL, reason = NULL
+         WHERE payouts.status = 'refused'`,
       [userId, id, method, amount, currency],
     );
 
@@ -42,9 +42,9 @@ export function createPayouts({db, clock, log, skrill}) {
   /** Changes a payout unless another process has moved it on since it was read. */
   const advance = (payout, changes, values) =>
     db.one(
-      `update payouts set ${changes}
-       where id = $1 and status = 'pending' and session_id is not distinct from $2
-       returning *`,
+      `UPDATE payouts SET ${changes}
+       WHERE id = $1 AND status = 'pending' AND session_id IS NOT DISTINCT FROM $2
+       RETURNING *`,
       [payout.id, payout.sessionId, ...values],
     );
 
@@ -55,7 +55,7 @@ export function createPayouts({db, clock, log, skrill}) {
     if (status === 'failed') await refuse(payout, 'TRANSFER_FAILED');
     if (status !== 'sent') return;
     await db.query(
-      `update payouts set status = 'sent', provider_ref = $2 where id = $1`,
+      `UPDATE payouts SET status = 'sent', provider_ref = $2 WHERE id = $1`,
       [payout.id, providerRef],
     );
   }

@@ -27,7 +27,7 @@ export function createSettlement({
 }) {
   const find = (source, id) =>
     isUuid(id)
-      ? source.one('select * from payments where id = $1', [id])
+      ? source.one('SELECT * FROM payments WHERE id = $1', [id])
       : undefined;
 
   /** `change` gets no payment and no user for a reference that is not ours. */
@@ -41,7 +41,7 @@ export function createSettlement({
 
   async function closeIfOpen(tx, payment, why) {
     if (payment?.status !== 'open') return;
-    await tx.query(`update payments set status = 'closed' where id = $1`, [
+    await tx.query(`UPDATE payments SET status = 'closed' WHERE id = $1`, [
       payment.id,
     ]);
     await purposes[payment.purpose].unpaid(tx, payment, why);
@@ -53,7 +53,7 @@ export function createSettlement({
 
   const markArrived = (tx, payment, status, {providerRef}) =>
     tx.query(
-      `update payments set status = $2, provider_ref = $3, paid_at = $4, next_query_at = $5 where id = $1`,
+      `UPDATE payments SET status = $2, provider_ref = $3, paid_at = $4, next_query_at = $5 WHERE id = $1`,
       [
         payment.id,
         status,
@@ -81,8 +81,8 @@ export function createSettlement({
   async function linkWallet(tx, payment, {method, payerEmail}) {
     if (method === 'card' || method !== payment.method || !payerEmail) return;
     await tx.query(
-      `insert into payout_wallets (user_id, method, email, payment_id) values ($1, $2, $3, $4)
-       on conflict do nothing`,
+      `INSERT INTO payout_wallets (user_id, method, email, payment_id) VALUES ($1, $2, $3, $4)
+       ON CONFLICT DO NOTHING`,
       [payment.userId, method, payerEmail, payment.id],
     );
   }
@@ -109,7 +109,7 @@ export function createSettlement({
     if (payment && (payment.providerRef ?? providerRef) === providerRef) {
       await closeIfOpen(tx, payment, {reason: TAKEN_BACK});
       await tx.query(
-        `update payments set status = 'charged_back', provider_ref = $2, next_query_at = null where id = $1`,
+        `UPDATE payments SET status = 'charged_back', provider_ref = $2, next_query_at = NULL WHERE id = $1`,
         [payment.id, providerRef],
       );
     }

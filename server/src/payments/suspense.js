@@ -27,9 +27,9 @@ export function createSuspense({db, clock, ledger}) {
     {reference, reason, userId, asset, amount, from, method},
   ) {
     const item = await tx.one(
-      `insert into suspense_items (id, reference, reason, user_id, asset, amount, source, method, created_at)
-       values ($1, $2, $3, $4, $5, $6, $7, $8, $9)
-       on conflict (reference) do nothing returning *`,
+      `INSERT INTO suspense_items (id, reference, reason, user_id, asset, amount, source, method, created_at)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+       ON CONFLICT (reference) DO NOTHING RETURNING *`,
       [
         newId(),
         reference,
@@ -46,13 +46,13 @@ export function createSuspense({db, clock, ledger}) {
   }
 
   const lock = (tx, column, value) =>
-    tx.one(`select * from suspense_items where ${column} = $1 for update`, [
+    tx.one(`SELECT * FROM suspense_items WHERE ${column} = $1 FOR UPDATE`, [
       value,
     ]);
 
   const close = (tx, {id}, resolution) =>
     tx.one(
-      'update suspense_items set resolution = $2, resolved_at = $3 where id = $1 returning *',
+      'UPDATE suspense_items SET resolution = $2, resolved_at = $3 WHERE id = $1 RETURNING *',
       [id, resolution, new Date(clock.now())],
     );
 

@@ -23,7 +23,7 @@ export async function openPlatform(settings) {
   const mail = createMail({db, clock, jobs, settings, log});
   // The embedded database has no background process to do this.
   if (!db.isShared)
-    jobs.every('vacuum', VACUUM_EVERY_MS, () => db.script('vacuum'));
+    jobs.every('vacuum', VACUUM_EVERY_MS, () => db.script('VACUUM'));
 
   /** Sends a frame to the user's sockets once `source` has committed. */
   const tellUser = (source, userId, frame) =>

@@ -3,7 +3,7 @@ import {hkdfSync, randomBytes} from 'node:crypto';
 /** With another secret, a server would refuse the others' tokens and seal photos that they cannot open. */
 async function assertSameSecret(db, check) {
   const {secretCheck} = await db.one(
-    'update installation set secret_check = coalesce(secret_check, $1) returning secret_check',
+    'UPDATE installation SET secret_check = coalesce(secret_check, $1) RETURNING secret_check',
     [check],
   );
   if (secretCheck !== check)
@@ -21,11 +21,11 @@ export async function openSecrets({db, settings}) {
   const generated =
     settings.mode === 'sandbox' ? randomBytes(32).toString('hex') : null;
   await db.query(
-    'insert into installation (mode, sandbox_secret) values ($1, $2) on conflict do nothing',
+    'INSERT INTO installation (mode, sandbox_secret) VALUES ($1, $2) ON CONFLICT DO NOTHING',
     [settings.mode, generated],
   );
   const {mode, sandboxSecret} = await db.one(
-    'select mode, sandbox_secret from installation',
+    'SELECT mode, sandbox_secret FROM installation',
   );
   if (mode !== settings.mode) {
     throw new Error(

@@ -215,7 +215,7 @@ export function withdrawalCases(server) {
     const keysLeft = async () =>
       (
         await server.parts.db.query(
-          'select from biometric_keys where public_key = $1',
+          'SELECT FROM biometric_keys WHERE public_key = $1',
           [publicKey],
         )
       ).length;
@@ -232,7 +232,7 @@ export function withdrawalCases(server) {
     assert.equal((await withdraw(tablet.session, phone.signed)).status, 403);
 
     await server.parts.db.query(
-      'update users set email_confirmed = true where id = $1',
+      'UPDATE users SET email_confirmed = true WHERE id = $1',
       [user.id],
     );
     await server.api.post('/auth/forgot-password', {email});

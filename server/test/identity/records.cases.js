@@ -21,7 +21,7 @@ async function applicant(status) {
 const storedPhotos = async ({userId}) =>
   (
     await server.parts.db.query(
-      'select sealed_jpeg from kyc_photos where user_id = $1',
+      'SELECT sealed_jpeg FROM kyc_photos WHERE user_id = $1',
       [userId],
     )
   ).map(({sealedJpeg}) => Buffer.from(sealedJpeg));
@@ -48,14 +48,14 @@ export function describeIdentityRecords() {
         createPhotoStore(key).load(db, submission);
       const storeAs = (name, sealed) =>
         db.query(
-          'update kyc_photos set sealed_jpeg = $3 where user_id = $1 and name = $2',
+          'UPDATE kyc_photos SET sealed_jpeg = $3 WHERE user_id = $1 AND name = $2',
           [submission.userId, name, sealed],
         );
       const refusal = /unable to authenticate/;
       await assert.rejects(load(randomBytes(32)), refusal);
 
       const {sealedJpeg} = await db.one(
-        `select sealed_jpeg from kyc_photos where user_id = $1 and name = 'selfie'`,
+        `SELECT sealed_jpeg FROM kyc_photos WHERE user_id = $1 AND name = 'selfie'`,
         [submission.userId],
       );
       await storeAs('selfie', sealedJpeg.with(20, sealedJpeg[20] ^ 1));
@@ -72,12 +72,12 @@ export function describeIdentityRecords() {
     async function keptAfter(interval, {submission}) {
       const {db} = server.parts;
       await db.query(
-        `update users set deleted_at = now() - $2::interval where id = $1 and deleted_at is not null`,
+        `UPDATE users SET deleted_at = now() - $2::interval WHERE id = $1 AND deleted_at IS NOT NULL`,
         [submission.userId, interval],
       );
       await jobsOf(enforceRetention)['erase identity records']();
       const submissions = await db.query(
-        'select id from kyc_submissions where user_id = $1',
+        'SELECT id FROM kyc_submissions WHERE user_id = $1',
         [submission.userId],
       );
       return [submissions.length, (await storedPhotos(submission)).length];
@@ -102,8 +102,8 @@ export function describeIdentityRecords() {
     test('of a user who held funds are kept although staff later rejected them', async () => {
       const leaver = await applicant('rejected');
       await server.parts.db.query(
-        `insert into balances (user_id, asset, available, locked, version, realised_profit, fees_paid, updated_at)
-         values ($1, 'EUR', 0, 0, 2, 0, 0, now())`,
+        `INSERT INTO balances (user_id, asset, available, LOCKED, version, realised_profit, fees_paid, updated_at)
+         VALUES ($1, 'EUR', 0, 0, 2, 0, 0, now())`,
         [leaver.user.id],
       );
       await remove(leaver);

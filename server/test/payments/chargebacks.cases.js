@@ -54,7 +54,7 @@ export const describeChargebacks = () =>
       await eventually(async () =>
         assert.deepEqual(
           await server.parts.db.one(
-            'select status, next_query_at from payments where id = $1',
+            'SELECT status, next_query_at FROM payments WHERE id = $1',
             [order.id],
           ),
           {status: 'paid', nextQueryAt: null},

@@ -28,18 +28,18 @@ export const describePayouts = () =>
         hasStarted: () => payouts.hasStarted(db, id),
         lapse: () =>
           db.query(
-            `update payouts set session_at = session_at - interval '20 minutes' where id = $1`,
+            `UPDATE payouts SET session_at = session_at - interval '20 minutes' WHERE id = $1`,
             [id],
           ),
         forget: () =>
           db.query(
-            `update payouts set status = 'pending', session_id = null, provider_ref = null where id = $1`,
+            `UPDATE payouts SET status = 'pending', session_id = NULL, provider_ref = NULL WHERE id = $1`,
             [id],
           ),
         recipients: async () =>
           (
             await db.query(
-              'select report from sandbox_skrill_transactions where reference = $1',
+              'SELECT report FROM sandbox_skrill_transactions WHERE reference = $1',
               [id],
             )
           ).map(({report}) => new URLSearchParams(report).get('pay_to_email')),
@@ -106,7 +106,7 @@ export const describePayouts = () =>
     test('stays locked when a second attempt is refused, since the first may have paid', async t => {
       const payout = await unanswered(t, {isExecuted: false});
       await server.parts.db.query(
-        `update payout_wallets set email = 'closed@example.com' where user_id = $1`,
+        `UPDATE payout_wallets SET email = 'closed@example.com' WHERE user_id = $1`,
         [account.user.id],
       );
       await payout.lapse();

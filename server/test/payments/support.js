@@ -114,9 +114,9 @@ export async function passTime(ms) {
 /** Makes the account's payments older. Moving the clock this far would end its sign-in. */
 export const agePayments = interval =>
   server.parts.db.query(
-    `update payments set created_at = created_at - $2::interval, paid_at = paid_at - $2::interval,
+    `UPDATE payments SET created_at = created_at - $2::interval, paid_at = paid_at - $2::interval,
        next_query_at = next_query_at - $2::interval
-     where user_id = $1`,
+     WHERE user_id = $1`,
     [account.user.id, interval],
   );
 

@@ -42,7 +42,7 @@ describe('two servers on one database', {skip}, () => {
 
   test('started together, they apply each migration once', async () => {
     const applied = await db.query(
-      'select from schemaversion where version > 0',
+      'SELECT FROM schemaversion WHERE version > 0',
     );
     assert.equal(applied.length, readdirSync(MIGRATIONS).length);
   });
@@ -74,7 +74,7 @@ describe('two servers on one database', {skip}, () => {
     const volumeIn = async interval =>
       (
         await db.one(
-          `select sum(volume) from candles where pair = 'BTC-EUR' and interval = $1`,
+          `SELECT sum(volume) FROM candles WHERE pair = 'BTC-EUR' AND interval = $1`,
           [interval],
         )
       ).sum;
@@ -110,7 +110,7 @@ describe('two servers on one database', {skip}, () => {
     const ann = await first.createUser();
     const {token} = await ann.api.post('/quotes', {...BUY, payMethod: 'card'});
     const {id} = await ann.api.post('/orders', {quoteToken: token});
-    await db.query(`update payments set expires_at = 'epoch' where id = $1`, [
+    await db.query(`UPDATE payments SET expires_at = 'epoch' WHERE id = $1`, [
       id,
     ]);
     await onBoth(({parts}) => parts.payments.expireOverdue());
@@ -171,8 +171,8 @@ describe('two servers on one database', {skip}, () => {
       await eventually(async () =>
         assert.ok(
           await db.one(
-            `select from pg_stat_activity where datname = current_database()
-             and wait_event_type = 'Lock' and query like '%place_balance_order%'`,
+            `SELECT FROM pg_stat_activity WHERE datname = current_database()
+             AND wait_event_type = 'Lock' AND query LIKE '%place_balance_order%'`,
           ),
         ),
       );
@@ -191,8 +191,8 @@ describe('two servers on one database', {skip}, () => {
     const {api, accessToken} = await first.createUser();
     const sockets = await onBoth(({url}) => connect(url, accessToken));
     await db.query(
-      `select pg_terminate_backend(pid) from pg_stat_activity
-       where datname = current_database() and pid <> pg_backend_pid()`,
+      `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+       WHERE datname = current_database() AND pid <> pg_backend_pid()`,
     );
     for (const socket of sockets) await socket.next('refetch');
     await api.patch('/me', {displayCurrency: 'GBP'});

@@ -34,7 +34,7 @@ describe('two live servers, against local stand-ins', {skip}, () => {
 
   const allMailIsSent = () =>
     eventually(async () =>
-      assert.deepEqual(await front.parts.db.query('select id from mail'), []),
+      assert.deepEqual(await front.parts.db.query('SELECT id FROM mail'), []),
     );
 
   test('have none of the sandbox’s routes', async () => {

@@ -95,8 +95,8 @@ describe('after a restart', () => {
     await jobs.stop();
     await fireAlerts(db, [{pair: 'BTC-EUR', price: '61000'}], new Date());
     await db.query(
-      `insert into candles select 'ETH-EUR', name, '2020-01-01Z', 1, 1, 1, 1, 0
-       from unnest(array['5m', '1h', '4h']) as name`,
+      `INSERT INTO candles SELECT 'ETH-EUR', name, '2020-01-01Z', 1, 1, 1, 1, 0
+       FROM unnest(ARRAY['5m', '1h', '4h']) AS name`,
     );
     await server.stop();
     server = await startServer(database.settings);
@@ -113,7 +113,7 @@ describe('after a restart', () => {
     eventually(async () =>
       assert.deepEqual(
         await server.parts.db.query(
-          `select interval from candles where open_time = '2020-01-01Z'`,
+          `SELECT interval FROM candles WHERE open_time = '2020-01-01Z'`,
         ),
         [],
       ),

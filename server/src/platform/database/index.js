@@ -41,16 +41,16 @@ export async function openDatabase({settings, log}) {
   async function transaction(work) {
     const committed = [];
     const result = await engine.reserve(async connection => {
-      await connection.script('begin');
+      await connection.script('BEGIN');
       try {
         const outcome = await work({
           ...queriesOn(connection),
           afterCommit: action => void committed.push(action),
         });
-        await connection.script('commit');
+        await connection.script('COMMIT');
         return outcome;
       } catch (error) {
-        await connection.script('rollback');
+        await connection.script('ROLLBACK');
         throw error;
       }
     });

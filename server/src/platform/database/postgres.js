@@ -68,7 +68,7 @@ export function openEngine({settings, log}) {
       listener.on('error', noteLoss);
       listener.on('notification', ({payload}) => onPayload(payload));
       await listener.connect();
-      await listener.query(`listen ${channel}`);
+      await listener.query(`LISTEN ${channel}`);
       listener.once('end', reconnect);
     };
     async function reconnect() {

@@ -63,9 +63,9 @@ function assertClean(log, secrets = []) {
 async function breakColumn(t, table, column) {
   const {db} = server.parts;
   await db.script(
-    `alter table ${table} add constraint broken check (${column}::integer > 0) not valid`,
+    `ALTER TABLE ${table} ADD CONSTRAINT broken CHECK (${column}::integer > 0) NOT VALID`,
   );
-  t.after(() => db.script(`alter table ${table} drop constraint broken`));
+  t.after(() => db.script(`ALTER TABLE ${table} DROP CONSTRAINT broken`));
 }
 
 export const describeLogs = () =>
