@@ -7,15 +7,12 @@ import {
   tidyText,
 } from '@exchange/core/identity';
 import sharp from 'sharp';
-import {ApiError} from '../platform/errors.js';
+import {ApiError, invalid} from '../platform/errors.js';
 
 const LONGEST_SIDE = 2000;
 const MEGABYTE = 2 ** 20;
 const MOST_FILES = Object.keys(PHOTOS).length;
 const LARGEST_UPLOAD_MEGABYTES = MOST_FILES * MAX_PHOTO_MEGABYTES + 1;
-
-const invalidRequest = (message, field) =>
-  new ApiError(400, 'invalid_request', message, field);
 
 export const MULTIPART_OPTIONS = {
   // An oversized file is cut short, and refused below with its field's name.
@@ -34,12 +31,12 @@ const PHOTO_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 /** An upright JPEG of a modest size. Re-encoding leaves all metadata behind. */
 async function cleanPhoto(name, {bytes, truncated}) {
   if (truncated)
-    throw invalidRequest(
+    throw invalid(
       `This photo is over ${MAX_PHOTO_MEGABYTES} MB. Choose a smaller one.`,
       name,
     );
   const refuse = () => {
-    throw invalidRequest(
+    throw invalid(
       'This file is not a photo that we can open. Use a JPEG, PNG or WebP.',
       name,
     );
@@ -48,7 +45,7 @@ async function cleanPhoto(name, {bytes, truncated}) {
   const image = sharp(bytes, {limitInputPixels: false, failOn: 'error'});
   const {width, height} = await image.metadata().catch(refuse);
   if (width * height > MAX_PHOTO_MEGAPIXELS * 1e6) {
-    throw invalidRequest(
+    throw invalid(
       `This photo is over ${MAX_PHOTO_MEGAPIXELS} megapixels. Choose a smaller one.`,
       name,
     );
@@ -67,7 +64,7 @@ async function cleanPhoto(name, {bytes, truncated}) {
 
 async function readParts(request) {
   if (!request.isMultipart())
-    throw invalidRequest('Send the form and its photos as multipart/form-data');
+    throw invalid('Send the form and its photos as multipart/form-data');
   if (
     Number(request.headers['content-length']) >
     LARGEST_UPLOAD_MEGABYTES * MEGABYTE
@@ -92,7 +89,7 @@ async function readParts(request) {
       }
     }
   } catch {
-    throw invalidRequest(
+    throw invalid(
       'The upload was cut short or holds too many parts. Try again.',
     );
   }
@@ -107,7 +104,7 @@ export async function readUpload(request, today) {
   for (const [name, problemWith] of Object.entries(DETAIL_RULES)) {
     details[name] = tidyText(texts.get(name) ?? '');
     const problem = problemWith(details[name], today);
-    if (problem) throw invalidRequest(problem, name);
+    if (problem) throw invalid(problem, name);
   }
 
   const photos = {};
@@ -115,7 +112,7 @@ export async function readUpload(request, today) {
     // A browser sends an empty file for a file field that was left alone.
     if (files.get(name)?.bytes.length)
       photos[name] = await cleanPhoto(name, files.get(name));
-    else if (missing) throw invalidRequest(missing, name);
+    else if (missing) throw invalid(missing, name);
   }
   return {details: {...details, dob: parseBirthDate(details.dob)}, photos};
 }
