@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {randomBytes, randomUUID} from 'node:crypto';
+import {postWithKey} from '../support/postWithKey.js';
 
 export const BITCOIN = 'bc1qw508d6qejxtdg4y5r3zarvary0c5xw7kv8f3t4';
 export const RIPPLE = 'rHb9CJAWyB4rj91VRWn96DkukG4bwdtyTh';
@@ -23,15 +24,7 @@ export async function postWithdrawal(
   body,
   key = randomUUID(),
 ) {
-  const reply = await fetch(`${server.url}/withdrawals`, {
-    method: 'POST',
-    headers: {
-      authorization: `Bearer ${account.accessToken}`,
-      'content-type': 'application/json',
-      'idempotency-key': key,
-    },
-    body: JSON.stringify({password: account.password, ...body}),
-  });
-  const {error, ...withdrawal} = await reply.json();
+  const reply = await postWithKey(`${server.url}/withdrawals`, account, key, {password: account.password, ...body});
+  const {error, ...withdrawal} = reply.body;
   return {status: reply.status, code: error?.code, withdrawal};
 }

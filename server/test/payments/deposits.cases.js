@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
 import {apiClient} from '../../../testing/apiClient.js';
 import {eventually} from '../../../testing/eventually.js';
+import {postWithKey} from '../support/postWithKey.js';
 import {
   MINUTE_MS,
   account,
@@ -15,16 +16,9 @@ import {
 
 export const describeDeposits = () =>
   describe('a fiat deposit', () => {
-    async function postWithKey(key, amount) {
-      const reply = await fetch(`${server.url}/deposits`, {
-        method: 'POST',
-        headers: {
-          authorization: `Bearer ${account.accessToken}`,
-          'content-type': 'application/json',
-          'idempotency-key': key,
-        },
-        body: JSON.stringify({asset: 'EUR', amount, method: 'skrill'}),
-      });
+    async function depositWithKey(key, amount) {
+      const body = {asset: 'EUR', amount, method: 'skrill'};
+      const reply = await postWithKey(`${server.url}/deposits`, account, key, body);
       return reply.status;
     }
 
@@ -37,10 +31,10 @@ export const describeDeposits = () =>
 
     test('is made once for one key, and the key fits no other deposit', async () => {
       const statuses = await Promise.all(
-        [1, 2, 3, 4].map(() => postWithKey('key', '100')),
+        [1, 2, 3, 4].map(() => depositWithKey('key', '100')),
       );
       assert.deepEqual(statuses.sort(), [200, 200, 200, 201]);
-      assert.equal(await postWithKey('key', '101'), 409);
+      assert.equal(await depositWithKey('key', '101'), 409);
       assert.equal((await account.api.get('/deposits')).items.length, 1);
     });
 

@@ -8,6 +8,7 @@ import {valuePortfolio} from '@exchange/core/portfolio';
 import {parse} from 'csv-parse/sync';
 import fc from 'fast-check';
 import {apiClient} from '../../../testing/apiClient.js';
+import {postWithKey} from '../support/postWithKey.js';
 import {startServer} from '../support/server.js';
 
 let server;
@@ -54,15 +55,8 @@ test('small balances convert once for a key, and larger ones are refused', async
   const {items, total} = await user.api.get('/sweeps/preview?currency=EUR');
   assert.deepEqual([items.map(({asset}) => asset), total], [['EOS'], '1.99']);
   const sweep = async (key, assets) => {
-    const reply = await fetch(`${server.url}/sweeps`, {
-      method: 'POST',
-      headers: {
-        authorization: `Bearer ${user.accessToken}`,
-        'content-type': 'application/json',
-        'idempotency-key': key,
-      },
-      body: JSON.stringify({assets, currency: 'EUR'}),
-    });
+    const body = {assets, currency: 'EUR'};
+    const reply = await postWithKey(`${server.url}/sweeps`, user, key, body);
     return reply.status;
   };
   assert.equal(await sweep('first', ['EOS', 'ETH']), 422);
