@@ -24,7 +24,10 @@ export async function postWithdrawal(
   body,
   key = randomUUID(),
 ) {
-  const reply = await postWithKey(`${server.url}/withdrawals`, account, key, {password: account.password, ...body});
+  const reply = await postWithKey(`${server.url}/withdrawals`, account, key, {
+    password: account.password,
+    ...body,
+  });
   const {error, ...withdrawal} = reply.body;
   return {status: reply.status, code: error?.code, withdrawal};
 }

@@ -18,7 +18,12 @@ export const describeDeposits = () =>
   describe('a fiat deposit', () => {
     async function depositWithKey(key, amount) {
       const body = {asset: 'EUR', amount, method: 'skrill'};
-      const reply = await postWithKey(`${server.url}/deposits`, account, key, body);
+      const reply = await postWithKey(
+        `${server.url}/deposits`,
+        account,
+        key,
+        body,
+      );
       return reply.status;
     }
 
