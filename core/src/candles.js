@@ -1,8 +1,5 @@
+import {DAY_MS, HOUR_MS, MINUTE_MS} from './durations.js';
 import {Decimal} from './money.js';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
 
 /** Finest first. Each is kept for `keptMs`, which bounds their storage. */
 export const CANDLE_INTERVALS = {

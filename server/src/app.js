@@ -28,8 +28,8 @@ export async function buildApp(parts) {
   parts.live = await setUpLive(app, parts);
   parts.payments = await setUpPayments(app, parts);
   parts.custody = await setUpCustody(app, parts);
-  await setUpTrading(app, parts);
   parts.funding = await setUpFunding(app, parts);
+  await setUpTrading(app, parts);
   await setUpPortfolio(app, parts);
   await setUpIdentity(app, parts);
   await setUpAlerts(app, parts);

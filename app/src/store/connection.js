@@ -1,7 +1,6 @@
+import {MINUTE_MS} from '@exchange/core/durations';
 import {defineSlice} from './defineSlice';
 import {isFrame} from './events';
-
-const MINUTE_MS = 60_000;
 
 const initialState = {
   isOffline: false,

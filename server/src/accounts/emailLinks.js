@@ -1,5 +1,5 @@
 import {createHash, randomBytes} from 'node:crypto';
-import {HOUR_MS} from '../platform/durations.js';
+import {HOUR_MS} from '@exchange/core/durations';
 import {invalid} from '../platform/errors.js';
 
 /** By purpose, which is also the path of the screen that the link opens. */

@@ -1,6 +1,6 @@
+import {HOUR_MS} from '@exchange/core/durations';
 import cookie from '@fastify/cookie';
 import jwt from '@fastify/jwt';
-import {HOUR_MS} from '../platform/durations.js';
 import {guardRoutes} from './access.js';
 import {createEmailLinks} from './emailLinks.js';
 import {createPasswords, hashPassword} from './passwords.js';

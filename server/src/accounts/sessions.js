@@ -1,7 +1,7 @@
 import {createHmac, randomUUID, timingSafeEqual} from 'node:crypto';
+import {DAY_MS} from '@exchange/core/durations';
 import {LRUCache} from 'lru-cache';
 import {batched} from '../platform/database/batched.js';
-import {DAY_MS} from '../platform/durations.js';
 import {USER_COLUMNS, findUser, userOf} from './users.js';
 
 const ACCESS_LIFETIME_S = 15 * 60;

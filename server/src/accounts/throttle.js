@@ -1,6 +1,6 @@
 import {createHmac} from 'node:crypto';
+import {MINUTE_MS} from '@exchange/core/durations';
 import {normalizeIP} from '@fastify/rate-limit';
-import {MINUTE_MS} from '../platform/durations.js';
 import {ApiError} from '../platform/errors.js';
 
 const WINDOW_MS = 15 * MINUTE_MS;

@@ -1,6 +1,6 @@
 import {createPublicKey, randomBytes, verify} from 'node:crypto';
+import {MINUTE_MS} from '@exchange/core/durations';
 import {approvalText} from '@exchange/core/withdrawals';
-import {MINUTE_MS} from '../platform/durations.js';
 import {invalid, unconfirmed} from '../platform/errors.js';
 
 const CHALLENGE_LIFETIME_MS = 5 * MINUTE_MS;

@@ -1,10 +1,10 @@
 import {isFiat} from '@exchange/core/assets';
+import {MINUTE_MS} from '@exchange/core/durations';
 import {formatFiat} from '@exchange/core/format';
 import {depositProblem} from '@exchange/core/limits';
 import {Decimal, fitsDecimals, negate, roundFiat} from '@exchange/core/money';
 import {v7 as newId} from 'uuid';
 import {lockUser} from '../accounts/users.js';
-import {MINUTE_MS} from '../platform/durations.js';
 import {
   ApiError,
   conflict,
@@ -162,17 +162,18 @@ export function createFiatDeposits({
     });
   }
 
-  payments.purposes.deposit = {
+  payments.addPurpose('deposit', {
     paid: (tx, payment) => complete(tx, payment),
     unpaid,
-    /** Credits an order's payment as a deposit, which takes the order's id. */
-    async takeOver(tx, payment) {
-      await insert(tx, payment);
-      await complete(tx, payment, {
-        note: 'It was paid for an order that did not go through.',
-      });
-    },
-  };
+  });
+
+  /** Credits an order's payment as a deposit, which takes the order's id. */
+  async function takeOver(tx, payment) {
+    await insert(tx, payment);
+    await complete(tx, payment, {
+      note: 'It was paid for an order that did not go through.',
+    });
+  }
 
   /** Turns cash in suspense into a deposit of `owner`, which takes the item's id. */
   async function giveTo(tx, {id, asset, amount, method}, owner) {
@@ -201,5 +202,5 @@ export function createFiatDeposits({
     });
   }
 
-  return {create, cancel, find, giveTo};
+  return {create, cancel, find, takeOver, giveTo};
 }

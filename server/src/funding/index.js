@@ -67,5 +67,5 @@ export function setUpFunding(app, parts) {
     ({user, params}) => deposits.cancel(user.id, params.id),
   );
 
-  return {giveTo: deposits.giveTo};
+  return {takeOver: deposits.takeOver, giveTo: deposits.giveTo};
 }

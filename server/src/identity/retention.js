@@ -1,4 +1,4 @@
-import {HOUR_MS} from '../platform/durations.js';
+import {HOUR_MS} from '@exchange/core/durations';
 
 const ERASE_EVERY_MS = HOUR_MS;
 

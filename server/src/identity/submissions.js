@@ -1,7 +1,7 @@
+import {DAY_MS, HOUR_MS} from '@exchange/core/durations';
 import {MAX_SUBMISSIONS_PER_DAY} from '@exchange/core/identity';
 import {v7 as newId} from 'uuid';
 import {assertActive, lockUser} from '../accounts/users.js';
-import {DAY_MS, HOUR_MS} from '../platform/durations.js';
 import {ApiError, conflict} from '../platform/errors.js';
 
 export const COLUMNS = `id, user_id, legal_name, dob::text, address_line, city, postcode,

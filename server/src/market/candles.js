@@ -1,5 +1,5 @@
-import {CANDLE_INTERVALS, DAY_MS, openTimeOf} from '@exchange/core/candles';
-import {MINUTE_MS} from '../platform/durations.js';
+import {CANDLE_INTERVALS, openTimeOf} from '@exchange/core/candles';
+import {DAY_MS, MINUTE_MS} from '@exchange/core/durations';
 
 const SPARKLINE_STEP_MS = 30 * MINUTE_MS;
 

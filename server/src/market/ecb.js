@@ -1,6 +1,6 @@
+import {DAY_MS, HOUR_MS} from '@exchange/core/durations';
 import {DECIMAL_PATTERN, Decimal} from '@exchange/core/money';
 import {XMLParser} from 'fast-xml-parser';
-import {DAY_MS, HOUR_MS} from '../platform/durations.js';
 
 const TIMEOUT_MS = 15_000;
 const REFRESH_AFTER_MS = HOUR_MS;

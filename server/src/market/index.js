@@ -1,4 +1,4 @@
-import {HOUR_MS, MINUTE_MS} from '../platform/durations.js';
+import {HOUR_MS, MINUTE_MS} from '@exchange/core/durations';
 import {createBoard} from './board.js';
 import {removeOldCandles} from './candles.js';
 import {createRateRefresher} from './ecb.js';

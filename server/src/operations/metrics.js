@@ -1,8 +1,8 @@
 import {PAIRS} from '@exchange/core/assets';
+import {MINUTE_MS} from '@exchange/core/durations';
 import {LRUCache} from 'lru-cache';
 import {Counter, Gauge, Histogram, Registry} from 'prom-client';
 import {audit} from '../ledger/audit.js';
-import {MINUTE_MS} from '../platform/durations.js';
 import {forStaff} from '../platform/staffRoute.js';
 
 // The audit reads the whole ledger, which is too much for every scrape.

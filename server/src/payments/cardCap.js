@@ -1,4 +1,5 @@
 import {cardLimitProblem} from '@exchange/core/cardLimit';
+import {DAY_MS, MINUTE_MS} from '@exchange/core/durations';
 import {DAILY_CARD_CAP_EUR} from '@exchange/core/limits';
 import {
   Decimal,
@@ -7,7 +8,6 @@ import {
   roundFiat,
   toEur,
 } from '@exchange/core/money';
-import {DAY_MS, MINUTE_MS} from '../platform/durations.js';
 import {ApiError, unprocessable} from '../platform/errors.js';
 import {SESSION_LIFETIME_MS} from './skrill/protocol.js';
 

@@ -1,4 +1,4 @@
-import {DAY_MS} from '../platform/durations.js';
+import {DAY_MS} from '@exchange/core/durations';
 import {SkrillError} from './skrill/client.js';
 
 const BATCH = 50;

@@ -12,7 +12,7 @@ import {createSuspense} from './suspense.js';
 const FOLLOW_UP_EVERY_MS = 2_000;
 const CHARGEBACKS_EVERY_MS = 10_000;
 
-/** Money in and out through Skrill. Orders and deposits each add what a payment means to them to `purposes`. */
+/** Money in and out through Skrill. */
 export function setUpPayments(app, parts) {
   const purposes = {};
   const skrill = createSkrillClient(parts.settings);
@@ -58,7 +58,10 @@ export function setUpPayments(app, parts) {
     ...createCheckouts({...parts, skrill, cardCap}),
     ...followUp,
     close: settlement.close,
-    purposes,
+    /** Says what a payment means to orders, or to deposits: see settlement.js. */
+    addPurpose(name, handlers) {
+      purposes[name] = handlers;
+    },
     cardCap,
     suspense,
     payouts: createPayouts({...parts, skrill}),

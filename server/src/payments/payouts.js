@@ -1,5 +1,5 @@
+import {MINUTE_MS} from '@exchange/core/durations';
 import {findUser} from '../accounts/users.js';
-import {MINUTE_MS} from '../platform/durations.js';
 import {PayoutRefused, PayoutRepeated, SkrillError} from './skrill/client.js';
 import {SESSION_LIFETIME_MS} from './skrill/protocol.js';
 

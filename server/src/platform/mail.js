@@ -1,6 +1,6 @@
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '@exchange/core/durations';
 import nodemailer from 'nodemailer';
 import {v7 as newId} from 'uuid';
-import {DAY_MS, HOUR_MS, MINUTE_MS} from './durations.js';
 
 const SEND_EVERY_MS = 1000;
 const RETRY_AFTER_MS = 5 * MINUTE_MS;

@@ -1,5 +1,6 @@
 // Figures come from the rules themselves, so the page cannot fall out of date.
 import {ASSETS} from '@exchange/core/assets';
+import {MINUTE_MS} from '@exchange/core/durations';
 import {formatAmount, formatFiat, formatRate} from '@exchange/core/format';
 import {MAX_SUBMISSIONS_PER_DAY, MIN_AGE} from '@exchange/core/identity';
 import {
@@ -10,7 +11,6 @@ import {
   QUOTE_LIFETIME_MS,
 } from '@exchange/core/limits';
 import {PAYMENT_FEE_RATE, TRADING_FEE_RATE} from '@exchange/core/pricing';
-import {MINUTE_MS} from '../platform/durations.js';
 
 const withdrawalFees = ASSETS.map(({symbol, withdrawFee}) =>
   formatAmount(withdrawFee, symbol),

@@ -1,24 +1,22 @@
 import {ACCOUNT_FROZEN, NOT_VERIFIED} from '@exchange/core/accounts';
-import {DAY_MS} from '@exchange/core/candles';
+import {DAY_MS} from '@exchange/core/durations';
 import {INSUFFICIENT_BALANCE} from '@exchange/core/limits';
 import {v7 as newId} from 'uuid';
 import {balancesFrame} from '../ledger/balanceRows.js';
 import {sqlPosting} from '../ledger/postings.js';
 import {notificationOf} from '../notifications/rows.js';
 import {batched} from '../platform/database/batched.js';
-import {ApiError} from '../platform/errors.js';
+import {forbidden, unauthenticated} from '../platform/errors.js';
 import {failedNews, filledNews} from './orderNews.js';
 import {orderOf} from './orderRows.js';
-import {quoteExpired} from './refusals.js';
+import {quoteExpired} from './quotes.js';
 import {tradePosting} from './tradePosting.js';
 
 // A batch is written by one connection, so several small ones finish sooner.
 const LARGEST_BATCH = 8;
 
-const forbidden = ({code, message}) => new ApiError(403, code, message);
-
 const REFUSALS = {
-  deleted: () => new ApiError(401, 'unauthenticated', 'Sign in to continue.'),
+  deleted: unauthenticated,
   frozen: () => forbidden(ACCOUNT_FROZEN),
   unverified: () => forbidden(NOT_VERIFIED),
   expired: quoteExpired,

@@ -1,10 +1,11 @@
 import {splitPair} from '@exchange/core/assets';
+import {HOUR_MS} from '@exchange/core/durations';
+import {notFound} from '../platform/errors.js';
 import {pageOf} from '../platform/paging.js';
 import {createBalanceOrders} from './balanceOrders.js';
 import {createOrders} from './orders.js';
 import {createPaidOrders} from './paidOrders.js';
-import {createQuotes} from './quotes.js';
-import {noSuchOrder, quoteExpired} from './refusals.js';
+import {createQuotes, quoteExpired} from './quotes.js';
 import {
   CANCEL_ORDER,
   NEW_ORDER,
@@ -12,8 +13,6 @@ import {
   ONE_ORDER,
   ORDER_LIST,
 } from './schemas.js';
-
-const HOUR_MS = 60 * 60_000;
 
 /** Quotes, and the orders that confirm them. */
 export function setUpTrading(app, parts) {
@@ -66,7 +65,7 @@ export function setUpTrading(app, parts) {
 
   app.get('/orders/:id', {schema: ONE_ORDER}, async ({user, params}) => {
     const order = await orders.find(db, user.id, params.id);
-    if (!order) throw noSuchOrder();
+    if (!order) throw notFound('order');
     return order;
   });
 

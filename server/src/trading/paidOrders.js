@@ -7,8 +7,7 @@ import {
 } from '@exchange/core/limits';
 import {Decimal} from '@exchange/core/money';
 import {lockUser} from '../accounts/users.js';
-import {ApiError} from '../platform/errors.js';
-import {noSuchOrder} from './refusals.js';
+import {ApiError, conflict, notFound} from '../platform/errors.js';
 
 const TOO_MANY_UNPAID = `You have ${MAX_ORDERS_AWAITING_PAYMENT} orders awaiting payment. Pay or cancel one of them first.`;
 const KEPT_AS_CASH = 'Your money was added to your cash balance.';
@@ -17,10 +16,13 @@ const KEPT_AS_CASH = 'Your money was added to your cash balance.';
  * Buys by card or e-wallet. `orders` is the order book-keeping that they share
  * with balance orders: each of its changes also tells the user.
  */
-export function createPaidOrders({db, clock, market, payments}, orders) {
+export function createPaidOrders(
+  {db, clock, market, payments, funding},
+  orders,
+) {
   async function assertRoomForAnother(tx, userId) {
     const unpaid = await tx.query(
-      `select id from payments where user_id = $1 and purpose = 'order' and status = 'open'`,
+      `SELECT id FROM payments WHERE user_id = $1 AND purpose = 'order' AND status = 'open'`,
       [userId],
     );
     if (unpaid.length >= MAX_ORDERS_AWAITING_PAYMENT) {
@@ -57,12 +59,11 @@ export function createPaidOrders({db, clock, market, payments}, orders) {
   }
 
   async function cancel(userId, id) {
-    if (!(await orders.find(db, userId, id))) throw noSuchOrder();
+    if (!(await orders.find(db, userId, id))) throw notFound('order');
     await payments.close(id, {isCancelled: true});
     const order = await orders.find(db, userId, id);
     if (order.status === 'cancelled') return order;
-    throw new ApiError(
-      409,
+    throw conflict(
       'not_cancellable',
       `This order has already ${order.status === 'filled' ? 'been filled' : 'failed'}.`,
     );
@@ -93,7 +94,7 @@ export function createPaidOrders({db, clock, market, payments}, orders) {
       return 'The price rose too far before the payment arrived.';
   }
 
-  payments.purposes.order = {
+  payments.addPurpose('order', {
     async paid(tx, payment, user) {
       if (payment.status === 'open') {
         const order = await orders.find(tx, user.id, payment.id);
@@ -101,7 +102,7 @@ export function createPaidOrders({db, clock, market, payments}, orders) {
         if (!reason) return orders.fillFromProvider(tx, order);
         await orders.fail(tx, order, `${reason} ${KEPT_AS_CASH}`);
       }
-      return payments.purposes.deposit.takeOver(tx, payment);
+      return funding.takeOver(tx, payment);
     },
     async unpaid(tx, {userId, id}, {reason, isCancelled}) {
       const order = await orders.find(tx, userId, id);
@@ -109,7 +110,7 @@ export function createPaidOrders({db, clock, market, payments}, orders) {
         ? orders.cancel(tx, order)
         : orders.fail(tx, order, reason));
     },
-  };
+  });
 
   return {place, cancel};
 }

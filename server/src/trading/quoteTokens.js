@@ -1,5 +1,5 @@
 import {createHmac, createSecretKey, timingSafeEqual} from 'node:crypto';
-import {ApiError} from '../platform/errors.js';
+import {invalid} from '../platform/errors.js';
 
 /** A quote is not stored: it travels with a signature, which any server can check. */
 export function createQuoteTokens(keyBytes) {
@@ -15,12 +15,7 @@ export function createQuoteTokens(keyBytes) {
     const given = Buffer.from(token);
     const expected = Buffer.from(seal(payload));
     if (given.length !== expected.length || !timingSafeEqual(given, expected)) {
-      throw new ApiError(
-        400,
-        'invalid_request',
-        'This quote is not valid. Get a new one.',
-        'quoteToken',
-      );
+      throw invalid('This quote is not valid. Get a new one.', 'quoteToken');
     }
     return JSON.parse(Buffer.from(payload, 'base64url'));
   }

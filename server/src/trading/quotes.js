@@ -8,7 +8,12 @@ import {
 import {priceTrade} from '@exchange/core/pricing';
 import {v7 as newId} from 'uuid';
 import {batched} from '../platform/database/batched.js';
-import {ApiError} from '../platform/errors.js';
+import {
+  conflict,
+  invalid,
+  notFound,
+  unprocessable,
+} from '../platform/errors.js';
 import {assertAmount} from '../platform/schemas.js';
 import {inEuros} from './inEuros.js';
 import {createQuoteTokens} from './quoteTokens.js';
@@ -21,8 +26,8 @@ const FUNDS_SUFFICE = `
   FROM jsonb_array_elements($1::text::jsonb) WITH ORDINALITY AS needs(need, place)
   ORDER BY place`;
 
-const invalid = (message, field) =>
-  new ApiError(400, 'invalid_request', message, field);
+export const quoteExpired = () =>
+  conflict('quote_expired', 'This price has expired. Get a new quote.');
 
 const amountFieldOf = ({amount}) =>
   amount === undefined ? 'fiatAmount' : 'amount';
@@ -74,14 +79,7 @@ export function createQuotes({db, clock, secrets, market, payments}) {
     };
 
     const problem = orderProblem(quote) ?? (await fundsProblem(userId, quote));
-    if (problem) {
-      throw new ApiError(
-        422,
-        problem.code,
-        problem.message,
-        amountFieldOf(request),
-      );
-    }
+    if (problem) throw unprocessable(problem, amountFieldOf(request));
     if (payMethod === 'card') {
       await payments.cardCap.check(db, {userId, amount: quote.total, currency});
     }
@@ -97,9 +95,7 @@ export function createQuotes({db, clock, secrets, market, payments}) {
   /** The quote in a token, expired or not. */
   function read(userId, token) {
     const quote = tokens.read(token);
-    if (quote.userId !== userId) {
-      throw new ApiError(404, 'not_found', 'There is no such quote.');
-    }
+    if (quote.userId !== userId) throw notFound('quote');
     return quote;
   }
 

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import {after, before, describe, test} from 'node:test';
 import {PAIRS} from '@exchange/core/assets';
-import {CHART_RANGES, DAY_MS, openTimeOf} from '@exchange/core/candles';
+import {CHART_RANGES, openTimeOf} from '@exchange/core/candles';
+import {DAY_MS} from '@exchange/core/durations';
 import {startMarket} from './support.js';
 
 let market, visitor, ops;

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomBytes} from 'node:crypto';
 import {after, before, test} from 'node:test';
-import {DAY_MS} from '@exchange/core/candles';
+import {DAY_MS} from '@exchange/core/durations';
 import {Decimal, sum} from '@exchange/core/money';
 import {unrealisedProfit} from '@exchange/core/performance';
 import {valuePortfolio} from '@exchange/core/portfolio';

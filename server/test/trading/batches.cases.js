@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
-import {DAY_MS} from '@exchange/core/candles';
+import {DAY_MS} from '@exchange/core/durations';
 import {v7 as newId} from 'uuid';
 import {lockUser} from '../../src/accounts/users.js';
 import {createBalanceOrders} from '../../src/trading/balanceOrders.js';

@@ -1,3 +1,4 @@
+import {HOUR_MS} from '@exchange/core/durations';
 import {useCallback, useEffect, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space, useTheme} from '../../styles';
@@ -17,7 +18,6 @@ const Plot = onDemand(() => import('./Plot'));
 
 const TIME_AXIS_HEIGHT = 24;
 const AXIS_CHARACTER_WIDTH = 7;
-const HOUR_MS = 3_600_000;
 
 /**
  * A line through `points` (`{time, value}`: milliseconds and a decimal string,

@@ -1,5 +1,5 @@
 import {createHash} from 'node:crypto';
-import {MINUTE_MS} from '../../platform/durations.js';
+import {MINUTE_MS} from '@exchange/core/durations';
 
 /** Skrill's `status` field. Only `paid` means that money has moved. */
 export const STATUS_CODES = {

@@ -1,6 +1,6 @@
 import {setTimeout as sleep} from 'node:timers/promises';
+import {MINUTE_MS} from '@exchange/core/durations';
 import pg from 'pg';
-import {MINUTE_MS} from '../durations.js';
 import {COLUMN_PARSERS} from './columnParsers.js';
 
 const POOL_SIZE = 20;

@@ -1,6 +1,6 @@
+import {MINUTE_MS} from '@exchange/core/durations';
 import rateLimit, {normalizeIP} from '@fastify/rate-limit';
 import helmet from 'helmet';
-import {MINUTE_MS} from '../durations.js';
 import {ApiError} from '../errors.js';
 
 const MOST_CALLERS_COUNTED = 100_000;

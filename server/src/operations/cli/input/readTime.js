@@ -1,4 +1,4 @@
-import {MINUTE_MS} from '../../../platform/durations.js';
+import {MINUTE_MS} from '@exchange/core/durations';
 
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const UNIX_TIME = /^(\d{10}|\d{13}|\d{16})(\.\d+)?$/;
