@@ -1,7 +1,7 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {navigationRef} from '../src/utils/navigation';
 import {openSignedIn, phone, reopenApp, server} from './support';
-import {ready, tap} from './support/screen';
+import {ready, tap, visit} from './support/screen';
 import {balanceOf} from './support/trading';
 import {connectionLost, mendWire, tapWire} from './support/wire';
 
@@ -120,6 +120,39 @@ test('a deposit whose reply was lost is picked up after a restart, not made twic
   await tap('Try again');
   await screen.findByLabelText('Payment page');
   expect(await depositsOf(account)).toHaveLength(1);
+});
+
+test('a deposit that the provider cannot take leaves the form free for another', async () => {
+  await openSignedIn();
+  await server.api.post('/sandbox/faults', {
+    route: 'POST /sandbox/skrill/checkout',
+    fault: 'fail',
+  });
+  await enterDeposit('40', 'Neteller');
+  await tap('Deposit €40.00');
+  await screen.findByText(/^Payments are unavailable/);
+  expect(screen.queryByText(/got no answer/)).toBeNull();
+
+  await tap('€50', 'radio');
+  await tap('Deposit €50.00');
+  await screen.findByLabelText('Payment page');
+});
+
+test('a frozen account cannot go on to pay a pending deposit, but can cancel it', async () => {
+  const account = await server.createUser();
+  const {id} = await account.api.post('/deposits', {
+    asset: 'EUR',
+    amount: '40.00',
+    method: 'skrill',
+  });
+  await server.ops.post(`/ops/users/${account.user.id}/freeze`, {frozen: true});
+  await openSignedIn({...account, user: await account.api.get('/me')});
+  await visit('Deposit', {id});
+  await tap('Continue payment');
+  await screen.findByText(/Your account is frozen/);
+  await tap('Close');
+  await tap('Cancel deposit');
+  await ready('New deposit');
 });
 
 test('a push missed while away is raised, counted, and opens its subject from the inbox', async () => {

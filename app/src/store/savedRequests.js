@@ -38,9 +38,12 @@ const {sending, leftUnanswered, settled} = savedRequestsSlice.actions;
 /** `{saved: {url, body, key}, isSending}` while a request has no answer. */
 export const selectSavedRequest = (state, kind) => state.savedRequests[kind];
 
+/** Of the server's faults, these are known to have changed nothing. */
+const UNAVAILABLE = ['prices_unavailable', 'payments_unavailable'];
+
 /** Whether the server looked at the request and said no. */
 export const isRefusal = ({status, code}) =>
-  code === 'prices_unavailable' ||
+  UNAVAILABLE.includes(code) ||
   (status >= 400 && status < 500 && ![401, 408, 429].includes(status));
 
 const repliesUnderWay = new Map();
