@@ -107,6 +107,14 @@ test('a refused refresh signs the user out, says so, and leads back after sign-i
   await screen.findByText('New message');
 });
 
+test('a keychain that cannot be read leads to Sign in', async () => {
+  jest.spyOn(phone.keychain, 'get').mockImplementationOnce(() => {
+    throw new Error('Decryption failed');
+  });
+  await openSignedIn();
+  await screen.findByText('You have been signed out. Sign in to carry on.');
+});
+
 test('signing in leads to Verification until it is passed', async () => {
   const account = await server.createUser({kycStatus: 'none'});
   await openApp();

@@ -6,8 +6,13 @@ const ENTRY = {service: 'exchange.session'};
 export const TOKEN_TRANSPORT_HEADERS = {};
 
 export async function loadTokens() {
-  const entry = await Keychain.getGenericPassword(ENTRY);
-  return entry ? JSON.parse(entry.password) : {};
+  try {
+    const entry = await Keychain.getGenericPassword(ENTRY);
+    return entry ? JSON.parse(entry.password) : {};
+  } catch {
+    // A keystore that has lost its key costs a sign-in, and must not stop the launch.
+    return {};
+  }
 }
 
 export const saveTokens = ({accessToken, refreshToken}) =>
