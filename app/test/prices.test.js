@@ -6,7 +6,7 @@ import {
 } from '@testing-library/react-native';
 import {readRecords} from '../src/utils/storage/records';
 import {openApp, openSignedIn, phone, reopenApp, server} from './support';
-import {tap} from './support/screen';
+import {fill, ready, tap, visit} from './support/screen';
 import {holdPrices} from './support/trading';
 
 // The real component, with a note of each price that it renders.
@@ -128,6 +128,28 @@ test('an alert is made from a shortcut, edited and deleted, with notifications o
   await tap(/BTC above €66,000.00/);
   await tap('Delete');
   await screen.findByText('No price alerts yet');
+});
+
+test('an alert asks about a price with two readings, unless the app wrote it', async () => {
+  await holdPrices({'XRP-EUR': '2.04'});
+  const {api} = await openSignedIn();
+  await visit('AssetDetail', {pair: 'XRP-EUR'});
+  await tap('Set alert');
+  for (const [typed, readings] of [
+    ['60.000', /could mean 60000 or 60\./],
+    ['1,234', /could mean 1234 or 1\.234/],
+  ]) {
+    await fill('Price in EUR', typed);
+    await tap('Create alert');
+    await screen.findByText(readings);
+  }
+
+  await tap('−5%');
+  await tap('Create alert');
+  await tap(/XRP below €1.938/);
+  await tap('Save alert');
+  await ready('Set alert');
+  expect((await api.get('/alerts')).items).toMatchObject([{price: '1.938'}]);
 });
 
 test('Acceptance 10: Offline', async () => {

@@ -68,8 +68,12 @@ export function parseAmount(text, asset, {decimalMark} = {}) {
 }
 
 /** A price in `currency`. */
-export const parsePrice = (text, currency, {decimalMark} = {}) =>
-  parseDecimal(text, {unit: currency, decimals: PRICE_DECIMALS, decimalMark});
+export const parsePrice = (text, currency) =>
+  parseDecimal(text, {unit: currency, decimals: PRICE_DECIMALS});
+
+/** A decimal string, spelled so that a field reads it back: "1.942" as "1.9420". */
+export const unambiguous = value =>
+  readingsOf(value).length > 1 ? `${value}0` : value;
 
 function readingsOf(bare) {
   if (!/\d/.test(bare)) return [];
@@ -85,8 +89,10 @@ function howToSay(bare, whole, fractional, decimals) {
   if (fractional.decimalPlaces() > decimals) {
     return `Type ${whole}, or use at most ${decimals} decimals.`;
   }
-  const unambiguous = bare.endsWith('0') ? fractional.toFixed(2) : `${bare}0`;
-  return `Type ${whole} or ${unambiguous}.`;
+  const spelling = bare.endsWith('0')
+    ? fractional.toFixed(2)
+    : unambiguous(bare);
+  return `Type ${whole} or ${spelling}.`;
 }
 
 function checked(number, decimals, allowZero) {

@@ -1,6 +1,6 @@
 import {priceAfterMove} from '@exchange/core/alerts';
 import {pairOf, splitPair} from '@exchange/core/assets';
-import {parsePrice} from '@exchange/core/parseAmount';
+import {parsePrice, unambiguous} from '@exchange/core/parseAmount';
 import {useWatch} from 'react-hook-form';
 import {useServerForm} from '../../hooks/useServerForm';
 import {
@@ -8,12 +8,6 @@ import {
   useDeleteAlertMutation,
   useUpdateAlertMutation,
 } from '../../store/alerts';
-
-/** The app prints decimal points, so "1.942" reads as it was printed. */
-const readPrice = (text, currency) =>
-  parsePrice(text, currency, {
-    decimalMark: text.includes('.') ? '.' : undefined,
-  });
 
 export function useAlertForm(alert, onDone) {
   const {currency} = splitPair(alert.pair);
@@ -25,12 +19,12 @@ export function useAlertForm(alert, onDone) {
     {
       pair: alert.pair,
       direction: alert.direction ?? 'above',
-      price: alert.price ?? '',
+      price: unambiguous(alert.price ?? ''),
     },
     async values => {
       const fields = {
         ...values,
-        price: readPrice(values.price, currency).value,
+        price: parsePrice(values.price, currency).value,
       };
       await (
         alert.id
@@ -47,9 +41,9 @@ export function useAlertForm(alert, onDone) {
     ...form,
     pair,
     direction,
-    price: readPrice(price, currency).value,
+    price: parsePrice(price, currency).value,
     priceProblem: text =>
-      text.trim() === '' ? 'Enter a price' : readPrice(text, currency).error,
+      text.trim() === '' ? 'Enter a price' : parsePrice(text, currency).error,
     isDeleting,
     chooseAsset(asset) {
       // Another asset's price would mean nothing for this one.
@@ -59,7 +53,9 @@ export function useAlertForm(alert, onDone) {
     chooseDirection: next => setValue('direction', next),
     chooseMove(last, percent) {
       setValue('direction', percent > 0 ? 'above' : 'below');
-      setValue('price', priceAfterMove(last, percent), {shouldValidate: true});
+      setValue('price', unambiguous(priceAfterMove(last, percent)), {
+        shouldValidate: true,
+      });
     },
     remove: () => remove(alert.id).unwrap().then(onDone, form.showRefusal),
   };
