@@ -14,10 +14,21 @@ function resolveRequest(context, name, platform) {
   );
 }
 
+/**
+ * In a debug build, a package's picture is at /assets/../node_modules/…, which URL
+ * parsers shorten to a path that Metro does not serve. In a query, the dots survive.
+ */
+const rewriteRequestUrl = url =>
+  url.replace(
+    /^(?:\/assets\/\.\.)?(\/node_modules\/[^?]+\.png)\?/,
+    '/assets?unstable_path=..$1&',
+  );
+
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
   // The workspace keeps the shared rules and every dependency above this folder.
   watchFolders: ['core', 'node_modules'].map(folder =>
     path.resolve(__dirname, '..', folder),
   ),
   resolver: {resolveRequest},
+  server: {rewriteRequestUrl},
 });
