@@ -8,6 +8,7 @@ import {
   shows,
   test,
 } from './support/index.js';
+import {trickleThenStall} from './support/slowLink.js';
 
 const PASSWORD = 'a long enough password';
 const DECIDED = {timeout: 60_000};
@@ -44,6 +45,23 @@ test.describe('west of Greenwich, where midnight UTC is the day before', () => {
       page.getByText('No assets yet — add funds to start'),
     ).toBeVisible();
   });
+});
+
+test('the photos may take any time to upload, but not fall silent', async ({
+  page,
+  signIn,
+}) => {
+  await page.clock.install();
+  await signIn({kycStatus: 'none'});
+  await page.goto('/app/verification');
+  await press(page, 'Use specimen documents');
+  await expect(page.getByRole('img', {name: 'Your selfie'})).toBeVisible();
+  await trickleThenStall(page, {
+    press: 'Submit for verification',
+    path: '/kyc',
+    isUpload: true,
+  });
+  await shows(page, 'The upload stopped');
 });
 
 test('a photo is cropped before upload, and staff’s decision arrives live', async ({

@@ -1,10 +1,6 @@
 import {readFile} from 'node:fs/promises';
-import {
-  bypassServiceWorker,
-  expect,
-  expectAccessible,
-  test,
-} from './support/index.js';
+import {expect, expectAccessible, test} from './support/index.js';
+import {trickleThenStall} from './support/slowLink.js';
 
 const hold = (server, price = '60000') =>
   server.api.post('/sandbox/market', {
@@ -135,36 +131,10 @@ test.describe('a statement', () => {
     page,
     signIn,
   }) => {
-    // The test plays the network, so that the page's clock can be wound on.
-    await page.addInitScript(() => {
-      const {prototype} = globalThis.XMLHttpRequest;
-      const {open} = prototype;
-      prototype.open = function (method, url, ...rest) {
-        if (url.includes('statement.csv')) globalThis.statement = this;
-        open.call(this, method, url, ...rest);
-      };
-      globalThis.receive = loaded =>
-        globalThis.statement.dispatchEvent(
-          new globalThis.ProgressEvent('progress', {loaded}),
-        );
-    });
     await page.clock.install();
     await signIn();
     await page.goto('/app/statement');
-    await bypassServiceWorker(page);
-    await page.route('**/statement.csv', () => {});
-    const asked = page.waitForRequest('**/statement.csv');
-    await button(page, 'Export CSV').click();
-    await asked;
-    for (const bytes of [1000, 2000, 3000, 4000]) {
-      await page.evaluate(loaded => globalThis.receive(loaded), bytes);
-      await page.clock.fastForward(5000);
-    }
-    await expect(button(page, 'Export CSV')).toHaveAttribute(
-      'aria-busy',
-      'true',
-    );
-    await page.clock.fastForward(15_000);
+    await trickleThenStall(page, {press: 'Export CSV', path: '/statement.csv'});
     await expect(page.getByText('The download stopped')).toBeVisible();
   });
 });

@@ -1,4 +1,4 @@
-import {request} from '../utils/api';
+import {longRequest, request} from '../utils/api';
 import {defineSlice} from './defineSlice';
 import {frameReceived} from './events';
 import {fetchUser} from './session';
@@ -44,7 +44,13 @@ export const submitVerification =
       if (photo) data.append(name, photo.upload);
     }
     try {
-      await request({url: '/kyc', method: 'POST', data});
+      await longRequest({
+        url: '/kyc',
+        method: 'POST',
+        data,
+        stalledMessage:
+          'The upload stopped. Check your connection and try again.',
+      });
     } finally {
       // Also after a failure, since a lost reply may hide an accepted submission.
       await dispatch(refreshVerification());

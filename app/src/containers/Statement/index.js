@@ -11,9 +11,9 @@ import {
 import {SubmitButton} from '../../components/SubmitButton';
 import {useServerForm} from '../../hooks/useServerForm';
 import {space} from '../../styles';
+import {longRequest} from '../../utils/api';
 import {formatCalendarDay} from '../../utils/dates';
 import {saveTextFile} from '../../utils/device/files';
-import {download} from './download';
 import {
   PERIODS,
   dayProblem,
@@ -27,9 +27,11 @@ const DAY_FIELD = {placeholder: 'DD/MM/YYYY', autoComplete: 'off'};
 
 /** Saves the CSV, and says how that went. */
 async function exportStatement(days) {
-  const text = await download({
+  const text = await longRequest({
     url: '/statement.csv',
     params: days && momentsOf(days),
+    stalledMessage:
+      'The download stopped. Try again, or choose a shorter period.',
   });
   if (!text.trim().includes('\n')) {
     return {tone: 'info', title: 'Nothing moved in this period'};

@@ -1,4 +1,5 @@
 export {ApiError, plainError} from './ApiError';
+export {longRequest} from './longRequest';
 export {
   accessToken,
   dropSession,

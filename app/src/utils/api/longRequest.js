@@ -1,8 +1,9 @@
 import {REQUEST_TIMEOUT_MS} from '@exchange/core/limits';
-import {ApiError, request} from '../../utils/api';
+import {ApiError} from './ApiError';
+import {request} from './session';
 
 /** A call that may take as long as it needs, provided that it never falls silent for long. */
-export async function download(config) {
+export async function longRequest({stalledMessage, ...config}) {
   const stalled = new AbortController();
   let timer;
   function waitAgain() {
@@ -16,14 +17,12 @@ export async function download(config) {
       ...config,
       timeout: 0,
       signal: stalled.signal,
+      onUploadProgress: waitAgain,
       onDownloadProgress: waitAgain,
     });
   } catch (error) {
     if (!stalled.signal.aborted) throw error;
-    throw new ApiError({
-      code: 'timeout',
-      message: 'The download stopped. Try again, or choose a shorter period.',
-    });
+    throw new ApiError({code: 'timeout', message: stalledMessage});
   } finally {
     clearTimeout(timer);
   }
