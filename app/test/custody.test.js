@@ -6,6 +6,7 @@ import {connectionLost, mendWire, tapWire} from './support/wire';
 
 const BITCOIN = 'bc1qw508d6qejxtdg4y5r3zarvary0c5xw7kv8f3t4';
 const RIPPLE = 'rHb9CJAWyB4rj91VRWn96DkukG4bwdtyTh';
+const OTHER_RIPPLE = 'rPT1Sjq2YGrBMTttX4GZHjKu9dyfzbpAYe';
 
 const field = label => screen.findByLabelText(label);
 const withdrawalsOf = async ({api}) => (await api.get('/withdrawals')).items;
@@ -57,6 +58,23 @@ describe('withdrawing', () => {
     await screen.findByText('An address has no spaces in it');
     await fill('Address', ` ${BITCOIN}\n`);
     expect(await field('Address')).toHaveDisplayValue(BITCOIN);
+  });
+
+  test('a memo does not outlive the address that it was for', async () => {
+    await openWithdraw('XRP', '100');
+    const memo = await field('Memo / tag');
+    await fill('Memo / tag', '123');
+    await fill('Address', RIPPLE);
+    expect(memo).toHaveDisplayValue('123');
+
+    await fill('Address', OTHER_RIPPLE);
+    expect(memo).toHaveDisplayValue('');
+
+    await fill('Memo / tag', '456');
+    phone.clipboard = RIPPLE;
+    await tap('Paste');
+    await screen.findByDisplayValue(RIPPLE);
+    expect(memo).toHaveDisplayValue('');
   });
 
   test('an amount is read in any European spelling, and Max takes it all', async () => {

@@ -1,6 +1,7 @@
 import {hasChecksum, parseAddress} from '@exchange/core/addresses';
 import {assetOf} from '@exchange/core/assets';
-import {useRef, useState} from 'react';
+import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
 import {FormField, IconButton} from '../../components';
 import {pasteText} from '../../utils/device/clipboard';
 
@@ -18,13 +19,13 @@ export function AddressFields({form}) {
   const [hint, setHint] = useState(
     hasChecksum(asset) ? undefined : NO_CHECKSUM,
   );
-  const lastLength = useRef(0);
+  const shown = useWatch({control: form.control, name: 'address'});
 
   // Half of a typed link is a link too, so only a paste is taken apart at once.
   function onChange({target: {value}}) {
-    const wasPasted = Math.abs(value.length - lastLength.current) > 1;
-    lastLength.current = value.length;
-    if (wasPasted) takeIfValid(value);
+    const wasTyped =
+      value.slice(0, -1) === shown || shown.slice(0, -1) === value;
+    if (!wasTyped) takeIfValid(value);
   }
 
   function takeIfValid(text) {

@@ -17,7 +17,8 @@ import {useServerForm} from '../../hooks/useServerForm';
 import {selectAvailable} from '../../store/portfolio';
 import {usePayoutWalletsQuery} from '../../store/withdrawals';
 
-const BLANK = {address: '', memo: '', amount: ''};
+/** `recipient` is the last whole address that was entered: the one that the memo is for. */
+const BLANK = {address: '', recipient: '', memo: '', amount: ''};
 
 const selectHeld = state =>
   ALL_SYMBOLS.filter(asset =>
@@ -64,9 +65,13 @@ export function useWithdrawForm(wanted, onDraft) {
 
   /** Spreads an address or a payment link over the fields. A link asks for the net amount. */
   function takeAddress(text) {
-    const {address = text, memo, amount: net} = parseAddress(text, asset);
-    fill('address', address);
+    const {error, address, memo, amount: net} = parseAddress(text, asset);
+    fill('address', address ?? text);
+    if (error) return;
+    const earlier = getValues('recipient');
+    setValue('recipient', address);
     if (memo) fill('memo', memo);
+    else if (earlier && earlier !== address) setValue('memo', '');
     if (net) fill('amount', grossWithdrawal(net, asset));
   }
 
@@ -101,7 +106,7 @@ export function useWithdrawForm(wanted, onDraft) {
     restore({asset: symbol, method: kind, ...fields}) {
       setChosen(symbol);
       setMethod(kind);
-      reset({...BLANK, ...fields});
+      reset({...BLANK, ...fields, recipient: fields.address});
     },
   };
 }
