@@ -176,7 +176,7 @@ describe('withdrawing', () => {
     expect(await withdrawalsOf(account)).toEqual([]);
   });
 
-  test('once enrolled with the password, the sensor confirms; a cancel sends nothing', async () => {
+  test('once enrolled with the password, the sensor confirms; a cancel or a lost connection sends nothing', async () => {
     phone.biometrics = 'accept';
     const account = await openWithdraw('BTC', '1');
     await reviewBitcoin();
@@ -194,6 +194,11 @@ describe('withdrawing', () => {
     expect(await withdrawalsOf(account)).toHaveLength(1);
 
     phone.biometrics = 'accept';
+    mendWire();
+    tapWire(connectionLost);
+    await tap(/^Confirm with/);
+    await screen.findByText(/^We could not reach the server/);
+    mendWire();
     await tap(/^Confirm with/);
     await screen.findByText('Withdrawal processing');
     expect(await balanceOf(account, 'BTC')).toBe('0.97');

@@ -11,6 +11,7 @@ import {
   enrolBiometricKey,
 } from '../../store/withdrawals';
 import {space} from '../../styles';
+import {ApiError} from '../../utils/api';
 import {Summary} from './Summary';
 
 /** Until the answer comes, and if it fails, the password is the way to confirm. */
@@ -21,6 +22,10 @@ function useBiometrics() {
   }, []);
   return [state, setState];
 }
+
+/** A newly added finger or face, for one, makes the phone drop its key. */
+const isKeyFailure = error =>
+  !(error instanceof ApiError) || error.code === 'confirmation_failed';
 
 export function ConfirmSheet({draft, onSend, onClose}) {
   const [{sensor, isEnrolled}, setBiometrics] = useBiometrics();
@@ -45,12 +50,15 @@ export function ConfirmSheet({draft, onSend, onClose}) {
     try {
       const approval = await approveWithBiometrics(draft, action);
       if (approval) await onSend(approval);
-    } catch {
-      // A newly added finger or face, for one, makes the phone drop its key.
-      setBiometrics({sensor, isEnrolled: false});
-      form.showRefusal({
-        message: `${sensor} did not work. Confirm with your password.`,
-      });
+    } catch (error) {
+      if (isKeyFailure(error)) {
+        setBiometrics({sensor, isEnrolled: false});
+        form.showRefusal({
+          message: `${sensor} did not work. Confirm with your password.`,
+        });
+      } else {
+        form.showRefusal(error);
+      }
     }
     setIsSensing(false);
   }
