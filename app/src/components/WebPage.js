@@ -1,6 +1,9 @@
 import {WebView} from 'react-native-webview';
 import {SERVER_URL} from '../../env';
 
+// 3-D Secure draws frames from inline HTML. Any other scheme is offered to the system.
+const ORIGINS = ['http://*', 'https://*', 'about:srcdoc'];
+
 /** A hosted page inside the app. `shouldLoad` sees each address first, and may refuse it. */
 export default function WebPage({
   url,
@@ -12,6 +15,7 @@ export default function WebPage({
     <WebView
       accessibilityLabel={title}
       source={{uri: url.startsWith('/') ? SERVER_URL + url : url}}
+      originWhitelist={ORIGINS}
       startInLoadingState
       nestedScrollEnabled
       onShouldStartLoadWithRequest={request => shouldLoad(request.url)}

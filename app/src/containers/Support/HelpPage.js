@@ -1,15 +1,8 @@
-import {Linking, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {ErrorState, Loading} from '../../components';
 import WebPage from '../../components/WebPage';
 import {useSupportContactQuery} from '../../store/support';
 import {radius, useTheme} from '../../styles';
-
-/** A web view cannot write mail, so the mail app gets that link. Some phones have none. */
-function shouldLoad(url) {
-  if (!url.startsWith('mailto:')) return true;
-  Linking.openURL(url).catch(() => {});
-  return false;
-}
 
 export function HelpPage() {
   const {dark} = useTheme();
@@ -25,7 +18,6 @@ export function HelpPage() {
       <WebPage
         title="Help page"
         url={`${data.helpPath}?scheme=${dark ? 'dark' : 'light'}`}
-        shouldLoad={shouldLoad}
       />
     </View>
   );
