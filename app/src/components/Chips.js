@@ -41,6 +41,7 @@ export function Chips({options, value, onChange, label}) {
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}>
       <View role="radiogroup" aria-label={label} style={styles.row}>
