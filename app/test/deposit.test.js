@@ -48,6 +48,10 @@ test('Acceptance 5: E-wallet deposit', async () => {
   await screen.findByText('EUR balance');
   await waitFor(() => expect(screen.getAllByText('€100.00')).toHaveLength(2));
   expect(await balanceOf(account, 'EUR')).toBe('100.00');
+
+  await reopenApp();
+  await tap('Deposit');
+  expect(await ready(/^Skrill/, 'radio')).toBeChecked();
 });
 
 test('a deposit reads a decimal comma, keeps to the card cap and explains a decline', async () => {

@@ -4,6 +4,7 @@ const initialState = {
   scheme: 'system',
   hideBalances: false,
   payMethod: null,
+  depositMethod: null,
   biometricLock: false,
 };
 
