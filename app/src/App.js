@@ -1,7 +1,10 @@
 import {useEffect, useState} from 'react';
-import {StatusBar, useColorScheme} from 'react-native';
+import {StatusBar, View, useColorScheme} from 'react-native';
 import {ThemeProvider} from 'react-native-paper';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {
+  SafeAreaProvider,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import {Provider, useSelector} from 'react-redux';
 import {RootStack} from './containers/RootStack';
 import {rootSaga} from './sagas';
@@ -31,10 +34,23 @@ function Themed() {
   const isStarted = useSelector(selectIsStarted);
   const {scheme} = useSelector(selectPreferences);
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const theme = themes[scheme === 'system' ? system : scheme];
+  // A phone on its side has its notch here. Each screen sees to the top and the bottom.
+  const {left, right} = useSafeAreaInsets();
+  const frame = {
+    flex: 1,
+    paddingLeft: left,
+    paddingRight: right,
+    backgroundColor: theme.colors.bar,
+  };
   return (
-    <ThemeProvider theme={themes[scheme === 'system' ? system : scheme]}>
+    <ThemeProvider theme={theme}>
       <StatusBar barStyle="light-content" />
-      {isStarted && <RootStack />}
+      {isStarted && (
+        <View style={frame}>
+          <RootStack />
+        </View>
+      )}
     </ThemeProvider>
   );
 }
