@@ -1,13 +1,6 @@
 import {useState} from 'react';
-import {
-  Chip,
-  FormField,
-  Notice,
-  Row,
-  Screen,
-  Section,
-  Text,
-} from '../../components';
+import {Chip, Notice, Row, Screen, Section, Text} from '../../components';
+import {DayField} from '../../components/DayField';
 import {SubmitButton} from '../../components/SubmitButton';
 import {useServerForm} from '../../hooks/useServerForm';
 import {space} from '../../styles';
@@ -23,7 +16,6 @@ import {
 } from './periods';
 
 const CHIP_GAPS = {columnGap: space.s, rowGap: 0};
-const DAY_FIELD = {placeholder: 'DD/MM/YYYY', autoComplete: 'off'};
 
 /** Saves the CSV, and says how that went. */
 async function exportStatement(days) {
@@ -86,14 +78,12 @@ export default function Statement() {
         </Row>
         {period === 'custom' ? (
           <>
-            <FormField
-              {...DAY_FIELD}
+            <DayField
               {...form.field('first', {next: 'last'})}
               label="First day"
               problem={dayProblem}
             />
-            <FormField
-              {...DAY_FIELD}
+            <DayField
               {...form.field('last')}
               label="Last day"
               problem={lastDayProblem}

@@ -5,6 +5,7 @@ import {
 } from '@exchange/core/identity';
 import {useWatch} from 'react-hook-form';
 import {FormField, Stack} from '../../components';
+import {DayField} from '../../components/DayField';
 import {formatCalendarDay} from '../../utils/dates';
 
 const NAMES = Object.keys(DETAIL_RULES);
@@ -28,12 +29,11 @@ export function DetailFields({form}) {
         hint="As it appears on your document"
         autoComplete="name"
       />
-      <FormField
+      <DayField
         {...field('dob')}
         label="Date of birth"
-        placeholder="DD/MM/YYYY"
+
         hint={birthDate ? formatCalendarDay(birthDate) : 'Day, month and year'}
-        keyboardType="numbers-and-punctuation"
       />
       <FormField
         {...field('addressLine')}
