@@ -125,6 +125,12 @@ test.describe('a statement', () => {
       expect(row).toHaveLength(columns.length);
       expect(new Date(row[0]).toISOString()).toBe(row[0]);
     }
+
+    // The file holds no typed text. Its reference leads to the memo, which is intact.
+    expect(text).toContain(id);
+    expect(text).not.toMatch(/["ä]/);
+    await page.goto(`/app/history/withdrawals/${id}`);
+    await expect(page.getByText('a,"ä"', {exact: true})).toBeVisible();
   });
 
   test('may take any time to arrive, but not fall silent', async ({

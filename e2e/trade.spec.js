@@ -74,8 +74,10 @@ test('Acceptance 3: Card buy', async ({page, signIn}) => {
 });
 
 test('Acceptance 4: Declined card', async ({page, signIn}) => {
-  const account = await signIn();
+  const account = await signIn({balances: {EUR: '5.00', BTC: '0.01'}});
+  const {balances} = await account.api.get('/portfolio');
   await enter(page, 'Buy', '50');
+  await expect(page.getByText('Pay by card')).toBeVisible();
   await confirmBoth(page);
   await page.getByRole('link', {name: /declined/i}).click();
   await button(page, 'Pay €50.00').click();
@@ -83,23 +85,47 @@ test('Acceptance 4: Declined card', async ({page, signIn}) => {
   await expectOutcome(page, 'Order failed');
   const [{failReason}] = await ordersOf(account);
   await expect(sheetOf(page).getByText(failReason)).toBeVisible();
-  expect(await account.api.get('/portfolio')).toMatchObject({total: '0.00'});
+  expect(await account.api.get('/portfolio')).toMatchObject({
+    total: '605.00',
+    balances,
+  });
+  await expect(page.getByTestId('total')).toHaveText('€605.00');
   await button(page, 'Try again').click();
   await expect(amountOf(page)).toHaveValue('50.00');
 });
 
-test('Acceptance 6: Expired quote', async ({page, server, signIn}) => {
+test('Acceptance 6: Expired quote', async ({
+  page,
+  server,
+  signIn,
+  allowConsole,
+}) => {
+  allowConsole(/status of 409/);
   const account = await signIn({balances: {EUR: '100.00'}});
   await enter(page, 'Buy', '50');
+  // A sleeping device's clock stands still, so it goes on offering the old quote.
+  await page.evaluate(() => {
+    const moment = performance.now();
+    performance.now = () => moment;
+  });
+  const quoted = page.waitForResponse('**/quotes');
   await button(page, 'Confirm amount').click();
-  await expect(page.getByText(/^Price held for/)).toBeVisible();
+  const {expiresAt} = await (await quoted).json();
+  await expect(button(page, /^Confirm buy/)).toBeEnabled();
   await holdPrices(server, {'BTC-EUR': '60600'});
-  // The quote is checked here, where a slow check may outlast it.
   await expectAccessible(page);
+  await expect.poll(Date.now).toBeGreaterThan(Date.parse(expiresAt) + 1000);
 
+  const refused = page.waitForResponse('**/orders');
+  await button(page, /^Confirm buy/).click();
+  expect((await refused).status()).toBe(409);
   await expect(
     page.getByText('The price rose from €60,000.00 to €60,600.00 (+1.00%).'),
-  ).toBeVisible({timeout: 45_000});
+  ).toBeVisible();
+
+  // With its clock back, the app replaces a quote that has run out unasked.
+  await page.evaluate(() => delete performance.now);
+  await expect(page.getByText('The price has not changed.')).toBeVisible();
   expect(await ordersOf(account)).toEqual([]);
   await button(page, /^Confirm buy/).click();
   await expectOutcome(page, 'Order filled');

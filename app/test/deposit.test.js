@@ -2,7 +2,7 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {navigationRef} from '../src/utils/navigation';
 import {openSignedIn, phone, reopenApp, server} from './support';
 import {ready, tap, visit} from './support/screen';
-import {balanceOf} from './support/trading';
+import {balanceOf, depositElsewhere} from './support/trading';
 import {connectionLost, mendWire, tapWire} from './support/wire';
 
 const depositsOf = async account => (await account.api.get('/deposits')).items;
@@ -13,17 +13,6 @@ async function enterDeposit(amount, method) {
   await tap('Deposit');
   fireEvent.changeText(await screen.findByLabelText('Amount'), amount);
   await tap(new RegExp(`^${method}`), 'radio');
-}
-
-async function depositElsewhere(account, amount) {
-  await settle(
-    await account.api.post('/deposits', {
-      asset: 'EUR',
-      amount,
-      method: 'skrill',
-    }),
-    'paid',
-  );
 }
 
 test('Acceptance 5: E-wallet deposit', async () => {

@@ -3,9 +3,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {RefreshControl} from 'react-native';
 import {USER_RECORD} from '../src/utils/storage/records';
 import {openSignedIn, phone, reopenApp, server} from './support';
-import {tap} from './support/screen';
+import {tap, visit} from './support/screen';
 import {holdPrices} from './support/trading';
-import {createGate, tapWire} from './support/wire';
+import {createGate, mendWire, tapWire} from './support/wire';
 
 const expectTotal = text =>
   waitFor(() => expect(screen.getByTestId('total')).toHaveTextContent(text));
@@ -47,12 +47,20 @@ test('a failed load offers Retry and never looks like an empty account', async (
   await expectTotal('—');
   expect(screen.queryByText(/No assets yet/)).toBeNull();
 
-  await sees('Retry');
+  // The app also tries again by itself, so that attempt is kept waiting.
+  const gate = createGate();
+  const calls = tapWire((path, pass) => gate.wait().then(pass));
+  await waitFor(() =>
+    expect(calls.map(({path}) => path)).toContain('/portfolio'),
+  );
+  mendWire();
   await server.api.post('/sandbox/faults', {fault: 'clear'});
+  await tap('Retry');
   await expectTotal('€1,500.00');
+  gate.open();
 });
 
-test('a slow reply does not undo a trade made on another device', async () => {
+test('a slow reply does not undo, on any screen, a trade made on another device', async () => {
   const account = await openSignedIn({balances: {EUR: '1000.00', ETH: '1'}});
   await expectTotal('€4,000.00');
   const gate = createGate();
@@ -75,6 +83,14 @@ test('a slow reply does not undo a trade made on another device', async () => {
   await act(async () => gate.open());
   await holdPrices({'ETH-EUR': '3100'});
   await expectTotal('€4,108.50');
+
+  await tap('Buy');
+  await screen.findByText('0.5% fee · €698.50 available');
+  await tap('Close');
+  for (const name of ['Holding', 'Withdraw', 'DeleteAccount']) {
+    await visit(name, {asset: 'EUR'});
+    await screen.findByText('€698.50');
+  }
 });
 
 test('a holding shows its cost, profit, fees and activity', async () => {

@@ -78,13 +78,17 @@ test('Acceptance 3: Card buy', async () => {
 });
 
 test('Acceptance 4: Declined card', async () => {
-  const account = await start('Buy', {}, '50');
+  const account = await start('Buy', {EUR: '5.00', BTC: '0.01'}, '50');
+  const {balances} = await account.api.get('/portfolio');
   await confirmBoth();
   await payByCard(account, 'declined');
   await outcome('Order failed');
   const [{failReason}] = await ordersOf(account);
   await sees(failReason);
-  expect(await account.api.get('/portfolio')).toMatchObject({total: '0.00'});
+  expect(await account.api.get('/portfolio')).toMatchObject({
+    total: '605.00',
+    balances,
+  });
 });
 
 test('Acceptance 6: Expired quote', async () => {

@@ -18,7 +18,9 @@ async function startMetro(t) {
     {...config, reporter: {update() {}}},
     {watch: false},
   );
-  const server = createServer(metro.middleware).listen(0, '127.0.0.1');
+  const server = createServer((request, reply) =>
+    metro.middleware(request, reply, () => reply.writeHead(404).end()),
+  ).listen(0, '127.0.0.1');
   t.after(() => {
     server.close();
     return metro.end();

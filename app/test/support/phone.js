@@ -27,6 +27,8 @@ export const phone = {
   reset: () => Object.assign(phone, freshPhone()),
   goOffline: () => change('isOnline', false),
   goOnline: () => change('isOnline', true),
+  /** The open sockets deliver nothing more, not even their end. */
+  loseSockets: () => phone.events.emit('socketsLost'),
 
   /** Puts the app in the background, runs `meanwhile`, moves the clock on and brings it back. */
   async leaveFor(ms, meanwhile = () => {}) {

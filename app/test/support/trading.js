@@ -38,3 +38,12 @@ export async function balanceOf(account, symbol) {
   const {balances} = await account.api.get('/portfolio');
   return balances.find(({asset}) => asset === symbol)?.available;
 }
+
+export async function depositElsewhere({api}, amount) {
+  const {id} = await api.post('/deposits', {
+    asset: 'EUR',
+    amount,
+    method: 'skrill',
+  });
+  await server.api.post('/sandbox/payments', {reference: id, outcome: 'paid'});
+}

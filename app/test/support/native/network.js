@@ -31,6 +31,12 @@ global.WebSocket = class extends global.WebSocket {
       'close',
       phone.watch('isOnline', isOnline => isOnline || this.terminate()),
     );
+    this.on(
+      'close',
+      phone.watch('socketsLost', () => {
+        this.onmessage = this.onclose = null;
+      }),
+    );
     if (!phone.isOnline) this.terminate();
   }
 };
