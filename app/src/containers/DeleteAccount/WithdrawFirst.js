@@ -1,9 +1,9 @@
-import {formatAmount} from '@exchange/core/format';
 import {amountHeld} from '@exchange/core/portfolio';
 import {View} from 'react-native';
 import {AssetIcon, Button, ListRow, Notice, Screen} from '../../components';
 import {useAccountGate} from '../../hooks/useAccountGate';
 import {useMask} from '../../hooks/useMask';
+import {formatShortAmount} from '../../utils/amounts';
 import {goTo} from '../../utils/navigation';
 
 export function WithdrawFirst({held}) {
@@ -36,7 +36,7 @@ export function WithdrawFirst({held}) {
             key={asset}
             left={<AssetIcon asset={asset} />}
             title={asset}
-            right={mask(formatAmount(amountHeld(balance), asset))}
+            right={mask(formatShortAmount(amountHeld(balance), asset))}
           />
         ))}
       </View>

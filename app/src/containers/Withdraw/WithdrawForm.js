@@ -6,6 +6,7 @@ import {AmountField, Card, ValueRow} from '../../components';
 import {AssetChoice} from '../../components/AssetChoice';
 import {useMask} from '../../hooks/useMask';
 import {selectBalances} from '../../store/portfolio';
+import {formatShortAmount} from '../../utils/amounts';
 import {AddressFields} from './AddressFields';
 import {Net} from './Summary';
 import {WalletChoice} from './WalletChoice';
@@ -17,7 +18,7 @@ export function WithdrawForm({form}) {
   const hasNet = amount && !withdrawalAmountProblem(amount, asset);
   const detailOf = symbol =>
     held.includes(symbol)
-      ? `${mask(formatAmount(balances[symbol].available, symbol))} available`
+      ? `${mask(formatShortAmount(balances[symbol].available, symbol))} available`
       : symbol;
   return (
     <>

@@ -1,4 +1,3 @@
-import {formatAmount} from '@exchange/core/format';
 import {useSelector} from 'react-redux';
 import {
   Button,
@@ -16,6 +15,7 @@ import {
   useSimulateTransferMutation,
 } from '../../../store/depositAddresses';
 import {size, space} from '../../../styles';
+import {formatShortAmount} from '../../../utils/amounts';
 import {goTo} from '../../../utils/navigation';
 
 /** What has lately arrived at this address, and in the sandbox a way to send more. */
@@ -53,7 +53,7 @@ export function Transfers({asset, address, memo}) {
         <ListRow
           key={id}
           chevron
-          title={mask(formatAmount(amount, asset))}
+          title={mask(formatShortAmount(amount, asset))}
           right={<StatusLabel status={status} />}
           onPress={() => goTo('HistoryDetail', {kind: 'deposits', id})}
         />
