@@ -143,7 +143,11 @@ test('signing up checks each field, then leads to Verification', async () => {
   await screen.findByText('Use at least 10 characters');
   await type('Password', ' no more');
   await tap(/^Country/);
-  await tap('Germany', 'radio');
+  // Albania is also Shqipëria, but the names on show come first.
+  await userEvent.type(await screen.findByLabelText('Search'), 's', {
+    submitEditing: true,
+  });
+  await ready('Country: San Marino');
   await tap('Create account');
   await screen.findByRole('heading', {name: /Verif/});
 });

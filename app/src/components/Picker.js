@@ -28,7 +28,7 @@ const plain = text =>
     .trim()
     .toLowerCase();
 
-/** Ignores case and accents. Exact names come first, since Enter takes the first. */
+/** Ignores case and accents. The likeliest come first, since Enter takes the first. */
 function matching(options, search) {
   const wanted = plain(search);
   if (wanted === '') return options;
@@ -39,6 +39,7 @@ function matching(options, search) {
   return [
     ...new Set([
       ...having(name => name === wanted),
+      ...options.filter(({label}) => plain(label).startsWith(wanted)),
       ...having(name => name.startsWith(wanted)),
       ...having(name => name.includes(wanted)),
     ]),
