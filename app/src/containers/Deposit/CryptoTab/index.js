@@ -41,12 +41,13 @@ export default function CryptoTab({asset = CRYPTO_SYMBOLS[0], onChange}) {
         />
         {target && (
           <>
+            {target.memo && <Warning asset={asset} />}
             <AddressCard
               key={asset}
               address={target.address}
               memo={target.memo}
             />
-            <Warning asset={asset} />
+            {!target.memo && <Warning asset={asset} />}
             <Transfers key={target.address} {...target} />
           </>
         )}
