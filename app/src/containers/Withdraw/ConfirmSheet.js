@@ -1,6 +1,6 @@
 import {isFiat} from '@exchange/core/assets';
-import {formatAmount} from '@exchange/core/format';
 import {useEffect, useState} from 'react';
+import {Controller} from 'react-hook-form';
 import {Button, Sheet, Stack, SwitchRow, Text} from '../../components';
 import {PasswordField} from '../../components/PasswordField';
 import {SubmitButton} from '../../components/SubmitButton';
@@ -11,8 +11,11 @@ import {
   enrolBiometricKey,
 } from '../../store/withdrawals';
 import {space} from '../../styles';
+import {formatShortAmount} from '../../utils/amounts';
 import {ApiError} from '../../utils/api';
 import {Summary} from './Summary';
+
+const BLANK = {password: '', wantsSensor: false};
 
 /** Until the answer comes, and if it fails, the password is the way to confirm. */
 function useBiometrics() {
@@ -29,11 +32,10 @@ const isKeyFailure = error =>
 
 export function ConfirmSheet({draft, onSend, onClose}) {
   const [{sensor, isEnrolled}, setBiometrics] = useBiometrics();
-  const [wantsSensor, setWantsSensor] = useState(false);
   const [isSensing, setIsSensing] = useState(false);
-  const action = `Withdraw ${formatAmount(draft.amount, draft.asset)}`;
+  const action = `Withdraw ${formatShortAmount(draft.amount, draft.asset)}`;
 
-  const form = useServerForm({password: ''}, async ({password}) => {
+  const form = useServerForm(BLANK, async ({password, wantsSensor}) => {
     try {
       if (wantsSensor) await enrolBiometricKey(password);
       await onSend({password});
@@ -96,10 +98,15 @@ export function ConfirmSheet({draft, onSend, onClose}) {
       )}
       <PasswordField {...form.field('password')} />
       {sensor && !isEnrolled && (
-        <SwitchRow
-          title={`Use ${sensor} next time`}
-          value={wantsSensor}
-          onChange={setWantsSensor}
+        <Controller
+          control={form.control}
+          name="wantsSensor"
+          render={({field: {value, onChange}}) => (
+            <SwitchRow
+              title={`Use ${sensor} next time`}
+              {...{value, onChange}}
+            />
+          )}
         />
       )}
     </Sheet>

@@ -14,10 +14,14 @@ import {goTo} from '../../utils/navigation';
 /** Cash goes back only to an e-wallet that the user has paid from. */
 export function WalletChoice({form: {asset, wallets, wallet, chooseMethod}}) {
   if (!wallets.data) {
-    return wallets.error ? (
-      <ErrorState error={wallets.error} onRetry={wallets.refetch} />
-    ) : (
-      <Loading />
+    return (
+      <Card>
+        {wallets.error ? (
+          <ErrorState error={wallets.error} onRetry={wallets.refetch} />
+        ) : (
+          <Loading style={{paddingVertical: 0}} />
+        )}
+      </Card>
     );
   }
   if (!wallet) {

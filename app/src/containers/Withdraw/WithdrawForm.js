@@ -38,7 +38,7 @@ export function WithdrawForm({form}) {
         label="Amount"
         asset={asset}
         problem={form.amountProblem}
-        onMax={form.takeAll}
+        onMax={available && form.takeAll}
       />
       <Card>
         <ValueRow
