@@ -68,6 +68,6 @@ const useStyles = makeStyles(() => ({
     paddingVertical: space.xl,
     paddingHorizontal: space.l,
   },
-  detail: {maxWidth: 320},
+  detail: {width: '100%', maxWidth: 320},
   action: {minWidth: 200, marginTop: space.s},
 }));

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Chip, Notice, Row, Screen, Section, Text} from '../../components';
+import {Chip, Notice, Row, Screen, Text} from '../../components';
 import {DayField} from '../../components/DayField';
 import {SubmitButton} from '../../components/SubmitButton';
 import {useServerForm} from '../../hooks/useServerForm';
@@ -63,42 +63,43 @@ export default function Statement() {
         Every movement of your cash and coins, with its fee, its value in euros
         and the balance after it. The file opens in any spreadsheet.
       </Text>
-      <Section title="Period">
-        <Row wrap role="radiogroup" aria-label="Period" style={CHIP_GAPS}>
-          {PERIODS.map(({value, label}) => (
-            <Chip
-              key={value}
-              role="radio"
-              label={label}
-              aria-checked={value === period}
-              selected={value === period}
-              onPress={() => choose(value)}
-            />
-          ))}
-        </Row>
-        {period === 'custom' ? (
-          <>
-            <DayField
-              {...form.field('first', {next: 'last'})}
-              label="First day"
-              problem={dayProblem}
-            />
-            <DayField
-              {...form.field('last')}
-              label="Last day"
-              problem={lastDayProblem}
-            />
-          </>
-        ) : (
-          <Text>
-            {daysOf(period)?.map(formatCalendarDay).join(' to ') ??
-              'Since you opened your account'}
-          </Text>
-        )}
-        <Text variant="small" color="muted">
-          Days follow your time zone. Times in the file are UTC.
+      <Text variant="section" heading>
+        Period
+      </Text>
+      <Row wrap role="radiogroup" aria-label="Period" style={CHIP_GAPS}>
+        {PERIODS.map(({value, label}) => (
+          <Chip
+            key={value}
+            role="radio"
+            label={label}
+            aria-checked={value === period}
+            selected={value === period}
+            onPress={() => choose(value)}
+          />
+        ))}
+      </Row>
+      {period === 'custom' ? (
+        <>
+          <DayField
+            {...form.field('first', {next: 'last'})}
+            label="First day"
+            problem={dayProblem}
+          />
+          <DayField
+            {...form.field('last')}
+            label="Last day"
+            problem={lastDayProblem}
+          />
+        </>
+      ) : (
+        <Text>
+          {daysOf(period)?.map(formatCalendarDay).join(' to ') ??
+            'Since you opened your account'}
         </Text>
-      </Section>
+      )}
+      <Text variant="small" color="muted">
+        Days follow your time zone. Times in the file are UTC.
+      </Text>
     </Screen>
   );
 }
