@@ -1,8 +1,5 @@
-import {
-  calendarDay,
-  DETAIL_RULES,
-  parseBirthDate,
-} from '@exchange/core/identity';
+import {calendarDay, parseDay} from '@exchange/core/days';
+import {DETAIL_RULES} from '@exchange/core/identity';
 import {useWatch} from 'react-hook-form';
 import {FormField, Stack} from '../../components';
 import {DayField} from '../../components/DayField';
@@ -11,9 +8,7 @@ import {formatCalendarDay} from '../../utils/dates';
 const NAMES = Object.keys(DETAIL_RULES);
 
 export function DetailFields({form}) {
-  const birthDate = parseBirthDate(
-    useWatch({control: form.control, name: 'dob'}),
-  );
+  const birthDate = parseDay(useWatch({control: form.control, name: 'dob'}));
   const field = name => ({
     ...form.field(name, {next: NAMES[NAMES.indexOf(name) + 1]}),
     problem: text => DETAIL_RULES[name](text, calendarDay(Date.now())),
@@ -32,7 +27,6 @@ export function DetailFields({form}) {
       <DayField
         {...field('dob')}
         label="Date of birth"
-
         hint={birthDate ? formatCalendarDay(birthDate) : 'Day, month and year'}
       />
       <FormField

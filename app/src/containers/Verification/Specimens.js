@@ -1,4 +1,4 @@
-import {parseBirthDate} from '@exchange/core/identity';
+import {parseDay} from '@exchange/core/days';
 import {useState} from 'react';
 import {Image} from 'react-native';
 import {SERVER_URL} from '../../../env';
@@ -43,7 +43,7 @@ export function Specimens({form: {getValues, setValue, trigger}}) {
     try {
       const [document, selfie] = await Promise.all([
         fetchSpecimen(
-          `document?legalName=${encodeURIComponent(legalName)}&dob=${parseBirthDate(dob)}`,
+          `document?legalName=${encodeURIComponent(legalName)}&dob=${parseDay(dob)}`,
         ),
         fetchSpecimen(`selfie?kind=${kind}`),
       ]);
