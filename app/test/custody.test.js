@@ -58,6 +58,12 @@ describe('withdrawing', () => {
     await screen.findByText('An address has no spaces in it');
     await fill('Address', ` ${BITCOIN}\n`);
     expect(await field('Address')).toHaveDisplayValue(BITCOIN);
+
+    // A link that is being typed may still get its amount.
+    const link = `bitcoin:${BITCOIN}`;
+    await fill('Address', link.slice(0, -1));
+    await fill('Address', link);
+    expect(await field('Address')).toHaveDisplayValue(link);
   });
 
   test('a memo does not outlive the address that it was for', async () => {

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import {ALL_SYMBOLS, decimalsOf} from '../src/assets.js';
 import {formatAmount, formatFiat, formatPrice} from '../src/format.js';
 import {DECIMAL_PATTERN, Decimal, fitsDecimals} from '../src/money.js';
-import {parseAmount} from '../src/parseAmount.js';
+import {parseAmount, parsePrice, unambiguous} from '../src/parseAmount.js';
 
 const SEEDED = {seed: 20270106, numRuns: 2000};
 
@@ -108,4 +108,11 @@ test('totals keep two places and tiny prices keep their digits', () => {
   );
   assert.equal(formatPrice('0.00001234', 'EUR'), '€0.00001234');
   assert.equal(formatPrice('1.942', 'EUR'), '€1.9420');
+});
+
+test('a price with two readings is refused, unless it is respelled', () => {
+  assert.match(parsePrice('60.000', 'EUR').error, /Type 60000 or 60\.00\./);
+  for (const value of ['1.942', '999.999', '0.123', '1234.567', '60000']) {
+    assert.deepEqual(parsePrice(unambiguous(value), 'EUR'), {value});
+  }
 });
