@@ -1,6 +1,4 @@
-import {calendarDay, parseDay} from './days.js';
-
-export {calendarDay, parseDay as parseBirthDate};
+import {parseDay} from './days.js';
 
 export const MIN_AGE = 18;
 export const MAX_SUBMISSIONS_PER_DAY = 3;

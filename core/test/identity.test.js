@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
-import {DETAIL_RULES, parseBirthDate} from '../src/identity.js';
+import {parseDay} from '../src/days.js';
+import {DETAIL_RULES} from '../src/identity.js';
 
 describe('a birth date', () => {
   test('is read as people type it, day first', () => {
@@ -16,7 +17,7 @@ describe('a birth date', () => {
       'February 3, 1990',
     ];
     for (const text of spellings)
-      assert.equal(parseBirthDate(text), '1990-02-03', text);
+      assert.equal(parseDay(text), '1990-02-03', text);
   });
 
   test('is refused when no such day exists or its century is unknown', () => {
@@ -29,7 +30,7 @@ describe('a birth date', () => {
       '3 Foo 1990',
       '1/1/0090',
     ]) {
-      assert.equal(parseBirthDate(text), undefined, text);
+      assert.equal(parseDay(text), undefined, text);
     }
   });
 
@@ -42,7 +43,7 @@ describe('a birth date', () => {
       'Pacific/Pago_Pago',
     ]) {
       process.env.TZ = zone;
-      assert.equal(parseBirthDate('01/01/2000'), '2000-01-01');
+      assert.equal(parseDay('01/01/2000'), '2000-01-01');
     }
   });
 

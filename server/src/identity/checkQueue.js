@@ -1,5 +1,5 @@
 import {createHmac} from 'node:crypto';
-import {calendarDay} from '@exchange/core/identity';
+import {calendarDay} from '@exchange/core/days';
 import {lockUser} from '../accounts/users.js';
 import {doubtsFromHistory} from './history.js';
 

@@ -1,4 +1,4 @@
-import {calendarDay} from '@exchange/core/identity';
+import {calendarDay} from '@exchange/core/days';
 import multipart from '@fastify/multipart';
 import {createChecker} from './check/index.js';
 import {createCheckQueue} from './checkQueue.js';

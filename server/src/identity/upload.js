@@ -1,8 +1,8 @@
+import {parseDay} from '@exchange/core/days';
 import {
   DETAIL_RULES,
   MAX_PHOTO_MEGABYTES,
   MAX_PHOTO_MEGAPIXELS,
-  parseBirthDate,
   PHOTOS,
   tidyText,
 } from '@exchange/core/identity';
@@ -114,5 +114,5 @@ export async function readUpload(request, today) {
       photos[name] = await cleanPhoto(name, files.get(name));
     else if (missing) throw invalid(missing, name);
   }
-  return {details: {...details, dob: parseBirthDate(details.dob)}, photos};
+  return {details: {...details, dob: parseDay(details.dob)}, photos};
 }
