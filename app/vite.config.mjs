@@ -48,6 +48,8 @@ export default defineConfig(({mode}) => {
     build: {
       outDir: path.resolve(process.env.WEB_DIR ?? path.join(root, 'dist')),
       emptyOutDir: true,
+      // Enough for the largest coin's picture, so that none arrives late.
+      assetsInlineLimit: 8192,
       reportCompressedSize: false,
       chunkSizeWarningLimit: 1500,
       rolldownOptions: {

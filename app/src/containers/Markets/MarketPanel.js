@@ -2,27 +2,24 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Row, Text} from '../../components';
 import {LiveMarker} from '../../components/LiveMarker';
-import {selectFavourites} from '../../store/favourites';
 import {selectDisplayCurrency} from '../../store/session';
 import {space} from '../../styles';
 import {MarketList} from './MarketList';
 
 /** The market list in the right-hand column of a wide window. */
-export default function MarketPanel({search = '', favouritesOnly}) {
+export default function MarketPanel({search, favouritesOnly}) {
   const currency = useSelector(selectDisplayCurrency);
-  const hasFavourites = useSelector(selectFavourites).length > 0;
-  const showsFavourites = favouritesOnly && hasFavourites && !search;
   return (
     <View style={styles.panel}>
       <Row justify="space-between" style={styles.heading}>
         <Text variant="section" heading>
-          {showsFavourites ? 'Favourites' : 'Markets'}
+          {favouritesOnly ? 'Favourites' : 'Markets'}
         </Text>
         <LiveMarker />
       </Row>
       <MarketList
         currency={currency}
-        filter={showsFavourites ? 'favourites' : 'all'}
+        filter={favouritesOnly ? 'favourites' : 'all'}
         sort="volume"
         search={search}
       />

@@ -2,3 +2,4 @@
 export {Fragment as Scene} from 'react';
 
 export const DETACHES_COVERED_SCREENS = true;
+export const TABS_BUILT_AHEAD = [];

@@ -6,17 +6,21 @@ import {Loading, Row, SearchField} from '../../components';
 import {Boundary} from '../../components/Boundary';
 import {onDemand} from '../../components/onDemand';
 import {Bell, Eye} from '../../components/Screen/HeaderButtons';
+import {selectFavourites} from '../../store/favourites';
 import {selectIsTradeOpen} from '../../store/trade';
 import {makeStyles, radius, size, space} from '../../styles';
 import Trade from '../Trade';
+import {useRouteName} from './useRouteName';
 
 const MarketPanel = onDemand(() => import('../Markets/MarketPanel'), Loading);
 
 /** The right of a wide screen: the market list, which makes room for a trade. */
-export function SideColumn({isBesideMarkets}) {
+export function SideColumn() {
   const styles = useStyles();
+  const isBesideMarkets = useRouteName() === 'Markets';
   const {top} = useSafeAreaInsets();
   const isTrading = useSelector(selectIsTradeOpen);
+  const hasFavourites = useSelector(selectFavourites).length > 0;
   const [search, setSearch] = useState('');
   return (
     <View
@@ -45,7 +49,9 @@ export function SideColumn({isBesideMarkets}) {
         <Boundary>
           <MarketPanel
             search={search}
-            favouritesOnly={(isTrading || isBesideMarkets) && search === ''}
+            favouritesOnly={
+              search === '' && (isBesideMarkets || (isTrading && hasFavourites))
+            }
           />
         </Boundary>
       </View>

@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, Logo, Text, Touchable} from '../../components';
 import {makeStyles, radius, size, space} from '../../styles';
 import {TAB_NAMES, goTo} from '../../utils/navigation';
+import {useRouteName} from './useRouteName';
 
 /** Each destination's icon at rest, and when it is the current one. */
 const ICONS = {
@@ -66,8 +67,9 @@ export function TabBar({current}) {
 }
 
 /** What the tab bar becomes on a wide screen. */
-export function Rail({current}) {
+export function Rail() {
   const styles = useStyles();
+  const current = useRouteName();
   const {top} = useSafeAreaInsets();
   return (
     <View role="navigation" style={[styles.rail, {paddingTop: top + space.l}]}>

@@ -1,5 +1,5 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {selectIsSignedIn} from '../../store/session';
@@ -25,12 +25,6 @@ export function RootStack() {
   const isSignedIn = useSelector(selectIsSignedIn);
   const linking = useMemo(() => linkingFor(isSignedIn), [isSignedIn]);
   const land = useLanding();
-  const [routeName, setRouteName] = useState();
-
-  function noteRoute() {
-    setRouteName(navigationRef.getCurrentRoute().name);
-    land();
-  }
 
   const theme = useMemo(
     () => ({
@@ -46,12 +40,12 @@ export function RootStack() {
       <NavigationContainer
         ref={navigationRef}
         {...{linking, theme, documentTitle}}
-        onReady={noteRoute}
-        onStateChange={noteRoute}>
+        onReady={land}
+        onStateChange={land}>
         <AppLock>
           <SheetProvider>
             <View style={styles.app}>
-              {isWide && isSignedIn && <Rail current={routeName} />}
+              {isWide && isSignedIn && <Rail />}
               <View style={styles.stage}>
                 <View
                   style={[
@@ -61,9 +55,7 @@ export function RootStack() {
                   <View style={styles.main}>
                     <Navigators isSignedIn={isSignedIn} />
                   </View>
-                  {isWide && isSignedIn && (
-                    <SideColumn isBesideMarkets={routeName === 'Markets'} />
-                  )}
+                  {isWide && isSignedIn && <SideColumn />}
                 </View>
               </View>
             </View>

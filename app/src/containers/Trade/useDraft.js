@@ -42,16 +42,12 @@ export function useDraft(draft) {
   const available = useSelector(state =>
     selectAvailable(state, side === 'buy' ? currency : asset),
   );
-  const {data: allowance} = useCardAllowanceQuery(undefined, {
+  const {cardLeft} = useCardAllowanceQuery(undefined, {
     skip: side === 'sell',
+    selectFromResult: ({data}) => ({cardLeft: data?.remaining[currency]}),
   });
 
-  const facts = {
-    payMethod,
-    price,
-    available,
-    cardLeft: allowance?.remaining[currency],
-  };
+  const facts = {payMethod, price, available, cardLeft};
   const outcome = estimate(draft, facts);
   const change = changes => dispatch(draftChanged(changes));
 
