@@ -21,15 +21,24 @@ export const themes = {
   dark: paperTheme(MD3DarkTheme, darkColors),
 };
 
+const sheetBuilders = [];
+
 /** Turns `theme => styles` into a hook. Each scheme's sheet is built on first use. */
 export function makeStyles(stylesOf) {
   const sheets = {};
-  const sheetFor = scheme =>
-    (sheets[scheme] ??= StyleSheet.create(stylesOf(themes[scheme])));
+  function sheetFor({dark}) {
+    const scheme = dark ? 'dark' : 'light';
+    return (sheets[scheme] ??= StyleSheet.create(stylesOf(themes[scheme])));
+  }
+  sheetBuilders.push(sheetFor);
   return function useStyles() {
-    return sheetFor(useTheme().dark ? 'dark' : 'light');
+    return sheetFor(useTheme());
   };
 }
+
+/** Builds the sheets that have not been used yet. A new one can make a browser restyle the page. */
+export const buildStyles = theme =>
+  sheetBuilders.forEach(build => build(theme));
 
 /**
  * For a style that depends on a few plain values. Each combination is built once,

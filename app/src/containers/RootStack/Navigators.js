@@ -1,20 +1,17 @@
-import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {createStackNavigator} from '@react-navigation/stack';
-import {memo, startTransition, useEffect, useState} from 'react';
+import {memo} from 'react';
 import {useSelector} from 'react-redux';
 import {Screen} from '../../components';
 import {Boundary} from '../../components/Boundary';
 import {selectIsSignedIn} from '../../store/session';
 import {useIsWide} from '../../styles';
 import {PUBLIC, SIGNED_IN, SIGNED_OUT, TABS} from './routes';
-import {DETACHES_COVERED_SCREENS, Scene, TABS_BUILT_AHEAD} from './Scene';
+import {DETACHES_COVERED_SCREENS, Scene} from './Scene';
+import {Tab} from './Tab';
 import {TabBar} from './TabBar';
 import {useReducedMotion} from './useReducedMotion';
 
 const Root = createStackNavigator();
-const Tab = createBottomTabNavigator();
-
-const SETTLING_MS = 1000;
 
 const SLIDING = {headerShown: false, cardStyle: {flex: 1}};
 const STILL = {...SLIDING, animation: 'none'};
@@ -51,29 +48,12 @@ const screensOf = (
     />
   ));
 
-/** True once the first screen has had time to load and draw. */
-function useHasSettled() {
-  const [hasSettled, setSettled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(
-      () => startTransition(() => setSettled(true)),
-      SETTLING_MS,
-    );
-    return () => clearTimeout(timer);
-  }, []);
-  return hasSettled;
-}
-
 function Tabs() {
   const isWide = useIsWide();
-  const builtAhead = useHasSettled() ? TABS_BUILT_AHEAD : [];
   return (
     <Tab.Navigator
       backBehavior="history"
-      screenOptions={({route}) => ({
-        headerShown: false,
-        lazy: !builtAhead.includes(route.name),
-      })}
+      screenOptions={{headerShown: false}}
       tabBar={({state}) =>
         !isWide && <TabBar current={state.routes[state.index].name} />
       }>

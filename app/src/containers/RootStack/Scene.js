@@ -2,4 +2,3 @@
 export {Fragment as Scene} from 'react';
 
 export const DETACHES_COVERED_SCREENS = true;
-export const TABS_BUILT_AHEAD = [];

@@ -3,8 +3,6 @@ import {StyleSheet, View} from 'react-native';
 
 // A detached list measures its rows as zero high, and then draws thousands of them.
 export const DETACHES_COVERED_SCREENS = false;
-// Loading and laying out this list takes longer than a tap should wait.
-export const TABS_BUILT_AHEAD = ['Markets'];
 
 /**
  * A covered screen stays in the page, where the Tab key must not reach it. The
