@@ -221,7 +221,13 @@ test('the deposit tab shows our tag with its own copy button, and a transfer liv
   await screen.findByText('Address copied');
   expect(phone.clipboard).toBe(address);
 
-  const transfer = {asset: 'XRP', address, memo, amount: '25', txHash: 'a1'.repeat(32)};
+  const transfer = {
+    asset: 'XRP',
+    address,
+    memo,
+    amount: '25',
+    txHash: 'a1'.repeat(32),
+  };
   await server.ops.post('/ops/transfers', {...transfer, status: 'pending'});
   await screen.findByText('Pending');
   await server.ops.post('/ops/transfers', {...transfer, status: 'confirmed'});
