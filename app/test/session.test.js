@@ -163,8 +163,8 @@ test('nothing of one user is left for the next, even offline', async () => {
   await tap('Back');
   const setAlert = (direction, price) =>
     first.api.post('/alerts', {pair: 'BTC-EUR', direction, price});
-  await setAlert('below', '77.77');
-  await setAlert('above', '77.77');
+  await setAlert('below', '17777.77');
+  await setAlert('above', '17777.77');
   await screen.findByRole('button', {name: 'Notifications, 1 unread'});
 
   // The first user's portfolio is held back until the second has signed in.
@@ -208,10 +208,16 @@ test('nothing of one user is left for the next, even offline', async () => {
   );
   await act(async () => goTo('Inbox'));
   await screen.findByText('No notifications yet');
-  expect(screen.queryByText(/77\.77/)).toBeNull();
+  expect(screen.queryByText(/17,777\.77/)).toBeNull();
 
-  const stored = async () =>
-    JSON.stringify(await AsyncStorage.getMany(await AsyncStorage.getAllKeys()));
+  // Tickers are public, and may hold any digits.
+  async function stored() {
+    const records = await AsyncStorage.getMany(await AsyncStorage.getAllKeys());
+    return JSON.stringify(
+      Object.entries(records).map(([key, json]) => [key, JSON.parse(json)]),
+      (field, value) => (field === 'tickers' ? undefined : value),
+    );
+  }
   await waitFor(async () => expect(await stored()).toContain('12.34'));
   await phone.goOffline();
   await reopenApp();
@@ -220,10 +226,10 @@ test('nothing of one user is left for the next, even offline', async () => {
     first.user.id,
     first.user.email,
     '4321.09',
-    '77.77',
+    '777.77',
     address,
   ]) {
     expect(await stored()).not.toContain(trace);
   }
-  expect(screen.queryByText(/4,321/)).toBeNull();
+  expect(screen.queryByText(/4,321\.09/)).toBeNull();
 });
