@@ -85,9 +85,9 @@ export const tradeSlice = defineSlice({
     failed(state, {payload: error}) {
       if (state.step) Object.assign(state, {asking: null, error});
     },
-    /** Carries the order's id, or null while even that is unknown. */
-    resultOpened(state, {payload: orderId}) {
-      const isOwn = orderId !== null && orderId === state.quote?.id;
+    /** Carries the ids that are known, of the order and of its quote. */
+    resultOpened(state, {payload: {orderId = null, quoteId}}) {
+      const isOwn = Boolean(quoteId) && quoteId === state.quote?.id;
       return {
         ...initialState,
         step: 'result',

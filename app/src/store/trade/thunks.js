@@ -71,7 +71,7 @@ export const renewQuote = () => (dispatch, getState) => {
 };
 
 const showPlaced = order => dispatch => {
-  dispatch(resultOpened(order.id));
+  dispatch(resultOpened({orderId: order.id, quoteId: order.quoteId}));
   dispatch(orderArrived(order));
   // Frames normally bring the balances, but a socket can die without a sign.
   return Promise.allSettled([dispatch(fetchPortfolio())]);
@@ -90,7 +90,7 @@ export const confirmQuote = () => async (dispatch, getState) => {
   } catch (error) {
     if (error.code === 'signed_out') return;
     if (error.code === 'quote_expired') return dispatch(renewQuote());
-    if (!isRefusal(error)) dispatch(resultOpened(quote.id));
+    if (!isRefusal(error)) dispatch(resultOpened({quoteId: quote.id}));
     dispatch(failed(plainError(error)));
   }
 };
@@ -98,7 +98,7 @@ export const confirmQuote = () => async (dispatch, getState) => {
 /** Sends a saved order again, which returns it if it was placed the first time. */
 export const recoverOrder = () => async (dispatch, getState) => {
   const {saved} = selectSavedOrder(getState());
-  if (selectTrade(getState()).step !== 'result') dispatch(resultOpened(null));
+  if (selectTrade(getState()).step !== 'result') dispatch(resultOpened({}));
   try {
     dispatch(showPlaced(await dispatch(sendSaved('order', saved))));
   } catch (error) {
@@ -117,6 +117,6 @@ export const refreshOrder = () => async (dispatch, getState) => {
 
 /** Opens the sheet on an order's result, from where it can be paid or cancelled. */
 export const showOrder = id => dispatch => {
-  dispatch(resultOpened(id));
+  dispatch(resultOpened({orderId: id}));
   return dispatch(refreshOrder());
 };
