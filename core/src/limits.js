@@ -1,13 +1,13 @@
+import {DEFAULT_LIMITS} from './assetLimits.js';
 import {assetOf, splitPair} from './assets.js';
 import {formatAmount, formatFiat} from './format.js';
-import {Decimal} from './money.js';
+import {Decimal, fromEur} from './money.js';
 
 export const QUOTE_LIFETIME_MS = 15_000;
 export const REQUEST_TIMEOUT_MS = 15_000;
 export const PRICE_STALE_AFTER_MS = 30_000;
 
 export const MIN_ORDER_TOTAL = '10.00';
-const MAX_ORDER_TOTAL = '1000000.00';
 const MIN_DEPOSIT = '1.00';
 /** Bounds one deposit, and one buy by e-wallet. */
 const MAX_PROVIDER_PAYMENT = '50000.00';
@@ -22,8 +22,26 @@ export const INSUFFICIENT_BALANCE = {
   message: 'Insufficient balance',
 };
 
-/** Why a priced trade cannot be placed, as `{code, message}`; undefined if it can. */
-export function orderProblem({pair, payMethod, amount, total}) {
+const isByWallet = payMethod => ['skrill', 'neteller'].includes(payMethod);
+
+/**
+ * The largest total of one order, in its pair's currency. `maxOrderEur` is the
+ * asset's limit in force. Without `gbpRate` nothing trades in pounds anyway.
+ */
+export function largestTotal({pair, payMethod}, {maxOrderEur, gbpRate} = {}) {
+  const {asset, currency} = splitPair(pair);
+  const inEuros = maxOrderEur ?? DEFAULT_LIMITS[asset].maxOrder;
+  return Decimal.min(
+    fromEur(inEuros, currency, gbpRate ?? 1),
+    isByWallet(payMethod) ? MAX_PROVIDER_PAYMENT : Infinity,
+  ).toFixed(2, Decimal.ROUND_DOWN);
+}
+
+/**
+ * Why a priced trade cannot be placed, as `{code, message}`; undefined if it can.
+ * `limits` are those of `largestTotal`.
+ */
+export function orderProblem({pair, payMethod, amount, total}, limits) {
   const {asset, currency} = splitPair(pair);
   const {name, minOrder, tradable} = assetOf(asset);
   if (!tradable) {
@@ -38,11 +56,12 @@ export function orderProblem({pair, payMethod, amount, total}) {
   if (Decimal(amount).lt(minOrder)) {
     return belowMinimum('order', formatAmount(minOrder, asset));
   }
-  const byWallet = payMethod === 'skrill' || payMethod === 'neteller';
-  const largest = byWallet ? MAX_PROVIDER_PAYMENT : MAX_ORDER_TOTAL;
+  const largest = largestTotal({pair, payMethod}, limits);
   if (Decimal(total).gt(largest)) {
+    const isWalletLimit =
+      isByWallet(payMethod) && largest === MAX_PROVIDER_PAYMENT;
     return aboveMaximum(
-      byWallet ? 'e-wallet order' : 'order',
+      isWalletLimit ? 'e-wallet order' : 'order',
       formatFiat(largest, currency),
     );
   }

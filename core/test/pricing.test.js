@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
 import {PAIRS} from '../src/assets.js';
-import {orderProblem} from '../src/limits.js';
+import {largestTotal, orderProblem} from '../src/limits.js';
 import {Decimal} from '../src/money.js';
 import {PAY_METHODS, SIDES, priceTrade} from '../src/pricing.js';
 
@@ -86,4 +86,21 @@ test('an order outside the limits is refused with the reason', () => {
     'above_maximum',
   );
   assert.equal(codeOf({pair: 'EOS-EUR'}), 'not_tradable');
+});
+
+test('the largest order is the asset’s own, in either currency', () => {
+  const gbpRate = '0.857777';
+  assert.equal(largestTotal({pair: 'ECA-EUR'}), '10000.00');
+  assert.equal(largestTotal({pair: 'ECA-GBP'}, {gbpRate}), '8577.77');
+  assert.equal(
+    largestTotal({pair: 'BTC-GBP', payMethod: 'neteller'}, {gbpRate}),
+    '50000.00',
+  );
+  const trade = {pair: 'ADA-GBP', payMethod: 'skrill', amount: '100'};
+  const limits = {maxOrderEur: '100', gbpRate};
+  assert.equal(orderProblem({...trade, total: '85.77'}, limits), undefined);
+  assert.deepEqual(orderProblem({...trade, total: '85.78'}, limits), {
+    code: 'above_maximum',
+    message: 'The largest order is £85.77',
+  });
 });

@@ -38,6 +38,7 @@ export function createPriceBroadcast({clients, market, clock}) {
       type: 'market',
       rate: market.rate(),
       ...market.switches(),
+      maxOrder: market.maxOrders(),
     });
     if (!next.equals(status)) clients.broadcast((status = next));
   }

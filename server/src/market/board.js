@@ -1,4 +1,5 @@
-import {PAIRS, assetOf} from '@exchange/core/assets';
+import {DEFAULT_LIMITS} from '@exchange/core/assetLimits';
+import {CRYPTO_SYMBOLS, PAIRS, assetOf} from '@exchange/core/assets';
 import {PRICE_STALE_AFTER_MS} from '@exchange/core/limits';
 import {percentChange} from '@exchange/core/tickers';
 import {ApiError} from '../platform/errors.js';
@@ -10,7 +11,7 @@ import {ApiError} from '../platform/errors.js';
 export function createBoard({clock}) {
   const rows = new Map();
   const listeners = [];
-  let status = {version: -1, paused: false, disabledAssets: []};
+  let status = {version: -1, paused: false, disabledAssets: [], limits: {}};
 
   const isStale = row =>
     row.heldPrice !== null || clock.now() - row.timeMs > PRICE_STALE_AFTER_MS;
@@ -50,6 +51,16 @@ export function createBoard({clock}) {
   const isEnabled = asset =>
     !status.paused && !status.disabledAssets.includes(asset);
 
+  const limitsOf = asset => ({
+    ...DEFAULT_LIMITS[asset],
+    ...status.limits[asset],
+  });
+
+  function goodPrice(pair) {
+    const row = rows.get(pair);
+    return row && !isStale(row) ? row.last : undefined;
+  }
+
   const view = {
     ticker,
     tickers: () => PAIRS.map(ticker).filter(Boolean),
@@ -62,15 +73,22 @@ export function createBoard({clock}) {
       disabledAssets: status.disabledAssets,
     }),
     isEnabled,
+    limitsOf,
+    /** Each coin's largest order in euros, by symbol. */
+    maxOrders: () =>
+      Object.fromEntries(
+        CRYPTO_SYMBOLS.map(asset => [asset, limitsOf(asset).maxOrder]),
+      ),
     onChange: listener => listeners.push(listener),
 
-    /** A price that may be traded at. */
+    /** A price that may be traded at, or undefined. */
+    goodPrice,
+
+    /** The good price, for a request that must be refused without one. */
     freshPrice(pair) {
-      const row = rows.get(pair);
-      if (!row || isStale(row)) {
-        throw new ApiError(503, 'prices_unavailable', 'Prices unavailable');
-      }
-      return row.last;
+      const price = goodPrice(pair);
+      if (price) return price;
+      throw new ApiError(503, 'prices_unavailable', 'Prices unavailable');
     },
 
     assertTradable(asset) {

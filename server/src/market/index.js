@@ -4,6 +4,7 @@ import {removeOldCandles} from './candles.js';
 import {createRateRefresher} from './ecb.js';
 import {createIntake} from './intake.js';
 import {createNews} from './news.js';
+import {createPast} from './past.js';
 import {addPublicRoutes} from './routes.js';
 import {addStaffRoutes} from './staffRoutes.js';
 import {createStatusEditor, readStatus} from './status.js';
@@ -21,6 +22,7 @@ export async function setUpMarket(app, {settings, log, clock, db, bus, jobs}) {
   const market = {
     ...board.view,
     ...createIntake({clock, news}),
+    ...createPast({db}),
     storeRates: editor.storeRates,
     storedTickers,
   };

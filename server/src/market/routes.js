@@ -35,6 +35,7 @@ export function addPublicRoutes(app, {db, clock, market}) {
     items: ASSETS.map(asset => ({
       ...asset,
       enabled: market.isEnabled(asset.symbol),
+      maxOrder: market.limitsOf(asset.symbol).maxOrder,
     })),
   }));
 

@@ -1,7 +1,14 @@
-import {CRYPTO_SYMBOLS} from '@exchange/core/assets';
+import {DEFAULT_LIMITS} from '@exchange/core/assetLimits';
 import {candleProblem} from '@exchange/core/candles';
+import {roundFiat} from '@exchange/core/money';
 import {invalid} from '../platform/errors.js';
-import {BOOLEAN, DECIMAL, TIME, object} from '../platform/schemas.js';
+import {
+  BOOLEAN,
+  DECIMAL,
+  TIME,
+  assertAmount,
+  object,
+} from '../platform/schemas.js';
 import {forStaff} from '../platform/staffRoute.js';
 import {importCandles} from './candleImport.js';
 import {MAX_IMPORTED_CANDLES, MAX_TICKS_A_REQUEST} from './limits.js';
@@ -23,6 +30,36 @@ const CANDLE = object(
   },
   {volume: DECIMAL},
 );
+
+const ASSET_CHANGES = {
+  enabled: BOOLEAN,
+  bandPct: {...DECIMAL, type: ['number', 'string']},
+  maxOrder: DECIMAL,
+  maxPosition: DECIMAL,
+};
+const WIDEST_BAND_PCT = 50;
+
+function readAssetChange(symbol, field, value) {
+  if (symbol === 'GBP' && field !== 'maxPosition') {
+    throw invalid('Pounds have only a largest position.', field);
+  }
+  if (field === 'enabled') return value;
+  if (field === 'bandPct') {
+    if (value > 0 && value <= WIDEST_BAND_PCT) return Number(value);
+    throw invalid(`Give a band above 0 and up to ${WIDEST_BAND_PCT}%.`, field);
+  }
+  assertAmount({asset: 'EUR', amount: value}, field);
+  return roundFiat(value);
+}
+
+function readAssetChanges(symbol, body) {
+  const fields = Object.keys(ASSET_CHANGES);
+  const given = fields.filter(field => field in body);
+  if (given.length === 0) throw invalid(`Give any of ${fields.join(', ')}.`);
+  return Object.fromEntries(
+    given.map(field => [field, readAssetChange(symbol, field, body[field])]),
+  );
+}
 
 const list = (items, maxItems) => ({
   type: 'array',
@@ -78,13 +115,15 @@ export function addStaffRoutes(app, {db, clock, market, editor}) {
 
   app.post(
     '/ops/assets/:symbol',
-    forStaff('Disable or enable trading in an asset', {
-      params: object({symbol: {type: 'string', enum: CRYPTO_SYMBOLS}}),
-      body: object({enabled: BOOLEAN}),
+    forStaff('Switch trading in an asset, or change its limits', {
+      params: object({
+        symbol: {type: 'string', enum: Object.keys(DEFAULT_LIMITS)},
+      }),
+      body: object({}, ASSET_CHANGES),
     }),
-    async ({params, body}) => {
-      await editor.setEnabled(params.symbol, body.enabled);
-      return market.switches();
+    async ({params: {symbol}, body}) => {
+      await editor.editAsset(symbol, readAssetChanges(symbol, body));
+      return {...market.switches(), ...market.limitsOf(symbol)};
     },
   );
 }

@@ -1,8 +1,8 @@
-// What the market holds besides prices: the ECB rate and operations' switches.
+// What the market holds besides prices: the ECB rate and operations' switches and limits.
 
 export async function readStatus(db) {
   const rows = await db.query(
-    `SELECT version::float8, paused, disabled_assets AS "disabledAssets",
+    `SELECT version::float8, paused, disabled_assets AS "disabledAssets", limits,
             (SELECT json_build_object('date', date, 'GBP', trim_scale(gbp)::text)
              FROM rates ORDER BY date DESC LIMIT 1) AS rate
      FROM market`,
@@ -30,10 +30,16 @@ export function createStatusEditor({db, news}) {
 
     setPaused: paused => change('UPDATE market SET paused = $1', [paused]),
 
-    setEnabled: (asset, enabled) =>
+    /** Changes whichever of the asset's switch and limits are given. */
+    editAsset: (asset, {enabled = null, ...limits}) =>
       change(
-        `UPDATE market SET disabled_assets = array_remove(disabled_assets, $1) || $2::text[]`,
-        [asset, enabled ? [] : [asset]],
+        `UPDATE market
+         SET disabled_assets = CASE $2::boolean
+               WHEN true THEN array_remove(disabled_assets, $1::text)
+               WHEN false THEN array_remove(disabled_assets, $1) || $1
+               ELSE disabled_assets END,
+             limits = jsonb_set(limits, ARRAY[$1], coalesce(limits->$1, '{}') || $3::text::jsonb)`,
+        [asset, enabled, JSON.stringify(limits)],
       ),
   };
 }

@@ -42,6 +42,17 @@ describe('the sandbox market', () => {
     );
   });
 
+  test('tells other features its past closes and rates', async () => {
+    const [yesterday, today] = await candlesOf('BTC-EUR', '1d', 2);
+    const times = ['2001-01-01', today.openTime, market.now() + 1];
+    const {closesAt, ratesAt} = market.parts.market;
+    assert.deepEqual(
+      await closesAt({pairs: ['BTC-EUR'], interval: '1d', times}),
+      {'BTC-EUR': [null, yesterday.close, today.close]},
+    );
+    assert.deepEqual(await ratesAt(times), ['0.86', '0.86', '0.86']);
+  });
+
   test('takes a given price at once, however far it jumps, and a given rate', async () => {
     await market.set({
       mode: 'held',
@@ -225,4 +236,29 @@ test('operations can disable an asset, or pause all trading', async () => {
   await assert.rejects(quote(trader, 'XRP-EUR'), /Trading is paused/);
   await ops.post('/ops/trading', {paused: false});
   await quote(trader, 'ADA-EUR');
+});
+
+test('operations can change an asset’s limits, one at a time', async () => {
+  const socket = await market.connect();
+  const change = (symbol, body) => ops.post(`/ops/assets/${symbol}`, body);
+  await change('XD', {maxOrder: '500'});
+  await socket.next('market', ({maxOrder}) => maxOrder.XD === '500.00');
+  const {bandPct, maxOrder, maxPosition} = await change('XD', {bandPct: 7.5});
+  assert.deepEqual(
+    [bandPct, maxOrder, maxPosition],
+    [7.5, '500.00', '50000.00'],
+  );
+  const {items} = await visitor.get('/assets');
+  assert.equal(items.find(({symbol}) => symbol === 'XD').maxOrder, '500.00');
+  assert.equal((await change('GBP', {maxPosition: '9'})).maxPosition, '9.00');
+  for (const [symbol, body] of [
+    ['XD', {}],
+    ['XD', {bandPct: 0}],
+    ['XD', {bandPct: '51'}],
+    ['XD', {maxOrder: '10.000'}],
+    ['XD', {maxPosition: 5}],
+    ['GBP', {enabled: false}],
+  ]) {
+    await assert.rejects(change(symbol, body), {status: 400});
+  }
 });

@@ -1,4 +1,5 @@
 import {readFile} from 'node:fs/promises';
+import {DEFAULT_LIMITS} from '@exchange/core/assetLimits';
 import {CRYPTO_SYMBOLS} from '@exchange/core/assets';
 import {openTimeOf} from '@exchange/core/candles';
 import {Option} from 'commander';
@@ -34,6 +35,14 @@ export function addPriceCommands(ops) {
     .option('--replace', 'overwrite candles that are already stored')
     .option('--check', 'print the candles as they were read, and store nothing')
     .action(importCandles);
+  ops
+    .command('set-limits')
+    .description('change an asset’s limits; sums are in euros')
+    .addArgument(assetArgument(Object.keys(DEFAULT_LIMITS)))
+    .option('--band-pct <percent>', 'the largest move in 10 s that is believed')
+    .option('--max-order <sum>', 'the largest order')
+    .option('--max-position <sum>', 'the largest open position')
+    .action((asset, limits) => send('POST', `/ops/assets/${asset}`, limits));
   addSwitchCommands(ops);
 }
 

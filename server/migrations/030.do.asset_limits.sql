@@ -1,0 +1,2 @@
+-- The limits that staff have changed, by asset: {"BTC": {"bandPct": 3}}.
+ALTER TABLE market ADD COLUMN limits jsonb NOT NULL DEFAULT '{}';
