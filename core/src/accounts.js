@@ -1,8 +1,8 @@
 import {COUNTRY_CODES} from './countries.js';
+import {isEmail, normaliseEmail} from './email.js';
 
 export const MIN_PASSWORD_LENGTH = 10;
 export const MAX_PASSWORD_LENGTH = 200;
-const MAX_EMAIL_LENGTH = 254;
 
 export const KYC_STATUSES = ['none', 'pending', 'verified', 'rejected'];
 export const NOTIFICATION_TYPES = [
@@ -17,21 +17,10 @@ export const NOTIFICATION_TYPES = [
 export const UK_RISK_WARNING =
   'Don’t invest unless you’re prepared to lose all the money you invest. This is a high-risk investment and you should not expect to be protected if something goes wrong.';
 
-// Refuses the characters that would let an address carry a second recipient.
-const EMAIL_PATTERN =
-  /^[^\s\p{Cc}@,;:<>()[\]\\"]+@(?:[\p{L}\d-]+\.)+[\p{L}\d-]{2,}$/u;
-
-const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
-
-/** Pasted text can carry invisible characters, and keyboards differ in how they compose an accent. */
-export const normaliseEmail = text =>
-  text.replace(INVISIBLE, '').normalize('NFKC').trim().toLowerCase();
-
 // Each of these gives a message for the user, or undefined when all is well.
 
 export function emailProblem(text) {
-  const email = normaliseEmail(text);
-  if (email.length > MAX_EMAIL_LENGTH || !EMAIL_PATTERN.test(email)) {
+  if (!isEmail(normaliseEmail(text))) {
     return 'Enter an e-mail address, such as name@example.com';
   }
 }

@@ -1,4 +1,3 @@
-import {normaliseEmail} from '@exchange/core/accounts';
 import {dropSession, openSession, request, revokeSession} from '../utils/api';
 import {deleteBiometricKey} from '../utils/device/biometrics';
 import {removeUserRecords} from '../utils/storage/records';
@@ -78,10 +77,10 @@ const enter = (url, data) => async dispatch =>
   dispatch(signedIn(await openSession(url, data)));
 
 export const signUp = ({email, password, country}) =>
-  enter('/auth/signup', {email: normaliseEmail(email), password, country});
+  enter('/auth/signup', {email, password, country});
 
 export const signIn = ({email, password}) =>
-  enter('/auth/login', {email: normaliseEmail(email), password});
+  enter('/auth/login', {email, password});
 
 export const trySandbox = () => async dispatch => {
   const user = await openSession('/sandbox/users', {

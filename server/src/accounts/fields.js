@@ -1,9 +1,9 @@
 import {
   countryProblem,
   emailProblem,
-  normaliseEmail,
   passwordProblem,
 } from '@exchange/core/accounts';
+import {emailSpellings, normaliseEmail} from '@exchange/core/email';
 import {invalid} from '../platform/errors.js';
 import {object, text} from '../platform/schemas.js';
 
@@ -19,8 +19,18 @@ function checked(field, value, problemOf) {
   return value;
 }
 
-export const emailOf = ({email}) =>
-  checked('email', normaliseEmail(email), emailProblem);
+/** The address as its account spells it, or as a new account would. */
+export async function emailOf(db, {email}) {
+  const spellings = emailSpellings(checked('email', email, emailProblem));
+  const account =
+    spellings.length > 1 &&
+    (await db.one(
+      `SELECT email FROM users WHERE email = ANY($1::text[])
+       ORDER BY array_position($1::text[], email) LIMIT 1`,
+      [spellings],
+    ));
+  return account ? account.email : normaliseEmail(email);
+}
 
 export const newPasswordOf = ({password}) =>
   checked('password', password, passwordProblem);

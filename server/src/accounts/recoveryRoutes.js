@@ -47,7 +47,7 @@ export function addRecoveryRoutes(
       },
     },
     async ({body}, reply) => {
-      const email = emailOf(body);
+      const email = await emailOf(db, body);
       await throttle.count(`reset for ${email}`, MOST_LETTERS);
       await db.transaction(async tx => {
         const user = await tx.one(

@@ -48,7 +48,7 @@ export function addSignInRoutes(
       bodyOf('email', 'password', 'country'),
     ),
     async (request, reply) => {
-      const email = emailOf(request.body);
+      const email = await emailOf(db, request.body);
       const country = countryOf(request.body);
       const passwordHash = await hashPassword(newPasswordOf(request.body));
       const grant = await db.transaction(tx =>
@@ -70,7 +70,7 @@ export function addSignInRoutes(
     open('Sign in', bodyOf('email', 'password')),
     async (request, reply) => {
       const account = await passwords.identify({
-        email: emailOf(request.body),
+        email: await emailOf(db, request.body),
         password: request.body.password,
         network: networkOf(request),
       });

@@ -40,8 +40,8 @@ export function addStaffRoutes(app, {db, mail}, {users, emailLinks}) {
       body: object({email: TEXT}, {confirmed: {...BOOLEAN, default: false}}),
     }),
     ({params, body}) =>
-      db.transaction(tx =>
-        setEmail(tx, params.id, {...body, email: emailOf(body)}),
+      db.transaction(async tx =>
+        setEmail(tx, params.id, {...body, email: await emailOf(tx, body)}),
       ),
   );
 

@@ -1,4 +1,4 @@
-import {normaliseEmail} from '@exchange/core/accounts';
+import {emailSpellings} from '@exchange/core/email';
 import {roundAmount} from '@exchange/core/money';
 import {validate as isUuid} from 'uuid';
 import {notFound} from '../platform/errors.js';
@@ -15,8 +15,9 @@ export function addCustomerLookup(app, {db}) {
     async ({query: {who}}) => {
       const customer = await db.one(
         `SELECT id, email, country, kyc_status, frozen, created_at, deleted_at
-         FROM users WHERE id = $1 OR email = $2`,
-        [isUuid(who) ? who : null, normaliseEmail(who)],
+         FROM users WHERE id = $1 OR email = ANY($2::text[])
+         ORDER BY array_position($2::text[], email) LIMIT 1`,
+        [isUuid(who) ? who : null, emailSpellings(who)],
       );
       if (!customer) throw notFound('customer');
       const rows = await db.query(

@@ -43,6 +43,42 @@ describe('signing up and in', () => {
       assert.equal((await signUp({email})).status, 409);
   });
 
+  test('an address has one account however its domain or a keyboard spells it', async () => {
+    const {user} = await signUp({email: 'jo.o’neill@xn--bcher-kva.example'});
+    assert.equal(user.email, "jo.o'neill@bücher.example");
+    for (const email of [
+      "Jo.O'Neill@Bücher.example",
+      'jo.o’neill@xn—bcher-kva.example',
+    ]) {
+      assert.equal((await signUp({email})).status, 409);
+      assert.equal((await signIn(email)).user.id, user.id);
+    }
+  });
+
+  test('older accounts keep their spellings, even two of one mailbox', async () => {
+    async function storedAs(email) {
+      const {user} = await signUp();
+      await server.parts.db.query('UPDATE users SET email = $2 WHERE id = $1', [
+        user.id,
+        email,
+      ]);
+      return user.id;
+    }
+    const idOf = async email => (await signIn(email)).user.id;
+
+    const encoded = await storedAs('al@xn--bcher-kva.example');
+    assert.equal(await idOf('al@bücher.example'), encoded);
+    assert.equal((await signUp({email: 'al@bücher.example'})).status, 409);
+    const readable = await storedAs('al@bücher.example');
+    assert.equal(await idOf('Al@Bücher.example'), readable);
+    assert.equal(await idOf('Al@xn--bcher-kva.example'), encoded);
+
+    const curly = await storedAs('o’hara@example.com');
+    assert.equal(await idOf("o'hara@example.com"), curly);
+    const found = await server.ops.get("/ops/customer?who=o'hara@example.com");
+    assert.equal(found.id, curly);
+  });
+
   test('a bad field is named', async () => {
     for (const [field, value] of [
       ['email', 'a@b.com, c@d.com'],

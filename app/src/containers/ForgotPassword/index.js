@@ -1,4 +1,3 @@
-import {normaliseEmail} from '@exchange/core/accounts';
 import {useSelector} from 'react-redux';
 import {Button, Empty, Screen, Text} from '../../components';
 import {EmailField, useTypedEmail} from '../../components/EmailField';
@@ -37,7 +36,7 @@ export default function ForgotPassword() {
   const [requestReset, {isSuccess, originalArgs, reset}] =
     useRequestResetMutation();
   const form = useServerForm({email: useTypedEmail()}, ({email}) =>
-    requestReset(normaliseEmail(email)).unwrap(),
+    requestReset(email).unwrap(),
   );
 
   if (isSuccess) return <Sent to={originalArgs} onChange={reset} />;
