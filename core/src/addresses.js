@@ -1,6 +1,7 @@
 import {FORMATS} from './addresses/formats.js';
-import {readPaymentLink} from './addresses/paymentLinks.js';
+import {TWO_TAGS, readPaymentLink} from './addresses/paymentLinks.js';
 import {assetOf} from './assets.js';
+import {visibleText} from './text.js';
 
 /** Leaves room for a payment link with a label and a Lightning invoice. */
 export const MAX_ADDRESS_TEXT_LENGTH = 2000;
@@ -9,10 +10,6 @@ const MAX_MEMO_BYTES = 256;
 const LONGEST_ADDRESS = 130;
 const LARGEST_TAG = 4294967295;
 const CHECKSUM_FREE_ASSETS = ['IOTA', 'EOS'];
-
-// Chat and mail programs put zero-width and direction marks around what they copy.
-const INVISIBLE_MARKS = /[\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
-const tidy = text => text.replace(INVISIBLE_MARKS, '').trim();
 
 /** Whether a typo in an address of this asset would be noticed. */
 export const hasChecksum = asset => !CHECKSUM_FREE_ASSETS.includes(asset);
@@ -25,17 +22,18 @@ export const hasChecksum = asset => !CHECKSUM_FREE_ASSETS.includes(asset);
  */
 export function parseAddress(text, asset) {
   if (text.length > MAX_ADDRESS_TEXT_LENGTH) return notAnAddress(asset);
-  const pasted = tidy(text);
-  const link = readPaymentLink(pasted, asset) ?? {address: pasted};
+  const link = readPaymentLink(visibleText(text), asset);
   if (link.error) return link;
 
   const reading = readAddress(link.address, asset);
   if (reading.error) return reading;
   const tag = link.memo ? parseMemo(link.memo, asset) : {memo: reading.memo};
-  if (tag.error) return {error: 'The tag in this link is not valid'};
-  if (reading.memo && reading.memo !== tag.memo) {
-    return {error: 'This link has two different tags'};
+  if (tag.error) {
+    return {
+      error: `The tag given with this address is not valid. ${tag.error}`,
+    };
   }
+  if (reading.memo && reading.memo !== tag.memo) return TWO_TAGS;
   return {
     address: reading.address,
     account: reading.account ?? reading.address,
@@ -64,11 +62,10 @@ const notAnAddress = asset => ({
 
 /** Reads a memo that is not blank, for an asset that has them, into `{memo}` or `{error}`. */
 export function parseMemo(text, asset) {
-  const memo = text.trim();
+  const memo = visibleText(text);
   if (asset === 'XRP') {
-    const digits = tidy(memo);
-    return /^\d+$/.test(digits) && Number(digits) <= LARGEST_TAG
-      ? {memo: String(Number(digits))}
+    return /^\d+$/.test(memo) && Number(memo) <= LARGEST_TAG
+      ? {memo: String(Number(memo))}
       : {error: `A tag is a whole number from 0 to ${LARGEST_TAG}`};
   }
   if (/[\p{Cc}\p{Cs}]/u.test(memo)) {

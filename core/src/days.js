@@ -1,5 +1,6 @@
 // A calendar day is kept as YYYY-MM-DD. It never becomes a moment in time, which
 // would fall on another day in another zone.
+import {visibleText} from './text.js';
 
 const MONTHS = [
   'January',
@@ -29,7 +30,7 @@ const monthNumber = text =>
 
 /** YYYY-MM-DD for a date typed day first, year first or with the month's name. */
 export function parseDay(text) {
-  const words = text
+  const words = visibleText(text)
     .toLowerCase()
     .replace(/[\s./,-]+/g, ' ')
     .trim();

@@ -1,4 +1,5 @@
 import {parseDay} from './days.js';
+import {visibleText} from './text.js';
 
 export const MIN_AGE = 18;
 export const MAX_SUBMISSIONS_PER_DAY = 3;
@@ -14,7 +15,7 @@ export function ageOn(today, birthDate) {
 }
 
 export const tidyText = text =>
-  text.normalize('NFC').replace(/\s+/g, ' ').trim();
+  visibleText(text).normalize('NFC').replace(/\s+/g, ' ');
 
 function birthDateProblem(text, today) {
   const birthDate = parseDay(text);

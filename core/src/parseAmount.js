@@ -1,11 +1,18 @@
 import {ALL_SYMBOLS, FIAT, decimalsOf} from './assets.js';
 import {Decimal, MAX_WHOLE_DIGITS, PRICE_DECIMALS} from './money.js';
+import {visibleText} from './text.js';
 
 const LONGEST_TEXT = 80;
 const NOT_A_NUMBER = 'Enter a number, such as 12.50';
 
 const UNIT = `[€£]|${ALL_SYMBOLS.join('|')}`;
 const UNIT_AT_EITHER_END = new RegExp(`^(?:${UNIT})|(?:${UNIT})$`, 'gi');
+
+// Wallets space long fractions in threes, in fours, or as satoshis: 0.01 234 567.
+const FRACTION =
+  '\\d*|(?:\\d{3} )+\\d{1,3}|(?:\\d{4} )+\\d{1,4}|\\d\\d \\d{3} \\d{3}';
+// Price tags write no cents as "50,-" or "50.–".
+const NO_CENTS = /(\d[.,])[-–—]{1,2}$/;
 
 /** Each way that Europe writes a number: a grouping mark with a decimal mark. */
 const NOTATIONS = [
@@ -16,7 +23,7 @@ const NOTATIONS = [
 ].map(
   ([group, point]) =>
     new RegExp(
-      `^([1-9]\\d{0,2}(?:[${group}]\\d{3})+|\\d*)(?:[${point}](\\d*))?$`,
+      `^([1-9]\\d{0,2}(?:[${group}]\\d{3})+|\\d*)(?:[${point}](${FRACTION}))?$`,
     ),
 );
 
@@ -27,7 +34,7 @@ const NOTATIONS = [
  */
 export function parseDecimal(text, {unit, decimals, decimalMark, allowZero}) {
   if (text.length > LONGEST_TEXT) return {error: 'That number is too long'};
-  const tidy = text.replace(/\s+/g, ' ').replace(/’/g, "'").trim();
+  const tidy = visibleText(text).replace(/\s+/g, ' ').replace(/’/g, "'");
   const otherUnit = tidy
     .match(UNIT_AT_EITHER_END)
     ?.find(
@@ -35,7 +42,10 @@ export function parseDecimal(text, {unit, decimals, decimalMark, allowZero}) {
     );
   if (otherUnit) return {error: `Enter this in ${unit}, not ${otherUnit}`};
 
-  const bare = tidy.replace(UNIT_AT_EITHER_END, '').trim();
+  const bare = tidy
+    .replace(UNIT_AT_EITHER_END, '')
+    .trim()
+    .replace(NO_CENTS, '$1');
   if (bare === '') return {error: 'Enter an amount'};
   const readings = readingsOf(bare);
   if (readings.length === 0) return {error: NOT_A_NUMBER};
@@ -75,12 +85,14 @@ export const parsePrice = (text, currency) =>
 export const unambiguous = value =>
   readingsOf(value).length > 1 ? `${value}0` : value;
 
+const digitsOf = text => text.replace(/\D/g, '');
+
 function readingsOf(bare) {
   if (!/\d/.test(bare)) return [];
   const readings = NOTATIONS.map(notation => notation.exec(bare))
     .filter(Boolean)
-    .map(([, whole, fraction]) =>
-      Decimal(`0${whole.replace(/\D/g, '')}.${fraction || 0}`).toFixed(),
+    .map(([, whole, fraction = '']) =>
+      Decimal(`0${digitsOf(whole)}.${digitsOf(fraction)}0`).toFixed(),
     );
   return [...new Set(readings)].map(reading => Decimal(reading));
 }

@@ -2,6 +2,7 @@ import {parseAddress, parseMemo} from './addresses.js';
 import {assetOf, isFiat} from './assets.js';
 import {formatAmount} from './format.js';
 import {Decimal, roundAmount} from './money.js';
+import {visibleText} from './text.js';
 
 export const PAYOUT_METHODS = ['skrill', 'neteller'];
 
@@ -22,9 +23,27 @@ export const netWithdrawal = (amount, asset) =>
 export const grossWithdrawal = (net, asset) =>
   roundAmount(Decimal(net).plus(withdrawalFee(asset)), asset);
 
+// Nodes refuse an output below these: the dust limits of the dearest kind of
+// address, and Cardano's minimum for an output that holds only ada.
+const SMALLEST_SENT = {
+  BTC: '0.00000546',
+  BCH: '0.00000546',
+  LTC: '0.0000546',
+  DOGE: '0.01',
+  ADA: '1',
+};
+
 /** Why an amount cannot be withdrawn, as `{code, message}`; undefined if it can. */
 export function withdrawalAmountProblem(amount, asset) {
   const fee = withdrawalFee(asset);
+  const smallest = SMALLEST_SENT[asset];
+  const least = smallest && grossWithdrawal(smallest, asset);
+  if (least && Decimal(amount).lt(least)) {
+    return {
+      code: 'below_minimum',
+      message: `Withdraw at least ${formatAmount(least, asset)}: the network sends no less than ${formatAmount(smallest, asset)}, and the fee is ${formatAmount(fee, asset)}`,
+    };
+  }
   if (Decimal(amount).lte(fee)) {
     return {
       code: 'below_minimum',
@@ -46,7 +65,7 @@ export function readDestination({asset, address: pasted, memo: typed}) {
 
 /** Reads the memo that was `typed` beside an address that may have one `embedded`. */
 export function readMemo({asset, typed, embedded}) {
-  const isBlank = !typed?.trim();
+  const isBlank = !visibleText(typed ?? '');
   if (!assetOf(asset).needsMemo) {
     return isBlank
       ? {memo: null}

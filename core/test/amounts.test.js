@@ -23,6 +23,22 @@ test('amounts are read as people write them', () => {
   assert.equal(parseAmount('0,024', 'ETH').value, '0.024');
 });
 
+test('a pasted amount may carry direction marks, a spaced fraction or a dash for no cents', () => {
+  for (const [text, asset, value] of [
+    ['\u202d50\u202c', 'EUR', '50'],
+    ['\u200e€\u200b50,-', 'EUR', '50'],
+    ["1'250.–", 'EUR', '1250'],
+    ['0.0123 4567', 'BTC', '0.01234567'],
+    ['0,012\u202f345\u202f67 BTC', 'BTC', '0.01234567'],
+    ['0.01 234 567', 'BTC', '0.01234567'],
+  ]) {
+    assert.deepEqual(parseAmount(text, asset), {value}, text);
+  }
+  for (const twoNumbers of ['1.5 2', '12.50 10', '0.0123 0.4567']) {
+    assert.ok(parseAmount(twoNumbers, 'BTC').error, twoNumbers);
+  }
+});
+
 test('an amount with two readings gets a message that names both', () => {
   assert.match(parseAmount('1,234', 'EUR').error, /could mean 1234 or 1\.234/);
 });
