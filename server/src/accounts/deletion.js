@@ -1,49 +1,30 @@
 import {conflict} from '../platform/errors.js';
 import {assertActive, lockUser} from './users.js';
 
-const ERASED_TABLES = [
-  'alerts',
-  'fired_alerts',
-  'notifications',
-  'email_links',
-];
-
-async function assertSettled(tx, userId) {
-  const {hasFunds, hasPending} = await tx.one(
-    `SELECT
-       EXISTS (SELECT FROM balances WHERE user_id = $1 AND (available <> 0 OR locked <> 0)) AS has_funds,
-       EXISTS (SELECT FROM orders WHERE user_id = $1 AND status = 'awaiting_payment')
-         OR EXISTS (SELECT FROM deposits WHERE user_id = $1 AND status = 'pending')
-         OR EXISTS (SELECT FROM withdrawals WHERE user_id = $1 AND status = 'processing') AS has_pending`,
-    [userId],
-  );
-  if (hasFunds) {
-    throw conflict(
-      'balance_not_zero',
-      'Withdraw your funds first. An account can be deleted only when it is empty.',
-    );
-  }
-  if (hasPending) {
-    throw conflict(
-      'balance_not_zero',
-      'An order, deposit or withdrawal is still under way. Cancel it in History or wait for it to finish.',
-    );
-  }
-}
+/** What a feature throws from `onDeletion` while something of the user's is under way. */
+export const stillUnderWay = message => conflict('balance_not_zero', message);
 
 /** Ends every sign-in and frees the address. The ledger's records stay. */
-export async function deleteAccount(tx, {userId, sessions, at}) {
-  assertActive(await lockUser(tx, userId));
-  await assertSettled(tx, userId);
-  // Losing the verification stops any trade or deposit that is waiting for this lock.
-  await tx.query(
-    `UPDATE users SET deleted_at = $2, email = NULL, email_confirmed = false, password_hash = NULL,
-       kyc_status = 'none', kyc_reject_reason = NULL, favourites = '{}'
-     WHERE id = $1`,
-    [userId, at],
-  );
-  for (const table of ERASED_TABLES) {
-    await tx.query(`DELETE FROM ${table} WHERE user_id = $1`, [userId]);
+export function createDeletion({clock, sessions, emailLinks}) {
+  const checks = [];
+
+  async function deleteAccount(tx, userId) {
+    assertActive(await lockUser(tx, userId));
+    for (const check of checks) await check(tx, userId);
+    // Losing the verification stops any trade or deposit that is waiting for this lock.
+    await tx.query(
+      `UPDATE users SET deleted_at = $2, email = NULL, email_confirmed = false, password_hash = NULL,
+         kyc_status = 'none', kyc_reject_reason = NULL, favourites = '{}'
+       WHERE id = $1`,
+      [userId, new Date(clock.now())],
+    );
+    await emailLinks.voidAll(tx, userId);
+    await sessions.endAll(tx, userId);
   }
-  await sessions.endAll(tx, userId);
+
+  return {
+    deleteAccount,
+    /** `check(tx, userId)` runs under the user's lock. It throws to refuse, or erases its rows. */
+    onDeletion: check => void checks.push(check),
+  };
 }

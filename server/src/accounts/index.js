@@ -2,6 +2,7 @@ import {HOUR_MS} from '@exchange/core/durations';
 import cookie from '@fastify/cookie';
 import jwt from '@fastify/jwt';
 import {guardRoutes} from './access.js';
+import {createDeletion} from './deletion.js';
 import {createEmailLinks} from './emailLinks.js';
 import {createPasswords, hashPassword} from './passwords.js';
 import {addProfileRoutes} from './profileRoutes.js';
@@ -29,7 +30,9 @@ export async function setUpAccounts(app, parts) {
   const sessions = createSessions(parts, app.jwt);
   const emailLinks = createEmailLinks(parts);
   const transport = createTransport(parts);
+  const deletion = createDeletion({clock: parts.clock, sessions, emailLinks});
   const services = {
+    deletion,
     throttle,
     passwords,
     users,
@@ -51,6 +54,8 @@ export async function setUpAccounts(app, parts) {
 
   return {
     checkPassword: passwords.check,
+    onDeletion: deletion.onDeletion,
+    onFreeze: users.onFreeze,
     setFrozen: users.setFrozen,
     setKycStatus: users.setKycStatus,
     endedAmong: sessions.endedAmong,

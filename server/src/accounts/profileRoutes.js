@@ -2,7 +2,6 @@ import {NOTIFICATION_TYPES} from '@exchange/core/accounts';
 import {CRYPTO_SYMBOLS, CURRENCIES} from '@exchange/core/assets';
 import {wrongPassword} from '../platform/errors.js';
 import {BOOLEAN} from '../platform/schemas.js';
-import {deleteAccount} from './deletion.js';
 import {bodyOf} from './fields.js';
 
 const PREFERENCES = {
@@ -19,11 +18,7 @@ const PREFERENCES = {
   },
 };
 
-export function addProfileRoutes(
-  app,
-  {db, clock},
-  {users, passwords, sessions},
-) {
+export function addProfileRoutes(app, {db}, {users, passwords, deletion}) {
   app.get('/me', {schema: {summary: 'The signed-in user'}}, ({user}) => user);
 
   app.patch(
@@ -40,13 +35,7 @@ export function addProfileRoutes(
       if (!(await passwords.check(user.id, body.password))) {
         throw wrongPassword('password');
       }
-      await db.transaction(tx =>
-        deleteAccount(tx, {
-          userId: user.id,
-          sessions,
-          at: new Date(clock.now()),
-        }),
-      );
+      await db.transaction(tx => deletion.deleteAccount(tx, user.id));
       return reply.code(204).send();
     },
   );

@@ -52,6 +52,8 @@ export function assertMayTrade(user) {
 }
 
 export function createUsers({clock, tellUser}) {
+  const freezeListeners = [];
+
   /** Resolves with the user; or with nothing if the address already has an account. */
   async function add(tx, {email, passwordHash, country, kycStatus = 'none'}) {
     const row = await tx.one(
@@ -99,13 +101,22 @@ export function createUsers({clock, tellUser}) {
     );
   }
 
+  async function setFrozen(tx, id, frozen) {
+    const user = await update(tx, id, 'frozen = $2', [frozen]);
+    if (user?.frozen)
+      for (const listener of freezeListeners) await listener(tx, id);
+    return user;
+  }
+
   return {
     add,
     setPreferences,
     confirmEmail: (tx, id) => update(tx, id, 'email_confirmed = true'),
     setEmail: (tx, id, email, isConfirmed) =>
       update(tx, id, 'email = $2, email_confirmed = $3', [email, isConfirmed]),
-    setFrozen: (tx, id, frozen) => update(tx, id, 'frozen = $2', [frozen]),
+    setFrozen,
+    /** `listener(tx, userId)` runs under the user's lock, whenever an account is frozen. */
+    onFreeze: listener => void freezeListeners.push(listener),
     setKycStatus: (tx, id, status, reason = null) =>
       update(tx, id, 'kyc_status = $2, kyc_reject_reason = $3', [
         status,

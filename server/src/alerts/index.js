@@ -45,6 +45,11 @@ export function setUpAlerts(app, parts) {
   });
   jobs.every('send fired alerts', SWEEP_EVERY_MS, () => tellOwners(parts));
 
+  parts.accounts.onDeletion(async (tx, userId) => {
+    await tx.query('DELETE FROM alerts WHERE user_id = $1', [userId]);
+    await tx.query('DELETE FROM fired_alerts WHERE user_id = $1', [userId]);
+  });
+
   /** Makes a change, and tells the user's other devices. */
   const change = ({id: userId}, write) =>
     db.transaction(async tx => {

@@ -1,3 +1,4 @@
+import {stillUnderWay} from '../accounts/deletion.js';
 import {createAddressPool} from './addressPool.js';
 import {createBiometricKeys} from './biometricKeys.js';
 import {createCoinDeposits} from './coinDeposits.js';
@@ -25,6 +26,17 @@ export function setUpCustody(app, parts) {
   const shared = {...parts, payouts, pool, biometricKeys, books, coinDeposits};
   const transfers = createTransfers(shared);
   const decisions = createWithdrawalDecisions(shared);
+
+  parts.accounts.onDeletion(async (tx, userId) => {
+    const unfinished = await tx.one(
+      `SELECT id FROM withdrawals WHERE user_id = $1 AND status = 'processing' LIMIT 1`,
+      [userId],
+    );
+    if (unfinished)
+      throw stillUnderWay(
+        'A withdrawal is still under way. You can delete your account once it has been sent.',
+      );
+  });
 
   addDepositRoutes(app, shared);
   addBiometricRoutes(app, shared);

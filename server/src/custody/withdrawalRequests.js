@@ -21,8 +21,7 @@ import {withdrawalOf} from './withdrawalRows.js';
 
 const keys = idempotencyKeys({
   subject: 'withdrawal',
-  table: 'withdrawal_keys',
-  resultColumn: 'withdrawal_id',
+  movesMoney: true,
   // The password or signature is no part of it.
   fingerprintOf: ({asset, amount, address, memo, method}) =>
     JSON.stringify([asset, roundAmount(amount, asset), address, memo, method]),

@@ -21,8 +21,7 @@ const CANCELLED = {reason: 'You cancelled this deposit.', isCancelled: true};
 
 const keys = idempotencyKeys({
   subject: 'deposit',
-  table: 'deposit_keys',
-  resultColumn: 'deposit_id',
+  movesMoney: true,
   fingerprintOf: ({asset, amount, method}) =>
     [asset, roundFiat(amount), method].join(),
 });

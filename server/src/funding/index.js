@@ -1,5 +1,6 @@
 import {ALL_SYMBOLS, CURRENCIES} from '@exchange/core/assets';
 import {PROVIDER_METHODS} from '@exchange/core/pricing';
+import {stillUnderWay} from '../accounts/deletion.js';
 import {IDEMPOTENCY_HEADERS, idempotent} from '../platform/idempotency.js';
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
 import {DECIMAL, object} from '../platform/schemas.js';
@@ -31,6 +32,17 @@ const DEPOSIT_LIST = {
 export function setUpFunding(app, parts) {
   const {db, payments} = parts;
   const deposits = createFiatDeposits(parts);
+
+  parts.accounts.onDeletion(async (tx, userId) => {
+    const unfinished = await tx.one(
+      `SELECT id FROM deposits WHERE user_id = $1 AND status = 'pending' LIMIT 1`,
+      [userId],
+    );
+    if (unfinished)
+      throw stillUnderWay(
+        'A deposit is still under way. Cancel it in History or wait for it to finish.',
+      );
+  });
 
   app.post(
     '/deposits',

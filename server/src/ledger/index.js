@@ -1,5 +1,5 @@
 import {INSUFFICIENT_BALANCE} from '@exchange/core/limits';
-import {ApiError} from '../platform/errors.js';
+import {ApiError, conflict} from '../platform/errors.js';
 import {audit} from './audit.js';
 import {balancesFrame} from './balanceRows.js';
 import {sqlPosting} from './postings.js';
@@ -22,6 +22,19 @@ export function setUpLedger(app, parts) {
       await parts.tellUser(tx, posting.userId, balancesFrame(changed));
     }
   }
+
+  // Locked funds are refused by the feature that locked them, which can say why.
+  parts.accounts.onDeletion(async (tx, userId) => {
+    const funds = await tx.one(
+      'SELECT asset FROM balances WHERE user_id = $1 AND available <> 0 LIMIT 1',
+      [userId],
+    );
+    if (!funds) return;
+    throw conflict(
+      'balance_not_zero',
+      'Withdraw your funds first. An account can be deleted only when it is empty.',
+    );
+  });
 
   app.get(
     '/ops/audit',

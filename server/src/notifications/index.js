@@ -15,8 +15,12 @@ const DEVICE_BODY = object({
   platform: {...text(40), minLength: 1},
 });
 
-export function setUpNotifications(app, {db, clock, tellUser}) {
+export function setUpNotifications(app, {db, clock, accounts, tellUser}) {
   const now = () => new Date(clock.now());
+
+  accounts.onDeletion((tx, userId) =>
+    tx.query('DELETE FROM notifications WHERE user_id = $1', [userId]),
+  );
 
   async function unreadCountOf(userId) {
     const {count} = await db.one(

@@ -2,9 +2,11 @@ import {MINUTE_MS} from '@exchange/core/durations';
 import {createBus} from './bus.js';
 import {createClock} from './clock.js';
 import {openDatabase} from './database/index.js';
+import {pruneIdempotencyKeys} from './idempotency.js';
 import {createJobs} from './jobs.js';
 import {createLog} from './log.js';
 import {createMail} from './mail.js';
+import {createQueue} from './queue/index.js';
 import {openSecrets} from './secrets.js';
 
 const VACUUM_EVERY_MS = 10 * MINUTE_MS;
@@ -20,6 +22,8 @@ export async function openPlatform(settings) {
     throw error;
   });
   const bus = await createBus({db, log});
+  const queue = createQueue({db, clock, jobs, log});
+  pruneIdempotencyKeys({db, clock, jobs});
   const mail = createMail({db, clock, jobs, settings, log});
   // The embedded database has no background process to do this.
   if (!db.isShared)
@@ -29,5 +33,5 @@ export async function openPlatform(settings) {
   const tellUser = (source, userId, frame) =>
     source.afterCommit(() => bus.publish('user', {userId, frame}));
 
-  return {settings, log, db, clock, jobs, secrets, bus, mail, tellUser};
+  return {settings, log, db, clock, jobs, queue, secrets, bus, mail, tellUser};
 }

@@ -3,29 +3,42 @@ import {setTimeout as sleep} from 'node:timers/promises';
 
 /**
  * Repeating work, run at start and never overlapping itself. Every process runs
- * every job, so a job claims its work through the database.
+ * every job, so what must happen only once belongs on the queue.
  */
 export function createJobs({log}) {
   const jobs = [];
+  const finishers = [];
   const stopping = new AbortController();
   const {signal} = stopping;
-  let loops = [];
+  let loops;
 
-  async function repeat({name, intervalMs, work}) {
+  function run(job) {
+    job.lastRun = job.lastRun
+      .then(() => job.work())
+      .catch(err =>
+        log.error({err, job: job.name}, 'A job failed and will run again'),
+      );
+    return job.lastRun;
+  }
+
+  async function repeat(job) {
     while (!signal.aborted) {
-      const rested = sleep(intervalMs, undefined, {signal}).catch(() => {});
-      try {
-        await work();
-      } catch (err) {
-        log.error({err, job: name}, 'A job failed and will run again');
-      }
+      const rested = sleep(job.intervalMs, undefined, {signal}).catch(() => {});
+      await run(job);
       await rested;
     }
   }
 
   return {
     every(name, intervalMs, work) {
-      jobs.push({name, intervalMs, work});
+      jobs.push({name, intervalMs, work, lastRun: Promise.resolve()});
+    },
+    /** `stop` waits for this too. */
+    onStop: finish => void finishers.push(finish),
+    isRunning: () => Boolean(loops) && !signal.aborted,
+    /** Runs every job once more, without waiting for its time. */
+    async runAll() {
+      for (const job of jobs) await run(job);
     },
     start() {
       setMaxListeners(jobs.length, signal);
@@ -33,7 +46,8 @@ export function createJobs({log}) {
     },
     async stop() {
       stopping.abort();
-      await Promise.all(loops);
+      await Promise.all(loops ?? []);
+      await Promise.all(finishers.map(finish => finish()));
     },
   };
 }

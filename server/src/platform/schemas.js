@@ -11,13 +11,43 @@ export const TIME = {
   pattern: String.raw`^[1-9][\d-]{9}[Tt ]\d\d:\d\d:[0-5]\d(\.\d{1,9})?([Zz]|[+-](0\d|1[0-4])(:?\d\d)?)$`,
 };
 export const text = maxLength => ({type: 'string', maxLength});
-export const nullable = schema => ({...schema, type: [schema.type, 'null']});
+export const nullable = schema => ({
+  ...schema,
+  type: [schema.type, 'null'],
+  ...(schema.enum && {enum: [...schema.enum, null]}),
+});
+export const listOf = items => ({type: 'array', items});
+export const choice = values => ({type: 'string', enum: values});
 
 export const object = (required, optional = {}) => ({
   type: 'object',
   required: Object.keys(required),
   properties: {...required, ...optional},
 });
+
+// For replies, which leave out whatever their schema does not list.
+export const STRING = {type: 'string'};
+export const INTEGER = {type: 'integer'};
+export const UUID = {type: 'string', format: 'uuid'};
+/** Takes a Date or its text. */
+export const INSTANT = {type: 'string', format: 'date-time'};
+export const mapOf = values => ({type: 'object', additionalProperties: values});
+export const page = (item, more) =>
+  object({items: listOf(item), nextCursor: nullable(STRING), ...more});
+
+/** A route's `response`: this body for each of these statuses, or for 200. */
+export const replies = (body, ...statuses) =>
+  Object.fromEntries(
+    (statuses.length > 0 ? statuses : [200]).map(status => [status, body]),
+  );
+/** The `response` of a route that answers 201, and 200 to a repeat. */
+export const created = body => replies(body, 200, 201);
+export const NO_CONTENT = replies({type: 'null'}, 204);
+/** The `response` of a route that sends something other than JSON. */
+export const file = mediaType =>
+  replies({
+    content: {[mediaType]: {schema: {type: 'string', format: 'binary'}}},
+  });
 
 /**
  * What a schema cannot say: the decimals allowed depend on the asset. Zeros

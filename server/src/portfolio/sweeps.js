@@ -12,9 +12,7 @@ import {readBalances} from './current.js';
 
 const keys = idempotencyKeys({
   subject: 'conversion',
-  table: 'sweeps',
-  keyColumn: 'idempotency_key',
-  resultColumn: 'result',
+  movesMoney: true,
   fingerprintOf: ({assets, currency}) =>
     [currency, ...assets.toSorted()].join(),
 });

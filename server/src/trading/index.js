@@ -1,5 +1,6 @@
 import {splitPair} from '@exchange/core/assets';
 import {HOUR_MS} from '@exchange/core/durations';
+import {stillUnderWay} from '../accounts/deletion.js';
 import {notFound} from '../platform/errors.js';
 import {pageOf} from '../platform/paging.js';
 import {createBalanceOrders} from './balanceOrders.js';
@@ -26,6 +27,17 @@ export function setUpTrading(app, parts) {
     HOUR_MS,
     balanceOrders.forgetExpiredQuotes,
   );
+
+  parts.accounts.onDeletion(async (tx, userId) => {
+    const unfinished = await tx.one(
+      `SELECT id FROM orders WHERE user_id = $1 AND status = 'awaiting_payment' LIMIT 1`,
+      [userId],
+    );
+    if (unfinished)
+      throw stillUnderWay(
+        'An order is still awaiting payment. Cancel it in History or wait for it to finish.',
+      );
+  });
 
   async function place(quote, user) {
     const {asset} = splitPair(quote.pair);

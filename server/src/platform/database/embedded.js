@@ -47,10 +47,15 @@ export async function openEngine({settings}) {
     return result;
   }
 
-  return {
+  const pool = {
     query: (sql, values) => reserve(() => connection.query(sql, values)),
     script: sql => reserve(() => connection.script(sql)),
     reserve,
+  };
+
+  return {
+    foreground: pool,
+    background: pool,
     async close() {
       await reserve(() => ask({action: 'close'}));
       await worker.terminate();

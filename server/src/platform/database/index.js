@@ -28,19 +28,10 @@ function queriesOn(connection) {
   };
 }
 
-/**
- * One interface over PostgreSQL and the embedded database, migrated. The result and
- * its transactions both offer `query`, `one`, `script` and `afterCommit`.
- */
-export async function openDatabase({settings, log}) {
-  const {openEngine} = await (settings.databaseUrl
-    ? import('./postgres.js')
-    : import('./embedded.js'));
-  const engine = await openEngine({settings, log});
-
+function databaseOver(pool) {
   async function transaction(work) {
     const committed = [];
-    const result = await engine.reserve(async connection => {
+    const result = await pool.reserve(async connection => {
       await connection.script('BEGIN');
       try {
         const outcome = await work({
@@ -58,10 +49,28 @@ export async function openDatabase({settings, log}) {
     return result;
   }
 
-  const db = {
-    ...queriesOn(engine),
+  return {
+    ...queriesOn(pool),
     afterCommit: action => void action(),
     transaction,
+  };
+}
+
+/**
+ * One interface over PostgreSQL and the embedded database, migrated. The result and
+ * its transactions both offer `query`, `one`, `script` and `afterCommit`. Work that no
+ * customer waits for uses `background`, which has a few connections of its own.
+ */
+export async function openDatabase({settings, log}) {
+  const {openEngine} = await (settings.databaseUrl
+    ? import('./postgres.js')
+    : import('./embedded.js'));
+  const engine = await openEngine({settings, log});
+  const background = databaseOver(engine.background);
+  background.background = background;
+  const db = {
+    ...databaseOver(engine.foreground),
+    background,
     isShared: Boolean(settings.databaseUrl),
     listen: engine.listen,
     close: engine.close,

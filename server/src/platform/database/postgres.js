@@ -4,6 +4,7 @@ import pg from 'pg';
 import {COLUMN_PARSERS} from './columnParsers.js';
 
 const POOL_SIZE = 20;
+const BACKGROUND_POOL_SIZE = 5;
 const CONNECT_TIMEOUT_MS = 10_000;
 // The listening connection only reads, so nothing else would notice that its far end has vanished.
 const PROBE_AFTER_IDLE_MS = 10_000;
@@ -32,6 +33,23 @@ const connectionOver = client => ({
   script: async sql => [await client.query(sql)].flat().at(-1),
 });
 
+function openPool(options, noteLoss) {
+  const pool = new pg.Pool({...options, idleTimeoutMillis: IDLE_KEPT_MS});
+  pool.on('error', noteLoss);
+  pool.on('connect', client => client.on('error', noteLoss));
+
+  async function reserve(work) {
+    const client = await pool.connect();
+    try {
+      return await work(connectionOver(client));
+    } finally {
+      client.release();
+    }
+  }
+
+  return {...connectionOver(pool), reserve, end: () => pool.end()};
+}
+
 export function openEngine({settings, log}) {
   const options = {
     connectionString: settings.databaseUrl,
@@ -42,25 +60,14 @@ export function openEngine({settings, log}) {
     keepAliveInitialDelayMillis: PROBE_AFTER_IDLE_MS,
     types,
   };
-  const pool = new pg.Pool({
-    ...options,
-    max: POOL_SIZE,
-    idleTimeoutMillis: IDLE_KEPT_MS,
-  });
   const noteLoss = err => log.warn({err}, 'A database connection was lost');
-  pool.on('error', noteLoss);
-  pool.on('connect', client => client.on('error', noteLoss));
+  const foreground = openPool({...options, max: POOL_SIZE}, noteLoss);
+  const background = openPool(
+    {...options, max: BACKGROUND_POOL_SIZE},
+    noteLoss,
+  );
   let listener;
   let isClosed = false;
-
-  async function reserve(work) {
-    const client = await pool.connect();
-    try {
-      return await work(connectionOver(client));
-    } finally {
-      client.release();
-    }
-  }
 
   async function listen(channel, onPayload, onReconnect) {
     const connect = async () => {
@@ -80,8 +87,8 @@ export function openEngine({settings, log}) {
 
   async function close() {
     isClosed = true;
-    await Promise.all([listener?.end(), pool.end()]);
+    await Promise.all([listener?.end(), foreground.end(), background.end()]);
   }
 
-  return {...connectionOver(pool), reserve, listen, close};
+  return {foreground, background, listen, close};
 }

@@ -2,7 +2,7 @@ import swagger from '@fastify/swagger';
 import Fastify, {LogController} from 'fastify';
 import {addLoadShedding} from './overload.js';
 import {addRateLimit, addSecurityHeaders} from './protections.js';
-import {addRefusals, refuse} from './refusals.js';
+import {REFUSAL, addRefusals, refuse} from './refusals.js';
 import {addValidation} from './validation.js';
 import {addWebApp} from './webApp.js';
 
@@ -33,6 +33,7 @@ export async function createHttpServer(parts) {
       url,
       schema: {
         ...schema,
+        response: {...schema?.response, default: REFUSAL},
         security: route.config?.access === 'public' ? [] : [{bearer: []}],
       },
     }),

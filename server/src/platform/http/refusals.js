@@ -1,4 +1,10 @@
 import {ApiError, invalid} from '../errors.js';
+import {STRING, object} from '../schemas.js';
+
+export const REFUSAL = {
+  description: 'A refusal or a fault',
+  ...object({error: object({code: STRING, message: STRING}, {field: STRING})}),
+};
 
 const NUL_IN_TEXT = ['22021', '22P05'];
 
