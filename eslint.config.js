@@ -77,6 +77,13 @@ const restrictedProperties = [
   },
 ];
 
+const RAW_AMOUNTS = {
+  name: '@exchange/core/format',
+  importNames: ['formatAmount', 'formatFiat'],
+  message:
+    'These ignore "Hide balances". Use <Amount> or usePrint; for a limit, or a sum being confirmed, formatUnhidden.',
+};
+
 const APP_SOURCE = ['app/index.js', 'app/{src,env}/**/*.js', 'app/web/**/*.js'];
 const APP_TESTS = ['app/test/**/*.js'];
 
@@ -163,8 +170,14 @@ export default [
     },
   },
   {
+    files: ['app/src/**'],
+    rules: {'no-restricted-imports': ['error', RAW_AMOUNTS]},
+  },
+  {
     files: ['app/src/utils/**'],
-    rules: {'no-restricted-imports': ['error', 'react', 'react-redux']},
+    rules: {
+      'no-restricted-imports': ['error', RAW_AMOUNTS, 'react', 'react-redux'],
+    },
   },
   {files: APP_TESTS, languageOptions: {globals: globals.jest}},
   // Browser tests and benchmarks hand functions to the page.

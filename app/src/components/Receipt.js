@@ -3,13 +3,13 @@ import {Card, Divider} from './layout';
 import {ValueRow} from './rows';
 
 /** Lines of figures over their total. */
-export function Receipt({label, total, children}) {
+export function Receipt({label, total, asset, unhidden, children}) {
   const styles = useStyles();
   return (
     <Card style={styles.receipt}>
       {children}
       <Divider style={styles.rule} />
-      <ValueRow strong label={label} value={total} />
+      <ValueRow strong label={label} value={total} {...{asset, unhidden}} />
     </Card>
   );
 }

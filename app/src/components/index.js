@@ -1,4 +1,5 @@
 // The parts that any screen may use. Those of one subject are imported by file.
+export {Amount} from './Amount';
 export {AssetCard, AssetIcon} from './AssetIcon';
 export {Button, IconButton} from './Button';
 export {ChangePill} from './ChangePill';

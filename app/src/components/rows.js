@@ -9,6 +9,7 @@ import {
   useTextScale,
   useTheme,
 } from '../styles';
+import {Amount} from './Amount';
 import {CopyButton} from './CopyButton';
 import {Icon} from './Icon';
 import {Row} from './layout';
@@ -91,15 +92,27 @@ export function SwitchRow({title, detail, value, onChange, disabled}) {
   return <ListRow title={title} detail={detail} right={control} />;
 }
 
-/** A label and its figure. The figure moves below rather than lose a digit. */
+/**
+ * A label and its figure, which moves below rather than lose a digit. With an
+ * `asset`, the value is an amount of it.
+ */
 export const ValueRow = memo(function ValueRow({
   label,
   value,
+  asset,
+  unhidden,
   strong,
   color,
   copy,
 }) {
   const styles = useStyles();
+  const look = {
+    variant: strong ? 'title' : 'body',
+    weight: strong ? 'bold' : 'semibold',
+    align: 'right',
+    color,
+    style: styles.shrinks,
+  };
   return (
     <Row justify="space-between" wrap style={styles.value}>
       <Text
@@ -109,13 +122,11 @@ export const ValueRow = memo(function ValueRow({
         {label}
       </Text>
       <Row gap={0} style={styles.figure}>
-        {textOr(value, {
-          variant: strong ? 'title' : 'body',
-          weight: strong ? 'bold' : 'semibold',
-          align: 'right',
-          color,
-          style: styles.shrinks,
-        })}
+        {asset ? (
+          <Amount {...{value, asset, unhidden}} {...look} />
+        ) : (
+          textOr(value, look)
+        )}
         {copy && (
           <CopyButton
             kind="plain"

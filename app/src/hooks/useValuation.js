@@ -1,6 +1,6 @@
-import {formatFiat, formatPercent} from '@exchange/core/format';
+import {formatPercent} from '@exchange/core/format';
 import {selectValuation} from '../store/portfolio';
-import {useMask} from './useMask';
+import {usePrint} from './usePrint';
 import {useVisibleSelector} from './useVisibleSelector';
 
 export const UNKNOWN = '—';
@@ -11,13 +11,11 @@ export const UNKNOWN = '—';
  */
 export function useValuation() {
   const valuation = useVisibleSelector(selectValuation);
-  const mask = useMask();
+  const print = usePrint();
   const show = (value, options) =>
-    value === null
-      ? UNKNOWN
-      : mask(formatFiat(value, valuation.currency, options));
+    value === null ? UNKNOWN : print.amount(value, valuation.currency, options);
   const showEur = (eur, options) => show(valuation.convert(eur), options);
   const showChange = ({amount, percent}) =>
     `${showEur(amount, {signed: true})} (${formatPercent(percent)})`;
-  return {...valuation, mask, show, showEur, showChange};
+  return {...valuation, print, show, showEur, showChange};
 }

@@ -1,4 +1,4 @@
-import {formatAmount, formatPrice} from '@exchange/core/format';
+import {formatPrice} from '@exchange/core/format';
 import {fromEur} from '@exchange/core/money';
 import {unrealisedProfit} from '@exchange/core/performance';
 import {amountHeld} from '@exchange/core/portfolio';
@@ -26,13 +26,13 @@ function averageCostText({averageCost}, {convert, currency, gbpRate}) {
 export function HoldingSummary({asset, isLink = true}) {
   const styles = useStyles();
   const valuation = useValuation();
-  const {coins, mask, show, showEur, showChange} = valuation;
+  const {coins, print, show, showEur, showChange} = valuation;
   const holding = coins.find(coin => coin.asset === asset);
   if (!holding) return null;
 
   const profit = unrealisedProfit([holding]);
   const value = show(holding.value);
-  const amount = mask(formatAmount(amountHeld(holding), asset));
+  const amount = print.amount(amountHeld(holding), asset);
   const card = (
     <AssetCard asset={asset}>
       <Text variant="label" color="white">

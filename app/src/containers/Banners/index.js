@@ -5,8 +5,8 @@ import {useDispatch, useSelector} from 'react-redux';
 import {IconButton, IconDisc, ListRow, Text} from '../../components';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useOpenNotification} from '../../hooks/useOpenNotification';
+import {usePrint} from '../../hooks/usePrint';
 import {bannersDismissed, selectBanners} from '../../store/notifications';
-import {selectHidesBalances} from '../../store/preferences';
 import {selectIsTradeOpen} from '../../store/trade';
 import {makeStyles, radius, size, space, useIsWide} from '../../styles';
 import {goTo} from '../../utils/navigation';
@@ -26,7 +26,7 @@ export default function Banners() {
   const dispatch = useDispatch();
   const openNotification = useOpenNotification();
   const insets = useSafeAreaInsets();
-  const hidesAmounts = useSelector(selectHidesBalances);
+  const print = usePrint();
   const isWide = useIsWide();
   // The trade sheet would hide it, so it waits for that to close.
   const isHeld = useSelector(selectIsTradeOpen) && !isWide;
@@ -65,11 +65,9 @@ export default function Banners() {
               </Text>
             }
             detail={
-              !hidesAmounts && (
-                <Text modest variant="small" color="muted" numberOfLines={3}>
-                  {newest.body}
-                </Text>
-              )
+              <Text modest variant="small" color="muted" numberOfLines={3}>
+                {print.notification(newest)}
+              </Text>
             }
             onPress={open}
             style={styles.message}

@@ -2,12 +2,11 @@ import {amountHeld} from '@exchange/core/portfolio';
 import {View} from 'react-native';
 import {AssetIcon, Button, ListRow, Notice, Screen} from '../../components';
 import {useAccountGate} from '../../hooks/useAccountGate';
-import {useMask} from '../../hooks/useMask';
-import {formatShortAmount} from '../../utils/amounts';
+import {usePrint} from '../../hooks/usePrint';
 import {goTo} from '../../utils/navigation';
 
 export function WithdrawFirst({held}) {
-  const mask = useMask();
+  const print = usePrint();
   const {offline, guard} = useAccountGate();
   const footer = (
     <>
@@ -36,7 +35,7 @@ export function WithdrawFirst({held}) {
             key={asset}
             left={<AssetIcon asset={asset} />}
             title={asset}
-            right={mask(formatShortAmount(amountHeld(balance), asset))}
+            right={print.amount(amountHeld(balance), asset)}
           />
         ))}
       </View>

@@ -1,4 +1,4 @@
-import {formatFiat, formatReference} from '@exchange/core/format';
+import {formatReference} from '@exchange/core/format';
 import {METHOD_NAMES} from '@exchange/core/pricing';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
@@ -7,7 +7,6 @@ import {PaymentActions} from '../../components/PaymentActions';
 import {PaymentSheet} from '../../components/PaymentSheet';
 import {Unloaded} from '../../components/Unloaded';
 import {useAccountGate} from '../../hooks/useAccountGate';
-import {useMask} from '../../hooks/useMask';
 import {useOpenTrade} from '../../hooks/useOpenTrade';
 import {useFiatDepositQuery} from '../../store/deposits';
 import {selectBalance} from '../../store/portfolio';
@@ -78,18 +77,18 @@ export function DepositStatus({id, isPaying, onPayingChange, onNewDeposit}) {
 }
 
 function Details({deposit: {id, asset, amount, method, status}}) {
-  const mask = useMask();
   const balance = useSelector(state => selectBalance(state, asset));
   return (
     <Card>
-      <ValueRow label="Amount" value={formatFiat(amount, asset)} />
+      <ValueRow label="Amount" value={amount} asset={asset} />
       <ValueRow label="Method" value={METHOD_NAMES[method]} />
       <ValueRow label="Reference" value={formatReference(id)} />
       {status === 'completed' && balance && (
         <ValueRow
           strong
           label={`${asset} balance`}
-          value={mask(formatFiat(balance.available, asset))}
+          value={balance.available}
+          asset={asset}
         />
       )}
     </Card>

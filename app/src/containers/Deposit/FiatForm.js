@@ -1,5 +1,4 @@
 import {FIAT} from '@exchange/core/assets';
-import {formatFiat} from '@exchange/core/format';
 import {METHOD_NAMES} from '@exchange/core/pricing';
 import {
   AmountField,
@@ -10,25 +9,28 @@ import {
   Text,
 } from '../../components';
 import {SubmitButton} from '../../components/SubmitButton';
+import {usePrint} from '../../hooks/usePrint';
 import {useUnpaidDepositsQuery} from '../../store/deposits';
+import {formatUnhidden} from '../../utils/amounts';
 import {MethodChoice} from './MethodChoice';
 
 const QUICK_AMOUNTS = ['50', '100', '250', '500'];
 
-const describe = ({amount, asset, method}) =>
-  `${formatFiat(amount, asset)} by ${method === 'card' ? 'card' : METHOD_NAMES[method]}`;
+const describe = ({amount, asset, method}, print) =>
+  `${print.amount(amount, asset)} by ${method === 'card' ? 'card' : METHOD_NAMES[method]}`;
 
 export function FiatForm({form, onShow}) {
   const {data: unpaid = []} = useUnpaidDepositsQuery(undefined, {
     refetchOnMountOrArgChange: true,
   });
+  const print = usePrint();
   const {currency, unanswered} = form;
 
   if (unanswered) {
     return (
       <Notice
         tone="warning"
-        title={`Your deposit of ${describe(unanswered)} got no answer`}>
+        title={`Your deposit of ${describe(unanswered, print)} got no answer`}>
         You have not been charged. Try again to pick it up where it stopped.
       </Notice>
     );
@@ -40,7 +42,7 @@ export function FiatForm({form, onShow}) {
           key={deposit.id}
           icon="clock-outline"
           action={{label: 'View', onPress: () => onShow(deposit.id)}}>
-          {`${describe(deposit)} is pending`}
+          {`${describe(deposit, print)} is pending`}
         </Notice>
       ))}
       <CurrencyChoice value={currency} onChange={form.chooseCurrency} />
@@ -63,7 +65,7 @@ export function FiatForm({form, onShow}) {
         value={form.method}
         onChange={form.chooseMethod}
         cardRemaining={
-          form.cardRemaining && formatFiat(form.cardRemaining, currency)
+          form.cardRemaining && formatUnhidden(form.cardRemaining, currency)
         }
       />
       <Text variant="small" color="muted">
@@ -80,7 +82,9 @@ export function FiatActions({form}) {
     return (
       <SubmitButton
         form={form}
-        label={amount ? `Deposit ${formatFiat(amount, currency)}` : 'Continue'}
+        label={
+          amount ? `Deposit ${formatUnhidden(amount, currency)}` : 'Continue'
+        }
       />
     );
   }

@@ -11,7 +11,6 @@ import {
   ValueRow,
 } from '../../components';
 import {useEntrySummary} from '../../hooks/useEntrySummary';
-import {useMask} from '../../hooks/useMask';
 import {space} from '../../styles';
 import {FIGURES} from './figures';
 
@@ -24,7 +23,7 @@ const Lines = ({lines}) =>
 
 export function Entry({kind, item}) {
   const {title, asset} = useEntrySummary(kind, item);
-  const {money, total, facts} = FIGURES[kind](item, useMask());
+  const {money, total, facts} = FIGURES[kind](item);
   const reason = item.failReason ?? item.rejectReason;
   return (
     <>

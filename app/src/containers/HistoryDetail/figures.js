@@ -1,6 +1,6 @@
 // The lines of each kind of entry, as ValueRow props. A line without a value is left out.
 import {isFiat, splitPair} from '@exchange/core/assets';
-import {formatAmount, formatFiat, formatPrice} from '@exchange/core/format';
+import {formatPrice} from '@exchange/core/format';
 import {Decimal} from '@exchange/core/money';
 import {METHOD_NAMES} from '@exchange/core/pricing';
 import {formatDateTime} from '../../utils/dates';
@@ -8,23 +8,23 @@ import {formatDateTime} from '../../utils/dates';
 const moment = (label, time) => ({label, value: time && formatDateTime(time)});
 const copyable = (label, value) => ({label, value, copy: true});
 
-function orderFigures(order, mask) {
+function orderFigures(order) {
   const {amount, avgPrice, fee, total} = order;
   const {asset, currency} = splitPair(order.pair);
   const isBuy = order.side === 'buy';
-  const cash = sum => mask(formatFiat(sum, currency));
+  const cash = (label, value) => ({label, value, asset: currency});
   const value = isBuy ? Decimal(total).minus(fee) : Decimal(total).plus(fee);
   return {
     money: [
-      {label: 'Amount', value: mask(formatAmount(amount, asset))},
+      {label: 'Amount', value: amount, asset},
       {
         label: `Price per ${asset}`,
         value: avgPrice && formatPrice(avgPrice, currency, {exact: true}),
       },
-      {label: 'Order value', value: cash(value)},
-      {label: 'Fee', value: cash(fee)},
+      cash('Order value', value.toFixed()),
+      cash('Fee', fee),
     ],
-    total: {label: isBuy ? 'Total' : 'Proceeds', total: cash(total)},
+    total: {label: isBuy ? 'Total' : 'Proceeds', total, asset: currency},
     facts: [
       {
         label: isBuy ? 'Payment method' : 'Paid into',
@@ -36,12 +36,12 @@ function orderFigures(order, mask) {
   };
 }
 
-const depositFigures = ({asset, amount, ...deposit}, mask) => ({
+const depositFigures = ({asset, amount, ...deposit}) => ({
   money: [
     {label: 'Method', value: METHOD_NAMES[deposit.method]},
     {label: 'Fee', value: 'None'},
   ],
-  total: {label: 'Amount', total: mask(formatAmount(amount, asset))},
+  total: {label: 'Amount', total: amount, asset},
   facts: [
     moment('Started', deposit.createdAt),
     moment('Completed', deposit.completedAt),
@@ -49,14 +49,13 @@ const depositFigures = ({asset, amount, ...deposit}, mask) => ({
   ],
 });
 
-function withdrawalFigures({asset, amount, fee, net, ...withdrawal}, mask) {
-  const shown = sum => mask(formatAmount(sum, asset));
+function withdrawalFigures({asset, amount, fee, net, ...withdrawal}) {
   return {
     money: [
-      {label: 'Amount', value: shown(amount)},
-      {label: 'Fee', value: shown(fee)},
+      {label: 'Amount', value: amount, asset},
+      {label: 'Fee', value: fee, asset},
     ],
-    total: {label: 'After fee', total: shown(net)},
+    total: {label: 'After fee', total: net, asset},
     facts: [
       isFiat(asset)
         ? {label: 'To', value: `Your ${METHOD_NAMES[withdrawal.method]} wallet`}

@@ -1,8 +1,8 @@
 import {assetOf, isFiat, pairOf} from '@exchange/core/assets';
-import {formatAmount} from '@exchange/core/format';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {
+  Amount,
   AssetCard,
   Empty,
   Figure,
@@ -16,7 +16,6 @@ import {HoldingSummary} from '../../components/HoldingCard';
 import {LockedFunds} from '../../components/LockedFunds';
 import {MarketRow} from '../../components/MarketRow';
 import {Performance} from '../../components/Performance';
-import {useMask} from '../../hooks/useMask';
 import {useRefresh} from '../../hooks/useRefresh';
 import {selectBalance, selectHasPortfolio} from '../../store/portfolio';
 import {selectDisplayCurrency} from '../../store/session';
@@ -53,10 +52,8 @@ export default function Holding({route}) {
   );
 }
 
-function useAvailable(asset) {
-  const balance = useSelector(state => selectBalance(state, asset));
-  return useMask()(formatAmount(balance?.available ?? 0, asset));
-}
+const useAvailable = asset =>
+  useSelector(state => selectBalance(state, asset)?.available ?? '0');
 
 function CashFigures({asset}) {
   const available = useAvailable(asset);
@@ -66,7 +63,9 @@ function CashFigures({asset}) {
         <Text variant="label" color="white">
           Available
         </Text>
-        <Figure variant="total" color="white" text={available} />
+        <Amount value={available} asset={asset}>
+          {text => <Figure variant="total" color="white" text={text} />}
+        </Amount>
       </AssetCard>
       <LockedFunds asset={asset} />
     </>
@@ -86,7 +85,7 @@ function CoinFigures({asset}) {
       <Section>
         <View>
           <MarketRow pair={pairOf(asset, currency)} onPress={showPair} />
-          <ValueRow label="Available" value={available} />
+          <ValueRow label="Available" value={available} asset={asset} />
           {assetOf(asset).tradable && <WithdrawRow asset={asset} />}
         </View>
       </Section>

@@ -1,5 +1,5 @@
 import {CURRENCIES, FIAT} from '@exchange/core/assets';
-import {formatFiat, formatPrice} from '@exchange/core/format';
+import {formatPrice} from '@exchange/core/format';
 import {Decimal} from '@exchange/core/money';
 import {amountHeld} from '@exchange/core/portfolio';
 import {memo} from 'react';
@@ -8,13 +8,13 @@ import {useValuation} from '../../hooks/useValuation';
 import {totalOf} from '../../utils/amounts';
 import {goTo} from '../../utils/navigation';
 
-function describe(balance, {currency, gbpRate, mask}) {
+function describe(balance, {currency, gbpRate, print}) {
   const {asset, available, locked} = balance;
   if (Decimal(locked).gt(0)) {
-    return `${mask(formatFiat(available, asset))} available to trade`;
+    return `${print.amount(available, asset)} available to trade`;
   }
   if (asset === currency) return 'Available to trade';
-  const amount = mask(formatFiat(amountHeld(balance), asset));
+  const amount = print.amount(amountHeld(balance), asset);
   return gbpRate ? `${amount} · €1 = ${formatPrice(gbpRate, 'GBP')}` : amount;
 }
 

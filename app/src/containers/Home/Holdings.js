@@ -8,7 +8,7 @@ import {HoldingCard} from '../../components/HoldingCard';
 import {useIsFirstFrame} from '../../hooks/useIsFirstFrame';
 import {useValuation} from '../../hooks/useValuation';
 import {space, useTextScale} from '../../styles';
-import {formatShortAmount, totalOf} from '../../utils/amounts';
+import {totalOf} from '../../utils/amounts';
 import {goTo} from '../../utils/navigation';
 import {Allocation} from './Allocation';
 
@@ -24,7 +24,7 @@ function columnsFor(width) {
 
 export function Holdings() {
   const valuation = useValuation();
-  const {coins, currency, mask, show, showEur} = valuation;
+  const {coins, currency, print, show, showEur} = valuation;
   const window = useWindowDimensions();
   const [width, setWidth] = useState(window.width - space.xl);
   const room = width / useTextScale();
@@ -54,7 +54,7 @@ export function Holdings() {
               asset={coin.asset}
               currency={currency}
               value={coin.value === null ? 'No price' : show(coin.value)}
-              amount={mask(formatShortAmount(amountHeld(coin), coin.asset))}
+              amount={print.amount(amountHeld(coin), coin.asset)}
               hasIcon={room / columns >= ROOM_FOR_AN_ICON || columns === 1}
             />
           </View>

@@ -1,4 +1,3 @@
-import {formatFiat} from '@exchange/core/format';
 import {MIN_ORDER_TOTAL} from '@exchange/core/limits';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -6,6 +5,7 @@ import {AssetCard, AssetIcon, Empty, Section} from '../../components';
 import {useAccountGate} from '../../hooks/useAccountGate';
 import {selectDisplayCurrency} from '../../store/session';
 import {makeStyles, radius, space} from '../../styles';
+import {formatUnhidden} from '../../utils/amounts';
 import {goTo} from '../../utils/navigation';
 
 const FAN = [
@@ -43,7 +43,10 @@ function CardFan() {
 
 export function NoAssets() {
   const {offline, guard} = useAccountGate();
-  const least = formatFiat(MIN_ORDER_TOTAL, useSelector(selectDisplayCurrency));
+  const least = formatUnhidden(
+    MIN_ORDER_TOTAL,
+    useSelector(selectDisplayCurrency),
+  );
   return (
     <Section>
       <Empty

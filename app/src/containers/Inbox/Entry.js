@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import {IconDisc, ListRow, Text} from '../../components';
 import {useOpenNotification} from '../../hooks/useOpenNotification';
+import {usePrint} from '../../hooks/usePrint';
 import {makeStyles, radius, space} from '../../styles';
 import {formatDateTime} from '../../utils/dates';
 import {iconOf} from '../../utils/notificationSubjects';
@@ -8,7 +9,8 @@ import {iconOf} from '../../utils/notificationSubjects';
 export function Entry({notification}) {
   const styles = useStyles();
   const open = useOpenNotification();
-  const {title, body, read, createdAt} = notification;
+  const body = usePrint().notification(notification);
+  const {title, read, createdAt} = notification;
   const time = formatDateTime(createdAt);
   return (
     <ListRow

@@ -1,5 +1,5 @@
 import {assetOf} from '@exchange/core/assets';
-import {formatFiat, formatPrice, formatRate} from '@exchange/core/format';
+import {formatPrice, formatRate} from '@exchange/core/format';
 import {TRADING_FEE_RATE} from '@exchange/core/pricing';
 import {
   AssetIcon,
@@ -10,7 +10,8 @@ import {
   Text,
   ValueRow,
 } from '../../components';
-import {formatShortAmount, totalOf} from '../../utils/amounts';
+import {usePrint} from '../../hooks/usePrint';
+import {totalOf} from '../../utils/amounts';
 
 /** One small balance. With `onToggle` it is a checkbox. */
 export function Line({
@@ -19,6 +20,7 @@ export function Line({
   isChosen,
   onToggle,
 }) {
+  const print = usePrint();
   return (
     <ListRow
       role="checkbox"
@@ -26,10 +28,10 @@ export function Line({
       onPress={onToggle}
       left={<AssetIcon asset={asset} />}
       title={assetOf(asset).name}
-      detail={`${formatShortAmount(amount, asset)} at ${formatPrice(price, currency)}`}
+      detail={`${print.amount(amount, asset)} at ${formatPrice(price, currency)}`}
       right={
         <Row>
-          <Text weight="semibold">{formatFiat(total, currency)}</Text>
+          <Text weight="semibold">{print.amount(total, currency)}</Text>
           {onToggle && (
             <Icon
               name={isChosen ? 'checkbox-marked' : 'checkbox-blank-outline'}
@@ -43,10 +45,11 @@ export function Line({
 }
 
 export const Totals = ({items, currency, label}) => (
-  <Receipt label={label} total={formatFiat(totalOf(items, 'total'), currency)}>
+  <Receipt label={label} total={totalOf(items, 'total')} asset={currency}>
     <ValueRow
       label={`Fee, already deducted (${formatRate(TRADING_FEE_RATE)})`}
-      value={formatFiat(totalOf(items, 'fee'), currency)}
+      value={totalOf(items, 'fee')}
+      asset={currency}
     />
   </Receipt>
 );

@@ -1,5 +1,4 @@
 import {CURRENCIES} from '@exchange/core/assets';
-import {formatFiat} from '@exchange/core/format';
 import {MIN_ORDER_TOTAL} from '@exchange/core/limits';
 import {useState} from 'react';
 import {View} from 'react-native';
@@ -15,9 +14,10 @@ import {
   Text,
 } from '../../components';
 import {useAccountGate} from '../../hooks/useAccountGate';
+import {usePrint} from '../../hooks/usePrint';
 import {selectDisplayCurrency} from '../../store/session';
 import {useSweepPreviewQuery} from '../../store/sweeps';
-import {totalOf} from '../../utils/amounts';
+import {formatUnhidden, totalOf} from '../../utils/amounts';
 import {goBack} from '../../utils/navigation';
 import {Line, Totals} from './Lines';
 
@@ -25,6 +25,7 @@ const REPRICE_EVERY_MS = 5_000;
 const TARGETS = CURRENCIES.map(value => ({value, label: `To ${value}`}));
 
 export function Preview({onConvert, isConverting, failure}) {
+  const print = usePrint();
   const {offline, guard} = useAccountGate();
   const [currency, setCurrency] = useState(useSelector(selectDisplayCurrency));
   const [kept, setKept] = useState([]);
@@ -78,11 +79,12 @@ export function Preview({onConvert, isConverting, failure}) {
 
   return (
     <Screen
+      eye
       title="Small balances"
       footer={
         items.length > 0 && (
           <Button
-            label={`Convert to ${formatFiat(totalOf(chosen, 'total'), currency)}`}
+            label={`Convert to ${print.amount(totalOf(chosen, 'total'), currency)}`}
             onPress={guard(convert)}
             loading={isConverting}
             disabled={offline || Boolean(error) || chosen.length === 0}
@@ -90,7 +92,7 @@ export function Preview({onConvert, isConverting, failure}) {
         )
       }>
       <Text color="muted">
-        {`Turn holdings that are too small to sell, such as those worth under ${formatFiat(MIN_ORDER_TOTAL, currency)}, into cash.`}
+        {`Turn holdings that are too small to sell, such as those worth under ${formatUnhidden(MIN_ORDER_TOTAL, currency)}, into cash.`}
       </Text>
       <Segmented
         label="Convert to"

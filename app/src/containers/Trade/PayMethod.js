@@ -1,8 +1,9 @@
-import {formatFiat, formatRate} from '@exchange/core/format';
+import {formatRate} from '@exchange/core/format';
 import {METHOD_NAMES, PAY_METHODS, feeRate} from '@exchange/core/pricing';
 import {useState} from 'react';
 import {AssetIcon, ChoiceCard, IconDisc, Picker} from '../../components';
-import {useMask} from '../../hooks/useMask';
+import {usePrint} from '../../hooks/usePrint';
+import {formatUnhidden} from '../../utils/amounts';
 
 const CASH_NAMES = {EUR: 'euro', GBP: 'pound'};
 
@@ -26,14 +27,13 @@ const iconOf = (method, currency) =>
 /** The way a purchase is paid, with each other way's fee and limit a tap away. */
 export function PayMethod({form, value, detail, onChange}) {
   const {currency, available, cardLeft} = form;
-  const mask = useMask();
+  const print = usePrint();
   const [isChoosing, setChoosing] = useState(false);
 
   function termsOf(method) {
     const room = {
-      balance:
-        available && `${mask(formatFiat(available, currency))} available`,
-      card: cardLeft && `${formatFiat(cardLeft, currency)} left today`,
+      balance: available && `${print.amount(available, currency)} available`,
+      card: cardLeft && `${formatUnhidden(cardLeft, currency)} left today`,
     };
     const fee = `${formatRate(feeRate('buy', method))} fee`;
     return room[method] ? `${fee} · ${room[method]}` : fee;

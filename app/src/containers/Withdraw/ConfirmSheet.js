@@ -11,7 +11,7 @@ import {
   enrolBiometricKey,
 } from '../../store/withdrawals';
 import {space} from '../../styles';
-import {formatShortAmount} from '../../utils/amounts';
+import {formatUnhidden} from '../../utils/amounts';
 import {ApiError} from '../../utils/api';
 import {Summary} from './Summary';
 
@@ -33,7 +33,7 @@ const isKeyFailure = error =>
 export function ConfirmSheet({draft, onSend, onClose}) {
   const [{sensor, isEnrolled}, setBiometrics] = useBiometrics();
   const [isSensing, setIsSensing] = useState(false);
-  const action = `Withdraw ${formatShortAmount(draft.amount, draft.asset)}`;
+  const action = `Withdraw ${formatUnhidden(draft.amount, draft.asset)}`;
 
   const form = useServerForm(BLANK, async ({password, wantsSensor}) => {
     try {

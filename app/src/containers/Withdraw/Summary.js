@@ -1,5 +1,4 @@
 import {isFiat} from '@exchange/core/assets';
-import {formatAmount} from '@exchange/core/format';
 import {METHOD_NAMES} from '@exchange/core/pricing';
 import {netWithdrawal, withdrawalFee} from '@exchange/core/withdrawals';
 import {View} from 'react-native';
@@ -7,22 +6,26 @@ import {Card, Divider, Stack, Text, ValueRow} from '../../components';
 import {space} from '../../styles';
 
 /** The fee, and what is left of `amount` after it. */
-export const Net = ({asset, amount}) => (
+export const Net = ({asset, amount, unhidden = true}) => (
   <>
-    <ValueRow label="Fee" value={formatAmount(withdrawalFee(asset), asset)} />
+    <ValueRow label="Fee" value={withdrawalFee(asset)} asset={asset} unhidden />
     <ValueRow
       strong
       label={isFiat(asset) ? 'You get' : 'Recipient gets'}
-      value={amount ? formatAmount(netWithdrawal(amount, asset), asset) : '—'}
+      value={amount ? netWithdrawal(amount, asset) : '—'}
+      asset={amount && asset}
+      unhidden={unhidden}
     />
   </>
 );
 
 /** A withdrawal, or the draft of one. The address is shown whole, to be checked. */
 export function Summary({
-  of: {asset, amount, address, memo, method},
+  of: {id, asset, amount, address, memo, method},
   children,
 }) {
+  // A draft has to be read before it is confirmed.
+  const unhidden = !id;
   return (
     <Card>
       <Stack gap={space.s}>
@@ -37,8 +40,8 @@ export function Summary({
         </Stack>
         <Divider />
         <View>
-          <ValueRow label="Amount" value={formatAmount(amount, asset)} />
-          <Net asset={asset} amount={amount} />
+          <ValueRow label="Amount" value={amount} {...{asset, unhidden}} />
+          <Net {...{asset, amount, unhidden}} />
           {children}
         </View>
       </Stack>

@@ -1,24 +1,22 @@
 import {ALL_SYMBOLS, isFiat} from '@exchange/core/assets';
-import {formatAmount} from '@exchange/core/format';
 import {withdrawalAmountProblem} from '@exchange/core/withdrawals';
 import {useSelector} from 'react-redux';
 import {AmountField, Card, ValueRow} from '../../components';
 import {AssetChoice} from '../../components/AssetChoice';
-import {useMask} from '../../hooks/useMask';
+import {usePrint} from '../../hooks/usePrint';
 import {selectBalances} from '../../store/portfolio';
-import {formatShortAmount} from '../../utils/amounts';
 import {AddressFields} from './AddressFields';
 import {Net} from './Summary';
 import {WalletChoice} from './WalletChoice';
 
 export function WithdrawForm({form}) {
-  const mask = useMask();
+  const print = usePrint();
   const balances = useSelector(selectBalances);
   const {asset, amount, available, held} = form;
   const hasNet = amount && !withdrawalAmountProblem(amount, asset);
   const detailOf = symbol =>
     held.includes(symbol)
-      ? `${mask(formatShortAmount(balances[symbol].available, symbol))} available`
+      ? `${print.amount(balances[symbol].available, symbol)} available`
       : symbol;
   return (
     <>
@@ -43,7 +41,8 @@ export function WithdrawForm({form}) {
       <Card>
         <ValueRow
           label="Available"
-          value={available ? mask(formatAmount(available, asset)) : '—'}
+          value={available ?? '—'}
+          asset={available && asset}
         />
         <Net asset={asset} amount={hasNet ? amount : undefined} />
       </Card>

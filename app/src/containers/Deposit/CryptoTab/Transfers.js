@@ -8,19 +8,18 @@ import {
   StatusLabel,
   Text,
 } from '../../../components';
-import {useMask} from '../../../hooks/useMask';
+import {usePrint} from '../../../hooks/usePrint';
 import {selectIsOffline, selectIsSandbox} from '../../../store/connection';
 import {
   useIncomingTransfersQuery,
   useSimulateTransferMutation,
 } from '../../../store/depositAddresses';
 import {size, space} from '../../../styles';
-import {formatShortAmount} from '../../../utils/amounts';
 import {goTo} from '../../../utils/navigation';
 
 /** What has lately arrived at this address, and in the sandbox a way to send more. */
 export function Transfers({asset, address, memo}) {
-  const mask = useMask();
+  const print = usePrint();
   const isSandbox = useSelector(selectIsSandbox);
   const offline = useSelector(selectIsOffline);
   const {currentData: transfers = []} = useIncomingTransfersQuery(asset);
@@ -53,7 +52,7 @@ export function Transfers({asset, address, memo}) {
         <ListRow
           key={id}
           chevron
-          title={mask(formatShortAmount(amount, asset))}
+          title={print.amount(amount, asset)}
           right={<StatusLabel status={status} />}
           onPress={() => goTo('HistoryDetail', {kind: 'deposits', id})}
         />

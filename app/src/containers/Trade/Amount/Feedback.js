@@ -1,11 +1,11 @@
-import {formatFiat, formatPrice} from '@exchange/core/format';
+import {formatPrice} from '@exchange/core/format';
 import {MIN_ORDER_TOTAL} from '@exchange/core/limits';
 import {View} from 'react-native';
 import {Icon, Row, Text} from '../../../components';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
-import {useMask} from '../../../hooks/useMask';
+import {usePrint} from '../../../hooks/usePrint';
 import {makeStyles, size, space} from '../../../styles';
-import {formatShortAmount} from '../../../utils/amounts';
+import {formatUnhidden} from '../../../utils/amounts';
 
 export const unitPrice = ({asset, currency, price}) =>
   price
@@ -19,8 +19,8 @@ function estimateLine({side, unit, asset, currency, priced}) {
       : 'How much would you like to sell?';
   const other =
     unit === 'fiat'
-      ? formatShortAmount(priced.amount, asset)
-      : formatFiat(priced.total, currency);
+      ? formatUnhidden(priced.amount, asset)
+      : formatUnhidden(priced.total, currency);
   const isReceived = (side === 'buy') === (unit === 'fiat');
   return `About ${other} ${isReceived ? 'after' : 'including'} fees`;
 }
@@ -28,13 +28,13 @@ function estimateLine({side, unit, asset, currency, priced}) {
 /** Under the figure: what it comes to, or else why it cannot be confirmed. */
 export function Feedback({form, complaint}) {
   const styles = useStyles();
-  const mask = useMask();
+  const print = usePrint();
   useAnnouncement(complaint);
   const {side, asset, currency, available} = form;
   const context =
     side === 'sell' && available !== undefined
-      ? `You have ${mask(formatShortAmount(available, asset))} available to sell`
-      : `${unitPrice(form)} · minimum ${formatFiat(MIN_ORDER_TOTAL, currency)}`;
+      ? `You have ${print.amount(available, asset)} available to sell`
+      : `${unitPrice(form)} · minimum ${formatUnhidden(MIN_ORDER_TOTAL, currency)}`;
   return (
     <View style={styles.feedback}>
       {complaint ? (

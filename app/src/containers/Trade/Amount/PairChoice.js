@@ -12,11 +12,10 @@ import {
   Touchable,
   assetOptions,
 } from '../../../components';
-import {useMask} from '../../../hooks/useMask';
+import {usePrint} from '../../../hooks/usePrint';
 import {selectTicker} from '../../../store/market';
 import {selectAvailable} from '../../../store/portfolio';
 import {makeStyles, radius, size, space} from '../../../styles';
-import {formatShortAmount} from '../../../utils/amounts';
 
 const ASSET_OPTIONS = assetOptions(TRADABLE_ASSETS.map(({symbol}) => symbol));
 
@@ -28,13 +27,13 @@ function Price({asset, currency}) {
 }
 
 function Held({asset}) {
-  const mask = useMask();
+  const print = usePrint();
   const held = useSelector(state => selectAvailable(state, asset)) ?? '0';
   return (
     <Text variant="small" color="muted">
       {Decimal(held).isZero()
         ? asset
-        : `${mask(formatShortAmount(held, asset))} available`}
+        : `${print.amount(held, asset)} available`}
     </Text>
   );
 }

@@ -1,5 +1,5 @@
 import {splitPair} from '@exchange/core/assets';
-import {formatFiat, formatPrice, formatRate} from '@exchange/core/format';
+import {formatPrice, formatRate} from '@exchange/core/format';
 import {Decimal} from '@exchange/core/money';
 import {
   METHOD_NAMES,
@@ -8,12 +8,13 @@ import {
   priceTrade,
 } from '@exchange/core/pricing';
 import {Receipt, Text, ValueRow} from '../../../components';
+import {formatUnhidden} from '../../../utils/amounts';
 
 /** Every line of the quote. */
 export function Breakdown({quote, trade}) {
   const {asset, currency} = splitPair(trade.pair);
   const {value, tradingFee, paymentFee} = priceTrade(trade);
-  const cash = sum => formatFiat(sum, currency);
+  const cash = sum => formatUnhidden(sum, currency);
   return (
     <Receipt
       label={trade.side === 'buy' ? 'Total' : 'You receive'}
@@ -46,8 +47,8 @@ export function Comparison({quote, trade}) {
   return (
     <Text variant="small" color="muted">
       {saving.gt(0) &&
-        `Paying from your balance would save ${formatFiat(saving, currency)}. `}
-      {`Selling straight back would return ${formatFiat(inCash('sell'), currency)}.`}
+        `Paying from your balance would save ${formatUnhidden(saving, currency)}. `}
+      {`Selling straight back would return ${formatUnhidden(inCash('sell'), currency)}.`}
     </Text>
   );
 }

@@ -1,15 +1,22 @@
-import {formatAmount} from '@exchange/core/format';
-import {AssetCard, Figure, Text} from '../../../components';
+import {Amount, AssetCard, Figure, Text} from '../../../components';
 import {makeStyles, space} from '../../../styles';
 
 export function Headline({side, asset, amount}) {
-  const [digits] = formatAmount(amount, asset).split(' ');
   return (
     <AssetCard asset={asset} style={useStyles().card}>
       <Text variant="label" color="white">
         {side === 'buy' ? 'You get' : 'You sell'}
       </Text>
-      <Figure variant="total" color="white" text={digits} tail={` ${asset}`} />
+      <Amount unhidden value={amount} asset={asset}>
+        {text => (
+          <Figure
+            variant="total"
+            color="white"
+            text={text.split(' ')[0]}
+            tail={` ${asset}`}
+          />
+        )}
+      </Amount>
     </AssetCard>
   );
 }

@@ -1,6 +1,6 @@
 import {UK_RISK_WARNING} from '@exchange/core/accounts';
 import {splitPair} from '@exchange/core/assets';
-import {formatFiat, formatRate} from '@exchange/core/format';
+import {formatRate} from '@exchange/core/format';
 import {
   PAYMENT_PRICE_TOLERANCE,
   PAYMENT_WINDOW_MS,
@@ -12,6 +12,7 @@ import {Button, Notice, Row, Text} from '../../../components';
 import {selectIsInBackground, selectIsOffline} from '../../../store/connection';
 import {selectUser} from '../../../store/session';
 import {amountReopened, confirmQuote, requestQuote} from '../../../store/trade';
+import {formatUnhidden} from '../../../utils/amounts';
 import {PayMethod} from '../PayMethod';
 import {StepLayout} from '../StepLayout';
 import {useDraft} from '../useDraft';
@@ -64,7 +65,7 @@ export function Quote({
   function confirmLabel() {
     if (isRenewing) return 'Updating the quote';
     if (seconds === 0 && !isPlacing) return 'Get a new quote to confirm';
-    return `Confirm ${side} · ${formatFiat(quote.total, currency)}`;
+    return `Confirm ${side} · ${formatUnhidden(quote.total, currency)}`;
   }
 
   const footer = (

@@ -1,19 +1,17 @@
 import {pairOf} from '@exchange/core/assets';
-import {formatFiat} from '@exchange/core/format';
 import {Decimal} from '@exchange/core/money';
 import {amountHeld} from '@exchange/core/portfolio';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {AssetCard, AssetIcon, Row, Text} from '../../../components';
-import {useMask} from '../../../hooks/useMask';
+import {usePrint} from '../../../hooks/usePrint';
 import {selectTicker} from '../../../store/market';
 import {selectBalance} from '../../../store/portfolio';
 import {space} from '../../../styles';
-import {formatShortAmount} from '../../../utils/amounts';
 
 /** The holding after the order, at the live price. */
 export function NowHeld({asset, currency}) {
-  const mask = useMask();
+  const print = usePrint();
   const balance = useSelector(state => selectBalance(state, asset));
   const price = useSelector(
     state => selectTicker(state, pairOf(asset, currency))?.last,
@@ -29,11 +27,11 @@ export function NowHeld({asset, currency}) {
               You now hold
             </Text>
             <Text weight="semibold" color="white">
-              {mask(formatShortAmount(held, asset))}
+              {print.amount(held, asset)}
             </Text>
           </View>
           <Text variant="section" color="white">
-            {price && mask(formatFiat(held.times(price), currency))}
+            {price && print.amount(held.times(price), currency)}
           </Text>
         </Row>
       </Row>

@@ -1,11 +1,5 @@
 import {splitPair} from '@exchange/core/assets';
-import {
-  formatAmount,
-  formatFiat,
-  formatPrice,
-  formatRate,
-  formatReference,
-} from '@exchange/core/format';
+import {formatPrice, formatRate, formatReference} from '@exchange/core/format';
 import {feeRate} from '@exchange/core/pricing';
 import {format, isToday} from 'date-fns';
 import {useCallback} from 'react';
@@ -76,10 +70,12 @@ export function Result({trade: {order, orderId, isPaying, error}, docked}) {
       {error && <Notice tone="error">{error.message}</Notice>}
       <Receipt
         label={totalLabel(order, currency)}
-        total={formatFiat(total, currency)}>
+        total={total}
+        asset={currency}>
         <ValueRow
           label={isFilled ? 'Filled amount' : 'Amount'}
-          value={formatAmount(amount, asset)}
+          value={amount}
+          asset={asset}
         />
         {avgPrice && (
           <ValueRow
@@ -89,7 +85,8 @@ export function Result({trade: {order, orderId, isPaying, error}, docked}) {
         )}
         <ValueRow
           label={`Fees (${formatRate(feeRate(side, payMethod))})`}
-          value={formatFiat(fee, currency)}
+          value={fee}
+          asset={currency}
         />
       </Receipt>
       {isFilled && !docked && <NowHeld {...{asset, currency}} />}
