@@ -13,6 +13,7 @@ import {
 const LARGEST_BYTECODE = 6_000_000;
 
 const NATIVE_LIBRARIES = [
+  '@dr.pogodin/react-native-fs',
   '@react-native-async-storage/async-storage',
   '@react-native-clipboard/clipboard',
   '@react-native-community/image-editor',

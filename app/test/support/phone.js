@@ -7,14 +7,21 @@ const freshPhone = () => ({
   clockAheadMs: 0,
   keychain: new Map(),
   clipboard: '',
-  /** What the sensor does when asked: 'accept', 'cancel' or 'absent'. */
+  /** What the sensor does when asked: 'accept', 'cancel', 'fail' or 'absent'. */
   biometrics: 'accept',
   biometricKey: undefined,
   /** 'granted', 'denied' (not asked yet, and the user will agree) or 'blocked'. */
   permissions: {camera: 'granted', notifications: 'granted'},
+  /** What asking for notifications rejects with, as iOS does on any system error. */
+  notificationError: undefined,
   /** The pictures that the next picks return. With none left, the user cancels. */
   photos: [],
+  isGalleryClosing: false,
+  /** The app's own files, by path. */
   files: new Map(),
+  /** What the user does with the share sheet: 'save' or 'dismiss'. */
+  shareSheet: 'save',
+  shareSheetsShown: 0,
   sharedFiles: [],
   settingsOpened: false,
 });

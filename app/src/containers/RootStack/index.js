@@ -1,9 +1,10 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import {useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {selectIsSignedIn} from '../../store/session';
 import {makeStyles, size, space, useIsWide, useTheme} from '../../styles';
+import {deleteTemporaryFiles} from '../../utils/device/temporaryFiles';
 import {navigationRef} from '../../utils/navigation';
 import AppLock from '../AppLock';
 import {linkingFor} from './linking';
@@ -25,6 +26,11 @@ export function RootStack() {
   const isSignedIn = useSelector(selectIsSignedIn);
   const linking = useMemo(() => linkingFor(isSignedIn), [isSignedIn]);
   const land = useLanding();
+
+  // No photo or statement outlives a restart or a sign-out.
+  useEffect(() => {
+    deleteTemporaryFiles();
+  }, [isSignedIn]);
 
   const theme = useMemo(
     () => ({

@@ -1,4 +1,6 @@
 import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
+import {shallowEqual} from 'react-redux';
 import {Chip, Notice, Row, Screen, Text} from '../../components';
 import {DayField} from '../../components/DayField';
 import {SubmitButton} from '../../components/SubmitButton';
@@ -17,7 +19,7 @@ import {
 
 const CHIP_GAPS = {columnGap: space.s, rowGap: 0};
 
-/** Saves the CSV, and says how that went. */
+/** Saves the CSV, and says how that went, unless the user thought better of it. */
 async function exportStatement(days) {
   const text = await longRequest({
     url: '/statement.csv',
@@ -29,8 +31,8 @@ async function exportStatement(days) {
     return {tone: 'info', title: 'Nothing moved in this period'};
   }
   const name = `statement-${days?.join('-to-') ?? 'all-time'}.csv`;
-  await saveTextFile({name, type: 'text/csv', text});
-  return {tone: 'success', title: `Exported ${name}`};
+  const isSaved = await saveTextFile({name, type: 'text/csv', text});
+  return isSaved && {tone: 'success', title: `Exported ${name}`};
 }
 
 export default function Statement() {
@@ -38,17 +40,20 @@ export default function Statement() {
   const [outcome, setOutcome] = useState();
   const form = useServerForm({first: '', last: ''}, async typed => {
     setOutcome(undefined);
-    setOutcome(await exportStatement(daysOf(period, typed)));
+    const days = daysOf(period, typed);
+    setOutcome({days, notice: await exportStatement(days)});
   });
+  const chosenDays = daysOf(period, useWatch({control: form.control}));
+  const notice = shallowEqual(outcome?.days, chosenDays) && outcome?.notice;
 
   function choose(value) {
-    setOutcome(undefined);
+    form.clearErrors();
     setPeriod(value);
   }
 
   const footer = (
     <>
-      {outcome && form.formState.isSubmitSuccessful && <Notice {...outcome} />}
+      {notice && <Notice {...notice} />}
       <SubmitButton
         form={form}
         icon="file-download-outline"

@@ -6,6 +6,7 @@ import {SubmitButton} from '../../components/SubmitButton';
 import {useServerForm} from '../../hooks/useServerForm';
 import {selectIsSandbox} from '../../store/connection';
 import {selectSubmission, submitVerification} from '../../store/verification';
+import {discardPhotos} from '../../utils/device/photos';
 import {Cropper} from './Cropper';
 import {DetailFields} from './DetailFields';
 import {PhotoField} from './PhotoField';
@@ -26,9 +27,18 @@ export function Form({notice, onSent}) {
   const [cropping, setCropping] = useState(null);
   const form = useServerForm(
     valuesAfter(useSelector(selectSubmission)),
-    values => dispatch(submitVerification(values)).then(onSent),
+    async values => {
+      await dispatch(submitVerification(values));
+      discardPhotos(...PHOTO_NAMES.map(name => values[name]));
+      onSent();
+    },
     {draft: 'verification'},
   );
+
+  function closeCropper() {
+    discardPhotos(cropping.photo);
+    setCropping(null);
+  }
 
   // A phone scrolls to a text field that is wrong, but not to a photo.
   const wrong = Object.keys(form.formState.errors);
@@ -71,10 +81,10 @@ export function Form({notice, onSent}) {
       {cropping && (
         <Cropper
           photo={cropping.photo}
-          onClose={() => setCropping(null)}
+          onClose={closeCropper}
           onCropped={photo => {
             form.setValue(cropping.name, photo, {shouldValidate: true});
-            setCropping(null);
+            closeCropper();
           }}
         />
       )}

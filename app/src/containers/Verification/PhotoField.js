@@ -13,7 +13,7 @@ import {
   Text,
 } from '../../components';
 import {makeStyles, radius} from '../../styles';
-import {pickPhoto} from '../../utils/device/photos';
+import {discardPhotos, pickPhoto} from '../../utils/device/photos';
 import {openSettings} from '../../utils/device/settings';
 
 const SUBJECTS = {
@@ -60,6 +60,11 @@ export function PhotoField({control, name, onPicked}) {
     if (result.status === 'picked') onPicked(result.photo);
   }
 
+  function remove() {
+    discardPhotos(photo);
+    onChange(null);
+  }
+
   return (
     <Card ref={ref} tabIndex={-1}>
       <Stack>
@@ -84,7 +89,7 @@ export function PhotoField({control, name, onPicked}) {
             <IconButton
               icon="close"
               label={`Remove ${noun}`}
-              onPress={() => onChange(null)}
+              onPress={remove}
             />
           )}
         </Row>

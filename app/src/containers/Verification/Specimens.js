@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {Image} from 'react-native';
 import {SERVER_URL} from '../../../env';
 import {Button, Card, Chips, Notice, Stack, Text} from '../../components';
-import {cropPhoto} from '../../utils/device/photos';
+import {cropPhoto, discardPhotos} from '../../utils/device/photos';
 
 const SAMPLE_DETAILS = {
   legalName: 'Erik Specimen',
@@ -47,6 +47,7 @@ export function Specimens({form: {getValues, setValue, trigger}}) {
         ),
         fetchSpecimen(`selfie?kind=${kind}`),
       ]);
+      discardPhotos(...getValues(['document', 'selfie']));
       fill('document', document);
       fill('selfie', selfie);
       setProgress('idle');

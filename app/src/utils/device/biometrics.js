@@ -6,6 +6,9 @@ const NAMES = {
   Biometrics: 'Biometrics',
 };
 
+// iOS asks for the face while it looks the key up, so a cancel reads as a failed look-up.
+const CANCELLED_ON_IOS = 'Key not found: -128';
+
 const sensor = new Biometrics();
 
 /** What this phone calls its sensor, or null when none is set up. */
@@ -32,9 +35,11 @@ export const deleteBiometricKey = () => sensor.deleteKeys();
 
 /** A base64 RSA PKCS#1 v1.5 SHA-256 signature, or null when the user cancels. */
 export async function signWithBiometricKey(payload, promptMessage) {
-  const {success, signature} = await sensor.createSignature({
-    payload,
-    promptMessage,
-  });
-  return success ? signature : null;
+  try {
+    const answer = await sensor.createSignature({payload, promptMessage});
+    return answer.success ? answer.signature : null;
+  } catch (error) {
+    if (error.message === CANCELLED_ON_IOS) return null;
+    throw error;
+  }
 }

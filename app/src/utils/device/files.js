@@ -1,15 +1,21 @@
-import {base64} from '@scure/base';
+import {mkdir, writeFile} from '@dr.pogodin/react-native-fs';
 import {Platform} from 'react-native';
 import Share from 'react-native-share';
+import {SHARED_FOLDER, deleteFiles} from './temporaryFiles';
 
-/** Offers the file to the share sheet, from which it can be saved or sent. */
+/** Offers the file to the share sheet, to be saved or sent. False if the user dismisses that. */
 export async function saveTextFile({name, type, text}) {
-  await Share.open({
-    url: `data:${type};base64,${base64.encode(new TextEncoder().encode(text))}`,
+  const path = `${SHARED_FOLDER}/${name}`;
+  await deleteFiles([SHARED_FOLDER]);
+  await mkdir(SHARED_FOLDER);
+  await writeFile(path, text);
+  const {success} = await Share.open({
+    url: `file://${path}`,
     type,
-    // Android adds the type's extension itself.
-    filename: Platform.OS === 'android' ? name.replace(/\.\w+$/, '') : name,
-    useInternalStorage: true,
     failOnCancel: false,
   });
+  // Android answers as soon as an app is chosen, before that app has read the file.
+  const isStillNeeded = success && Platform.OS === 'android';
+  if (!isStillNeeded) await deleteFiles([SHARED_FOLDER]);
+  return success;
 }

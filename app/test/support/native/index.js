@@ -5,6 +5,7 @@ import './system';
 
 jest.mock('../../../env', () => ({SERVER_URL: global.testServer.url}));
 
+jest.mock('@dr.pogodin/react-native-fs', () => require('./files').fileSystem);
 jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheet'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),

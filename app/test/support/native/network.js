@@ -1,4 +1,5 @@
 import {phone} from '../phone';
+import {pathOf} from './files';
 
 const networkState = () => ({
   isConnected: phone.isOnline,
@@ -47,7 +48,9 @@ global.FormData = class extends global.FormData {
     super.append(
       field,
       value.uri
-        ? new File([phone.files.get(value.uri)], value.name, {type: value.type})
+        ? new File([phone.files.get(pathOf(value.uri))], value.name, {
+            type: value.type,
+          })
         : value,
     );
   }

@@ -10,13 +10,20 @@ export const keychain = {
   resetGenericPassword: async ({service}) => phone.keychain.delete(service),
 };
 
+/** Only a cancel resolves without success. Any other failure rejects. */
+function answer(failure) {
+  if (phone.biometrics === 'accept') return {success: true};
+  if (phone.biometrics !== 'cancel') throw new Error(failure);
+  return {success: false, error: 'User cancellation'};
+}
+
 /** Makes real keys and signatures, of the kind that the phones' keystores do. */
 export class Biometrics {
   isSensorAvailable = async () => ({
     available: phone.biometrics !== 'absent',
     biometryType: 'Biometrics',
   });
-  simplePrompt = async () => ({success: phone.biometrics === 'accept'});
+  simplePrompt = async () => answer('Biometry is locked out.');
   biometricKeysExist = async () => ({keysExist: Boolean(phone.biometricKey)});
 
   async createKeys() {
@@ -36,8 +43,16 @@ export class Biometrics {
   }
 
   async createSignature({payload}) {
-    if (phone.biometrics !== 'accept')
-      return {success: false, error: 'User cancellation'};
+    if (Platform.OS === 'ios' && phone.biometrics === 'cancel') {
+      throw new Error('Key not found: -128');
+    }
+    const prompt = answer(
+      Platform.select({
+        ios: 'Key not found: error item authentication failed',
+        android: 'Too many attempts. Try again later.',
+      }),
+    );
+    if (!prompt.success) return prompt;
     return {
       success: true,
       signature: sign(
@@ -69,5 +84,8 @@ export const permissions = {
     const isHidden = Platform.OS === 'android' && status === 'blocked';
     return {status: isHidden ? 'denied' : status};
   },
-  requestNotifications: async () => ({status: await request('notifications')}),
+  async requestNotifications() {
+    if (phone.notificationError) throw phone.notificationError;
+    return {status: await request('notifications')};
+  },
 };
