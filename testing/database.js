@@ -12,8 +12,11 @@ async function administer(sql) {
   await client.query(sql).finally(() => client.end());
 }
 
-/** An empty database, as the settings that name it and the function that removes it. */
-export async function createDatabase() {
+/**
+ * An empty database, as the settings that name it and the function that removes it. To save
+ * time an embedded one may have today's tables already, unless `isBlank`.
+ */
+export async function createDatabase({isBlank = false} = {}) {
   if (TEST_DATABASE_URL) {
     const name = `test_${randomBytes(8).toString('hex')}`;
     await administer(`create database ${name}`);
@@ -23,7 +26,7 @@ export async function createDatabase() {
     };
   }
   const folder = await mkdtemp(path.join(tmpdir(), 'exchange-data-'));
-  if (TEST_DATA_TEMPLATE)
+  if (TEST_DATA_TEMPLATE && !isBlank)
     await cp(TEST_DATA_TEMPLATE, folder, {recursive: true});
   return {
     settings: {DATA_DIR: folder},

@@ -12,6 +12,8 @@ jobs:
         node: ['20', 'lts/*']
     steps:
       - uses: actions/checkout@v4
+        # The upgrade tests run the released commit.
+        with: {fetch-depth: 0}
       - uses: actions/setup-node@v4
         with: {node-version: '${{ matrix.node }}', cache: npm}
       - run: .ci/run
