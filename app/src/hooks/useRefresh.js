@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useDispatch} from 'react-redux';
-import {api} from '../store/api';
+import {refetchFollowed} from '../store/api';
 import {pollTickers} from '../store/market';
 import {fetchPortfolio} from '../store/portfolio';
 
@@ -11,11 +11,9 @@ export function useRefresh() {
 
   async function onRefresh() {
     setRefreshing(true);
-    dispatch(api.util.invalidateTags(['History']));
-    await Promise.allSettled([
-      dispatch(fetchPortfolio()),
-      dispatch(pollTickers()),
-    ]);
+    const calls = [dispatch(fetchPortfolio()), dispatch(pollTickers())];
+    dispatch(refetchFollowed());
+    await Promise.allSettled(calls);
     setRefreshing(false);
   }
 

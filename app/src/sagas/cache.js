@@ -2,6 +2,7 @@ import {call, select, takeEvery, throttle} from 'redux-saga/effects';
 import {slices} from '../store';
 import {backgroundChanged, reachabilityChanged} from '../store/connection';
 import {signedIn} from '../store/events';
+import {withKept} from '../store/kept';
 import {preferencesChanged} from '../store/preferences';
 import {selectIsSignedIn} from '../store/session';
 import {
@@ -25,12 +26,11 @@ const recordOf = (name, state) =>
     slices.map(slice => [slice.name, slice.partFor(name, state[slice.name])]),
   );
 
-/** Stores the slices' `cached` fields as they change. */
+/** Stores the slices' `cached` fields and the kept queries as they change. */
 export function* cacheSaga() {
   const lastSaved = {};
 
-  async function save(name, state) {
-    const record = recordOf(name, state);
+  async function save(name, record) {
     const text = JSON.stringify(record);
     // An idle tab must not overwrite what another one has stored since.
     if (text === lastSaved[name]) return;
@@ -41,11 +41,16 @@ export function* cacheSaga() {
 
   function* saveUser() {
     const state = yield select();
-    if (selectIsSignedIn(state)) yield call(save, USER_RECORD, state);
+    if (!selectIsSignedIn(state)) return;
+    yield call(
+      save,
+      USER_RECORD,
+      withKept(recordOf(USER_RECORD, state), state),
+    );
   }
 
   function* saveDevice() {
-    yield call(save, DEVICE_RECORD, yield select());
+    yield call(save, DEVICE_RECORD, recordOf(DEVICE_RECORD, yield select()));
   }
 
   yield takeEvery(signedIn.match, () => delete lastSaved[USER_RECORD]);

@@ -1,13 +1,12 @@
 import NetInfo from '@react-native-community/netinfo';
 import {fork, put, select, takeEvery} from 'redux-saga/effects';
 import {SERVER_URL} from '../../env';
-import {api} from '../store/api';
 import {
   modeLearned,
   reachabilityChanged,
   selectIsOffline,
 } from '../store/connection';
-import {connectionRestored, frameReceived} from '../store/events';
+import {connectionRestored} from '../store/events';
 import {request} from '../utils/api';
 import {attempt, onEach} from './effects';
 
@@ -34,16 +33,8 @@ const fetchMode = () => async dispatch => {
   dispatch(modeLearned(mode));
 };
 
-function* refetch() {
-  yield put(api.internalActions.onOnline());
-  yield* attempt(fetchMode());
-}
-
 export function* connectionSaga() {
-  yield takeEvery(
-    [connectionRestored.match, frameReceived('refetch').match],
-    refetch,
-  );
+  yield takeEvery(connectionRestored.match, () => attempt(fetchMode()));
   yield fork(onEach, watchNetwork, noteReachability);
   yield* attempt(fetchMode());
 }

@@ -1,7 +1,21 @@
 import {AppState} from 'react-native';
 import {eventChannel} from 'redux-saga';
-import {cancelled, putResolve, takeEvery} from 'redux-saga/effects';
+import {call, delay, putResolve, takeEvery} from 'redux-saga/effects';
 import {ApiError} from '../utils/api';
+
+const RESTART_AFTER_MS = 1_000;
+
+/** Runs `saga`, and starts it again whenever it fails. No other saga notices. */
+export function* keepRunning(saga) {
+  while (true) {
+    try {
+      return yield call(saga);
+    } catch (error) {
+      console.error(error);
+      yield delay(RESTART_AFTER_MS);
+    }
+  }
+}
 
 /** Runs `saga` for each event of a source whose `subscribe` returns its undoing. */
 export function* onEach(subscribe, saga) {
@@ -10,7 +24,7 @@ export function* onEach(subscribe, saga) {
     yield takeEvery(events, ({value}) => saga(value));
     yield new Promise(() => {});
   } finally {
-    if (yield cancelled()) events.close();
+    events.close();
   }
 }
 

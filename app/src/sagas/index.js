@@ -1,34 +1,29 @@
 import {call, delay, fork, put, race, select, take} from 'redux-saga/effects';
 import {modeLearned} from '../store/connection';
 import {signedIn, storageRead} from '../store/events';
-import {selectUser, started} from '../store/session';
+import {restoreKept} from '../store/kept';
+import {started} from '../store/session';
 import {resumeSession} from '../utils/api';
-import {readRecords} from '../utils/storage/records';
-import {alertsSaga} from './alerts';
+import {USER_RECORD, readRecords} from '../utils/storage/records';
 import {appLockSaga} from './appLock';
 import {cacheSaga} from './cache';
 import {connectionSaga} from './connection';
-import {custodySaga} from './custody';
-import {historySaga} from './history';
+import {keepRunning} from './effects';
 import {notificationsSaga} from './notifications';
-import {paymentsSaga} from './payments';
-import {portfolioSaga} from './portfolio';
+import {refreshSaga} from './refresh';
 import {sessionSaga} from './session';
 import {socketSaga} from './socket';
 import {tradeSaga} from './trade';
 
 const SAGAS = [
   cacheSaga,
-  connectionSaga,
   sessionSaga,
-  alertsSaga,
-  portfolioSaga,
+  connectionSaga,
   notificationsSaga,
-  paymentsSaga,
+  refreshSaga,
   tradeSaga,
-  custodySaga,
-  historySaga,
   appLockSaga,
+  socketSaga,
 ];
 
 const MODE_PATIENCE_MS = 400;
@@ -41,12 +36,15 @@ function* learnMode() {
 
 /** Starts from what the device has stored, so it needs no network. */
 export function* rootSaga() {
-  yield put(storageRead(yield call(readRecords)));
-  const user = yield select(selectUser);
+  const records = yield call(readRecords);
+  const user = records[USER_RECORD]?.session?.user;
+  yield put(storageRead(records));
   yield call(resumeSession, user?.id);
-  for (const saga of SAGAS) yield fork(saga);
-  if (user) yield put(signedIn(user));
-  yield fork(socketSaga);
+  if (user) {
+    yield put(restoreKept(records[USER_RECORD]));
+    yield put(signedIn());
+  }
+  for (const saga of SAGAS) yield fork(keepRunning, saga);
   if (!user) yield* learnMode();
   yield put(started());
 }

@@ -11,12 +11,12 @@ import {connectionRestored, frameReceived} from '../store/events';
 import {
   bannerRaised,
   deviceTokenMade,
-  fetchNotifications,
+  latestNotifications,
   markRead,
-  notificationArrived,
   notificationOpened,
   permissionLearned,
-  selectInbox,
+  selectDeviceToken,
+  selectLatestNotifications,
 } from '../store/notifications';
 import {randomId} from '../utils/device/randomId';
 import {createLocalPushChannel} from '../utils/push/localPushChannel';
@@ -28,50 +28,47 @@ function* learnPermission(channel) {
 }
 
 function* register(channel) {
-  if (!(yield select(selectInbox)).deviceToken)
+  if (!(yield select(selectDeviceToken)))
     yield put(deviceTokenMade(randomId()));
-  const {deviceToken} = yield select(selectInbox);
-  yield* attempt(() => channel.register(deviceToken));
+  const token = yield select(selectDeviceToken);
+  yield* attempt(() => channel.register(token));
   yield* learnPermission(channel);
 }
 
-/** Raises each notification once, whether the socket or a later fetch brought it. */
-function* createRaiser(channel) {
-  const seen = new Set((yield select(selectInbox)).items.map(({id}) => id));
-  return notification => {
+/** Raises each new notification once, whether the socket or a later fetch brought it. */
+function* raiseWhatIsNew(channel) {
+  const stored = yield select(selectLatestNotifications);
+  const seen = new Set(stored?.map(({id}) => id));
+  let knowsInbox = Boolean(stored);
+
+  function raiseOnce(notification) {
     if (seen.has(notification.id)) return;
     seen.add(notification.id);
     if (notification.push && !notification.read) channel.raise(notification);
-  };
+  }
+
+  yield takeEvery(frameReceived('notification').match, ({payload}) =>
+    raiseOnce(payload.notification),
+  );
+  yield takeEvery(latestNotifications.matchFulfilled, ({payload: {items}}) => {
+    // What a device finds at its first look is history, however unread.
+    if (knowsInbox) [...items].reverse().forEach(raiseOnce);
+    else items.forEach(({id}) => seen.add(id));
+    knowsInbox = true;
+  });
 }
 
 export const notificationsSaga = whileSignedIn(function* () {
   const channel = createLocalPushChannel();
-  const raiseOnce = yield* createRaiser(channel);
-
-  function* catchUp() {
-    yield* attempt(fetchNotifications());
-    const {items} = yield select(selectInbox);
-    [...items].reverse().forEach(raiseOnce);
-  }
-
-  function* connect() {
-    yield fork(register, channel);
-    yield* catchUp();
-  }
-
   yield fork(onEach, channel.onMessage, function* (notification) {
     yield put(bannerRaised(notification));
   });
-  yield takeEvery(frameReceived('notification').match, function* ({payload}) {
-    yield put(notificationArrived(payload.notification));
-    raiseOnce(payload.notification);
-  });
+  yield fork(raiseWhatIsNew, channel);
   yield takeEvery(notificationOpened.match, function* ({payload: {id, read}}) {
-    if (!read) yield* attempt(markRead([id]));
+    if (!read) yield put(markRead.initiate([id], {track: false}));
   });
   // The user may be coming back from the device's settings.
   yield takeLatest(backgroundChanged.match, learnPermission, channel);
-  yield takeLatest(connectionRestored.match, connect);
-  yield fork(connect);
+  yield takeLatest(connectionRestored.match, register, channel);
+  yield fork(register, channel);
 });

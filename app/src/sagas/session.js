@@ -1,23 +1,25 @@
-import {fork, put, select, takeLatest} from 'redux-saga/effects';
-import {connectionRestored, frameReceived} from '../store/events';
-import {fetchUser, forgetSession, selectIsSignedIn} from '../store/session';
+import {fork, put, takeEvery} from 'redux-saga/effects';
+import {frameReceived} from '../store/events';
+import {followKept} from '../store/kept';
+import {balancesArrived} from '../store/portfolio';
+import {forgetSession, userUpdated} from '../store/session';
 import {onSessionRefused} from '../utils/api';
-import {attempt, onEach} from './effects';
-
-function* refreshUser() {
-  if (yield select(selectIsSignedIn)) yield* attempt(fetchUser());
-}
+import {onEach} from './effects';
+import {whileSignedIn} from './whileSignedIn';
 
 function* forget() {
   yield put(forgetSession('ended'));
 }
 
-/** Keeps the user's record current, and signs out when the server says so. */
-export function* sessionSaga() {
+/** Follows the user's account, and signs out when the server says so. */
+export const sessionSaga = whileSignedIn(function* () {
+  yield put(followKept());
   yield fork(onEach, onSessionRefused, forget);
-  yield takeLatest(
-    [connectionRestored.match, frameReceived('refetch').match],
-    refreshUser,
-  );
-  yield* refreshUser();
-}
+  // These two show at once, ahead of the fetch that every frame leads to.
+  yield takeEvery(frameReceived('user').match, function* ({payload}) {
+    yield put(userUpdated(payload.user));
+  });
+  yield takeEvery(frameReceived('balances').match, function* ({payload}) {
+    yield put(balancesArrived(payload.balances));
+  });
+});

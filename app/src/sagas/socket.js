@@ -3,8 +3,7 @@ import {call, delay, fork, put, race, select, take} from 'redux-saga/effects';
 import {
   backgroundChanged,
   reachabilityChanged,
-  selectIsInBackground,
-  selectIsOffline,
+  selectIsAwake,
   selectIsSocketLive,
   socketOpened,
 } from '../store/connection';
@@ -59,9 +58,6 @@ function* noticeSilence() {
     if (!heard) yield put(feedLost());
   }
 }
-
-const selectIsAwake = state =>
-  !selectIsInBackground(state) && !selectIsOffline(state);
 
 function* untilAwakeIs(wanted) {
   while ((yield select(selectIsAwake)) !== wanted) {

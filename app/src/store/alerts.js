@@ -1,29 +1,22 @@
-import {api} from './api';
+import {BY_CURSOR, api, follows, tagsOf} from './api';
 
 const change = (build, query) =>
-  build.mutation({query, invalidatesTags: ['Alerts']});
-
-const alertsApi = api.enhanceEndpoints({addTagTypes: ['Alerts']});
-
-export const alertsChanged = () => alertsApi.util.invalidateTags(['Alerts']);
+  build.mutation({query, invalidatesTags: tagsOf('alert')});
 
 export const {
   useAlertsInfiniteQuery,
   useCreateAlertMutation,
   useUpdateAlertMutation,
   useDeleteAlertMutation,
-} = alertsApi.injectEndpoints({
+} = api.injectEndpoints({
   endpoints: build => ({
     alerts: build.infiniteQuery({
       query: ({pageParam}) => ({
         url: '/alerts',
         params: {limit: 100, cursor: pageParam ?? undefined},
       }),
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: ({nextCursor}) => nextCursor,
-      },
-      providesTags: ['Alerts'],
+      infiniteQueryOptions: BY_CURSOR,
+      providesTags: follows('alert'),
     }),
     createAlert: change(build, data => ({
       url: '/alerts',

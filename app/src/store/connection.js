@@ -51,5 +51,8 @@ export const {
 export const selectIsOffline = state => state.connection.isOffline;
 export const selectIsSocketLive = state => state.connection.isSocketLive;
 export const selectIsInBackground = state => state.connection.isInBackground;
+/** On screen and online. */
+export const selectIsAwake = ({connection}) =>
+  !connection.isInBackground && !connection.isOffline;
 export const selectLastUpdatedAt = state => state.connection.lastUpdatedAt;
 export const selectIsSandbox = state => state.connection.mode === 'sandbox';

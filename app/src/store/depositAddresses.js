@@ -1,4 +1,4 @@
-import {api} from './api';
+import {api, follows, tagsOf} from './api';
 
 const RECENT_TRANSFERS = 3;
 
@@ -6,7 +6,7 @@ export const {
   useDepositAddressQuery,
   useIncomingTransfersQuery,
   useSimulateTransferMutation,
-} = api.enhanceEndpoints({addTagTypes: ['IncomingTransfers']}).injectEndpoints({
+} = api.injectEndpoints({
   endpoints: build => ({
     depositAddress: build.query({
       query: asset => `/deposit-addresses/${asset}`,
@@ -19,11 +19,11 @@ export const {
         params: {asset, limit: RECENT_TRANSFERS},
       }),
       transformResponse: ({items}) => items,
-      providesTags: ['IncomingTransfers'],
+      providesTags: follows('deposit'),
     }),
     simulateTransfer: build.mutation({
       query: data => ({url: '/sandbox/transfers', method: 'POST', data}),
-      invalidatesTags: ['IncomingTransfers'],
+      invalidatesTags: tagsOf('deposit'),
     }),
   }),
 });

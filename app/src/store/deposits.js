@@ -1,21 +1,19 @@
-import {api} from './api';
+import {api, follows} from './api';
 
-const depositsApi = api
-  .enhanceEndpoints({addTagTypes: ['FiatDeposits']})
-  .injectEndpoints({
-    endpoints: build => ({
-      fiatDeposit: build.query({
-        query: id => `/deposits/${encodeURIComponent(id)}`,
-        providesTags: ['FiatDeposits'],
-      }),
-      unpaidDeposits: build.query({
-        query: () => ({url: '/deposits', params: {status: 'pending'}}),
-        transformResponse: ({items}) =>
-          items.filter(({method}) => method !== 'crypto'),
-        providesTags: ['FiatDeposits'],
-      }),
+const depositsApi = api.injectEndpoints({
+  endpoints: build => ({
+    fiatDeposit: build.query({
+      query: id => `/deposits/${encodeURIComponent(id)}`,
+      providesTags: follows('deposit'),
     }),
-  });
+    unpaidDeposits: build.query({
+      query: () => ({url: '/deposits', params: {status: 'pending'}}),
+      transformResponse: ({items}) =>
+        items.filter(({method}) => method !== 'crypto'),
+      providesTags: follows('deposit'),
+    }),
+  }),
+});
 
 export const {useFiatDepositQuery, useUnpaidDepositsQuery} = depositsApi;
 

@@ -15,7 +15,7 @@ export const isFrame = action => action.type.startsWith(FRAME_PREFIX);
 /** Frames may have been missed, so whatever is on screen must be fetched again. */
 export const connectionRestored = createAction('connectionRestored');
 
-/** Carries the user. Also sent when a stored sign-in is resumed at start-up. */
+/** Also sent when a stored sign-in is resumed at start-up. */
 export const signedIn = createAction('signedIn');
 /** Carries 'ended' or 'deleted', unless the user simply chose to sign out. */
 export const signedOut = createAction('signedOut');

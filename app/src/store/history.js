@@ -1,21 +1,24 @@
-import {api} from './api';
+import {BY_CURSOR, api, follows} from './api';
 
 // The first page is quick, and the later ones are few.
 const FIRST_PAGE_SIZE = 30;
 const PAGE_SIZE = 100;
 
-const byKind = (result, error, {kind}) => [{type: 'History', id: kind}];
+const SUBJECTS = {
+  orders: 'order',
+  deposits: 'deposit',
+  withdrawals: 'withdrawal',
+};
+
+const byKind = (result, error, {kind}) =>
+  follows(SUBJECTS[kind])(result, error);
 
 /** A `kind` is 'orders', 'deposits' or 'withdrawals'. */
-export const {useHistoryEntryQuery, useHistoryInfiniteQuery} = api
-  .enhanceEndpoints({addTagTypes: ['History']})
-  .injectEndpoints({
+export const {useHistoryEntryQuery, useHistoryInfiniteQuery} =
+  api.injectEndpoints({
     endpoints: build => ({
       history: build.infiniteQuery({
-        infiniteQueryOptions: {
-          initialPageParam: null,
-          getNextPageParam: ({nextCursor}) => nextCursor,
-        },
+        infiniteQueryOptions: BY_CURSOR,
         query: ({queryArg: {kind, asset, status}, pageParam: cursor}) => ({
           url: `/${kind}`,
           params: {
@@ -33,6 +36,3 @@ export const {useHistoryEntryQuery, useHistoryInfiniteQuery} = api
       }),
     }),
   });
-
-export const historyChanged = kind =>
-  api.util.invalidateTags([{type: 'History', id: kind}]);

@@ -6,12 +6,10 @@ import {connectionSlice} from './connection';
 import {favouritesSlice} from './favourites';
 import {marketSlice} from './market';
 import {notificationsSlice} from './notifications';
-import {portfolioSlice} from './portfolio';
 import {preferencesSlice} from './preferences';
 import {savedRequestsSlice} from './savedRequests';
 import {sessionSlice} from './session';
 import {tradeSlice} from './trade';
-import {verificationSlice} from './verification';
 import {valueHistorySlice} from './valueHistory';
 
 export const slices = [
@@ -20,13 +18,11 @@ export const slices = [
   favouritesSlice,
   marketSlice,
   notificationsSlice,
-  portfolioSlice,
   preferencesSlice,
   savedRequestsSlice,
   sessionSlice,
   tradeSlice,
   valueHistorySlice,
-  verificationSlice,
 ];
 
 /** The store, with `runSaga` to start long-lived work on it. */

@@ -4,57 +4,58 @@ import {dayChange} from '@exchange/core/performance';
 import {amountHeld, inCurrency, valuePortfolio} from '@exchange/core/portfolio';
 import {createSelector} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
-import {plainError, request} from '../utils/api';
-import {defineSlice} from './defineSlice';
-import {frameReceived} from './events';
+import {api, follows, learned, refetched} from './api';
 import {selectRate, selectTickers} from './market';
 import {selectDisplayCurrency} from './session';
 
-/** Replies and frames overtake each other; the version says which is newer. */
-function keepNewer(state, balances) {
-  for (const {value, valueEur, ...balance} of balances) {
-    const known = state.balances[balance.asset];
-    if (!known || balance.version > known.version) {
-      state.balances[balance.asset] = balance;
-    }
-  }
-}
+const NONE = {};
 
-export const portfolioSlice = defineSlice({
+/** The app values them itself, so a balance keeps its identity while prices move. */
+const byAsset = balances =>
+  Object.fromEntries(
+    balances.map(({value, valueEur, ...balance}) => [balance.asset, balance]),
+  );
+
+const {portfolio} = api.injectEndpoints({
+  endpoints: build => ({
+    portfolio: build.query({
+      query: () => '/portfolio',
+      transformResponse: ({balances}) => byAsset(balances),
+      // Its figures depend on the user's display currency.
+      providesTags: follows('balances', 'user'),
+    }),
+  }),
+}).endpoints;
+
+export const keptPortfolio = {
   name: 'portfolio',
-  initialState: {balances: {}, isLoaded: false, error: null},
-  cached: ['balances', 'isLoaded'],
-  reducers: {
-    loaded(state, {payload: balances}) {
-      keepNewer(state, balances);
-      state.isLoaded = true;
-      state.error = null;
-    },
-    loadFailed(state, {payload: error}) {
-      state.error = error;
-    },
-  },
-  extraReducers: builder =>
-    builder.addCase(frameReceived('balances'), (state, {payload}) =>
-      keepNewer(state, payload.balances),
-    ),
-});
-
-const {loaded, loadFailed} = portfolioSlice.actions;
-
-/** Never throws: a failure is kept for Home to show. */
-export const fetchPortfolio = () => async dispatch => {
-  try {
-    dispatch(loaded((await request({url: '/portfolio'})).balances));
-  } catch (error) {
-    if (error.code !== 'signed_out') dispatch(loadFailed(plainError(error)));
-  }
+  endpoint: portfolio,
+  toRecord: balances => ({balances, isLoaded: true}),
+  fromRecord: ({balances, isLoaded}) => isLoaded && balances,
 };
 
-export const selectBalances = state => state.portfolio.balances;
-export const selectBalance = (state, asset) => state.portfolio.balances[asset];
-export const selectHasPortfolio = state => state.portfolio.isLoaded;
-export const selectPortfolioError = state => state.portfolio.error;
+const selectQuery = portfolio.select();
+
+/** Never throws: a failure is kept for Home to show. */
+export const fetchPortfolio = () => refetched('portfolio', 'balances');
+
+/**
+ * Shows a frame's balances, unless a reply has overtaken it. Only a reply may
+ * go back to a lower version, as it does after a restore from a backup.
+ */
+export const balancesArrived = balances => (dispatch, getState) => {
+  const known = selectQuery(getState()).data;
+  if (!known) return;
+  const newer = balances
+    .filter(({asset, version}) => version > (known[asset]?.version ?? -1))
+    .map(balance => ({...known[balance.asset], ...balance}));
+  dispatch(learned('portfolio', {...known, ...byAsset(newer)}));
+};
+
+export const selectBalances = state => selectQuery(state).data ?? NONE;
+export const selectBalance = (state, asset) => selectBalances(state)[asset];
+export const selectHasPortfolio = state => Boolean(selectQuery(state).data);
+export const selectPortfolioError = state => selectQuery(state).error;
 
 /** Undefined until the portfolio is known. */
 export const selectAvailable = (state, symbol) =>

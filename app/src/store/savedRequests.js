@@ -1,9 +1,11 @@
 // A request that moves money is stored before it is sent, and kept until the
 // server answers. Sending it again is safe: its key makes the server repeat
-// the first result. There is at most one of each kind, such as 'order'.
-import {ApiError, request} from '../utils/api';
+// the first result. There is at most one of each kind, which is the subject
+// that it changes, such as 'order'.
+import {ApiError, isRefusal, request} from '../utils/api';
 import {randomId} from '../utils/device/randomId';
 import {removeRecord, writeRecord} from '../utils/storage/records';
+import {changed} from './api';
 import {defineSlice} from './defineSlice';
 import {storageRead} from './events';
 
@@ -38,14 +40,6 @@ const {sending, leftUnanswered, settled} = savedRequestsSlice.actions;
 /** `{saved: {url, body, key}, isSending}` while a request has no answer. */
 export const selectSavedRequest = (state, kind) => state.savedRequests[kind];
 
-/** Of the server's faults, these are known to have changed nothing. */
-const UNAVAILABLE = ['prices_unavailable', 'payments_unavailable'];
-
-/** Whether the server looked at the request and said no. */
-export const isRefusal = ({status, code}) =>
-  UNAVAILABLE.includes(code) ||
-  (status >= 400 && status < 500 && ![401, 408, 429].includes(status));
-
 const repliesUnderWay = new Map();
 
 export const discardSaved = kind => async dispatch => {
@@ -69,6 +63,8 @@ async function deliver(dispatch, kind, saved, secrets) {
     else if (error.code !== 'signed_out') dispatch(leftUnanswered(kind));
     throw error;
   }
+  // Frames normally tell of it, but a socket can die without a sign.
+  dispatch(changed(kind, 'balances'));
   await dispatch(discardSaved(kind));
   return reply;
 }

@@ -1,11 +1,11 @@
-import {api} from './api';
+import {BY_CURSOR, api, follows, tagsOf} from './api';
 
 export const {
   useSupportContactQuery,
   useTicketsInfiniteQuery,
   useOpenTicketMutation,
   useReplyToTicketMutation,
-} = api.enhanceEndpoints({addTagTypes: ['Tickets']}).injectEndpoints({
+} = api.injectEndpoints({
   endpoints: build => ({
     supportContact: build.query({query: () => '/support'}),
     tickets: build.infiniteQuery({
@@ -13,15 +13,12 @@ export const {
         url: '/tickets',
         params: {cursor: pageParam ?? undefined},
       }),
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: ({nextCursor}) => nextCursor,
-      },
-      providesTags: ['Tickets'],
+      infiniteQueryOptions: BY_CURSOR,
+      providesTags: follows('ticket'),
     }),
     openTicket: build.mutation({
       query: data => ({url: '/tickets', method: 'POST', data}),
-      invalidatesTags: ['Tickets'],
+      invalidatesTags: tagsOf('ticket'),
     }),
     replyToTicket: build.mutation({
       query: ({id, body}) => ({
@@ -29,7 +26,7 @@ export const {
         method: 'POST',
         data: {body},
       }),
-      invalidatesTags: ['Tickets'],
+      invalidatesTags: tagsOf('ticket'),
     }),
   }),
 });

@@ -1,26 +1,25 @@
-import {api} from './api';
+import {api, tagsOf} from './api';
 import {defineSlice} from './defineSlice';
 
 /** The range that Home opens with, and so the one worth storing. */
 export const FIRST_RANGE = '1D';
 
-const {endpoints, useValueHistoryQuery} = api
-  .enhanceEndpoints({addTagTypes: ['History']})
-  .injectEndpoints({
-    endpoints: build => ({
-      // The server answers in the display currency, which is part of the cache key.
-      valueHistory: build.query({
-        query: ({range}) => ({url: '/portfolio/history', params: {range}}),
-        transformResponse: ({currency, items}) => ({
-          currency,
-          points: items
-            .filter(({value}) => value !== null)
-            .map(({time, value}) => ({time: Date.parse(time), value})),
-        }),
-        providesTags: ['History'],
+const {endpoints, useValueHistoryQuery} = api.injectEndpoints({
+  endpoints: build => ({
+    // The server answers in the display currency, which is part of the cache key.
+    valueHistory: build.query({
+      query: ({range}) => ({url: '/portfolio/history', params: {range}}),
+      transformResponse: ({currency, items}) => ({
+        currency,
+        points: items
+          .filter(({value}) => value !== null)
+          .map(({time, value}) => ({time: Date.parse(time), value})),
       }),
+      // It costs the server too much to be polled with the rest.
+      providesTags: tagsOf('balances'),
     }),
-  });
+  }),
+});
 
 export {useValueHistoryQuery};
 

@@ -1,35 +1,23 @@
-import {longRequest, request} from '../utils/api';
-import {defineSlice} from './defineSlice';
-import {frameReceived} from './events';
-import {fetchUser} from './session';
+import {longRequest} from '../utils/api';
+import {api, changed, follows} from './api';
+import {refetchUser} from './session';
 
-// Nothing here is cached: personal details stay off the device's disk.
-export const verificationSlice = defineSlice({
-  name: 'verification',
-  initialState: {submission: null},
-  reducers: {
-    submissionReceived(state, {payload: submission}) {
-      state.submission = submission;
-    },
-  },
-  extraReducers: builder =>
-    builder.addCase(frameReceived('kyc'), (state, {payload}) => {
-      state.submission = payload.submission;
+// It is not stored: personal details stay off the device's disk.
+const {endpoints, useSubmissionQuery} = api.injectEndpoints({
+  endpoints: build => ({
+    submission: build.query({
+      query: () => '/kyc',
+      providesTags: follows('kyc'),
+      keepUnusedDataFor: 0,
     }),
+  }),
 });
 
-const {submissionReceived} = verificationSlice.actions;
+export {useSubmissionQuery};
 
-export const selectSubmission = state => state.verification.submission;
+const selectQuery = endpoints.submission.select();
 
-/** A failure is left to the next refresh: the last known status stays on screen. */
-export const refreshVerification = () => dispatch =>
-  Promise.allSettled([
-    dispatch(fetchUser()),
-    request({url: '/kyc'}).then(submission =>
-      dispatch(submissionReceived(submission)),
-    ),
-  ]);
+export const selectSubmission = state => selectQuery(state).data;
 
 export const submitVerification =
   ({document, documentBack, selfie, ...details}) =>
@@ -53,6 +41,7 @@ export const submitVerification =
       });
     } finally {
       // Also after a failure, since a lost reply may hide an accepted submission.
-      await dispatch(refreshVerification());
+      dispatch(changed('kyc'));
+      await dispatch(refetchUser());
     }
   };

@@ -6,25 +6,23 @@ import {
   hasBiometricKey,
   signWithBiometricKey,
 } from '../utils/device/biometrics';
-import {api} from './api';
+import {api, follows} from './api';
 
-const withdrawalsApi = api
-  .enhanceEndpoints({addTagTypes: ['WithdrawalStatus', 'FiatDeposits']})
-  .injectEndpoints({
-    endpoints: build => ({
-      withdrawalStatus: build.query({
-        query: id => `/withdrawals/${encodeURIComponent(id)}`,
-        providesTags: ['WithdrawalStatus'],
-      }),
-      payoutWallets: build.query({
-        query: () => '/payout-wallets',
-        transformResponse: ({items}) => items,
-        // A paid deposit is what links a wallet.
-        providesTags: ['FiatDeposits'],
-        keepUnusedDataFor: 0,
-      }),
+const withdrawalsApi = api.injectEndpoints({
+  endpoints: build => ({
+    withdrawalStatus: build.query({
+      query: id => `/withdrawals/${encodeURIComponent(id)}`,
+      providesTags: follows('withdrawal'),
     }),
-  });
+    payoutWallets: build.query({
+      query: () => '/payout-wallets',
+      transformResponse: ({items}) => items,
+      // A paid deposit is what links a wallet.
+      providesTags: follows('deposit'),
+      keepUnusedDataFor: 0,
+    }),
+  }),
+});
 
 export const {usePayoutWalletsQuery, useWithdrawalStatusQuery} = withdrawalsApi;
 

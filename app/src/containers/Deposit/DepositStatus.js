@@ -1,6 +1,5 @@
 import {formatReference} from '@exchange/core/format';
 import {METHOD_NAMES} from '@exchange/core/pricing';
-import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import {Button, Card, Outcome, Row, Screen, ValueRow} from '../../components';
 import {PaymentActions} from '../../components/PaymentActions';
@@ -11,8 +10,6 @@ import {useOpenTrade} from '../../hooks/useOpenTrade';
 import {useFiatDepositQuery} from '../../store/deposits';
 import {selectBalance} from '../../store/portfolio';
 import {goTo} from '../../utils/navigation';
-
-const POLL_EVERY_MS = 4_000;
 
 const OUTCOMES = {
   pending: {
@@ -27,16 +24,7 @@ const OUTCOMES = {
 
 /** One deposit by card or e-wallet, as the server sees it. */
 export function DepositStatus({id, isPaying, onPayingChange, onNewDeposit}) {
-  // The socket brings the outcome; polling covers a network that blocks it.
-  const [isPending, setIsPending] = useState(false);
-  const {
-    currentData: deposit,
-    error,
-    refetch,
-  } = useFiatDepositQuery(id, {
-    pollingInterval: isPending ? POLL_EVERY_MS : 0,
-  });
-  if (isPending !== (deposit?.status === 'pending')) setIsPending(!isPending);
+  const {currentData: deposit, error, refetch} = useFiatDepositQuery(id);
 
   if (!deposit) {
     return <Unloaded title="Deposit" error={error} onRetry={refetch} />;

@@ -1,6 +1,6 @@
-import {useCallback, useEffect, useState} from 'react';
+import {useMemo} from 'react';
 import {StyleSheet} from 'react-native';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 import {
   Divider,
   Empty,
@@ -15,40 +15,35 @@ import {List} from '../../components/List';
 import {PermissionNotice} from '../../components/PermissionNotice';
 import {selectIsOffline} from '../../store/connection';
 import {
-  fetchNotifications,
-  fetchOlderNotifications,
-  markRead,
-  selectInbox,
+  selectLatestNotifications,
+  useInboxInfiniteQuery,
+  useMarkReadMutation,
   useUnreadCount,
 } from '../../store/notifications';
 import {space} from '../../styles';
 import {Entry} from './Entry';
 
 export default function Inbox() {
-  const dispatch = useDispatch();
-  const {items, nextCursor, isLoaded} = useSelector(selectInbox);
   const isOffline = useSelector(selectIsOffline);
   const unreadCount = useUnreadCount();
-  const [failure, setFailure] = useState();
-
-  const run = useCallback(
-    thunk =>
-      dispatch(thunk).then(
-        () => setFailure(undefined),
-        error => setFailure({error, thunk}),
-      ),
-    [dispatch],
+  const stored = useSelector(selectLatestNotifications);
+  const inbox = useInboxInfiniteQuery();
+  const [markRead, marking] = useMarkReadMutation();
+  const items = useMemo(
+    () => inbox.data?.pages.flatMap(page => page.items) ?? stored,
+    [inbox.data, stored],
   );
-  const retry = () => run(failure.thunk);
+  const error = (unreadCount > 0 && marking.error) || inbox.error;
 
-  useEffect(() => {
-    run(fetchNotifications());
-  }, [run]);
+  function retry() {
+    if (error === marking.error) markRead();
+    else if (inbox.isFetchNextPageError) inbox.fetchNextPage();
+    else inbox.refetch();
+  }
 
   let placeholder = <Loading />;
-  if (failure)
-    placeholder = <ErrorState error={failure.error} onRetry={retry} />;
-  if (isLoaded) {
+  if (error) placeholder = <ErrorState error={error} onRetry={retry} />;
+  if (items) {
     placeholder = (
       <Empty
         icon="bell-outline"
@@ -68,29 +63,27 @@ export default function Inbox() {
           <HeaderButton
             icon="check-all"
             label="Mark all as read"
-            onPress={() => run(markRead())}
+            onPress={() => markRead()}
           />
         )
       }>
       <List
-        data={items}
+        data={items ?? []}
         keyExtractor={({id}) => id}
         renderItem={({item}) => <Entry notification={item} />}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={
           <Stack gap={space.s}>
             <PermissionNotice />
-            {failure && isLoaded && !isOffline && (
+            {error && items && !isOffline && (
               <Notice tone="error" action={{label: 'Retry', onPress: retry}}>
-                {failure.error.message}
+                {error.message}
               </Notice>
             )}
           </Stack>
         }
         ListEmptyComponent={placeholder}
-        onEndReached={
-          nextCursor ? () => run(fetchOlderNotifications()) : undefined
-        }
+        onEndReached={inbox.hasNextPage ? inbox.fetchNextPage : undefined}
         contentContainerStyle={styles.list}
       />
     </Screen>

@@ -5,7 +5,7 @@ import {Button, Notice, Outcome, Screen} from '../../components';
 import {useAccountGate} from '../../hooks/useAccountGate';
 import {useSavedRequest} from '../../hooks/useSavedRequest';
 import {fetchPortfolio} from '../../store/portfolio';
-import {isRefusal} from '../../store/savedRequests';
+import {isRefusal} from '../../utils/api';
 import {goBack} from '../../utils/navigation';
 import {Line, Totals} from './Lines';
 import {Preview} from './Preview';

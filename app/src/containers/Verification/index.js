@@ -1,26 +1,15 @@
-import {useEffect, useState} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
+import {useState} from 'react';
+import {useSelector} from 'react-redux';
 import {Notice} from '../../components';
 import {selectUser} from '../../store/session';
-import {refreshVerification} from '../../store/verification';
+import {useSubmissionQuery} from '../../store/verification';
 import {Form} from './Form';
 import {Status} from './Status';
 
-// The socket brings the decision at once. This covers a socket that is down.
-const POLL_MS = 5000;
-
 export default function Verification({route}) {
-  const dispatch = useDispatch();
   const {kycStatus} = useSelector(selectUser);
   const [isRetrying, setRetrying] = useState(false);
-
-  useEffect(() => {
-    const refresh = () => dispatch(refreshVerification());
-    refresh();
-    if (kycStatus !== 'pending') return;
-    const timer = setInterval(refresh, POLL_MS);
-    return () => clearInterval(timer);
-  }, [dispatch, kycStatus]);
+  useSubmissionQuery();
 
   const isVerified = kycStatus === 'verified';
   const message = route.params?.message;

@@ -1,9 +1,9 @@
 import {TRADABLE_ASSETS, pairOf} from '@exchange/core/assets';
 import {Decimal} from '@exchange/core/money';
-import {plainError, request} from '../../utils/api';
+import {isRefusal, plainError, request} from '../../utils/api';
 import {selectTicker} from '../market';
 import {fetchPortfolio, selectBalance} from '../portfolio';
-import {isRefusal, selectSavedRequest, sendSaved} from '../savedRequests';
+import {selectSavedRequest, sendSaved} from '../savedRequests';
 import {selectDisplayCurrency} from '../session';
 import {
   failed,

@@ -41,3 +41,11 @@ export const plainError = ({status, code, message, field}) => ({
   message,
   field,
 });
+
+/** Of the server's faults, these are known to have changed nothing. */
+const UNAVAILABLE = ['prices_unavailable', 'payments_unavailable'];
+
+/** Whether the server looked at the request and said no. */
+export const isRefusal = ({status, code}) =>
+  UNAVAILABLE.includes(code) ||
+  (status >= 400 && status < 500 && ![401, 408, 429].includes(status));

@@ -1,4 +1,4 @@
-export {ApiError, plainError} from './ApiError';
+export {ApiError, isRefusal, plainError} from './ApiError';
 export {longRequest} from './longRequest';
 export {
   accessToken,

@@ -23,7 +23,8 @@ export function createLocalPushChannel() {
     // Browsers ignore or punish a request that no tap led to.
     if (platform === 'web') return;
     if ((await notificationPermission()) === 'undetermined') {
-      await requestNotificationPermission();
+      // iOS rejects on any fault of its own. Banners do not need the permission.
+      await Promise.allSettled([requestNotificationPermission()]);
     }
   }
 
