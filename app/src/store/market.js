@@ -10,6 +10,7 @@ const initialState = {
   rate: undefined,
   paused: false,
   disabledAssets: [],
+  maxOrder: {},
   /** 'connecting', 'live', or 'lost' once the server has been silent too long. */
   feed: 'connecting',
 };
@@ -54,6 +55,7 @@ export const marketSlice = defineSlice({
         if (!shallowEqual(state.rate, payload.rate)) state.rate = payload.rate;
         state.paused = payload.paused;
         state.disabledAssets = payload.disabledAssets;
+        state.maxOrder = payload.maxOrder;
       }),
 });
 
@@ -63,6 +65,9 @@ export const {tickersPolled, feedLost, feedRested} = marketSlice.actions;
 export const selectTickers = state => state.market.tickers;
 export const selectTicker = (state, pair) => state.market.tickers[pair];
 export const selectRate = state => state.market.rate;
+
+/** The asset's largest order in euros; undefined until the server has said. */
+export const selectMaxOrder = (state, asset) => state.market.maxOrder[asset];
 
 /** False while operations have disabled the asset or paused all trading. */
 export const selectIsEnabled = ({market}, asset) =>

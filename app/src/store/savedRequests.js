@@ -47,7 +47,7 @@ export const discardSaved = kind => async dispatch => {
   await removeRecord(RECORD_PREFIX + kind);
 };
 
-async function deliver(dispatch, kind, saved, secrets) {
+async function deliver(dispatch, kind, saved, secrets, isRepeat) {
   dispatch(sending({kind, saved}));
   let reply;
   try {
@@ -59,7 +59,9 @@ async function deliver(dispatch, kind, saved, secrets) {
       headers: {'Idempotency-Key': saved.key},
     });
   } catch (error) {
-    if (isRefusal(error)) await dispatch(discardSaved(kind));
+    // A rate limit turns this call away, but says nothing of an earlier one.
+    const isTurnedAway = error.status === 429 && !isRepeat;
+    if (isRefusal(error) || isTurnedAway) await dispatch(discardSaved(kind));
     else if (error.code !== 'signed_out') dispatch(leftUnanswered(kind));
     throw error;
   }
@@ -86,7 +88,7 @@ export const sendSaved =
     if (!repliesUnderWay.has(saved.key)) {
       repliesUnderWay.set(
         saved.key,
-        deliver(dispatch, kind, saved, secrets).finally(() =>
+        deliver(dispatch, kind, saved, secrets, Boolean(earlier)).finally(() =>
           repliesUnderWay.delete(saved.key),
         ),
       );

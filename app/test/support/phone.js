@@ -1,4 +1,4 @@
-import {EventEmitter} from 'node:events';
+import {EventEmitter, once} from 'node:events';
 import {setImmediate} from 'node:timers/promises';
 
 const freshPhone = () => ({
@@ -36,6 +36,8 @@ export const phone = {
   goOnline: () => change('isOnline', true),
   /** The open sockets deliver nothing more, not even their end. */
   loseSockets: () => phone.events.emit('socketsLost'),
+  /** Resolves once a socket delivers a frame of this type. */
+  nextFrame: type => once(phone.events, `frame/${type}`),
 
   /** Puts the app in the background, runs `meanwhile`, moves the clock on and brings it back. */
   async leaveFor(ms, meanwhile = () => {}) {

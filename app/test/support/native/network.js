@@ -28,6 +28,9 @@ global.WebSocket = class extends global.WebSocket {
     super(...args);
     // Node throws on an error that nobody listens for; a phone does not.
     this.on('error', () => {});
+    this.on('message', data =>
+      phone.events.emit(`frame/${JSON.parse(data).type}`),
+    );
     this.on(
       'close',
       phone.watch('isOnline', isOnline => isOnline || this.terminate()),
