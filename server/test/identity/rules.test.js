@@ -62,6 +62,15 @@ describe('the machine-readable zone', () => {
     });
   }
 
+  test('may give a birth year alone, and no real expiry', async () => {
+    const lines = CARD.with(1, '50<<<<5F9912315UTO<<<<<<<<<<<2');
+    const zone = await readZone(await photograph(lines));
+    assert.deepEqual(
+      [zone.intact, zone.birthDate, zone.expiryDate],
+      [true, '50<<<<', '991231'],
+    );
+  });
+
   test('is not intact once a date is altered', async () => {
     const altered = [PASSPORT[0], PASSPORT[1].replace('120415', '320415')];
     assert.equal((await readZone(await photograph(altered))).intact, false);
@@ -83,6 +92,10 @@ test('names are compared as states print them', () => {
       'WOLKENSTEIN<<MAXIMILIANE<ALEXA',
       'same',
     ],
+    ['Đuro Đurić', 'DJURIC<<DJURO', 'same'],
+    ['Đuro Đurić', 'DURIC<<DURO', 'same'],
+    ['Djuro Djuric', 'DURIC<<DURO', 'unclear'],
+    ['Jurgen Muller', 'MUELLER<<JUERGEN', 'unclear'],
     ['Maria Eriksson', 'ERIKSSON<<ANNA<MARIA', 'unclear'],
     ['Annabel Eriksson', 'ERIKSSON<<ANNA', 'unclear'],
     ['Eriksson', 'ERIKSSON<<ANNA', 'unclear'],
@@ -126,11 +139,23 @@ describe('the verdict in live mode', () => {
       'rejected',
       /expired/,
     ],
+    ...['660601', '850312', '991231', '<<<<<<'].map(expiryDate => [
+      `a card that runs until ${expiryDate}`,
+      {zone: {expiryDate}},
+      'pending',
+      /permanent/,
+    ]),
     [
-      'a document that expired in 1999',
-      {zone: {expiryDate: '990101'}},
+      'a birth year alone',
+      {zone: {birthDate: '50<<<<'}, dob: '1950-07-01'},
+      'pending',
+      /part of a birth date/,
+    ],
+    [
+      'another birth year alone',
+      {zone: {birthDate: '50<<<<'}},
       'rejected',
-      /expired/,
+      /date of birth/,
     ],
     ['another birth date', {dob: '1974-12-08'}, 'rejected', /date of birth/],
     ['a selfie with no face', {selfieFaces: 0}, 'rejected', /no face/],

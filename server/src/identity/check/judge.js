@@ -15,6 +15,42 @@ const PASSPORT_OR_CARD = /[PIAC]/;
 const rejected = reason => ({status: 'rejected', reason});
 const unclear = note => ({status: 'pending', note});
 
+// Further ahead, a two-digit year may be last century's, or mean "never".
+const CLEAR_YEARS_AHEAD = 30;
+
+const digits = day => day.replaceAll('-', '');
+
+/** A zone has "<" in place of each digit that the state does not know. */
+function* dateFindings({expiryDate, birthDate}, dob, today) {
+  const expiry = `20${expiryDate}`;
+  if (
+    expiry.includes('<') ||
+    expiry.slice(0, 4) - today.slice(0, 4) > CLEAR_YEARS_AHEAD
+  ) {
+    yield unclear(
+      `The expiry, ${expiryDate}, may be distant, permanent or long past`,
+    );
+  } else if (expiry < digits(today)) {
+    yield rejected('This document has expired. Use one that is still valid.');
+  }
+
+  const typed = digits(dob).slice(2);
+  if (
+    [...birthDate].some((digit, at) => digit !== '<' && digit !== typed[at])
+  ) {
+    yield rejected(
+      'The date of birth that you entered differs from the one on the document.',
+    );
+  } else if (birthDate !== typed) {
+    yield unclear(`The document gives only part of a birth date, ${birthDate}`);
+  }
+  if (ageOn(today, dob) >= 100) {
+    yield unclear(
+      'The document gives no century, so its holder may be a child',
+    );
+  }
+}
+
 function* documentFindings(zone, {legalName, dob}, {today, acceptSpecimens}) {
   if (zone.state === SPECIMEN_STATE) {
     if (!acceptSpecimens)
@@ -25,22 +61,7 @@ function* documentFindings(zone, {legalName, dob}, {today, acceptSpecimens}) {
   if (!PASSPORT_OR_CARD.test(zone.kind))
     yield unclear('Not a passport or an ID card');
 
-  const digits = day => day.replaceAll('-', '');
-  // A two-digit expiry year over 30 years ahead belongs to the last century.
-  const expiry = `20${zone.expiryDate}`;
-  if (expiry < digits(today) || expiry.slice(0, 4) - today.slice(0, 4) > 30) {
-    yield rejected('This document has expired. Use one that is still valid.');
-  }
-  if (zone.birthDate !== digits(dob).slice(2)) {
-    yield rejected(
-      'The date of birth that you entered differs from the one on the document.',
-    );
-  }
-  if (ageOn(today, dob) >= 100) {
-    yield unclear(
-      'The document gives no century, so its holder may be a child',
-    );
-  }
+  yield* dateFindings(zone, dob, today);
 
   const names = compareNames(legalName, zone.nameField);
   if (names === 'different') {

@@ -2,7 +2,13 @@ import anyAscii from 'any-ascii';
 
 // ICAO Doc 9303 lets each state choose how to spell these letters.
 const EXPANDED = {Ä: 'AE', Å: 'AA', Ö: 'OE', Ø: 'OE', Ü: 'UE'};
-const SPELLINGS = [{}, EXPANDED, {...EXPANDED, Ü: 'UXX', Ñ: 'NXX'}];
+const SPELLINGS = [
+  {},
+  EXPANDED,
+  {...EXPANDED, Ü: 'UXX', Ñ: 'NXX'},
+  // The second is Icelandic's eth, which is typed for the first as they look alike.
+  {Đ: 'DJ', Ð: 'DJ'},
+];
 
 /** A name's words in the letters of a machine-readable zone. */
 export function zoneWords(name, spelling = EXPANDED) {
@@ -15,6 +21,10 @@ export function zoneWords(name, spelling = EXPANDED) {
     .split(/[^A-Z]+/)
     .filter(Boolean);
 }
+
+/** What the romanisations of a word share: MULLER and MUELLER, DURIC and DJURICH. */
+const skeleton = word =>
+  word.replace(/[AEIOUYHJX]/g, '').replace(/(.)\1+/g, '$1') || word;
 
 const rotations = words =>
   words.map((_, at) => [...words.slice(at), ...words.slice(0, at)].join(''));
@@ -41,8 +51,10 @@ export function compareNames(legalName, nameField) {
 
   // The field has no check digit and states romanise other scripts in their own
   // ways, so neither a partial match nor a non-Latin name proves a difference.
-  const printed = nameField.split('<');
-  const sharesWord = spellings.flat().some(word => printed.includes(word));
+  const printed = nameField.split('<').map(skeleton);
+  const sharesWord = spellings
+    .flat()
+    .some(word => printed.includes(skeleton(word)));
   const nonLatin = /(?!\p{Script=Latin})\p{L}/u.test(legalName);
   return sharesWord || nonLatin ? 'unclear' : 'different';
 }
