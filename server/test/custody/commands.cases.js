@@ -80,7 +80,10 @@ export function commandCases(server) {
     await assert.rejects(load(`${account}\n\n${account}!\n`), /Line 3/);
     const saved = `\ufeffCold wallet\r\n\r\nIndex;Address\r\n0;"${account}"\r\n;\r\n`;
     assert.deepEqual(await load(saved), {added: 1, alreadyKnown: 0});
-    assert.deepEqual(await load(account), {added: 0, alreadyKnown: 1});
+    assert.deepEqual(
+      await load(Buffer.from(`\ufeff["${account}"]`, 'utf16le')),
+      {added: 0, alreadyKnown: 1},
+    );
     const {loaded} = (await ops('addresses list')).find(
       ({asset}) => asset === 'EOS',
     );

@@ -1,4 +1,3 @@
-import {readFile} from 'node:fs/promises';
 import {CRYPTO_SYMBOLS, decimalsOf} from '@exchange/core/assets';
 import {parseDecimal} from '@exchange/core/parseAmount';
 import {Option} from 'commander';
@@ -13,6 +12,7 @@ import {
 } from './actions.js';
 import {callOps} from './client.js';
 import {readAddressFile} from './input/addressFile.js';
+import {readText} from './input/readText.js';
 
 const ADDRESSES_PER_REQUEST = 100;
 
@@ -49,9 +49,10 @@ function addAddressCommands(addresses) {
     .command('load')
     .description('add addresses that were made offline')
     .addArgument(assetArgument(CRYPTO_SYMBOLS))
-    .argument('<file>', 'one address a line, or CSV with an "address" column')
-    .action(async (asset, file) => {
-      const waiting = readAddressFile(await readFile(file), asset);
+    .argument('<file>', 'a list or a table of addresses, as text or JSON')
+    .option('--column <column>', 'the heading or number of the one to load')
+    .action(async (asset, file, options) => {
+      const waiting = readAddressFile(await readText(file), asset, options);
       const total = {added: 0, alreadyKnown: 0};
       while (waiting.length > 0) {
         const {added, alreadyKnown} = await callOps('POST', '/ops/addresses', {

@@ -1,82 +1,123 @@
-import {ALL_SYMBOLS, CRYPTO_SYMBOLS} from '@exchange/core/assets';
-import {DELIMITERS, csvRows} from './csvRows.js';
+import {
+  PRICES,
+  REQUIRED,
+  isTimeHeading,
+  namedColumns,
+  numberedColumns,
+  readMapping,
+} from './candleColumns.js';
+import {DELIMITERS, MOST_ROWS_ABOVE_HEADER, csvRows} from './csvRows.js';
+import {readTime} from './readTime.js';
 
-export const PRICES = ['open', 'high', 'low', 'close'];
+const TIME_OF_DAY = /^\d\d?(:\d\d|[ -]?[AP]M)/i;
+const NUMBER = /^[€£$]? ?\d[\d.,' e+-]*$/i;
 
-const REQUIRED = ['time', ...PRICES];
-const MOST_ROWS_ABOVE_HEADER = 20;
-const TIME_OF_DAY = /^\d\d?:\d\d/;
-// Most exports are in dollars, which must not pass for euros.
-const UNITS = [...ALL_SYMBOLS, 'USD', 'USDT', 'USDC'];
+export const MAPPING_ADVICE =
+  'To say which column is which, pass headings or numbers: --columns time=Datum,open=2,high=3,low=4,close=5,volume=6';
 
-/** The headings that we recognise for each column, the most telling first. */
-const HEADINGS = {
-  pair: ['pair', 'symbol', 'market'],
-  interval: ['interval', 'timeframe'],
-  time: ['opentime', 'timestamp', 'datetime', 'date', 'time', 'unix', 'ts'],
-  timeOfDay: ['time'],
-  open: ['open'],
-  high: ['high'],
-  low: ['low'],
-  close: ['close'],
-  volume: ['volume', 'vol'],
-};
+const isTime = text =>
+  ['dmy', 'mdy'].some(dateOrder => readTime(text, {dateOrder}).value);
+const lacking = columns => REQUIRED.filter(name => !columns[name]);
+const isTickerRow = ({cells}) =>
+  /^ticker$/i.test(cells[0]) && new Set(cells).size < cells.length;
 
-/** "Volume (BTC)" and "volume_btc" are both the volume, in BTC. */
-function readHeading(cell, index) {
-  const unit = cell
-    .toUpperCase()
-    .split(/[^A-Z]+/)
-    .find(word => UNITS.includes(word));
-  const name = cell
-    .toUpperCase()
-    .replace(/\(.*\)/, '')
-    .split(/[^A-Z]+/)
-    .filter(word => word !== unit)
-    .join('')
-    .toLowerCase();
-  return {index, name, unit};
-}
-
-function columnsOf(cells) {
-  const isInCoins = ({unit}) => CRYPTO_SYMBOLS.includes(unit);
-  // An export may give the volume twice, in coins and in cash.
-  const headings = cells
-    .map(readHeading)
-    .sort((a, b) => isInCoins(b) - isInCoins(a));
-  const find = names =>
-    names
-      .map(wanted => headings.find(({name}) => name === wanted))
-      .find(Boolean);
-  return Object.fromEntries(
-    Object.entries(HEADINGS).map(([name, names]) => [name, find(names)]),
+/**
+ * The layout if `top[at]` is a header. pandas writes three header rows: the
+ * prices' names, their ticker, and last the name of the time column alone.
+ */
+function headedLayout(top, at, mapping) {
+  const last = top
+    .slice(at, at + 3)
+    .findLast(
+      ({cells}) => isTimeHeading(cells[0]) && !cells.slice(1).some(Boolean),
+    );
+  const cells = last ? top[at].cells.with(0, last.cells[0]) : top[at].cells;
+  if (cells.some(isTime)) return undefined;
+  const columns = namedColumns(cells, mapping);
+  const firstLine = (last ?? top[at]).line + 1;
+  const tickers = top.find(row => row.line < firstLine && isTickerRow(row));
+  const isNamed = PRICES.every(name =>
+    /\p{L}/u.test(columns[name]?.text ?? ''),
   );
+  return {
+    columns,
+    firstLine,
+    width: cells.length,
+    isNamed,
+    ticker: tickers?.cells[columns.close?.index],
+    fits: isNamed && Boolean(columns.time),
+  };
 }
 
-/** The header is whichever early row, split one way or another, names the columns. */
-function findHeader(bytes) {
-  for (const delimiter of DELIMITERS) {
-    const top = csvRows(bytes, {
+/** The layout if `top[at]` is the first candle, with nothing above it but titles. */
+function bareLayout(top, at, mapping) {
+  const {line, cells} = top[at];
+  const columns = numberedColumns(cells.length, mapping);
+  const fits =
+    lacking(columns).length === 0 &&
+    isTime(cells[columns.time.index]) &&
+    PRICES.every(name => NUMBER.test(cells[columns[name].index])) &&
+    top
+      .slice(0, at)
+      .every(row => row.cells.filter(Boolean).length < PRICES.length);
+  return {columns, firstLine: line, width: cells.length, fits};
+}
+
+/** Tries each early row, split one way or another, as the header and then as the first candle. */
+function findLayout(text, mapping) {
+  const tops = DELIMITERS.map(delimiter => ({
+    delimiter,
+    top: csvRows(text, {
       delimiter,
       to: MOST_ROWS_ABOVE_HEADER,
       skip_records_with_error: true,
-    });
-    for (const {line, cells} of top) {
-      const columns = columnsOf(cells);
-      if (REQUIRED.every(name => columns[name]))
-        return {delimiter, line, columns, width: cells.length};
-    }
-  }
-  throw new Error(`No header row names the columns ${REQUIRED.join(', ')}`);
+    }),
+  }));
+  const layoutsBy = layoutOf =>
+    tops.flatMap(({delimiter, top}) =>
+      top.map((_, at) => ({delimiter, ...layoutOf(top, at, mapping)})),
+    );
+  const headed = layoutsBy(headedLayout).filter(({columns}) => columns);
+  const layout = [...headed, ...layoutsBy(bareLayout)].find(({fits}) => fits);
+  if (layout) return layout;
+  const [fewest = REQUIRED] = headed
+    .map(({columns}) => lacking(columns))
+    .sort((a, b) => a.length - b.length);
+  throw new Error(
+    `No header row names the columns ${fewest.join(', ')}. ${MAPPING_ADVICE}`,
+  );
 }
 
-function fieldsOf(cells, columns, given) {
-  const {timeOfDay, ...fields} = Object.fromEntries(
-    Object.entries(columns).map(([name, column]) => [
-      name,
-      cells[column?.index] ?? given[name] ?? '',
-    ]),
-  );
+function assertUsable({columns, ticker}, mapping, given) {
+  for (const [name, source] of Object.entries(mapping)) {
+    if (!columns[name]) throw new Error(`The file has no column "${source}"`);
+  }
+  const doubled = [...REQUIRED, 'volume']
+    .map(name => columns[name])
+    .find(column => column?.twin);
+  if (doubled) {
+    throw new Error(
+      `Columns ${doubled.index + 1} and ${doubled.twin.index + 1} are both "${doubled.text}". ${MAPPING_ADVICE}`,
+    );
+  }
+  for (const [name, standIn] of [
+    ['pair', ticker ?? given.pair],
+    ['interval', given.interval],
+  ]) {
+    if (!columns[name] && !standIn)
+      throw new Error(`The file has no ${name} column, so pass --${name}`);
+  }
+}
+
+function fieldsOf(cells, columns, standIns) {
+  const {timeOfDay = '', ...fields} = {
+    ...standIns,
+    ...Object.fromEntries(
+      Object.entries(columns)
+        .filter(([, column]) => column)
+        .map(([name, {index}]) => [name, cells[index] ?? '']),
+    ),
+  };
   if (TIME_OF_DAY.test(timeOfDay) && !fields.time.includes(':'))
     fields.time += ` ${timeOfDay}`;
   return fields;
@@ -86,23 +127,24 @@ function fieldsOf(cells, columns, given) {
  * Finds the table in a candle file. Each row has its `fields` as text, with the `given` pair and
  * interval for missing columns. `units` are those that the headings name.
  */
-export function readCandleTable(bytes, given) {
-  const {delimiter, line: headerLine, columns, width} = findHeader(bytes);
-  for (const name of ['pair', 'interval']) {
-    if (!columns[name] && !given[name])
-      throw new Error(`The file has no ${name} column, so pass --${name}`);
-  }
+export function readCandleTable(text, given) {
+  const mapping = readMapping(given.columns);
+  const layout = findLayout(text, mapping);
+  assertUsable(layout, mapping, given);
+  const {delimiter, firstLine, columns, width, isNamed, ticker} = layout;
+  const standIns = {pair: ticker ?? given.pair, interval: given.interval};
   return {
     width,
+    isNamed,
     units: Object.fromEntries(
       Object.entries(columns).map(([name, column]) => [name, column?.unit]),
     ),
-    rows: csvRows(bytes, {delimiter})
-      .filter(({line}) => line > headerLine)
+    rows: csvRows(text, {delimiter})
+      .filter(({line}) => line >= firstLine)
       .map(({line, cells}) => ({
         line,
         cellCount: cells.findLastIndex(Boolean) + 1,
-        fields: fieldsOf(cells, columns, given),
+        fields: fieldsOf(cells, columns, standIns),
       })),
   };
 }

@@ -1,11 +1,12 @@
+import {visibleText} from '@exchange/core/text';
 import {parse} from 'csv-parse/sync';
 
 export const DELIMITERS = [',', ';', '\t', '|'];
+export const MOST_ROWS_ABOVE_HEADER = 20;
 
 /** The rows of a table that are not empty, as `{line, cells}`. `options` are csv-parse's. */
-export const csvRows = (bytes, options) =>
-  parse(bytes, {
-    bom: true,
+export const csvRows = (text, options) =>
+  parse(text, {
     info: true,
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
@@ -14,5 +15,5 @@ export const csvRows = (bytes, options) =>
     ...options,
   }).map(({record, info}) => ({
     line: info.lines,
-    cells: record.map(cell => cell.trim()),
+    cells: record.map(visibleText),
   }));

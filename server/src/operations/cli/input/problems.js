@@ -1,6 +1,8 @@
 const MOST_SHOWN = 20;
 
-export const describeProblem = ({line, reason}) => `Line ${line}: ${reason}`;
+/** A problem is at a `line`, or at an `item` of a JSON list. */
+export const describeProblem = ({line, item, reason}) =>
+  `${item ? `Item ${item}` : `Line ${line}`}: ${reason}`;
 
 /** The error for a file with bad lines. A file is taken whole or not at all. */
 export const refuseFile = (problems, ...advice) =>

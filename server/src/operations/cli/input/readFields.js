@@ -7,10 +7,13 @@ import {parseDecimal} from '@exchange/core/parseAmount';
 const PAIR = new RegExp(`^([A-Z]+?)[-/_ ]*(${CURRENCIES.join('|')})$`);
 const EXPONENT_FORM = /^\d+([.,]\d+)?e[+-]?\d\d?$/i;
 
-/** "btc/eur" and "BTCEUR" are BTC-EUR. */
+/** Whether a cell says, in some program's way, that there is no value. */
+export const isBlank = text => /^(|null|none|nan|#?n\/?a|[-–—]+)$/i.test(text);
+
+/** "btc/eur", "BTCEUR" and "XBTEUR" are BTC-EUR. */
 export function readPair(text) {
   const [, asset, currency] = PAIR.exec(text.toUpperCase()) ?? [];
-  const pair = pairOf(asset, currency);
+  const pair = pairOf(asset === 'XBT' ? 'BTC' : asset, currency);
   return PAIRS.includes(pair)
     ? {value: pair}
     : {error: `"${text}" is not one of our pairs, such as BTC-EUR`};

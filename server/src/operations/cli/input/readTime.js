@@ -3,7 +3,7 @@ import {MINUTE_MS} from '@exchange/core/durations';
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const UNIX_TIME = /^(\d{10}|\d{13}|\d{16})(\.\d+)?$/;
 const DATE_AND_TIME =
-  /^(?<date>.+?)(?:(?:T|,? +)(?<hour>\d\d?):(?<minute>\d\d)(?::(?<second>\d\d(?:\.\d+)?))? *(?<half>[AP]M)? *(?<zone>Z|UTC|GMT|[+-]\d\d(?::?\d\d)?)?)?$/i;
+  /^(?<date>.+?)(?:(?:T|,? +)(?<hour>\d\d?)(?::(?<minute>\d\d)(?::(?<second>\d\d(?:\.\d+)?))?|-?(?= ?[AP]M)) *(?<half>[AP]M)? *(?<zone>Z|UTC|GMT|[+-]\d\d(?::?\d\d)?)?)?$/i;
 const YEAR_LAST = /^(\d\d?)([/.-])(\d\d?)\2(?:\d{4}|\d\d)\b/;
 
 /** 'dmy' or 'mdy' if this date can be read in only one order. */
@@ -14,7 +14,10 @@ export function dateOrderOf(text) {
 }
 
 function readDate(text, dateOrder) {
-  const parts = text.toLowerCase().split(/[\s,./-]+/);
+  const parts = text
+    .replace(/^(20\d\d)(\d\d)(\d\d)$/, '$1-$2-$3')
+    .toLowerCase()
+    .split(/[\s,./-]+/);
   if (parts.length !== 3) return {};
   const monthOf = part => MONTHS.indexOf(part.slice(0, 3)) + 1 || Number(part);
   const [first, second, third] = parts;
