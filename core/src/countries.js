@@ -48,5 +48,11 @@ export const COUNTRIES = [
 
 export const COUNTRY_CODES = COUNTRIES.map(({code}) => code);
 
+const OUTSIDE_EEA = 'AL AD BA GI MD MC ME MK SM RS CH UA GB VA'.split(' ');
+
+export const EEA_CODES = COUNTRY_CODES.filter(
+  code => !OUTSIDE_EEA.includes(code),
+);
+
 export const countryOf = code =>
   COUNTRIES.find(country => country.code === code);

@@ -11,6 +11,8 @@ export const MIN_ORDER_TOTAL = '10.00';
 const MIN_DEPOSIT = '1.00';
 /** Bounds one deposit, and one buy by e-wallet. */
 const MAX_PROVIDER_PAYMENT = '50000.00';
+/** The most that Skrill sends in one transfer. */
+export const MAX_PAYOUT_EUR = '10000.00';
 export const DAILY_CARD_CAP_EUR = '5000.00';
 
 export const PAYMENT_WINDOW_MS = 5 * 60_000;

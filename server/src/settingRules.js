@@ -56,6 +56,11 @@ const PROVIDER = rule(
   address('https').wanted,
 );
 
+const ACCOUNTS = rule(
+  text => /^(EUR|GBP)=\d+(, *(EUR|GBP)=\d+)?$/.test(text),
+  'account ids by currency, as in EUR=123,GBP=456',
+);
+
 export const isNone = text => text.toLowerCase() === 'none';
 
 const PROXIES = rule(
@@ -98,6 +103,8 @@ const LIVE = {
   SUPPORT_EMAIL: EMAIL,
   SKRILL_MERCHANT_ID: rule(text => /^\d+$/.test(text), 'a number'),
   SKRILL_EMAIL: EMAIL,
+  SKRILL_EEA_ACCOUNTS: ACCOUNTS,
+  SKRILL_OTHER_ACCOUNTS: ACCOUNTS,
   SKRILL_CHECKOUT_URL: PROVIDER,
   SKRILL_API_URL: PROVIDER,
   ECB_URL: PROVIDER,

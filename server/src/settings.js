@@ -1,6 +1,12 @@
 import path from 'node:path';
 import {isNone, problemsOf} from './settingRules.js';
 
+/** "EUR=123,GBP=456" as ids by currency. */
+const accountsIn = text =>
+  Object.fromEntries(
+    text?.split(',').map(pair => pair.trim().split('=')) ?? [],
+  );
+
 /** Reads the settings from environment variables, or throws with all that is wrong. */
 export function readSettings(variables) {
   const env = Object.fromEntries(
@@ -43,6 +49,8 @@ export function readSettings(variables) {
       email: live.SKRILL_EMAIL,
       secretWord: live.SKRILL_SECRET_WORD,
       apiPassword: live.SKRILL_API_PASSWORD,
+      eeaAccounts: accountsIn(live.SKRILL_EEA_ACCOUNTS),
+      otherAccounts: accountsIn(live.SKRILL_OTHER_ACCOUNTS),
     },
   };
 }

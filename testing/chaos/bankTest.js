@@ -25,14 +25,13 @@ async function awaitProvider(cluster) {
   while (Date.now() < deadline) {
     const unsettled = await cluster.query(
       `WITH payment AS (
-         UPDATE payments SET next_query_at = 'epoch'
-         WHERE next_query_at IS NOT NULL AND status IN ('open', 'closed') AND id::text IN (
-           SELECT reference FROM sandbox_skrill_transactions WHERE report LIKE '%&status=2&%')
-         RETURNING id),
+         UPDATE tasks SET due_at = 'epoch' WHERE kind = 'find lost report' AND key IN (
+           SELECT reference FROM sandbox_skrill_transactions JOIN payments ON payments.id::text = reference
+           WHERE report LIKE '%&status=2&%' AND status IN ('open', 'closed'))
+         RETURNING key),
        lapsed AS (
          UPDATE payouts SET session_at = 'epoch' WHERE status = 'pending' AND session_at IS NOT NULL),
-       payout AS (
-         UPDATE withdrawals SET payout_due_at = 'epoch' WHERE payout_due_at IS NOT NULL RETURNING id)
+       payout AS (UPDATE tasks SET due_at = 'epoch' WHERE kind = 'pay withdrawal' RETURNING key)
        TABLE payment UNION ALL TABLE payout`,
     );
     if (unsettled.length === 0) return;

@@ -67,7 +67,7 @@ export function amountCases() {
     await start('Buy', {}, '9');
     await sees('The minimum order is €10.00');
     await pasteAmount('5000.01');
-    await sees('Only €5,000.00 is left of your daily card limit');
+    await sees(/^Only €5,000.00 is left of your daily card limit/);
     expect(confirmAmount()).toBeDisabled();
   });
 }

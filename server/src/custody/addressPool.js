@@ -4,6 +4,8 @@ import {CRYPTO_SYMBOLS, assetOf} from '@exchange/core/assets';
 import {lockUser} from '../accounts/users.js';
 import {ApiError} from '../platform/errors.js';
 
+const ASSIGNED = 'user_id, asset, address, memo';
+
 // Nine random digits fit an XRP tag, and a typo will hardly ever hit a customer.
 const newMemo = () => String(randomInt(100_000_000, 1_000_000_000));
 
@@ -11,15 +13,29 @@ const newMemo = () => String(randomInt(100_000_000, 1_000_000_000));
 export function createAddressPool({db}) {
   let makeAddress;
 
-  async function add(source, asset, addresses) {
-    const added = await source.query(
+  /** In the order of their names, so that two changes to several assets cannot deadlock. */
+  const recount = (tx, assets, {loaded = 0, available}) =>
+    tx.query(
+      `INSERT INTO pool_counts (asset, loaded, available)
+       SELECT asset, $2, $3 FROM unnest($1::text[]) AS asset ORDER BY asset
+       ON CONFLICT (asset) DO UPDATE
+         SET loaded = pool_counts.loaded + $2, available = pool_counts.available + $3`,
+      [assets, loaded, available],
+    );
+
+  async function add(tx, asset, addresses) {
+    const added = await tx.query(
       `INSERT INTO pool_addresses AS pool (address, assets)
        SELECT address, ARRAY[$1::text] FROM unnest($2::text[]) AS address
        ON CONFLICT (address) DO UPDATE SET assets = pool.assets || $1::text
          WHERE NOT $1::text = ANY(pool.assets)
-       RETURNING address`,
+       RETURNING user_id`,
       [asset, [...new Set(addresses)]],
     );
+    await recount(tx, [asset], {
+      loaded: added.length,
+      available: added.filter(({userId}) => !userId).length,
+    });
     return {added: added.length, alreadyKnown: addresses.length - added.length};
   }
 
@@ -31,7 +47,7 @@ export function createAddressPool({db}) {
       const message = `Address ${index + 1}: ${error}`;
       throw new ApiError(422, 'invalid_address', message, 'addresses');
     });
-    return add(db, asset, accounts);
+    return db.transaction(tx => add(tx, asset, accounts));
   }
 
   const newestShared = (tx, asset) =>
@@ -41,19 +57,24 @@ export function createAddressPool({db}) {
       [asset],
     );
 
+  async function claim(tx, asset, userId) {
+    const claimed = await tx.one(
+      `UPDATE pool_addresses SET user_id = $2 WHERE address = (
+         SELECT address FROM pool_addresses WHERE user_id IS NULL AND $1 = ANY(assets)
+         ORDER BY position LIMIT 1 FOR UPDATE SKIP LOCKED)
+       RETURNING address, assets`,
+      [asset, userId],
+    );
+    if (claimed) await recount(tx, claimed.assets, {available: -1});
+    return claimed;
+  }
+
   const ownedOrClaimed = async (tx, asset, userId) =>
     (await tx.one(
       `SELECT address FROM pool_addresses
        WHERE user_id = $2 AND $1 = ANY(assets) ORDER BY position LIMIT 1`,
       [asset, userId],
-    )) ??
-    tx.one(
-      `UPDATE pool_addresses SET user_id = $2 WHERE address = (
-         SELECT address FROM pool_addresses WHERE user_id IS NULL AND $1 = ANY(assets)
-         ORDER BY position LIMIT 1 FOR UPDATE SKIP LOCKED)
-       RETURNING address`,
-      [asset, userId],
-    );
+    )) ?? claim(tx, asset, userId);
 
   async function takeAddress(tx, asset, userId) {
     const take = assetOf(asset).needsMemo ? newestShared : ownedOrClaimed;
@@ -69,7 +90,7 @@ export function createAddressPool({db}) {
 
   const assigned = (source, userId, asset) =>
     source.one(
-      'SELECT * FROM deposit_addresses WHERE user_id = $1 AND asset = $2',
+      `SELECT ${ASSIGNED} FROM deposit_addresses WHERE user_id = $1 AND asset = $2`,
       [userId, asset],
     );
 
@@ -80,7 +101,7 @@ export function createAddressPool({db}) {
     while (!row) {
       row = await tx.one(
         `INSERT INTO deposit_addresses (user_id, asset, address, memo) VALUES ($1, $2, $3, $4)
-         ON CONFLICT (asset, memo) DO NOTHING RETURNING *`,
+         ON CONFLICT (asset, memo) DO NOTHING RETURNING ${ASSIGNED}`,
         [
           userId,
           asset,
@@ -97,14 +118,15 @@ export function createAddressPool({db}) {
     db.transaction(tx => assign(tx, userId, asset));
 
   const find = (source, address) =>
-    source.one('SELECT * FROM pool_addresses WHERE address = $1', [address]);
+    source.one(
+      'SELECT assets, user_id FROM pool_addresses WHERE address = $1',
+      [address],
+    );
 
   const counts = () =>
     db.query(
-      `SELECT asset, count(address)::int AS loaded,
-              (count(address) FILTER (WHERE user_id IS NULL))::int AS available
-       FROM unnest($1::text[]) AS asset LEFT JOIN pool_addresses ON asset = ANY(assets)
-       GROUP BY asset ORDER BY asset`,
+      `SELECT asset, coalesce(loaded, 0) AS loaded, coalesce(available, 0) AS available
+       FROM unnest($1::text[]) AS asset LEFT JOIN pool_counts USING (asset) ORDER BY asset`,
       [CRYPTO_SYMBOLS],
     );
 

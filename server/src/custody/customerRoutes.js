@@ -2,6 +2,7 @@ import {MAX_PASSWORD_LENGTH} from '@exchange/core/accounts';
 import {MAX_ADDRESS_TEXT_LENGTH} from '@exchange/core/addresses';
 import {ALL_SYMBOLS, CRYPTO_SYMBOLS} from '@exchange/core/assets';
 import {PAYOUT_METHODS} from '@exchange/core/withdrawals';
+import {walletsOf} from '../payments/wallets.js';
 import {IDEMPOTENCY_HEADERS, idempotent} from '../platform/idempotency.js';
 import {notFound, wrongPassword} from '../platform/errors.js';
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
@@ -49,7 +50,7 @@ export function addDepositRoutes(app, {pool}) {
   );
 }
 
-export function addWithdrawalRoutes(app, {db, requests, payouts}) {
+export function addWithdrawalRoutes(app, {db, requests}) {
   // Not for traders only: a user frozen since must still learn of the first result.
   app.post(
     '/withdrawals',
@@ -93,7 +94,7 @@ export function addWithdrawalRoutes(app, {db, requests, payouts}) {
     '/payout-wallets',
     {schema: {summary: 'The e-wallets that cash can be withdrawn to'}},
     async ({user}) => {
-      const wallets = await payouts.walletsOf(db, user.id);
+      const wallets = await walletsOf(db, user.id);
       return {items: wallets.map(({method, email}) => ({method, email}))};
     },
   );

@@ -14,8 +14,6 @@ import {createWithdrawalBooks} from './withdrawalBooks.js';
 import {createWithdrawalDecisions} from './withdrawalDecisions.js';
 import {createWithdrawalRequests} from './withdrawalRequests.js';
 
-const RESUME_PAYOUTS_EVERY_MS = 2_000;
-
 /** Coins in, money out, and the reserves behind them. The server holds no private key. */
 export function setUpCustody(app, parts) {
   const {payouts} = parts.payments;
@@ -50,11 +48,6 @@ export function setUpCustody(app, parts) {
     decisions,
     reserves: createReserves(parts),
   });
-  parts.jobs.every(
-    'resume payouts',
-    RESUME_PAYOUTS_EVERY_MS,
-    decisions.resumePayouts,
-  );
 
   return {pool, transfers, giveTo: coinDeposits.giveTo};
 }

@@ -32,7 +32,7 @@ export function createReserves({db, clock}) {
       'SELECT asset, sum(available + locked) AS owed FROM balances GROUP BY asset',
     );
     const counts = await db.query(
-      'SELECT DISTINCT ON (asset) * FROM reserve_counts ORDER BY asset, id DESC',
+      'SELECT DISTINCT ON (asset) asset, cold, hot, counted_at FROM reserve_counts ORDER BY asset, id DESC',
     );
     const items = CRYPTO_SYMBOLS.map(asset => {
       const isThis = row => row.asset === asset;

@@ -6,6 +6,9 @@ import {lockUser} from '../accounts/users.js';
 import {ApiError, conflict} from '../platform/errors.js';
 import {assertAmount} from '../platform/schemas.js';
 
+export const TRANSFER_COLUMNS =
+  'id, asset, tx_hash, address, output, memo, amount, user_id, status, created_at';
+
 /** What a report may turn each status into. Reports come late and repeated, so others are ignored. */
 const NEXT_STATUSES = {
   pending: ['confirmed', 'dropped'],
@@ -91,7 +94,8 @@ export function createTransfers({db, clock, pool, coinDeposits}) {
   async function lock(tx, {asset, txHash, address, output}) {
     await tx.query('SELECT pg_advisory_xact_lock(hashtext($1))', [address]);
     return tx.one(
-      'SELECT * FROM incoming_transfers WHERE (asset, tx_hash, address, output) = ($1, $2, $3, $4)',
+      `SELECT ${TRANSFER_COLUMNS} FROM incoming_transfers
+       WHERE (asset, tx_hash, address, output) = ($1, $2, $3, $4)`,
       [asset, txHash, address, output],
     );
   }
@@ -107,7 +111,7 @@ export function createTransfers({db, clock, pool, coinDeposits}) {
        VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
        ON CONFLICT (asset, tx_hash, address, output)
          DO UPDATE SET memo = $6, user_id = $7, amount = $8, status = $9
-       RETURNING *`,
+       RETURNING ${TRANSFER_COLUMNS}`,
       [
         newId(),
         asset,
@@ -152,7 +156,7 @@ export function createTransfers({db, clock, pool, coinDeposits}) {
 
   const pendingSince = moment =>
     db.query(
-      `SELECT * FROM incoming_transfers WHERE status = 'pending' AND created_at <= $1`,
+      `SELECT ${TRANSFER_COLUMNS} FROM incoming_transfers WHERE status = 'pending' AND created_at <= $1`,
       [moment],
     );
 

@@ -3,16 +3,16 @@ import {lockUser} from '../accounts/users.js';
 import {conflict, invalid, notFound} from '../platform/errors.js';
 
 const ASK_AGAIN_AFTER_MS = 15_000;
-const PAYOUTS_AT_ONCE = 20;
+const PAYING = 'pay withdrawal';
 
 const alreadyDecided = ({status}) =>
   conflict('already_decided', `This withdrawal is already ${status}.`);
 
 /** Staff's release or rejection of a withdrawal. Repeating a decision changes nothing. */
-export function createWithdrawalDecisions({db, clock, payouts, books}) {
+export function createWithdrawalDecisions({db, clock, queue, payouts, books}) {
   const find = (source, id) =>
     source.one('SELECT * FROM withdrawals WHERE id = $1', [id]);
-  const nextQuestion = () => new Date(clock.now() + ASK_AGAIN_AFTER_MS);
+  const nextQuestion = () => clock.now() + ASK_AGAIN_AFTER_MS;
 
   /** Every change is made under its owner's lock, so decisions cannot cross. */
   const changing = (id, change) =>
@@ -26,7 +26,7 @@ export function createWithdrawalDecisions({db, clock, payouts, books}) {
   async function decide(tx, id, user, {status, txHash = null, reason = null}) {
     const row = await tx.one(
       `UPDATE withdrawals
-       SET status = $2, tx_hash = $3, reject_reason = $4, decided_at = $5, payout_due_at = NULL
+       SET status = $2, tx_hash = $3, reject_reason = $4, decided_at = $5, is_paying_out = false
        WHERE id = $1 RETURNING *`,
       [id, status, txHash, reason, new Date(clock.now())],
     );
@@ -34,10 +34,10 @@ export function createWithdrawalDecisions({db, clock, payouts, books}) {
     return row;
   }
 
-  const markPayout = (tx, id, {dueAt = null, refusal = null}) =>
+  const markPayout = (tx, id, {isPayingOut = false, refusal = null}) =>
     tx.one(
-      'UPDATE withdrawals SET payout_due_at = $2, payout_refusal = $3 WHERE id = $1 RETURNING *',
-      [id, dueAt, refusal],
+      'UPDATE withdrawals SET is_paying_out = $2, payout_refusal = $3 WHERE id = $1 RETURNING *',
+      [id, isPayingOut, refusal],
     );
 
   async function followPayout(id) {
@@ -55,7 +55,7 @@ export function createWithdrawalDecisions({db, clock, payouts, books}) {
 
   async function release(id, txHash) {
     const released = await changing(id, async (tx, row, user) => {
-      const {userId, asset, amount, method, status} = row;
+      const {asset, status} = row;
       if (status === 'sent' && (isFiat(asset) || row.txHash === txHash))
         return row;
       if (status !== 'processing') throw alreadyDecided(row);
@@ -66,8 +66,9 @@ export function createWithdrawalDecisions({db, clock, payouts, books}) {
         );
       }
       if (isFiat(asset)) {
-        await payouts.start(tx, {id, userId, method, amount, currency: asset});
-        return markPayout(tx, id, {dueAt: nextQuestion()});
+        await payouts.start(tx, row);
+        await queue.add(tx, PAYING, {key: id, dueAtMs: nextQuestion()});
+        return markPayout(tx, id, {isPayingOut: true});
       }
       if (!txHash) {
         const message =
@@ -76,7 +77,7 @@ export function createWithdrawalDecisions({db, clock, payouts, books}) {
       }
       return decide(tx, id, user, {status: 'sent', txHash});
     });
-    return released.payoutDueAt ? followPayout(id) : released;
+    return released.isPayingOut ? followPayout(id) : released;
   }
 
   const reject = (id, reason) =>
@@ -92,17 +93,11 @@ export function createWithdrawalDecisions({db, clock, payouts, books}) {
       return decide(tx, id, user, {status: 'rejected', reason});
     });
 
-  /** Carries on after a timeout or a killed server. Booking the next question claims this one. */
-  async function resumePayouts() {
-    const due = await db.query(
-      `UPDATE withdrawals SET payout_due_at = $2 WHERE id IN (
-         SELECT id FROM withdrawals WHERE payout_due_at <= $1
-         ORDER BY payout_due_at LIMIT ${PAYOUTS_AT_ONCE} FOR UPDATE SKIP LOCKED)
-       RETURNING id`,
-      [new Date(clock.now()), nextQuestion()],
-    );
-    await Promise.all(due.map(({id}) => followPayout(id)));
-  }
+  // Carries on after a timeout or a killed server.
+  queue.handle(PAYING, async ({key}) => {
+    const {isPayingOut} = await followPayout(key);
+    return isPayingOut ? {againAtMs: nextQuestion()} : undefined;
+  });
 
-  return {release, reject, resumePayouts};
+  return {release, reject};
 }

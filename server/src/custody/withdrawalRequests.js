@@ -8,6 +8,7 @@ import {
 } from '@exchange/core/withdrawals';
 import {v7 as newId} from 'uuid';
 import {assertMayTrade, lockUser} from '../accounts/users.js';
+import {findWallet} from '../payments/wallets.js';
 import {
   conflict,
   invalid,
@@ -32,14 +33,13 @@ export function createWithdrawalRequests({
   db,
   clock,
   accounts,
-  payouts,
   pool,
   biometricKeys,
   books,
 }) {
   async function walletDestination(userId, {method}) {
     if (!method) throw invalid('Choose Skrill or Neteller', 'method');
-    const wallet = await payouts.walletOf(db, userId, method);
+    const wallet = await findWallet(db, userId, {method});
     if (!wallet) throw unprocessable(NO_PAYOUT_WALLET, 'method');
     return {method, address: wallet.email, memo: null};
   }

@@ -23,6 +23,6 @@ export function withdrawalOf(row) {
 
 export const staffViewOf = row => ({
   ...withdrawalOf(row),
-  isPayingOut: row.payoutDueAt !== null,
+  isPayingOut: row.isPayingOut,
   payoutRefusal: row.payoutRefusal,
 });

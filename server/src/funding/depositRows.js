@@ -1,4 +1,35 @@
 import {roundAmount} from '@exchange/core/money';
+import {PAYMENT_FIELDS} from '../payments/schemas.js';
+import {
+  INSTANT,
+  STRING,
+  UUID,
+  choice,
+  nullable,
+  object,
+} from '../platform/schemas.js';
+
+export const DEPOSIT_STATUSES = ['pending', 'completed', 'failed'];
+
+export const DEPOSIT_COLUMNS = `id, user_id, asset, amount, method, provider_ref, status,
+  fail_reason, note, created_at, completed_at`;
+
+export const DEPOSIT = object(
+  {
+    id: UUID,
+    userId: UUID,
+    asset: STRING,
+    amount: STRING,
+    method: STRING,
+    providerRef: nullable(STRING),
+    status: choice(DEPOSIT_STATUSES),
+    failReason: nullable(STRING),
+    note: nullable(STRING),
+    createdAt: INSTANT,
+    completedAt: nullable(INSTANT),
+  },
+  PAYMENT_FIELDS,
+);
 
 /** A row of `deposits`, of cash or of coins, as the API gives it. */
 export const depositOf = row => ({

@@ -13,7 +13,7 @@ import {
 } from '../platform/errors.js';
 import {idempotencyKeys} from '../platform/idempotency.js';
 import {assertAmount} from '../platform/schemas.js';
-import {depositOf} from './depositRows.js';
+import {DEPOSIT_COLUMNS, depositOf} from './depositRows.js';
 
 const DEPOSIT_WINDOW_MS = 30 * MINUTE_MS;
 const MOST_AWAITING_PAYMENT = 200;
@@ -26,16 +26,6 @@ const keys = idempotencyKeys({
     [asset, roundFiat(amount), method].join(),
 });
 
-async function assertRoomForAnother(source, userId) {
-  const {count} = await source.one(
-    `SELECT count(*) FROM deposits WHERE user_id = $1 AND status = 'pending' AND method <> 'crypto'`,
-    [userId],
-  );
-  if (count < MOST_AWAITING_PAYMENT) return;
-  const message = `You have ${count} deposits awaiting payment. Pay or cancel one of them first.`;
-  throw new ApiError(422, 'too_many_pending', message);
-}
-
 /** Deposits by card or e-wallet, and the cash that a payment becomes when its order is off. */
 export function createFiatDeposits({
   db,
@@ -47,7 +37,7 @@ export function createFiatDeposits({
 }) {
   async function find(source, userId, id) {
     const row = await source.one(
-      'SELECT * FROM deposits WHERE user_id = $1 AND id = $2',
+      `SELECT ${DEPOSIT_COLUMNS} FROM deposits WHERE user_id = $1 AND id = $2`,
       [userId, id],
     );
     if (!row) throw notFound('deposit');
@@ -67,6 +57,13 @@ export function createFiatDeposits({
        VALUES ($1, $2, $3, $4, $5, $6, 'pending', $7)`,
       [userId, id, currency, amount, method, id, new Date(clock.now())],
     );
+
+  async function assertRoomForAnother(source, userId) {
+    const count = await payments.countAwaiting(source, userId, 'deposit');
+    if (count < MOST_AWAITING_PAYMENT) return;
+    const message = `You have ${count} deposits awaiting payment. Pay or cancel one of them first.`;
+    throw new ApiError(422, 'too_many_pending', message);
+  }
 
   /** What an earlier request with this key made, if there was one. */
   async function repeatOf(source, attempt) {
@@ -164,6 +161,7 @@ export function createFiatDeposits({
   payments.addPurpose('deposit', {
     paid: (tx, payment) => complete(tx, payment),
     unpaid,
+    changed: announce,
   });
 
   /** Credits an order's payment as a deposit, which takes the order's id. */

@@ -3,8 +3,13 @@ import {PROVIDER_METHODS} from '@exchange/core/pricing';
 import {stillUnderWay} from '../accounts/deletion.js';
 import {IDEMPOTENCY_HEADERS, idempotent} from '../platform/idempotency.js';
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
-import {DECIMAL, object} from '../platform/schemas.js';
-import {depositOf} from './depositRows.js';
+import {DECIMAL, created, object, page, replies} from '../platform/schemas.js';
+import {
+  DEPOSIT,
+  DEPOSIT_COLUMNS,
+  DEPOSIT_STATUSES,
+  depositOf,
+} from './depositRows.js';
 import {createFiatDeposits} from './fiatDeposits.js';
 
 const NEW_DEPOSIT = {
@@ -15,6 +20,7 @@ const NEW_DEPOSIT = {
     amount: DECIMAL,
     method: {enum: PROVIDER_METHODS},
   }),
+  response: created(DEPOSIT),
 };
 
 const DEPOSIT_LIST = {
@@ -24,16 +30,30 @@ const DEPOSIT_LIST = {
     {
       ...PAGE_QUERY,
       asset: {enum: ALL_SYMBOLS},
-      status: {enum: ['pending', 'completed', 'failed']},
+      status: {enum: DEPOSIT_STATUSES},
     },
   ),
+  response: replies(page(DEPOSIT)),
 };
 
-export function setUpFunding(app, parts) {
-  const {db, payments} = parts;
-  const deposits = createFiatDeposits(parts);
+const oneDeposit = summary => ({
+  schema: {summary, params: ID_PARAMS, response: replies(DEPOSIT)},
+});
 
-  parts.accounts.onDeletion(async (tx, userId) => {
+export function setUpFunding(
+  app,
+  {db, clock, tellUser, accounts, notifications, ledger, payments},
+) {
+  const deposits = createFiatDeposits({
+    db,
+    clock,
+    ledger,
+    notifications,
+    tellUser,
+    payments,
+  });
+
+  accounts.onDeletion(async (tx, userId) => {
     const unfinished = await tx.one(
       `SELECT id FROM deposits WHERE user_id = $1 AND status = 'pending' LIMIT 1`,
       [userId],
@@ -53,7 +73,7 @@ export function setUpFunding(app, parts) {
   app.get('/deposits', {schema: DEPOSIT_LIST}, async ({user, query}) => {
     const {asset = null, status = null, cursor = null, limit} = query;
     const rows = await db.query(
-      `SELECT * FROM deposits
+      `SELECT ${DEPOSIT_COLUMNS} FROM deposits
        WHERE user_id = $1 AND ($2::text IS NULL OR asset = $2)
          AND ($3::text IS NULL OR status = $3) AND ($4::uuid IS NULL OR id < $4)
        ORDER BY id DESC LIMIT $5`,
@@ -62,20 +82,13 @@ export function setUpFunding(app, parts) {
     return pageOf(await payments.attach(db, rows.map(depositOf)), limit);
   });
 
-  app.get(
-    '/deposits/:id',
-    {schema: {summary: 'One deposit', params: ID_PARAMS}},
-    ({user, params}) => deposits.find(db, user.id, params.id),
+  app.get('/deposits/:id', oneDeposit('One deposit'), ({user, params}) =>
+    deposits.find(db, user.id, params.id),
   );
 
   app.post(
     '/deposits/:id/cancel',
-    {
-      schema: {
-        summary: 'Cancel a deposit that is not yet paid',
-        params: ID_PARAMS,
-      },
-    },
+    oneDeposit('Cancel a deposit that is not yet paid'),
     ({user, params}) => deposits.cancel(user.id, params.id),
   );
 

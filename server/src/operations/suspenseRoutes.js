@@ -2,10 +2,47 @@ import {CRYPTO_SYMBOLS} from '@exchange/core/assets';
 import {Decimal} from '@exchange/core/money';
 import {invalid} from '../platform/errors.js';
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
-import {object} from '../platform/schemas.js';
+import {
+  BOOLEAN,
+  INSTANT,
+  STRING,
+  UUID,
+  nullable,
+  object,
+  page,
+  replies,
+} from '../platform/schemas.js';
 import {forStaff} from '../platform/staffRoute.js';
 
-const LIST = {querystring: object({}, PAGE_QUERY)};
+const SUSPENSE_ITEM = object({
+  id: UUID,
+  reference: STRING,
+  reason: STRING,
+  userId: nullable(UUID),
+  asset: STRING,
+  amount: STRING,
+  source: STRING,
+  method: nullable(STRING),
+  createdAt: INSTANT,
+  resolvedAt: nullable(INSTANT),
+  resolution: nullable(STRING),
+});
+
+const CHARGEBACK = object({
+  id: UUID,
+  reference: STRING,
+  paymentId: nullable(UUID),
+  userId: nullable(UUID),
+  amount: STRING,
+  currency: STRING,
+  isLoss: BOOLEAN,
+  createdAt: INSTANT,
+});
+
+const pagesOf = item => ({
+  querystring: object({}, PAGE_QUERY),
+  response: replies(page(item)),
+});
 
 const RESOLUTION = {
   params: ID_PARAMS,
@@ -13,6 +50,7 @@ const RESOLUTION = {
     {outcome: {enum: ['returned', 'credited']}},
     {userId: ID_PARAMS.properties.id},
   ),
+  response: replies(SUSPENSE_ITEM),
 };
 
 /** Cash gets its two places, and is not rounded: a sum that Skrill converted can have more. */
@@ -24,27 +62,25 @@ function viewOf(row) {
 }
 
 /** Money that staff must look into: what credits nobody yet, and what was taken back. */
-export function addSuspenseRoutes(app, {db, payments, funding, custody}) {
+export function addSuspenseRoutes(app, {payments, funding, custody}) {
   const creditors = {provider: funding.giveTo, chain: custody.giveTo};
   const credit = (tx, item, user) => creditors[item.source](tx, item, user);
 
-  async function list(table, condition, {cursor = null, limit}) {
-    const rows = await db.query(
-      `SELECT * FROM ${table} WHERE ${condition} AND ($1::uuid IS NULL OR id < $1)
-       ORDER BY id DESC LIMIT $2`,
-      [cursor, limit + 1],
-    );
-    return pageOf(rows.map(viewOf), limit);
-  }
+  const pageFrom =
+    list =>
+    async ({query}) =>
+      pageOf((await list(query)).map(viewOf), query.limit);
 
-  app.get('/ops/chargebacks', forStaff('List chargebacks', LIST), ({query}) =>
-    list('chargebacks', 'true', query),
+  app.get(
+    '/ops/chargebacks',
+    forStaff('List chargebacks', pagesOf(CHARGEBACK)),
+    pageFrom(payments.chargebacks.list),
   );
 
   app.get(
     '/ops/suspense',
-    forStaff('List money that credits nobody yet', LIST),
-    ({query}) => list('suspense_items', 'resolution IS NULL', query),
+    forStaff('List money that credits nobody yet', pagesOf(SUSPENSE_ITEM)),
+    pageFrom(payments.suspense.listUnresolved),
   );
 
   app.post(

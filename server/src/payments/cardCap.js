@@ -1,5 +1,5 @@
 import {cardLimitProblem} from '@exchange/core/cardLimit';
-import {DAY_MS, MINUTE_MS} from '@exchange/core/durations';
+import {DAY_MS} from '@exchange/core/durations';
 import {DAILY_CARD_CAP_EUR} from '@exchange/core/limits';
 import {
   Decimal,
@@ -9,32 +9,31 @@ import {
   toEur,
 } from '@exchange/core/money';
 import {ApiError, unprocessable} from '../platform/errors.js';
-import {SESSION_LIFETIME_MS} from './skrill/protocol.js';
 
-// Twice the session's life, which also leaves time to learn of a payment whose report was lost.
-const PAYABLE_FOR_MS = 2 * SESSION_LIFETIME_MS;
+const MOST_HOLDERS_LISTED = 10;
 
-const TOO_MANY_ABANDONED = `Too many card payments were started and not finished. Try again in ${PAYABLE_FOR_MS / MINUTE_MS} minutes, or pay another way.`;
+const HOLDERS = `
+  SELECT id, purpose, amount, currency, is_paid, frees_at, sum(card_eur) OVER () AS used_eur
+  FROM (
+    SELECT id, purpose, amount, currency, card_eur, false AS is_paid, expires_at AS frees_at
+    FROM payments WHERE user_id = $1 AND status = 'open' AND card_eur IS NOT NULL
+    UNION ALL
+    SELECT id, purpose, amount, currency, card_eur, true, paid_at + interval '24 hours'
+    FROM payments WHERE user_id = $1 AND paid_at > $2 AND card_eur IS NOT NULL
+  ) AS holders
+  ORDER BY is_paid, frees_at LIMIT ${MOST_HOLDERS_LISTED}`;
+
+const holderOf = ({id, purpose, amount, currency, isPaid, freesAt}) => ({
+  kind: `${purpose}s`,
+  id,
+  amount: roundFiat(amount),
+  currency,
+  isPaid,
+  freesAt: freesAt.toISOString(),
+});
 
 /** The cap on card orders and card deposits together, over any 24 hours. */
 export function createCardCap({clock, market}) {
-  /** In euros: what is `left` of the cap, and what was `abandoned` but can still be paid. */
-  async function usageOf(source, userId) {
-    const {used, abandoned} = await source.one(
-      `select
-         coalesce(sum(card_eur) filter (where status = 'open' or paid_at > $2), 0) as used,
-         coalesce(sum(card_eur) filter (where status = 'closed' and created_at > $3), 0) as abandoned
-       from payments where user_id = $1`,
-      [
-        userId,
-        new Date(clock.now() - DAY_MS),
-        new Date(clock.now() - PAYABLE_FOR_MS),
-      ],
-    );
-    const left = Decimal.max(0, Decimal(DAILY_CARD_CAP_EUR).minus(used));
-    return {left, abandoned};
-  }
-
   /** Euros by currency. GBP is missing while there is no rate. */
   function byCurrency(euros) {
     const rate = market.rate()?.GBP;
@@ -43,8 +42,21 @@ export function createCardCap({clock, market}) {
     return {EUR: inCurrency('EUR'), GBP: rate && inCurrency('GBP')};
   }
 
-  const remaining = async (source, userId) =>
-    byCurrency((await usageOf(source, userId)).left);
+  /** What is left, and the payments that hold the rest: first those that await their money. */
+  async function allowanceOf(source, userId) {
+    const now = clock.now();
+    const holders = await source.query(HOLDERS, [
+      userId,
+      new Date(now - DAY_MS),
+    ]);
+    const left = Decimal(DAILY_CARD_CAP_EUR).minus(holders[0]?.usedEur ?? 0);
+    return {
+      cap: DAILY_CARD_CAP_EUR,
+      remaining: byCurrency(Decimal.max(0, left)),
+      heldBy: holders.map(holderOf),
+      asOf: new Date(now).toISOString(),
+    };
+  }
 
   const inEuros = ({amount, currency}) =>
     roundFiat(toEur(amount, currency, market.rate()?.GBP));
@@ -55,37 +67,29 @@ export function createCardCap({clock, market}) {
    */
   async function check(source, payment) {
     const {userId, amount, currency} = payment;
-    const {left, abandoned} = await usageOf(source, userId);
-    const room = byCurrency(left)[currency];
-    if (room === undefined) {
+    const allowance = await allowanceOf(source, userId);
+    if (!allowance.remaining[currency]) {
       throw new ApiError(
         503,
         'prices_unavailable',
         'Card payments in pounds are unavailable right now. Try again soon, or pay in euros.',
       );
     }
-    const problem = cardLimitProblem(amount, room, currency);
+    const problem = cardLimitProblem(amount, allowance, currency);
     if (problem) throw unprocessable(problem);
-
-    // A cancelled checkout frees its share, yet Skrill cannot withdraw its page and
-    // late money is always credited. This bounds how far that can pass the cap.
-    const euros = inEuros(payment);
-    const worstExcess = Decimal(abandoned).plus(euros).minus(left);
-    if (worstExcess.gt(DAILY_CARD_CAP_EUR))
-      throw new ApiError(422, 'card_limit', TOO_MANY_ABANDONED);
-    return euros;
+    return inEuros(payment);
   }
 
-  /** Counts a wallet payment that may have been made by card. Returns whether it fits. */
-  async function countAsCard(tx, payment) {
-    const room = (await remaining(tx, payment.userId))[payment.currency];
-    if (room === undefined || Decimal(payment.amount).gt(room)) return false;
+  /** Counts money that has arrived with no share of the cap set aside, if it fits. Returns whether it did. */
+  async function admit(tx, payment) {
+    const {remaining} = await allowanceOf(tx, payment.userId);
+    const fits = Decimal(payment.amount).lte(remaining[payment.currency] ?? 0);
     await tx.query('UPDATE payments SET card_eur = $2 WHERE id = $1', [
       payment.id,
-      inEuros(payment),
+      fits ? inEuros(payment) : null,
     ]);
-    return true;
+    return fits;
   }
 
-  return {remaining, check, countAsCard};
+  return {allowanceOf, check, admit};
 }

@@ -4,7 +4,7 @@ import {transactionOf} from './skrill/report.js';
 import {NOBODY} from './suspense.js';
 
 /** A chargeback never takes from a balance: the exchange bears the loss, and staff follow it up. */
-export function createChargebacks({clock, ledger, accounts, suspense}) {
+export function createChargebacks({db, clock, ledger, accounts, suspense}) {
   /**
    * Records it once for each of Skrill's transactions. `payment` is as it stood
    * before, and is missing if the reference is not ours.
@@ -53,5 +53,13 @@ export function createChargebacks({clock, ledger, accounts, suspense}) {
       ]),
     );
 
-  return {record, covers};
+  /** Newest first, with one more than `limit` if there is a next page. */
+  const list = ({cursor = null, limit}) =>
+    db.query(
+      `SELECT id, reference, payment_id, user_id, amount, currency, is_loss, created_at
+       FROM chargebacks WHERE $1::uuid IS NULL OR id < $1 ORDER BY id DESC LIMIT $2`,
+      [cursor, limit + 1],
+    );
+
+  return {record, covers, list};
 }

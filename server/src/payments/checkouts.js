@@ -1,12 +1,28 @@
 import {assertMayTrade} from '../accounts/users.js';
 import {ApiError} from '../platform/errors.js';
-import {PAYMENT_WATCH} from './followUp.js';
-import {SkrillError} from './skrill/client.js';
+import {EXPIRY, PAYMENT_WATCH} from './followUp.js';
+import {SkrillError} from './skrill/calls.js';
 
 export const REPORT_PATH = '/payments/skrill/reports';
 
-/** Opening a payment, and finding where its user pays. */
-export function createCheckouts({clock, log, settings, skrill, cardCap}) {
+/** How many of a user's orders, or deposits, await payment. */
+export async function countAwaiting(source, userId, purpose) {
+  const {count} = await source.one(
+    `SELECT count(*) FROM payments WHERE user_id = $1 AND purpose = $2 AND status = 'open'`,
+    [userId, purpose],
+  );
+  return count;
+}
+
+/** Opening a payment. */
+export function createCheckouts({
+  clock,
+  log,
+  settings,
+  queue,
+  skrill,
+  cardCap,
+}) {
   /**
    * Gets a session for a payment, before the transaction that stores it. If that
    * transaction fails or loses a race, nobody ever sees the session and it lapses.
@@ -37,11 +53,11 @@ export function createCheckouts({clock, log, settings, skrill, cardCap}) {
     assertMayTrade(user);
     const {userId, id, purpose, method, amount, currency, sessionId} = payment;
     const cardEur = method === 'card' ? await cardCap.check(tx, payment) : null;
-    const after = ms => new Date(clock.now() + ms);
+    const now = clock.now();
     await tx.query(
       `INSERT INTO payments (user_id, id, purpose, method, amount, currency, card_eur,
-         session_id, created_at, expires_at, next_query_at)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
+         session_id, created_at, expires_at)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
       [
         userId,
         id,
@@ -51,36 +67,16 @@ export function createCheckouts({clock, log, settings, skrill, cardCap}) {
         currency,
         cardEur,
         sessionId,
-        after(0),
-        after(windowMs),
-        after(PAYMENT_WATCH.shortestWaitMs),
+        new Date(now),
+        new Date(now + windowMs),
       ],
     );
+    await queue.add(tx, EXPIRY, {key: id, dueAtMs: now + windowMs});
+    await queue.add(tx, PAYMENT_WATCH.kind, {
+      key: id,
+      dueAtMs: now + PAYMENT_WATCH.shortestWaitMs,
+    });
   }
 
-  /** Adds `payment: {sessionId, url, expiresAt}` to those orders or deposits that await one. */
-  async function attach(source, subjects) {
-    const ids = subjects
-      .filter(
-        ({status}) => status === 'awaiting_payment' || status === 'pending',
-      )
-      .map(({id}) => id);
-    if (ids.length === 0) return subjects;
-    const payments = await source.query(
-      `SELECT id, session_id, expires_at FROM payments WHERE id = ANY($1) AND status = 'open'`,
-      [ids],
-    );
-    const byId = new Map(
-      payments.map(({id, sessionId, expiresAt}) => [
-        id,
-        {sessionId, url: skrill.checkoutUrl(sessionId), expiresAt},
-      ]),
-    );
-    return subjects.map(subject => ({
-      ...subject,
-      payment: byId.get(subject.id),
-    }));
-  }
-
-  return {prepare, open, attach};
+  return {prepare, open};
 }

@@ -1,12 +1,16 @@
 import {DAY_MS} from '@exchange/core/durations';
-import {SkrillError} from './skrill/client.js';
+import {SkrillError} from './skrill/calls.js';
 
-const BATCH = 50;
+const AT_ONCE = {concurrency: 4};
+const LONGEST_WAIT_MS = 7 * DAY_MS;
 const NOT_PAID_IN_TIME =
   'The payment did not arrive in time. If you did pay, the money will be added to your cash balance.';
 
+export const EXPIRY = 'expire payment';
+
 /** Closed payments are asked about too, since their page can still be paid. */
 export const PAYMENT_WATCH = {
+  kind: 'find lost report',
   statuses: ['open', 'closed'],
   shortestWaitMs: 15_000,
   forMs: 7 * DAY_MS,
@@ -14,40 +18,26 @@ export const PAYMENT_WATCH = {
 
 /** Cardholders can dispute a payment for months. */
 export const CHARGEBACK_WATCH = {
+  kind: 'watch for chargeback',
   statuses: ['paid', 'held'],
   shortestWaitMs: DAY_MS,
   forMs: 180 * DAY_MS,
 };
 
 /** What the server does about payments of which it hears nothing. */
-export function createFollowUp({db, clock, log, skrill, settlement}) {
-  const fromNow = ms => new Date(clock.now() + ms);
+export function followUpPayments({clock, log, queue, skrill, settlement}) {
+  const find = (db, id) =>
+    db.one('SELECT status, created_at FROM payments WHERE id = $1', [id]);
 
-  async function expireOverdue() {
-    const overdue = await db.query(
-      `SELECT id FROM payments WHERE status = 'open' AND expires_at <= $1 ORDER BY expires_at LIMIT 1000`,
-      [fromNow(0)],
-    );
-    for (const {id} of overdue)
-      await settlement.close(id, {reason: NOT_PAID_IN_TIME});
+  async function expire({key: id}, db) {
+    if ((await find(db, id)).status === 'open')
+      await settlement.close(id, {reason: NOT_PAID_IN_TIME}, db);
   }
 
-  /** Booking the next query claims this one. Each wait is half the payment's age, up to a week. */
-  const claimDue = ({statuses, shortestWaitMs, forMs}) =>
-    db.query(
-      `UPDATE payments SET next_query_at = CASE WHEN created_at > $3 THEN
-         greatest($2, $1::timestamptz + least(($1::timestamptz - created_at) / 2, '7 days')) END
-       WHERE id IN (
-         SELECT id FROM payments WHERE next_query_at <= $1 AND status = ANY($4)
-         ORDER BY next_query_at LIMIT ${BATCH} FOR UPDATE SKIP LOCKED)
-       RETURNING id`,
-      [fromNow(0), fromNow(shortestWaitMs), fromNow(-forMs), statuses],
-    );
-
-  async function ask({id}) {
+  async function ask(id, db) {
     try {
       const report = await skrill.findPayment({reference: id});
-      if (report) await settlement.apply(report);
+      if (report) await settlement.apply(report, db);
     } catch (error) {
       if (!(error instanceof SkrillError)) throw error;
       log.warn(
@@ -57,13 +47,20 @@ export function createFollowUp({db, clock, log, skrill, settlement}) {
     }
   }
 
-  const askAbout = watch => async () => {
-    await Promise.all((await claimDue(watch)).map(ask));
-  };
+  /** Each wait is half the payment's age, up to a week. */
+  const watch =
+    ({statuses, shortestWaitMs, forMs}) =>
+    async ({key: id}, db) => {
+      const {status, createdAt} = await find(db, id);
+      if (!statuses.includes(status)) return undefined;
+      await ask(id, db);
+      const ageMs = clock.now() - createdAt;
+      if (ageMs >= forMs) return undefined;
+      const waitMs = Math.min(ageMs / 2, LONGEST_WAIT_MS);
+      return {againAtMs: clock.now() + Math.max(shortestWaitMs, waitMs)};
+    };
 
-  return {
-    expireOverdue,
-    recoverLostReports: askAbout(PAYMENT_WATCH),
-    recoverLostChargebacks: askAbout(CHARGEBACK_WATCH),
-  };
+  queue.handle(EXPIRY, expire);
+  for (const each of [PAYMENT_WATCH, CHARGEBACK_WATCH])
+    queue.handle(each.kind, watch(each), AT_ONCE);
 }

@@ -1,69 +1,87 @@
-import {DAILY_CARD_CAP_EUR} from '@exchange/core/limits';
+import {replies} from '../platform/schemas.js';
+import {createAttach} from './attach.js';
 import {createCardCap} from './cardCap.js';
 import {createChargebacks} from './chargebacks.js';
-import {createCheckouts} from './checkouts.js';
-import {createFollowUp} from './followUp.js';
+import {countAwaiting, createCheckouts} from './checkouts.js';
+import {followUpPayments} from './followUp.js';
 import {createPayouts} from './payouts.js';
-import {addReportRoute} from './reportRoute.js';
+import {createExcessRefunds} from './refunds/excess.js';
+import {addRefundRoutes} from './refunds/routes.js';
+import {createRefunds} from './refunds/sending.js';
+import {addReportRoutes} from './reportRoutes.js';
+import {CARD_ALLOWANCE} from './schemas.js';
 import {createSettlement} from './settlement.js';
 import {createSkrillClient} from './skrill/client.js';
 import {createSuspense} from './suspense.js';
 
-const FOLLOW_UP_EVERY_MS = 2_000;
-const CHARGEBACKS_EVERY_MS = 10_000;
-
 /** Money in and out through Skrill. */
-export function setUpPayments(app, parts) {
+export function setUpPayments(
+  app,
+  {settings, log, db, clock, queue, accounts, market, ledger},
+) {
   const purposes = {};
-  const skrill = createSkrillClient(parts.settings);
-  const cardCap = createCardCap(parts);
-  const suspense = createSuspense(parts);
-  const chargebacks = createChargebacks({...parts, suspense});
+  const skrill = createSkrillClient(settings);
+  const cardCap = createCardCap({clock, market});
+  const payouts = createPayouts({db: db.background, clock, log, skrill});
+  const refunds = createRefunds({
+    db: db.background,
+    clock,
+    log,
+    settings,
+    skrill,
+  });
+  const suspense = createSuspense({db, clock, ledger});
+  const chargebacks = createChargebacks({
+    db,
+    clock,
+    ledger,
+    accounts,
+    suspense,
+  });
   const settlement = createSettlement({
-    ...parts,
+    db,
+    clock,
+    queue,
     cardCap,
     suspense,
     chargebacks,
     purposes,
+    refundExcess: createExcessRefunds({clock, queue, refunds, suspense}),
   });
-  const followUp = createFollowUp({...parts, skrill, settlement});
 
-  parts.jobs.every(
-    'expire payments',
-    FOLLOW_UP_EVERY_MS,
-    followUp.expireOverdue,
-  );
-  parts.jobs.every(
-    'recover lost reports',
-    FOLLOW_UP_EVERY_MS,
-    followUp.recoverLostReports,
-  );
-  parts.jobs.every(
-    'recover lost chargebacks',
-    CHARGEBACKS_EVERY_MS,
-    followUp.recoverLostChargebacks,
-  );
-
-  addReportRoute(app, {...parts, skrill, settlement});
+  followUpPayments({clock, log, queue, skrill, settlement});
+  addReportRoutes(app, {log, skrill, settlement, refunds});
+  addRefundRoutes(app, {refunds});
   app.get(
     '/card-allowance',
-    {schema: {summary: 'What is left of the daily card cap'}},
-    async ({user}) => ({
-      cap: DAILY_CARD_CAP_EUR,
-      remaining: await cardCap.remaining(parts.db, user.id),
-    }),
+    {
+      schema: {
+        summary: 'What is left of the daily card cap, and what holds the rest',
+        response: replies(CARD_ALLOWANCE),
+      },
+    },
+    ({user}) => cardCap.allowanceOf(db, user.id),
   );
 
   return {
-    ...createCheckouts({...parts, skrill, cardCap}),
-    ...followUp,
+    ...createCheckouts({clock, log, settings, queue, skrill, cardCap}),
+    attach: createAttach({skrill}),
+    countAwaiting,
     close: settlement.close,
     /** Says what a payment means to orders, or to deposits: see settlement.js. */
     addPurpose(name, handlers) {
       purposes[name] = handlers;
     },
+    /** How many checkouts await payment, and how many sums a decision by staff. */
+    waiting: () =>
+      db.one(
+        `SELECT (SELECT count(*) FROM payments WHERE status = 'open') AS payments,
+           (SELECT count(*) FROM suspense_items WHERE resolution IS NULL) AS suspense`,
+      ),
     cardCap,
     suspense,
-    payouts: createPayouts({...parts, skrill}),
+    chargebacks,
+    payouts,
+    refunds,
   };
 }

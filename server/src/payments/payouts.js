@@ -1,7 +1,12 @@
+import {EEA_CODES} from '@exchange/core/countries';
 import {MINUTE_MS} from '@exchange/core/durations';
 import {findUser} from '../accounts/users.js';
-import {PayoutRefused, PayoutRepeated, SkrillError} from './skrill/client.js';
+import {SkrillError} from './skrill/calls.js';
 import {SESSION_LIFETIME_MS} from './skrill/protocol.js';
+import {findWallet} from './wallets.js';
+
+const COLUMNS = `user_id, id, method, wallet, amount, currency, status, session_id,
+  session_at, provider_ref, reason`;
 
 // Leaves room for a transfer asked for in the session's last second to show up.
 const SESSION_IS_DEAD_AFTER_MS = SESSION_LIFETIME_MS + 5 * MINUTE_MS;
@@ -12,25 +17,16 @@ const SESSION_IS_DEAD_AFTER_MS = SESSION_LIFETIME_MS + 5 * MINUTE_MS;
  * Skrill says that it paid nothing. The id doubles as Skrill's own guard against a repeat.
  */
 export function createPayouts({db, clock, log, skrill}) {
-  const walletsOf = (source, userId) =>
-    source.query(
-      'SELECT method, email, payment_id FROM payout_wallets WHERE user_id = $1 ORDER BY method DESC',
-      [userId],
-    );
-
-  const walletOf = async (source, userId, method) =>
-    (await walletsOf(source, userId)).find(wallet => wallet.method === method);
-
   const find = (source, id) =>
-    source.one('SELECT * FROM payouts WHERE id = $1', [id]);
+    source.one(`SELECT ${COLUMNS} FROM payouts WHERE id = $1`, [id]);
 
   /** Call it in the transaction that releases the withdrawal. It reopens a refused payout. */
-  const start = (tx, {id, userId, method, amount, currency}) =>
+  const start = (tx, {id, userId, method, address, amount, asset}) =>
     tx.query(
-      `INSERT INTO payouts (user_id, id, method, amount, currency) VALUES ($1, $2, $3, $4, $5)
+      `INSERT INTO payouts (user_id, id, method, wallet, amount, currency) VALUES ($1, $2, $3, $4, $5, $6)
        ON CONFLICT (id) DO UPDATE SET status = 'pending', session_id = NULL, reason = NULL
          WHERE payouts.status = 'refused'`,
-      [userId, id, method, amount, currency],
+      [userId, id, method, address, amount, asset],
     );
 
   /** Whether money may have left, so that the withdrawal can no longer be rejected. */
@@ -44,7 +40,7 @@ export function createPayouts({db, clock, log, skrill}) {
     db.one(
       `UPDATE payouts SET ${changes}
        WHERE id = $1 AND status = 'pending' AND session_id IS NOT DISTINCT FROM $2
-       RETURNING *`,
+       RETURNING ${COLUMNS}`,
       [payout.id, payout.sessionId, ...values],
     );
 
@@ -62,7 +58,7 @@ export function createPayouts({db, clock, log, skrill}) {
 
   /** Records what Skrill knows of a payout. Returns whether it knows anything. */
   async function catchUp(payout) {
-    const known = await skrill.findPayout(payout.id);
+    const known = await skrill.findTransfer({reference: payout.id});
     if (known) await record(payout, known);
     return Boolean(known);
   }
@@ -75,11 +71,13 @@ export function createPayouts({db, clock, log, skrill}) {
     if (!(await catchUp(payout))) await refuse(payout, reason);
   }
 
-  async function withNewSession(payout) {
+  async function withNewSession(payout, {country}) {
+    const {userId, method, wallet: email} = payout;
     const sessionId = await skrill.preparePayout({
       ...payout,
       reference: payout.id,
-      wallet: await walletOf(db, payout.userId, payout.method),
+      wallet: await findWallet(db, userId, {method, email}),
+      isInEea: EEA_CODES.includes(country),
     });
     return advance(payout, 'session_id = $3, session_at = $4', [
       sessionId,
@@ -87,20 +85,18 @@ export function createPayouts({db, clock, log, skrill}) {
     ]);
   }
 
-  async function attempt(payout) {
+  async function attempt(payout, user) {
     let claimed;
     try {
-      claimed = await withNewSession(payout);
+      claimed = await withNewSession(payout, user);
       if (claimed)
         await record(claimed, await skrill.transfer(claimed.sessionId));
     } catch (error) {
       // Refusing a second attempt says nothing about the unanswered one before it.
       if (payout.sessionId || !(error instanceof SkrillError)) throw error;
-      if (error instanceof PayoutRefused)
-        return refuse(claimed ?? payout, error.message);
+      if (error.isRefusal) return refuse(claimed ?? payout, error.code);
       if (claimed) throw error;
-      if (!(error instanceof PayoutRepeated))
-        return callOff(payout, error.message);
+      if (!error.isRepeat) return callOff(payout, error.code ?? error.message);
       if (!(await catchUp(payout))) throw error;
     }
   }
@@ -110,8 +106,8 @@ export function createPayouts({db, clock, log, skrill}) {
       if (await catchUp(payout)) return;
       if (clock.now() - payout.sessionAt < SESSION_IS_DEAD_AFTER_MS) return;
     }
-    const {frozen} = await findUser(db, payout.userId);
-    if (!frozen) await attempt(payout);
+    const user = await findUser(db, payout.userId);
+    if (!user.frozen) await attempt(payout, user);
     else if (!payout.sessionId) await callOff(payout, 'ACCOUNT_FROZEN');
   }
 
@@ -134,5 +130,5 @@ export function createPayouts({db, clock, log, skrill}) {
     return {status, providerRef, reason};
   }
 
-  return {walletsOf, walletOf, start, hasStarted, drive};
+  return {start, hasStarted, drive};
 }

@@ -2,11 +2,14 @@ import {negate} from '@exchange/core/money';
 import {v7 as newId} from 'uuid';
 import {lockUser} from '../accounts/users.js';
 import {conflict, notFound} from '../platform/errors.js';
+import {isRefunding} from './refunds/plans.js';
+import {RETURNED} from './verdict.js';
 
 /** Money with no owner still needs a user id for its ledger entries. */
 export const NOBODY = '00000000-0000-0000-0000-000000000000';
 
-const RETURNED = 'returned';
+const COLUMNS = `id, reference, reason, user_id, asset, amount, source, method,
+  created_at, resolved_at, resolution`;
 
 /** Real money that belongs on no balance, held until operations decide where it goes. */
 export function createSuspense({db, clock, ledger}) {
@@ -29,7 +32,7 @@ export function createSuspense({db, clock, ledger}) {
     const item = await tx.one(
       `INSERT INTO suspense_items (id, reference, reason, user_id, asset, amount, source, method, created_at)
        VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
-       ON CONFLICT (reference) DO NOTHING RETURNING *`,
+       ON CONFLICT (reference) DO NOTHING RETURNING ${COLUMNS}`,
       [
         newId(),
         reference,
@@ -43,16 +46,18 @@ export function createSuspense({db, clock, ledger}) {
       ],
     );
     if (item) await post(tx, item, {type: 'suspense', from, to: 'suspense'});
+    return item;
   }
 
   const lock = (tx, column, value) =>
-    tx.one(`SELECT * FROM suspense_items WHERE ${column} = $1 FOR UPDATE`, [
-      value,
-    ]);
+    tx.one(
+      `SELECT ${COLUMNS} FROM suspense_items WHERE ${column} = $1 FOR UPDATE`,
+      [value],
+    );
 
   const close = (tx, {id}, resolution) =>
     tx.one(
-      'UPDATE suspense_items SET resolution = $2, resolved_at = $3 WHERE id = $1 RETURNING *',
+      `UPDATE suspense_items SET resolution = $2, resolved_at = $3 WHERE id = $1 RETURNING ${COLUMNS}`,
       [id, resolution, new Date(clock.now())],
     );
 
@@ -68,8 +73,10 @@ export function createSuspense({db, clock, ledger}) {
   /** For a chargeback. Returns whether the money had already been given out, and so is lost. */
   async function takeBack(tx, reference) {
     const item = await lock(tx, 'reference', reference);
-    if (item && !item.resolution) await sendBack(tx, item);
-    return Boolean(item?.resolution);
+    if (!item) return false;
+    if (item.resolution || (await isRefunding(tx, item.id))) return true;
+    await sendBack(tx, item);
+    return false;
   }
 
   /**
@@ -89,10 +96,41 @@ export function createSuspense({db, clock, ledger}) {
           'already_decided',
           `This was already ${item.resolution}.`,
         );
+      if (await isRefunding(tx, id))
+        throw conflict(
+          'payout_started',
+          'This is on its way back to the card.',
+        );
       if (!user) return sendBack(tx, item);
       await credit(tx, item, user);
       return close(tx, item, resolution);
     });
 
-  return {hold, takeBack, resolve};
+  /** Closes an item whose refund has left. One that Skrill refused is staff's to decide. */
+  const endRefund = (id, {isSent}) =>
+    db.background.transaction(async tx => {
+      const {userId} = await tx.one(
+        'SELECT user_id FROM suspense_items WHERE id = $1',
+        [id],
+      );
+      await lockUser(tx, userId);
+      const item = await lock(tx, 'id', id);
+      if (item.resolution) return;
+      if (isSent) await sendBack(tx, item);
+      else
+        await tx.query(
+          `UPDATE suspense_items SET reason = 'refund_refused' WHERE id = $1`,
+          [id],
+        );
+    });
+
+  /** Newest first, with one more than `limit` if there is a next page. */
+  const listUnresolved = ({cursor = null, limit}) =>
+    db.query(
+      `SELECT ${COLUMNS} FROM suspense_items
+       WHERE resolution IS NULL AND ($1::uuid IS NULL OR id < $1) ORDER BY id DESC LIMIT $2`,
+      [cursor, limit + 1],
+    );
+
+  return {hold, takeBack, resolve, endRefund, listUnresolved};
 }

@@ -1,5 +1,10 @@
 import {Decimal} from '@exchange/core/money';
 
+/** Why card money is in suspense while it goes back to its card. */
+export const OVER_CARD_LIMIT = 'over_card_limit';
+/** The resolution of held money that went back to its payer. */
+export const RETURNED = 'returned';
+
 /** Why money that Skrill has confirmed may credit nobody; undefined if it may. */
 export function reasonToHold({payment, user, report}) {
   if (!payment) return 'unknown_payment';

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {setTimeout as pause} from 'node:timers/promises';
 import {balanceOf, postWithdrawal, refuses} from './support.js';
 
 export function payoutCases(server) {
@@ -53,8 +52,8 @@ export function payoutCases(server) {
     await refuses(reject(id), 409, 'payout_started');
 
     server.parts.clock.advance(20_000);
-    while ((await account.api.get(`/withdrawals/${id}`)).status !== 'sent')
-      await pause(100);
+    await server.parts.queue.runDue();
+    assert.equal((await account.api.get(`/withdrawals/${id}`)).status, 'sent');
     assert.equal(transfers, 1);
     await assertCash(account, '60.00');
   });

@@ -53,9 +53,10 @@ export const describeDeposits = () =>
 
     test('is credited once if it is paid after being cancelled', async () => {
       const made = await deposit('12.5', 'neteller', 'GBP');
-      assert.equal(
-        (await account.api.post(`/deposits/${made.id}/cancel`)).status,
-        'failed',
+      const ended = await account.api.post(`/deposits/${made.id}/cancel`);
+      assert.deepEqual(
+        [ended.status, ended.paymentStatus],
+        ['failed', 'cancelled'],
       );
       await settle(made, 'paid', {delivery: 'repeated'});
       assert.equal(
@@ -63,6 +64,36 @@ export const describeDeposits = () =>
         'completed',
       );
       assert.deepEqual(await balances(), {GBP: '12.50'});
+    });
+
+    test('that is charged back stays completed, and says so', async () => {
+      const made = await deposit('20', 'card');
+      await settle(made);
+      await settle(made, 'chargeback');
+      const [{status, paymentStatus}] = (await account.api.get('/deposits'))
+        .items;
+      assert.deepEqual([status, paymentStatus], ['completed', 'charged_back']);
+    });
+
+    test('is forgotten by the stand-in a week after its decline, but not if it was paid', async () => {
+      const {db, jobs} = server.parts;
+      const [declined, paid] = [await deposit('20'), await deposit('20')];
+      await settle(declined, 'declined');
+      await settle(paid);
+      const ids = [declined.id, paid.id];
+      await db.query(
+        `UPDATE sandbox_skrill_sessions SET expires_at = expires_at - interval '8 days' WHERE reference = ANY($1)`,
+        [ids],
+      );
+      await jobs.runAll();
+      for (const table of ['sessions', 'transactions'])
+        assert.deepEqual(
+          await db.query(
+            `SELECT reference FROM sandbox_skrill_${table} WHERE reference = ANY($1)`,
+            [ids],
+          ),
+          [{reference: paid.id}],
+        );
     });
 
     test('fails after 30 minutes, and a later payment still credits it once', async () => {

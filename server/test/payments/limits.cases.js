@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
+import {cardLimitProblem} from '@exchange/core/cardLimit';
 import {
   account,
   agePayments,
@@ -45,24 +46,40 @@ export const describeLimits = () =>
       assert.equal((await cardLeft()).EUR, '5000.00');
     });
 
-    test('abandoned checkouts that are paid after all pass the cap by one cap at most', async () => {
-      const abandoned = [await buy('5000')];
-      await cancel(abandoned[0]);
-      abandoned.push(await buy('5000'));
-      await settle(abandoned[1], 'declined');
-      await refusedWith(quote('10'), 'started and not finished');
-      await refusedWith(deposit('1', 'card'), 'started and not finished');
-
-      for (const order of abandoned) await settle(order);
-      assert.deepEqual(await balances(), {EUR: '10000.00'});
-      await refusedWith(deposit('1', 'card'), 'Only €0.00 is left');
+    test('declines and cancellations cost nothing, and late money that fits counts', async () => {
+      const declined = await buy('4000');
+      await settle(declined, 'declined');
+      await settle(await buy('4000'), 'declined');
+      await cancel(await buy('5000'));
+      assert.equal((await cardLeft()).EUR, '5000.00');
+      await settle(await buy('1000'));
+      await settle(declined);
+      assert.equal((await balances()).EUR, '4000.00');
+      assert.equal((await cardLeft()).EUR, '0.00');
     });
 
-    test('abandoned checkouts stop counting once they can no longer be paid', async () => {
-      await cancel(await buy('5000'));
-      await cancel(await buy('5000'));
-      await agePayments('30 minutes');
-      assert.equal((await buy('5000')).status, 'awaiting_payment');
+    test('a refusal names what holds the allowance, and when it frees', async () => {
+      await settle(await deposit('1000', 'card'));
+      const order = await buy('4000');
+      const allowance = await account.api.get('/card-allowance');
+      assert.deepEqual(
+        allowance.heldBy.map(({kind, isPaid}) => [kind, isPaid]),
+        [
+          ['orders', false],
+          ['deposits', true],
+        ],
+      );
+      assert.equal(allowance.heldBy[0].freesAt, order.payment.expiresAt);
+      const {message} = cardLimitProblem('10', allowance, 'EUR');
+      assert.match(message, /unpaid order holds €4,000.00.*wait 5 minutes/);
+      await refusedWith(quote('10'), message);
+
+      await cancel(order);
+      await agePayments('90 minutes');
+      await refusedWith(
+        deposit('4000.01', 'card'),
+        'Only €4,000.00 is left.*€1,000.00 counts for another 23 hours',
+      );
     });
 
     test('a wallet payment counts as a card’s unless Skrill says that it was not', async () => {
@@ -78,8 +95,8 @@ export const describeLimits = () =>
 
     test('at most 200 deposits await payment', async () => {
       await server.parts.db.query(
-        `INSERT INTO deposits (user_id, id, asset, amount, method, status, created_at)
-         SELECT $1, gen_random_uuid(), 'EUR', 1, 'skrill', 'pending', now() FROM generate_series(1, 198)`,
+        `INSERT INTO payments (user_id, id, purpose, method, amount, currency, session_id, created_at, expires_at)
+         SELECT $1, gen_random_uuid(), 'deposit', 'skrill', 1, 'EUR', '', now(), now() FROM generate_series(1, 198)`,
         [account.user.id],
       );
       const made = await accepted(times(4, () => deposit('10')));

@@ -5,6 +5,7 @@ import {describeChargebacks} from './chargebacks.cases.js';
 import {describeDeposits} from './deposits.cases.js';
 import {describeLimits} from './limits.cases.js';
 import {describePayouts} from './payouts.cases.js';
+import {describeRefunds} from './refunds.cases.js';
 import {describeSuspense} from './suspense.cases.js';
 import {
   CASH,
@@ -64,8 +65,17 @@ describe('an order by card', () => {
     await settle(order, 'declined', {declineCode: '05'});
     assert.match((await orderOf(order)).failReason, /not enough money/);
     await assertOutcome(order, 'failed', {});
+    const declined = await orderOf(order);
+    assert.deepEqual(
+      [declined.paymentStatus, declined.depositId],
+      ['unpaid', undefined],
+    );
+
     await settle(order, 'paid', {delivery: 'repeated'});
     await assertOutcome(order, 'failed', CASH);
+    const {paymentStatus, depositId} = await orderOf(order);
+    const cash = await account.api.get(`/deposits/${depositId}`);
+    assert.deepEqual([paymentStatus, cash.amount], ['paid', '50.00']);
   });
 
   test('ends in coins or cash, never both or neither, when cancel races payment', async () => {
@@ -143,6 +153,7 @@ describe('an order by card', () => {
 });
 
 describeLimits();
+describeRefunds();
 describeSuspense();
 describeChargebacks();
 describeDeposits();

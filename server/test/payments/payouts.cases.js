@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {describe, test} from 'node:test';
-import {account, deposit, server, settle} from './support.js';
+import {account, deposit, interceptSkrill, server, settle} from './support.js';
 
 export const describePayouts = () =>
   describe('a payout', () => {
@@ -10,7 +10,11 @@ export const describePayouts = () =>
         payerEmail,
       });
 
-    async function start(method) {
+    async function start(
+      method,
+      address = 'payer@example.com',
+      amount = '30.00',
+    ) {
       const {
         db,
         payments: {payouts},
@@ -20,12 +24,18 @@ export const describePayouts = () =>
         id,
         userId: account.user.id,
         method,
-        amount: '30.00',
-        currency: 'EUR',
+        address,
+        amount,
+        asset: 'EUR',
       });
       return {
         drive: () => payouts.drive(id),
         hasStarted: () => payouts.hasStarted(db, id),
+        redirect: wallet =>
+          db.query('UPDATE payouts SET wallet = $2 WHERE id = $1', [
+            id,
+            wallet,
+          ]),
         lapse: () =>
           db.query(
             `UPDATE payouts SET session_at = session_at - interval '20 minutes' WHERE id = $1`,
@@ -48,34 +58,28 @@ export const describePayouts = () =>
 
     /** Breaks the first transfer call, before or after Skrill acts on it. Returns a count of them. */
     function breakFirstTransfer(t, {isExecuted}) {
-      const realFetch = globalThis.fetch;
       let transfers = 0;
-      t.mock.method(globalThis, 'fetch', async (url, request) => {
-        const isTransfer = String(request?.body).includes('action=transfer');
-        if (!isTransfer || ++transfers > 1) return realFetch(url, request);
-        if (isExecuted) await realFetch(url, request);
+      interceptSkrill(t, 'action=transfer', async pass => {
+        if (++transfers > 1) return pass();
+        if (isExecuted) await pass();
         throw new TypeError('fetch failed');
       });
       return () => transfers;
     }
 
-    test('goes once to the first wallet of its kind, however many servers drive it', async () => {
+    test('goes once to any wallet that has paid in, however many servers drive it', async () => {
       await payFrom('card', 'card@example.com');
-      await payFrom('neteller', 'first@example.com');
-      await payFrom('neteller', 'second@example.com');
-      const wallets = await server.parts.payments.payouts.walletsOf(
-        server.parts.db,
-        account.user.id,
-      );
-      assert.deepEqual(
-        wallets.map(({email}) => email),
-        ['first@example.com'],
-      );
+      for (const name of ['first', 'second', 'First'])
+        await payFrom('neteller', `${name}@example.com`);
+      assert.deepEqual((await account.api.get('/payout-wallets')).items, [
+        {method: 'neteller', email: 'first@example.com'},
+        {method: 'neteller', email: 'second@example.com'},
+      ]);
 
-      const payout = await start('neteller');
+      const payout = await start('neteller', 'second@example.com');
       await Promise.all([1, 2, 3, 4, 5].map(payout.drive));
       assert.equal((await payout.drive()).status, 'sent');
-      assert.deepEqual(await payout.recipients(), ['first@example.com']);
+      assert.deepEqual(await payout.recipients(), ['second@example.com']);
     });
 
     /** A payout whose first transfer got no answer. */
@@ -105,10 +109,8 @@ export const describePayouts = () =>
 
     test('stays locked when a second attempt is refused, since the first may have paid', async t => {
       const payout = await unanswered(t, {isExecuted: false});
-      await server.parts.db.query(
-        `UPDATE payout_wallets SET email = 'closed@example.com' WHERE user_id = $1`,
-        [account.user.id],
-      );
+      await payFrom('skrill', 'closed@example.com');
+      await payout.redirect('closed@example.com');
       await payout.lapse();
       assert.equal((await payout.drive()).status, 'pending');
       assert.equal(await payout.hasStarted(), true);
@@ -125,14 +127,8 @@ export const describePayouts = () =>
     /** A payout whose first step Skrill answers with this error. */
     async function failingToPrepare(t, code) {
       await payFrom('skrill', 'payer@example.com');
-      const realFetch = globalThis.fetch;
-      t.mock.method(globalThis, 'fetch', async (url, request) =>
-        String(request?.body).includes('action=prepare')
-          ? new Response(
-              `<response><error><error_msg>${code}</error_msg></error></response>`,
-            )
-          : realFetch(url, request),
-      );
+      const reply = `<response><error><error_msg>${code}</error_msg></error></response>`;
+      interceptSkrill(t, 'action=prepare', async () => new Response(reply));
       return start('skrill');
     }
 
@@ -168,9 +164,15 @@ export const describePayouts = () =>
       assert.equal((await payout.drive()).status, 'sent');
     });
 
+    test('over Skrill’s largest transfer goes back to staff', async () => {
+      await payFrom('skrill', 'payer@example.com');
+      const payout = await start('skrill', 'payer@example.com', '10000.01');
+      assert.equal((await payout.drive()).reason, 'SINGLE_TRN_LIMIT_VIOLATED');
+    });
+
     test('that Skrill refuses has not started', async () => {
       await payFrom('skrill', 'closed@example.com');
-      const payout = await start('skrill');
+      const payout = await start('skrill', 'closed@example.com');
       const {status, reason} = await payout.drive();
       assert.deepEqual([status, reason], ['refused', 'DISALLOWED_RECIPIENT']);
       assert.equal(await payout.hasStarted(), false);

@@ -4,15 +4,13 @@ import {createServer} from 'node:http';
 import {text} from 'node:stream/consumers';
 import {after, before, describe, test} from 'node:test';
 import fc from 'fast-check';
-import {
-  PayoutRefused,
-  SkrillError,
-  createSkrillClient,
-} from '../../src/payments/skrill/client.js';
+import {SkrillError} from '../../src/payments/skrill/calls.js';
+import {createSkrillClient} from '../../src/payments/skrill/client.js';
 import {declineReason} from '../../src/payments/skrill/declines.js';
 import {signatureOf} from '../../src/payments/skrill/protocol.js';
 import {
   readQueriedReport,
+  readRefundReport,
   readSignedReport,
 } from '../../src/payments/skrill/report.js';
 
@@ -54,6 +52,15 @@ describe('a status report', () => {
       providerRef: '200234',
       declineCode: undefined,
     });
+  });
+
+  test('of a refund verifies the same example, signed with Skrill’s id', () => {
+    const {mb_amount, mb_currency, status, md5sig} = EXAMPLE;
+    const fields = {mb_amount, mb_currency, status, md5sig, transaction_id: ''};
+    const readWith = id =>
+      readRefundReport(formOf({...fields, mb_transaction_id: id}), MERCHANT);
+    assert.equal(readWith('5585262').providerRef, '5585262');
+    assert.equal(readWith('5585263'), undefined);
   });
 
   test('is hashed as spelt and compared as a number', () => {
@@ -153,6 +160,8 @@ describe('the client', () => {
       apiUrl: url,
       email: 'shop@example.com',
       apiPassword: 'password',
+      eeaAccounts: {EUR: '11'},
+      otherAccounts: {GBP: '22'},
     };
   });
   after(() => provider.close());
@@ -217,22 +226,60 @@ describe('the client', () => {
     );
   });
 
-  test('calls a payout refused only when Skrill clearly says so', async () => {
-    reply = errorReply('BALANCE_NOT_ENOUGH');
-    await assert.rejects(skrill.transfer('sid'), PayoutRefused);
-    for (const [code, name] of [
-      ['ALREADY_EXECUTED', 'PayoutRepeated'],
-      ['EXECUTION_PENDING', 'PayoutRepeated'],
-      ['GENERIC_ERROR', 'SkrillError'],
+  test('pays from the account of the customer’s region, where there is one', async () => {
+    reply = '<response><sid>0123</sid></response>';
+    for (const [isInEea, account] of [
+      [true, '11'],
+      [false, undefined],
     ]) {
-      reply = errorReply(code);
-      await assert.rejects(skrill.transfer('sid'), {name});
+      await skrill.preparePayout({...payout, isInEea});
+      assert.equal(sent.account_id, account);
     }
+  });
+
+  test('calls a payout refused only when Skrill clearly says so', async () => {
+    const assertRead = async (codes, meaning) => {
+      for (const code of codes) {
+        reply = errorReply(code);
+        await assert.rejects(skrill.transfer('sid'), {code, ...meaning});
+      }
+    };
+    await assertRead(
+      [
+        'BALANCE_NOT_ENOUGH',
+        'MISSING_REGION_IDENTIFIER',
+        'SINGLE_TRN_LIMIT_VIOLATED',
+        'TRANSACTION_LIMIT_VIOLATION',
+        'CUMULATIVE_LIMIT_VIOLATION',
+        'DISALLOWED_CROSS_REGION_PAYMENT',
+        'LL_NO_PAYMENT',
+        'CHECK_FOR_VERIFIED_EMAIL',
+        'ORIGINAL_PAYMENT_UNSUPPORTED_FOR_PAYOUT',
+      ],
+      {isRefusal: true},
+    );
+    await assertRead(['ALREADY_EXECUTED', 'EXECUTION_PENDING'], {
+      isRefusal: false,
+      isRepeat: true,
+    });
+    await assertRead(['GENERIC_ERROR'], {isRefusal: false, isRepeat: false});
     for (reply of [
       'Bad gateway',
       '<response><transaction><id>1</id><status>1</status></transaction></response>',
     ]) {
-      assert.deepEqual(await skrill.transfer('sid'), {status: 'pending'});
+      assert.equal((await skrill.transfer('sid')).status, 'pending');
     }
+  });
+
+  test('reads a refund’s error before its status', async () => {
+    const made =
+      '<mb_transaction_id>381526883</mb_transaction_id><status>2</status><transaction_id/>';
+    reply = `<response>${made}</response>`;
+    assert.deepEqual(await skrill.refund('sid'), {
+      status: 'sent',
+      providerRef: '381526883',
+    });
+    reply = `<response>${made}<error>ALREADY_REFUNDED</error></response>`;
+    await assert.rejects(skrill.refund('sid'), {isRefusal: true});
   });
 });

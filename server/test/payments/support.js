@@ -104,21 +104,41 @@ export async function postReport({id}, {secretWord, ...changes} = {}) {
 
 /** Moves the server's clock, keeps prices fresh, and runs what has come due. */
 export async function passTime(ms) {
-  const {clock, payments} = server.parts;
+  const {clock, queue} = server.parts;
   clock.advance(ms);
   await holdPrice('60000');
-  await payments.recoverLostReports();
-  await payments.expireOverdue();
+  await queue.runDue();
 }
 
 /** Makes the account's payments older. Moving the clock this far would end its sign-in. */
 export const agePayments = interval =>
   server.parts.db.query(
-    `UPDATE payments SET created_at = created_at - $2::interval, paid_at = paid_at - $2::interval,
-       next_query_at = next_query_at - $2::interval
-     WHERE user_id = $1`,
+    `WITH aged AS (
+       UPDATE payments SET created_at = created_at - $2::interval, paid_at = paid_at - $2::interval
+       WHERE user_id = $1 RETURNING id::text)
+     UPDATE tasks SET due_at = due_at - $2::interval WHERE key IN (TABLE aged)`,
     [account.user.id, interval],
   );
+
+/** Has `handle(pass, url)` answer the calls whose form matches `pattern`, until the test ends. */
+export function interceptSkrill(t, pattern, handle) {
+  const realFetch = globalThis.fetch;
+  t.mock.method(globalThis, 'fetch', (url, request) => {
+    const pass = () => realFetch(url, request);
+    const isMeant = new RegExp(pattern).test(String(request?.body));
+    return isMeant ? handle(pass, String(url)) : pass();
+  });
+}
+
+/** The sums that the stand-in has sent back of an order's or a deposit's payment. */
+export async function refundsAtSkrill({id}, {db} = server.parts) {
+  const refunds = await db.query(
+    `SELECT amount FROM sandbox_skrill_refunds
+     WHERE payment_id = (SELECT id FROM sandbox_skrill_transactions WHERE reference = $1)`,
+    [id],
+  );
+  return refunds.map(({amount}) => amount);
+}
 
 export const times = (count, call) => Array.from({length: count}, call);
 

@@ -110,10 +110,8 @@ describe('two servers on one database', {skip}, () => {
     const ann = await first.createUser();
     const {token} = await ann.api.post('/quotes', {...BUY, payMethod: 'card'});
     const {id} = await ann.api.post('/orders', {quoteToken: token});
-    await db.query(`UPDATE payments SET expires_at = 'epoch' WHERE id = $1`, [
-      id,
-    ]);
-    await onBoth(({parts}) => parts.payments.expireOverdue());
+    await db.query(`UPDATE tasks SET due_at = 'epoch' WHERE key = $1`, [id]);
+    await onBoth(({parts}) => parts.queue.runDue());
     assert.equal((await ann.api.get(`/orders/${id}`)).status, 'failed');
     assert.equal((await inboxOf(ann, 'order')).length, 1);
   });

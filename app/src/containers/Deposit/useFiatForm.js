@@ -23,7 +23,7 @@ export function useFiatForm({currency: wanted, onOpened}) {
   );
   const [currency, setCurrency] = useState(wanted ?? displayCurrency);
   const [method, setMethod] = useState(lastMethod ?? PROVIDER_METHODS[0]);
-  const cardRemaining = useCardAllowanceQuery().data?.remaining[currency];
+  const {data: allowance} = useCardAllowanceQuery();
   const {guard} = useAccountGate();
   const request = useSavedRequest('deposit');
   const form = useServerForm({amount: ''}, guard(send));
@@ -33,10 +33,10 @@ export function useFiatForm({currency: wanted, onOpened}) {
   ).value;
 
   function problemWith(value) {
-    const isCapped = method === 'card' && cardRemaining !== undefined;
+    const isCapped = method === 'card';
     const problem =
       depositProblem({asset: currency, amount: value}) ??
-      (isCapped ? cardLimitProblem(value, cardRemaining, currency) : undefined);
+      (isCapped ? cardLimitProblem(value, allowance, currency) : undefined);
     return problem?.message;
   }
 
@@ -62,7 +62,7 @@ export function useFiatForm({currency: wanted, onOpened}) {
     amount,
     currency,
     method,
-    cardRemaining,
+    cardRemaining: allowance?.remaining[currency],
     isSubmitting: form.isSubmitting || request.sending,
     unanswered: request.unanswered?.body,
     problemWith,

@@ -24,7 +24,7 @@ function readDraft(draft) {
   };
 }
 
-function fundsProblem(trade, {available, cardLeft, currency}) {
+function fundsProblem(trade, {available, allowance, currency}) {
   const needed = fundsNeeded(trade);
   if (
     needed &&
@@ -33,8 +33,8 @@ function fundsProblem(trade, {available, cardLeft, currency}) {
   ) {
     return INSUFFICIENT_BALANCE;
   }
-  if (trade.payMethod === 'card' && cardLeft) {
-    return cardLimitProblem(trade.total, cardLeft, currency);
+  if (trade.payMethod === 'card') {
+    return cardLimitProblem(trade.total, allowance, currency);
   }
 }
 
@@ -43,7 +43,7 @@ function fundsProblem(trade, {available, cardLeft, currency}) {
  * request, the `priced` trade, and any `problem` that would get it refused.
  * `available` is the balance that pays; while unknown, the server is the judge.
  */
-export function estimate(draft, {payMethod, price, available, cardLeft}) {
+export function estimate(draft, {payMethod, price, available, allowance}) {
   const {wanted, error} = readDraft(draft);
   if (error) return {problem: {code: 'unreadable', message: error}};
   if (!wanted || !price) return {wanted};
@@ -52,7 +52,8 @@ export function estimate(draft, {payMethod, price, available, cardLeft}) {
   const priced = priceTrade({...body, price});
   const trade = {...body, ...priced};
   const problem =
-    fundsProblem(trade, {available, cardLeft, currency}) ?? orderProblem(trade);
+    fundsProblem(trade, {available, allowance, currency}) ??
+    orderProblem(trade);
   return {wanted, body, priced, problem};
 }
 

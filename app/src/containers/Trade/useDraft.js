@@ -42,12 +42,12 @@ export function useDraft(draft) {
   const available = useSelector(state =>
     selectAvailable(state, side === 'buy' ? currency : asset),
   );
-  const {cardLeft} = useCardAllowanceQuery(undefined, {
+  const {allowance} = useCardAllowanceQuery(undefined, {
     skip: side === 'sell',
-    selectFromResult: ({data}) => ({cardLeft: data?.remaining[currency]}),
+    selectFromResult: ({data}) => ({allowance: data}),
   });
 
-  const facts = {payMethod, price, available, cardLeft};
+  const facts = {payMethod, price, available, allowance};
   const outcome = estimate(draft, facts);
   const change = changes => dispatch(draftChanged(changes));
 
@@ -56,6 +56,7 @@ export function useDraft(draft) {
     ...facts,
     ...outcome,
     obstacle,
+    cardLeft: allowance?.remaining[currency],
     text: shownText(draft, outcome.priced),
     change,
     chooseMethod(method) {

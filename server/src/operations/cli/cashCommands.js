@@ -23,4 +23,20 @@ export function addCashCommands(ops) {
     .command('chargebacks')
     .description('list payments that were taken back')
     .action(() => list('/ops/chargebacks'));
+
+  const record = (id, outcome) =>
+    send('POST', path`/ops/refunds/${id}/outcome`, outcome);
+  const refunds = ops.command('refunds').description('refunds to cards');
+  refunds
+    .command('list')
+    .description('list those under way; look up any that `needsStaff`')
+    .action(() => list('/ops/refunds'));
+  refunds
+    .command('sent <id> <skrill-id>')
+    .description('record that Skrill’s portal shows it')
+    .action((id, providerRef) => record(id, {status: 'sent', providerRef}));
+  refunds
+    .command('failed <id>')
+    .description('record that Skrill’s portal does not show it')
+    .action(id => record(id, {status: 'failed'}));
 }

@@ -1,66 +1,21 @@
 import {Decimal} from '@exchange/core/money';
-import {XMLParser} from 'fast-xml-parser';
+import {SkrillError, callApi, postForm} from './calls.js';
 import {METHOD_CODES, STATUS_CODES, md5} from './protocol.js';
-import {readQueriedReport, readSignedReport} from './report.js';
+import {
+  readQueriedReport,
+  readRefundReport,
+  readSignedReport,
+} from './report.js';
 
-// Short enough for our own reply to beat the app's timeout.
-const TIMEOUT_MS = 10_000;
 const SESSION_ID = /^\w{32}$/;
 const QUERY_REPLY = /^\s*(\d{3})[^\n]*\n?(.*)/;
 // The code alone will not do: a firewall's "403 Forbidden" says nothing about the transaction.
 const TRANSACTION_NOT_FOUND = /^\s*403\b.*not found/i;
 
-/**
- * Errors that prove a transfer did not happen. Skrill's list is partial, so any
- * other error leaves the outcome unknown.
- */
-const DEFINITE_REFUSAL =
-  /^(CANNOT_LOGIN|LOGIN_INVALID|PAYMENT_DENIED|PAYOUTS_NOT_ENABLED|BALANCE_NOT_ENOUGH|DISALLOWED_RECIPIENT|COUNTRY_BLOCKED_FOR_PAYMENTS|INVALID_\w+|MISSING_\w+)$/;
-const REPEAT = /^(ALREADY_EXECUTED|EXECUTION_PENDING)$/;
-
-const xml = new XMLParser({parseTagValue: false, processEntities: false});
-
-/** A call did not succeed. Unless it is a `PayoutRefused`, nothing is known about what Skrill did. */
-export class SkrillError extends Error {
-  name = 'SkrillError';
-}
-
-/** Skrill said no to a payout, and no money moved. The message is Skrill's code. */
-export class PayoutRefused extends SkrillError {
-  name = 'PayoutRefused';
-}
-
-/** Skrill has, or is making, a transfer with this reference. */
-export class PayoutRepeated extends SkrillError {
-  name = 'PayoutRepeated';
-}
-
 /** Skrill wants "50" and "50.5", never "50.00". */
 const spellAmount = amount => Decimal(amount).toFixed();
 
-async function post(url, fields) {
-  try {
-    const response = await fetch(url, {
-      method: 'POST',
-      body: new URLSearchParams(fields),
-      redirect: 'error',
-      signal: AbortSignal.timeout(TIMEOUT_MS),
-    });
-    return await response.text();
-  } catch (cause) {
-    throw new SkrillError('Skrill did not answer', {cause});
-  }
-}
-
-function parseXml(text) {
-  try {
-    return xml.parse(text).response;
-  } catch (cause) {
-    throw new SkrillError('The payout reply is not XML', {cause});
-  }
-}
-
-/** Quick Checkout, the query interface and payouts. Reads `settings.skrill` at each call. */
+/** Quick Checkout, the query interface, payouts and refunds. Reads `settings.skrill` at each call. */
 export function createSkrillClient(settings) {
   const login = () => ({
     email: settings.skrill.email,
@@ -69,7 +24,7 @@ export function createSkrillClient(settings) {
 
   /** Opens a checkout and returns its session id. Nobody can pay without that id. */
   async function prepareCheckout(checkout) {
-    const reply = await post(settings.skrill.checkoutUrl, {
+    const reply = await postForm(settings.skrill.checkoutUrl, {
       prepare_only: '1',
       pay_to_email: settings.skrill.email,
       transaction_id: checkout.reference,
@@ -94,12 +49,12 @@ export function createSkrillClient(settings) {
     return url.href;
   }
 
-  /** The query string that describes a transaction; undefined if Skrill has none. */
-  async function query(which) {
-    const reply = await post(`${settings.skrill.apiUrl}/query.pl`, {
+  /** The query string that describes a transaction, found by Skrill's id if given, or else by ours. */
+  async function query({reference, providerRef}) {
+    const reply = await postForm(`${settings.skrill.apiUrl}/query.pl`, {
       ...login(),
       action: 'status_trn',
-      ...which,
+      ...(providerRef ? {mb_trn_id: providerRef} : {trn_id: reference}),
     });
     const [, code, form] = QUERY_REPLY.exec(reply) ?? [];
     if (code === '200') return form.trim();
@@ -109,11 +64,9 @@ export function createSkrillClient(settings) {
     );
   }
 
-  /** Skrill's own record of a payment to us, by its id if given, or else by ours. */
+  /** Skrill's own record of a payment to us. */
   async function findPayment({reference, providerRef}) {
-    const form = await query(
-      providerRef ? {mb_trn_id: providerRef} : {trn_id: reference},
-    );
+    const form = await query({reference, providerRef});
     if (form === undefined) return undefined;
     const report = readQueriedReport(form);
     if (!report) throw new SkrillError('The queried report is unreadable');
@@ -123,69 +76,87 @@ export function createSkrillClient(settings) {
     return isOurs ? report : undefined;
   }
 
-  async function callPayouts(fields) {
-    const response = parseXml(
-      await post(`${settings.skrill.apiUrl}/pay.pl`, fields),
-    );
-    const error = response?.error?.error_msg;
-    if (DEFINITE_REFUSAL.test(error)) throw new PayoutRefused(error);
-    if (REPEAT.test(error)) throw new PayoutRepeated(error);
-    if (error) throw new SkrillError(`The payout interface answered ${error}`);
-    return response;
+  const call = (script, fields) =>
+    callApi(`${settings.skrill.apiUrl}/${script}`, fields);
+
+  /** Step one of a payout or a refund, which moves no money. Returns its session id. */
+  async function prepare(script, fields) {
+    const {sid} =
+      (await call(script, {...login(), action: 'prepare', ...fields})) ?? {};
+    if (typeof sid === 'string' && sid) return sid;
+    throw new SkrillError('The reply has no session id');
   }
 
-  /** Step one of a payout, which moves no money. Returns its session id. */
-  async function preparePayout({reference, amount, currency, wallet}) {
+  function preparePayout({reference, amount, currency, wallet, isInEea}) {
     // An e-mail address always means a Skrill wallet. A Neteller one is
     // reached by citing a payment that came from it.
     const recipient =
       wallet.method === 'neteller'
         ? {transaction_id: wallet.paymentId}
         : {bnf_email: wallet.email};
-    const response = await callPayouts({
-      ...login(),
-      action: 'prepare',
+    const {eeaAccounts, otherAccounts} = settings.skrill;
+    const account = (isInEea ? eeaAccounts : otherAccounts)?.[currency];
+    return prepare('pay.pl', {
       frn_trn_id: reference,
       amount: spellAmount(amount),
       currency,
       subject: 'Your withdrawal',
       note: `Withdrawal ${reference}`,
       ...recipient,
+      ...(account && {account_id: account}),
     });
-    if (typeof response?.sid === 'string' && response.sid) return response.sid;
-    throw new SkrillError('The payout reply has no session id');
   }
 
-  /** Step two. Like `findPayout`, it returns `{status, providerRef}`. */
+  /** Step two. Like `refund` and `findTransfer`, it returns `{status, providerRef}`. */
   async function transfer(sessionId) {
-    const response = await callPayouts({action: 'transfer', sid: sessionId});
-    return payoutOf(response?.transaction?.status, response?.transaction?.id);
+    const response = await call('pay.pl', {action: 'transfer', sid: sessionId});
+    return outcomeOf(response?.transaction?.status, response?.transaction?.id);
   }
 
-  async function findPayout(reference) {
-    const form = await query({trn_id: reference});
+  const prepareRefund = ({paymentRef, amount, reportUrl}) =>
+    prepare('refund.pl', {
+      mb_transaction_id: paymentRef,
+      amount: spellAmount(amount),
+      refund_status_url: reportUrl,
+    });
+
+  async function refund(sessionId) {
+    const response = await call('refund.pl', {
+      action: 'refund',
+      sid: sessionId,
+    });
+    return outcomeOf(response?.status, response?.mb_transaction_id);
+  }
+
+  /** What became of money that we sent; undefined if Skrill knows of none. */
+  async function findTransfer(ids) {
+    const form = await query(ids);
     if (form === undefined) return undefined;
     const fields = new URLSearchParams(form);
-    return payoutOf(fields.get('status'), fields.get('mb_transaction_id'));
+    return outcomeOf(fields.get('status'), fields.get('mb_transaction_id'));
   }
 
   return {
     prepareCheckout,
     checkoutUrl,
     readReport: form => readSignedReport(form, settings.skrill),
+    readRefundReport: form => readRefundReport(form, settings.skrill),
     findPayment,
     preparePayout,
     transfer,
-    findPayout,
+    prepareRefund,
+    refund,
+    findTransfer,
   };
 }
 
 /** A scheduled transfer, or a status we do not know, may still pay: it stays pending. */
-function payoutOf(code, providerRef) {
+function outcomeOf(code, id) {
+  const providerRef = id || undefined;
   if (code === STATUS_CODES.paid && providerRef)
     return {status: 'sent', providerRef};
   const hasFailed = [STATUS_CODES.failed, STATUS_CODES.cancelled].includes(
     code,
   );
-  return {status: hasFailed ? 'failed' : 'pending'};
+  return {status: hasFailed ? 'failed' : 'pending', providerRef};
 }

@@ -14,7 +14,7 @@ export const STATUS_CODES = {
 /** What checkout is told to offer for each of our methods. */
 export const METHOD_CODES = {card: 'ACC', skrill: 'WLT', neteller: 'NTL'};
 
-/** Both a checkout and a prepared transfer lapse after this. */
+/** A checkout, a prepared transfer and a prepared refund lapse after this. */
 export const SESSION_LIFETIME_MS = 15 * MINUTE_MS;
 
 export const md5 = text => createHash('md5').update(text).digest('hex');
@@ -31,3 +31,10 @@ export const signatureOf = (fields, secretWord) =>
       fields.status,
     ].join(''),
   ).toUpperCase();
+
+/** A refund's report names no merchant, and signs Skrill's id in the place of ours. */
+export const refundAsSigned = (fields, merchantId) => ({
+  ...fields,
+  merchant_id: merchantId,
+  transaction_id: fields.mb_transaction_id,
+});

@@ -1,6 +1,6 @@
 import {timingSafeEqual} from 'node:crypto';
 import {Decimal} from '@exchange/core/money';
-import {STATUS_CODES, signatureOf} from './protocol.js';
+import {STATUS_CODES, refundAsSigned, signatureOf} from './protocol.js';
 
 const STATUS_BY_CODE = new Map(
   Object.entries(STATUS_CODES).map(([status, code]) => [code, status]),
@@ -52,12 +52,7 @@ function reportOf(fields) {
   };
 }
 
-/**
- * Reads a form posted to `status_url`; undefined unless it is signed with our
- * secret word, for our account. `providerRef` and `declineCode` are not signed.
- */
-export function readSignedReport(form, {merchantId, secretWord}) {
-  const fields = fieldsOf(form);
+function verified(fields, {merchantId, secretWord}) {
   const report = reportOf(fields);
   if (report?.merchantId !== merchantId) return undefined;
   if (!SIGNATURE.test(fields.md5sig ?? '')) return undefined;
@@ -67,6 +62,17 @@ export function readSignedReport(form, {merchantId, secretWord}) {
   );
   return isGenuine ? report : undefined;
 }
+
+/**
+ * Reads a form posted to `status_url`; undefined unless it is signed with our
+ * secret word, for our account. `providerRef` and `declineCode` are not signed.
+ */
+export const readSignedReport = (form, merchant) =>
+  verified(fieldsOf(form), merchant);
+
+/** The same for `refund_status_url`. */
+export const readRefundReport = (form, merchant) =>
+  verified(refundAsSigned(fieldsOf(form) ?? {}, merchant.merchantId), merchant);
 
 /**
  * Reads a report that we fetched from the query interface ourselves. Only here

@@ -20,6 +20,7 @@ const PUBLIC_ROUTES = [
   'POST /auth/refresh',
   'POST /auth/reset-password',
   'POST /auth/signup',
+  'POST /payments/skrill/refund-reports/{id}',
   'POST /payments/skrill/reports',
 ];
 
