@@ -32,6 +32,7 @@ export function readSettings(variables) {
     ),
     databaseUrl: env.DATABASE_URL,
     secret: env.EXCHANGE_SECRET,
+    previousSecret: env.PREVIOUS_EXCHANGE_SECRET,
     opsToken: env.OPS_TOKEN,
     rateLimitPerMinute: Number(env.RATE_LIMIT_PER_MINUTE ?? 1200),
     maxSockets: Number(env.MAX_SOCKETS ?? 20_000),

@@ -2,7 +2,7 @@ import {createHash, timingSafeEqual} from 'node:crypto';
 import {unauthenticated} from '../platform/errors.js';
 import {assertMayTrade} from './users.js';
 
-const bearerOf = ({headers}) =>
+export const bearerOf = ({headers}) =>
   /^Bearer +(\S+)$/i.exec(headers.authorization)?.[1] ?? '';
 
 const digest = text => createHash('sha256').update(text).digest();
@@ -15,7 +15,7 @@ function assertSignedIn({user}) {
 }
 
 /** Enforces each route's `config.access`. A route that names none needs a sign-in. */
-export function guardRoutes(app, {settings}, {sessions, transport}) {
+export function guardRoutes(app, {settings, sessions, transport}) {
   async function identify(request) {
     const access = accessOf(request);
     const token = bearerOf(request);

@@ -1,5 +1,6 @@
 import {createHash, randomBytes} from 'node:crypto';
-import {HOUR_MS} from '@exchange/core/durations';
+import {DAY_MS, HOUR_MS} from '@exchange/core/durations';
+import {prune} from '../platform/database/prune.js';
 import {invalid} from '../platform/errors.js';
 
 /** By purpose, which is also the path of the screen that the link opens. */
@@ -20,16 +21,15 @@ const LETTERS = {
   },
 };
 
+// A link that no longer works can say why for this long.
+const REMEMBERED_MS = 30 * DAY_MS;
+
 const digest = token => createHash('sha256').update(token).digest('base64url');
 
-const deadLink = () =>
-  invalid(
-    'This link has expired, was already used or is for another account. Ask for a new one.',
-  );
+const deadLink = why =>
+  invalid(`This link ${why}. Ask for a new one.`, 'token');
 
 export function createEmailLinks({db, clock, mail, settings}) {
-  const now = () => new Date(clock.now());
-
   async function send(tx, user, purpose) {
     const {lifetimeMs, subject, opening, closing} = LETTERS[purpose];
     const token = randomBytes(32).toString('base64url');
@@ -45,33 +45,41 @@ export function createEmailLinks({db, clock, mail, settings}) {
     });
   }
 
-  /** Resolves with the id of the user that a working link was sent to. */
-  async function ownerOf(token, purpose) {
-    const link = await db.one(
-      'SELECT user_id FROM email_links WHERE token_hash = $1 AND purpose = $2 AND expires_at > $3',
-      [digest(token), purpose, now()],
+  /** Resolves with `{userId, isUsed, hasExpired}`, and refuses a link that is unknown. */
+  async function find(source, token, purpose) {
+    const link = await source.one(
+      'SELECT user_id, is_used, expires_at <= $3 AS has_expired FROM email_links WHERE token_hash = $1 AND purpose = $2',
+      [digest(token), purpose, new Date(clock.now())],
     );
-    if (!link) throw deadLink();
-    return link.userId;
+    if (!link) throw deadLink('no longer works');
+    return link;
   }
 
-  /** Uses up this link and the user's others like it. Refuses one that is not theirs. */
+  async function assertWorks(source, token, purpose) {
+    const {isUsed, hasExpired} = await find(source, token, purpose);
+    if (isUsed) throw deadLink('has already been used');
+    if (hasExpired) throw deadLink('has expired');
+  }
+
+  /** Uses up this link and its owner's others like it. Call it under their lock. */
   async function redeem(tx, userId, token, purpose) {
-    const links = await tx.query(
-      'DELETE FROM email_links WHERE user_id = $1 AND purpose = $2 AND expires_at > $3 RETURNING token_hash',
-      [userId, purpose, now()],
+    await assertWorks(tx, token, purpose);
+    await tx.query(
+      'UPDATE email_links SET is_used = true WHERE user_id = $1 AND purpose = $2',
+      [userId, purpose],
     );
-    if (!links.some(({tokenHash}) => tokenHash === digest(token)))
-      throw deadLink();
   }
 
   return {
     send,
-    ownerOf,
+    find,
+    assertWorks,
     redeem,
     voidAll: (tx, userId) =>
       tx.query('DELETE FROM email_links WHERE user_id = $1', [userId]),
     prune: () =>
-      db.query('DELETE FROM email_links WHERE expires_at < $1', [now()]),
+      prune(db, 'email_links', 'expires_at < $1', [
+        new Date(clock.now() - REMEMBERED_MS),
+      ]),
   };
 }

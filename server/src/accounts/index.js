@@ -3,10 +3,11 @@ import cookie from '@fastify/cookie';
 import jwt from '@fastify/jwt';
 import {guardRoutes} from './access.js';
 import {createDeletion} from './deletion.js';
+import {createEmailChanges} from './emailChanges.js';
 import {createEmailLinks} from './emailLinks.js';
 import {createPasswords, hashPassword} from './passwords.js';
 import {addProfileRoutes} from './profileRoutes.js';
-import {addRecoveryRoutes} from './recoveryRoutes.js';
+import {addConfirmationRoutes, addResetRoutes} from './recoveryRoutes.js';
 import {createSessions} from './sessions.js';
 import {addSignInRoutes} from './signInRoutes.js';
 import {addStaffRoutes} from './staffRoutes.js';
@@ -16,38 +17,49 @@ import {createUsers} from './users.js';
 
 const PRUNE_EVERY_MS = HOUR_MS;
 
-export async function setUpAccounts(app, parts) {
+export async function setUpAccounts(
+  app,
+  {settings, db, clock, jobs, bus, secrets, mail, tellUser},
+) {
   await app.register(cookie);
   await app.register(jwt, {
-    secret: parts.secrets.key('access tokens').toString('hex'),
+    secret: secrets.key('access tokens').toString('hex'),
     // Sessions judge expiry themselves, by the server's own clock.
     verify: {algorithms: ['HS256'], ignoreExpiration: true},
   });
 
-  const throttle = createThrottle(parts);
-  const passwords = await createPasswords(parts, throttle);
-  const users = createUsers(parts);
-  const sessions = createSessions(parts, app.jwt);
-  const emailLinks = createEmailLinks(parts);
-  const transport = createTransport(parts);
-  const deletion = createDeletion({clock: parts.clock, sessions, emailLinks});
-  const services = {
-    deletion,
-    throttle,
-    passwords,
+  const throttle = createThrottle({db, clock, secrets});
+  const passwords = await createPasswords({db, throttle});
+  const users = createUsers({clock, tellUser});
+  const sessions = createSessions({db, clock, bus, secrets, jwt: app.jwt});
+  const emailLinks = createEmailLinks({db, clock, mail, settings});
+  const emailChanges = createEmailChanges({
+    db,
+    mail,
     users,
+    passwords,
+    emailLinks,
+    throttle,
+  });
+  const transport = createTransport({settings});
+  const deletion = createDeletion({clock, sessions, emailLinks});
+
+  guardRoutes(app, {settings, sessions, transport});
+  addSignInRoutes(app, {
+    db,
+    users,
+    passwords,
     sessions,
     emailLinks,
     transport,
-  };
+    throttle,
+  });
+  addConfirmationRoutes(app, {db, users, emailLinks, throttle});
+  addResetRoutes(app, {db, mail, passwords, sessions, emailLinks, throttle});
+  addProfileRoutes(app, {db, users, passwords, sessions, deletion});
+  addStaffRoutes(app, {db, users, emailChanges});
 
-  guardRoutes(app, parts, services);
-  addSignInRoutes(app, parts, services);
-  addRecoveryRoutes(app, parts, services);
-  addProfileRoutes(app, parts, services);
-  addStaffRoutes(app, parts, services);
-
-  parts.jobs.every('prune sign-ins', PRUNE_EVERY_MS, async () => {
+  jobs.every('prune sign-ins', PRUNE_EVERY_MS, async () => {
     for (const expiring of [sessions, emailLinks, throttle])
       await expiring.prune();
   });
@@ -58,6 +70,8 @@ export async function setUpAccounts(app, parts) {
     onFreeze: users.onFreeze,
     setFrozen: users.setFrozen,
     setKycStatus: users.setKycStatus,
+    setIdentityReviewed: users.setIdentityReviewed,
+    correctEmail: emailChanges.correct,
     endedAmong: sessions.endedAmong,
 
     async verifyToken(token) {
@@ -72,10 +86,6 @@ export async function setUpAccounts(app, parts) {
 
     /** Resolves with the reply's body. Call it outside any transaction. */
     signIn: async (request, reply, user) =>
-      transport.deliver(
-        request,
-        reply,
-        await sessions.start(parts.db, user.id),
-      ),
+      transport.deliver(request, reply, await sessions.start(db, user.id)),
   };
 }

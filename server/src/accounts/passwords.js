@@ -1,5 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {hash, verify} from '@node-rs/argon2';
+import {networkOf} from '../platform/http/network.js';
+import {limitWork} from '../platform/workLimit.js';
 
 const MOST_GUESSES = 10;
 // Higher, so that guesses from one network address cannot lock the owner out.
@@ -13,10 +15,13 @@ const composed = password => password.normalize('NFKC');
 
 export const hashPassword = password => hash(composed(password), COSTS);
 
-export async function createPasswords({db}, throttle) {
+export async function createPasswords({db, throttle}) {
   // Checked when there is no account, so that the answer takes just as long.
   const decoy = await hashPassword(randomUUID());
   const turns = new Map();
+  // Each has its own share of the threads that hash, so a rush of sign-ups delays no sign-in.
+  const hashing = limitWork({atOnce: 2, waiting: 256});
+  const checking = limitWork({atOnce: 4, waiting: 512});
 
   /**
    * A guess is counted before it is checked and forgiven if right. Taking turns
@@ -33,20 +38,22 @@ export async function createPasswords({db}, throttle) {
   }
 
   /** Resolves with the account's `{id, passwordHash}` if the password is its own. */
-  const guess = ({column, value, password, limits}) =>
-    inTurn(value, async () => {
-      for (const [subject, most] of Object.entries(limits)) {
-        await throttle.count(subject, most);
-      }
-      const account = await db.one(
-        `SELECT id, password_hash FROM users WHERE ${column} = $1`,
-        [value],
-      );
-      if (!(await verify(account?.passwordHash ?? decoy, composed(password))))
-        return undefined;
-      await throttle.forgive(Object.keys(limits));
-      return account;
-    });
+  async function tryGuess({column, value, password, limits}) {
+    for (const [subject, most] of Object.entries(limits)) {
+      await throttle.count(subject, most);
+    }
+    const account = await db.one(
+      `SELECT id, password_hash FROM users WHERE ${column} = $1`,
+      [value],
+    );
+    if (!(await verify(account?.passwordHash ?? decoy, composed(password))))
+      return undefined;
+    await throttle.forgive(Object.keys(limits));
+    return account;
+  }
+
+  const guess = (details, request) =>
+    inTurn(details.value, () => checking.run(request, () => tryGuess(details)));
 
   const signInLimits = (email, network) => ({
     [`sign-in from ${network} as ${email}`]: MOST_GUESSES,
@@ -54,13 +61,13 @@ export async function createPasswords({db}, throttle) {
   });
 
   return {
-    identify: ({email, password, network}) =>
-      guess({
-        column: 'email',
-        value: email,
-        password,
-        limits: signInLimits(email, network),
-      }),
+    hash: (request, password) =>
+      hashing.run(request, () => hashPassword(password)),
+
+    identify(request, {email, password}) {
+      const limits = signInLimits(email, networkOf(request));
+      return guess({column: 'email', value: email, password, limits}, request);
+    },
 
     async check(userId, password) {
       const limits = {[`password of ${userId}`]: MOST_GUESSES};
@@ -70,11 +77,13 @@ export async function createPasswords({db}, throttle) {
     },
 
     /** Holds the user until commit, so that a reset cannot miss a sign-in under way. */
-    isCurrent: (tx, {id, passwordHash}) =>
-      tx.one(
+    isCurrent(tx, {id, passwordHash}) {
+      tx.takeTurn(id);
+      return tx.one(
         'SELECT id FROM users WHERE id = $1 AND password_hash = $2 FOR SHARE',
         [id, passwordHash],
-      ),
+      );
+    },
 
     replace: (tx, userId, passwordHash) =>
       tx.query('UPDATE users SET password_hash = $2 WHERE id = $1', [

@@ -2,6 +2,7 @@ import {createHmac, randomUUID, timingSafeEqual} from 'node:crypto';
 import {DAY_MS} from '@exchange/core/durations';
 import {LRUCache} from 'lru-cache';
 import {batched} from '../platform/database/batched.js';
+import {prune} from '../platform/database/prune.js';
 import {USER_COLUMNS, findUser, userOf} from './users.js';
 
 const ACCESS_LIFETIME_S = 15 * 60;
@@ -11,10 +12,12 @@ const GRACE_MS = 60_000;
 
 const MOST_TOKENS_REMEMBERED = 50_000;
 
+const COLUMNS = 'id, user_id, generation, refreshed_at';
+
 const REFRESH_TOKEN =
   /^(?<id>[\da-f-]{36})\.(?<generation>\d{1,9})\.[\w-]{43}$/;
 
-export function createSessions({db, clock, bus, secrets}, jwt) {
+export function createSessions({db, clock, bus, secrets, jwt}) {
   const now = () => new Date(clock.now());
 
   function refreshTokenOf({id, generation}) {
@@ -69,7 +72,7 @@ export function createSessions({db, clock, bus, secrets}, jwt) {
 
   async function start(source, userId) {
     const session = await source.one(
-      'INSERT INTO sessions (id, user_id, refreshed_at) VALUES ($1, $2, $3) RETURNING *',
+      `INSERT INTO sessions (id, user_id, refreshed_at) VALUES ($1, $2, $3) RETURNING ${COLUMNS}`,
       [randomUUID(), userId, now()],
     );
     return grant(source, session);
@@ -93,7 +96,7 @@ export function createSessions({db, clock, bus, secrets}, jwt) {
 
   async function rotate(tx, {id, generation}) {
     const session = await tx.one(
-      'SELECT * FROM sessions WHERE id = $1 FOR NO KEY UPDATE',
+      `SELECT ${COLUMNS} FROM sessions WHERE id = $1 FOR NO KEY UPDATE`,
       [id],
     );
     if (!session) return undefined;
@@ -107,7 +110,7 @@ export function createSessions({db, clock, bus, secrets}, jwt) {
       return undefined;
     }
     const next = await tx.one(
-      'UPDATE sessions SET generation = generation + 1, refreshed_at = $2 WHERE id = $1 RETURNING *',
+      `UPDATE sessions SET generation = generation + 1, refreshed_at = $2 WHERE id = $1 RETURNING ${COLUMNS}`,
       [id, now()],
     );
     return grant(tx, next);
@@ -120,7 +123,7 @@ export function createSessions({db, clock, bus, secrets}, jwt) {
 
   const findUserOfSession = batched(async sessionIds => {
     const rows = await db.query(
-      `SELECT session_id, account.* FROM json_array_elements_text($1::text::json) AS session_id, LATERAL (
+      `SELECT session_id, ${USER_COLUMNS} FROM json_array_elements_text($1::text::json) AS session_id, LATERAL (
          SELECT ${USER_COLUMNS} FROM users
          WHERE id = (SELECT user_id FROM sessions WHERE id = session_id::uuid) LIMIT 1
        ) AS account`,
@@ -145,7 +148,7 @@ export function createSessions({db, clock, bus, secrets}, jwt) {
   /** Those of these `{userId, sessionId}` sign-ins that no longer exist. */
   const endedAmong = signIns =>
     db.query(
-      `SELECT DISTINCT * FROM unnest($1::uuid[], $2::uuid[]) AS asked (user_id, session_id)
+      `SELECT DISTINCT user_id, session_id FROM unnest($1::uuid[], $2::uuid[]) AS asked (user_id, session_id)
        WHERE NOT EXISTS (SELECT FROM sessions WHERE id = session_id)`,
       [
         signIns.map(({userId}) => userId),
@@ -163,7 +166,7 @@ export function createSessions({db, clock, bus, secrets}, jwt) {
     refresh: withClaim(rotate),
     signOut: withClaim((tx, {id}) => end(tx, id)),
     prune: () =>
-      db.query('DELETE FROM sessions WHERE refreshed_at < $1', [
+      prune(db, 'sessions', 'refreshed_at < $1', [
         new Date(clock.now() - IDLE_LIFETIME_MS),
       ]),
   };

@@ -1,16 +1,31 @@
 import {conflict, unauthenticated} from '../platform/errors.js';
-import {object} from '../platform/schemas.js';
-import {TEXT, bodyOf, countryOf, emailOf, newPasswordOf} from './fields.js';
-import {hashPassword} from './passwords.js';
-import {networkOf} from './throttle.js';
+import {networkOf} from '../platform/http/network.js';
+import {
+  OPTIONAL_IDEMPOTENCY_HEADERS,
+  idempotencyKeys,
+} from '../platform/idempotency.js';
+import {NO_CONTENT, created, object, replies} from '../platform/schemas.js';
+import {
+  TEXT,
+  bodyOf,
+  bodyWithNewPassword,
+  countryOf,
+  emailOf,
+  newPasswordOf,
+} from './fields.js';
+import {SIGN_IN} from './schemas.js';
+import {findUserByEmail} from './users.js';
 
 const MOST_TAKEN_ADDRESSES = 20;
 
 const REFRESH_BODY = object({}, {refreshToken: TEXT});
 
-const open = (summary, body) => ({
+// A key belongs to the account that it made, and a repeat must know its password too.
+const keys = idempotencyKeys({subject: 'sign-up', fingerprintOf: () => ''});
+
+const open = (summary, schema) => ({
   config: {access: 'public'},
-  schema: {summary, body},
+  schema: {summary, response: replies(SIGN_IN), ...schema},
   // With the token in a cookie, there may be no body at all.
   preValidation: async request => {
     request.body ??= {};
@@ -19,18 +34,36 @@ const open = (summary, body) => ({
 
 export function addSignInRoutes(
   app,
-  {db},
-  {users, passwords, sessions, emailLinks, transport, throttle},
+  {db, users, passwords, sessions, emailLinks, transport, throttle},
 ) {
+  /** Resolves with the tokens of a new sign-in, if the request's password is right. */
+  async function signIn(request, email) {
+    const {password} = request.body;
+    const account = await passwords.identify(request, {email, password});
+    if (!account) return undefined;
+    return db.transaction(
+      async tx =>
+        (await passwords.isCurrent(tx, account)) &&
+        sessions.start(tx, account.id),
+    );
+  }
+
+  async function signInAgain(request, email, key) {
+    const user = key && (await findUserByEmail(db, email));
+    const isRepeat = user && (await keys.find(db, {userId: user.id, key}));
+    return isRepeat && signIn(request, email);
+  }
+
   /**
    * Signing in at once cannot hide that an address is taken, so each network may learn
    * that of only a few. After those, taken and free addresses are refused alike.
    */
-  async function signUp(tx, details, network) {
+  async function signUp(tx, details, {network, key}) {
     const revealed = `taken addresses revealed to ${network}`;
     await throttle.assertRoom(tx, revealed, MOST_TAKEN_ADDRESSES);
     const user = await users.add(tx, details);
     if (user) {
+      if (key) await keys.spend(tx, {userId: user.id, key}, user.id);
       await emailLinks.send(tx, user, 'confirm-email');
       return sessions.start(tx, user.id);
     }
@@ -43,17 +76,25 @@ export function addSignInRoutes(
 
   app.post(
     '/auth/signup',
-    open(
-      'Create an account and sign in',
-      bodyOf('email', 'password', 'country'),
-    ),
+    open('Create an account and sign in', {
+      headers: OPTIONAL_IDEMPOTENCY_HEADERS,
+      body: bodyWithNewPassword('email', 'country'),
+      response: created(SIGN_IN),
+    }),
     async (request, reply) => {
-      const email = await emailOf(db, request.body);
-      const country = countryOf(request.body);
-      const passwordHash = await hashPassword(newPasswordOf(request.body));
-      const grant = await db.transaction(tx =>
-        signUp(tx, {email, country, passwordHash}, networkOf(request)),
+      const {body, headers} = request;
+      const key = headers['idempotency-key'];
+      const email = await emailOf(db, body);
+      const country = countryOf(body);
+      const passwordHash = await passwords.hash(request, newPasswordOf(body));
+      const first = await db.transaction(tx =>
+        signUp(
+          tx,
+          {email, country, passwordHash},
+          {network: networkOf(request), key},
+        ),
       );
+      const grant = first ?? (await signInAgain(request, email, key));
       if (!grant) {
         throw conflict(
           'email_taken',
@@ -61,26 +102,15 @@ export function addSignInRoutes(
           'email',
         );
       }
-      return transport.deliver(request, reply.code(201), grant);
+      return transport.deliver(request, reply.code(first ? 201 : 200), grant);
     },
   );
 
   app.post(
     '/auth/login',
-    open('Sign in', bodyOf('email', 'password')),
+    open('Sign in', {body: bodyOf('email', 'password')}),
     async (request, reply) => {
-      const account = await passwords.identify({
-        email: await emailOf(db, request.body),
-        password: request.body.password,
-        network: networkOf(request),
-      });
-      const grant =
-        account &&
-        (await db.transaction(
-          async tx =>
-            (await passwords.isCurrent(tx, account)) &&
-            sessions.start(tx, account.id),
-        ));
+      const grant = await signIn(request, await emailOf(db, request.body));
       if (!grant)
         throw unauthenticated('That e-mail address or password is not right.');
       return transport.deliver(request, reply, grant);
@@ -89,7 +119,7 @@ export function addSignInRoutes(
 
   app.post(
     '/auth/refresh',
-    open('Exchange a refresh token for new tokens', REFRESH_BODY),
+    open('Exchange a refresh token for new tokens', {body: REFRESH_BODY}),
     async (request, reply) => {
       const grant = await sessions.refresh(transport.refreshTokenOf(request));
       if (!grant)
@@ -100,7 +130,7 @@ export function addSignInRoutes(
 
   app.post(
     '/auth/logout',
-    open('Sign out', REFRESH_BODY),
+    open('Sign out', {body: REFRESH_BODY, response: NO_CONTENT}),
     async (request, reply) => {
       await sessions.signOut(transport.refreshTokenOf(request));
       transport.clear(request, reply);

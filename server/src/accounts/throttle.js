@@ -1,12 +1,9 @@
 import {createHmac} from 'node:crypto';
 import {MINUTE_MS} from '@exchange/core/durations';
-import {normalizeIP} from '@fastify/rate-limit';
+import {prune} from '../platform/database/prune.js';
 import {ApiError} from '../platform/errors.js';
 
 const WINDOW_MS = 15 * MINUTE_MS;
-
-/** Where a request came from. One IPv6 customer has a whole /64 of addresses. */
-export const networkOf = request => normalizeIP(request.ip);
 
 /** Counts attempts in the database, so that restarts and other servers agree. */
 export function createThrottle({db, clock, secrets}) {
@@ -65,8 +62,6 @@ export function createThrottle({db, clock, secrets}) {
       ]),
 
     prune: () =>
-      db.query('DELETE FROM throttles WHERE resets_at < $1', [
-        new Date(clock.now()),
-      ]),
+      prune(db, 'throttles', 'resets_at < $1', [new Date(clock.now())]),
   };
 }

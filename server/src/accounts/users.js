@@ -3,12 +3,13 @@ import {
   NOTIFICATION_TYPES,
   tradingProblem,
 } from '@exchange/core/accounts';
+import {emailSpellings} from '@exchange/core/email';
 import {v7 as newId} from 'uuid';
 import {forbidden, unauthenticated} from '../platform/errors.js';
 
 /** Everything but the password hash, which only `passwords.js` reads. */
 export const USER_COLUMNS = `id, email, email_confirmed, country, display_currency, favourites,
-  muted_notifications, kyc_status, kyc_reject_reason, frozen, created_at, deleted_at`;
+  muted_notifications, kyc_status, kyc_reject_reason, identity_reviewed, frozen, created_at, deleted_at`;
 
 /** A user as the API shows it. */
 export const userOf = row => ({
@@ -33,11 +34,30 @@ export const userOf = row => ({
 export const findUser = (source, id) =>
   source.one(`SELECT ${USER_COLUMNS} FROM users WHERE id = $1`, [id]);
 
-/** Makes one user's changes take turns. It finds deleted users too: see `deletedAt`. */
-export const lockUser = (tx, id) =>
-  tx.one(`SELECT ${USER_COLUMNS} FROM users WHERE id = $1 FOR NO KEY UPDATE`, [
-    id,
+export const findUsers = (source, ids) =>
+  source.query(`SELECT ${USER_COLUMNS} FROM users WHERE id = ANY($1::uuid[])`, [
+    ids,
   ]);
+
+/** Finds the account however its address is spelt, preferring the spelling given. */
+export const findUserByEmail = (source, email) =>
+  source.one(
+    `SELECT ${USER_COLUMNS} FROM users WHERE email = ANY($1::text[])
+     ORDER BY array_position($1::text[], email) LIMIT 1`,
+    [emailSpellings(email)],
+  );
+
+/**
+ * Makes one user's changes take turns. It finds deleted users too: see `deletedAt`.
+ * The transaction may be run again from its start, so do nothing outside it before this.
+ */
+export async function lockUser(tx, id) {
+  tx.takeTurn(id);
+  return tx.one(
+    `SELECT ${USER_COLUMNS} FROM users WHERE id = $1 FOR NO KEY UPDATE`,
+    [id],
+  );
+}
 
 /** Ask again under the user's lock: a freeze or a deletion may land after a request is admitted. */
 export function assertActive(user) {
@@ -55,10 +75,19 @@ export function createUsers({clock, tellUser}) {
   const freezeListeners = [];
 
   /** Resolves with the user; or with nothing if the address already has an account. */
-  async function add(tx, {email, passwordHash, country, kycStatus = 'none'}) {
+  async function add(tx, details) {
+    const {
+      email,
+      passwordHash,
+      country,
+      kycStatus = 'none',
+      emailConfirmed = false,
+      identityReviewed = false,
+    } = details;
     const row = await tx.one(
-      `INSERT INTO users (id, email, password_hash, country, display_currency, kyc_status, created_at)
-       VALUES ($1, $2, $3, $4, $5, $6, $7)
+      `INSERT INTO users (id, email, password_hash, country, display_currency, kyc_status,
+         email_confirmed, identity_reviewed, created_at)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
        ON CONFLICT (email) DO NOTHING RETURNING ${USER_COLUMNS}`,
       [
         newId(),
@@ -67,6 +96,8 @@ export function createUsers({clock, tellUser}) {
         country,
         country === 'GB' ? 'GBP' : 'EUR',
         kycStatus,
+        emailConfirmed,
+        identityReviewed,
         new Date(clock.now()),
       ],
     );
@@ -75,6 +106,7 @@ export function createUsers({clock, tellUser}) {
 
   /** Resolves with the user, whose devices are told; or with nothing if there is none. */
   async function update(tx, id, assignments, values = []) {
+    tx.takeTurn(id);
     const row = await tx.one(
       `UPDATE users SET ${assignments} WHERE id = $1 AND deleted_at IS NULL RETURNING ${USER_COLUMNS}`,
       [id, ...values],
@@ -85,8 +117,10 @@ export function createUsers({clock, tellUser}) {
     return user;
   }
 
-  async function setPreferences(tx, id, changes) {
+  /** `changesTo(saved)` gives the preferences that change. */
+  async function setPreferences(tx, id, changesTo) {
     const saved = userOf(await lockUser(tx, id));
+    const changes = changesTo(saved);
     const {displayCurrency, favourites} = {...saved, ...changes};
     const isOn = {...saved.notifications, ...changes.notifications};
     return update(
@@ -117,10 +151,13 @@ export function createUsers({clock, tellUser}) {
     setFrozen,
     /** `listener(tx, userId)` runs under the user's lock, whenever an account is frozen. */
     onFreeze: listener => void freezeListeners.push(listener),
+    setIdentityReviewed: (tx, id) => update(tx, id, 'identity_reviewed = true'),
     setKycStatus: (tx, id, status, reason = null) =>
-      update(tx, id, 'kyc_status = $2, kyc_reject_reason = $3', [
-        status,
-        reason,
-      ]),
+      update(
+        tx,
+        id,
+        'kyc_status = $2, kyc_reject_reason = $3, identity_reviewed = false',
+        [status, reason],
+      ),
   };
 }

@@ -1,26 +1,41 @@
-import {HOUR_MS} from '@exchange/core/durations';
+import {DAY_MS} from '@exchange/core/durations';
+import {findUser} from '../accounts/users.js';
 
-const ERASE_EVERY_MS = HOUR_MS;
+const ERASE = 'erase identity records';
 
 /** UK money laundering rules ask that a customer's identity records outlive the account by this long. */
-const KEPT_FOR_CUSTOMERS = '5 years';
+const CUSTOMER_YEARS = 5;
 /** For someone who was never verified and never held funds. */
-const KEPT_FOR_APPLICANTS = '30 days';
+const APPLICANT_MS = 30 * DAY_MS;
 
 /** Erases a deleted account's submissions and photos once their time is up. */
-export function enforceRetention({db, clock, jobs}) {
-  jobs.every('erase identity records', ERASE_EVERY_MS, () =>
-    db.query(
-      `WITH due AS (
-         SELECT id FROM users
-         WHERE deleted_at + CASE
-           WHEN EXISTS (SELECT FROM kyc_submissions WHERE user_id = users.id AND status = 'verified')
-             OR EXISTS (SELECT FROM balances WHERE user_id = users.id)
-           THEN $2::interval ELSE $3::interval END <= $1
-           AND deleted_at IS NOT NULL),
-       photos AS (DELETE FROM kyc_photos WHERE user_id IN (TABLE due))
-       DELETE FROM kyc_submissions WHERE user_id IN (TABLE due)`,
-      [new Date(clock.now()), KEPT_FOR_CUSTOMERS, KEPT_FOR_APPLICANTS],
-    ),
+export function enforceRetention({clock, queue, accounts, ledger}) {
+  async function keptUntilMs(db, userId) {
+    const {deletedAt} = await findUser(db, userId);
+    const verified = await db.one(
+      `SELECT id FROM kyc_submissions WHERE user_id = $1 AND status = 'verified' LIMIT 1`,
+      [userId],
+    );
+    const wasCustomer =
+      verified || (await ledger.balancesOf(db, userId)).length > 0;
+    return wasCustomer
+      ? new Date(deletedAt).setUTCFullYear(
+          deletedAt.getUTCFullYear() + CUSTOMER_YEARS,
+        )
+      : deletedAt.getTime() + APPLICANT_MS;
+  }
+
+  accounts.onDeletion((tx, userId) =>
+    queue.add(tx, ERASE, {key: userId, dueAtMs: clock.now() + APPLICANT_MS}),
   );
+
+  queue.handle(ERASE, async ({key: userId}, db) => {
+    const againAtMs = await keptUntilMs(db, userId);
+    if (againAtMs > clock.now()) return {againAtMs};
+    await db.query(
+      `WITH photos AS (DELETE FROM kyc_photos WHERE user_id = $1)
+       DELETE FROM kyc_submissions WHERE user_id = $1`,
+      [userId],
+    );
+  });
 }

@@ -1,14 +1,27 @@
 import {PHOTOS, tidyText} from '@exchange/core/identity';
-import {lockUser} from '../accounts/users.js';
+import {findUsers, lockUser} from '../accounts/users.js';
 import {ApiError, conflict, invalid, notFound} from '../platform/errors.js';
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
-import {object, text} from '../platform/schemas.js';
+import {file, object, page, replies, text} from '../platform/schemas.js';
 import {forStaff} from '../platform/staffRoute.js';
+import {STAFF_SUBMISSION} from './schemas.js';
 import {COLUMNS} from './submissions.js';
 
-const STAFF_VIEW = `SELECT ${COLUMNS}, note,
-  (SELECT email FROM users WHERE users.id = user_id) AS email
-  FROM kyc_submissions`;
+const STAFF_VIEW = `SELECT ${COLUMNS}, note FROM kyc_submissions`;
+const ONE = {params: ID_PARAMS, response: replies(STAFF_SUBMISSION)};
+
+async function withOwners(source, submissions) {
+  const owners = await findUsers(
+    source,
+    submissions.map(({userId}) => userId),
+  );
+  return submissions.map(submission => {
+    const {email, identityReviewed} = owners.find(
+      ({id}) => id === submission.userId,
+    );
+    return {...submission, email, identityReviewed};
+  });
+}
 
 const LIST_QUERY = object(
   {},
@@ -22,30 +35,30 @@ const DECISION = object(
   {reason: text(300)},
 );
 
-export function addStaffRoutes(app, {db}, {submissions, photoStore}) {
+export function addStaffRoutes(app, {db, submissions, photoStore}) {
   async function find(source, id) {
     const submission = await source.one(`${STAFF_VIEW} WHERE id = $1`, [id]);
     if (!submission) throw notFound('submission');
-    return submission;
+    return (await withOwners(source, [submission]))[0];
   }
 
   app.get(
     '/ops/kyc',
-    forStaff('List verification submissions', {querystring: LIST_QUERY}),
-    async ({query: {status, cursor = null, limit}}) =>
-      pageOf(
-        await db.query(
-          `${STAFF_VIEW} WHERE status = $1 AND ($2::uuid IS NULL OR id < $2) ORDER BY id DESC LIMIT $3`,
-          [status, cursor, limit + 1],
-        ),
-        limit,
-      ),
+    forStaff('List verification submissions', {
+      querystring: LIST_QUERY,
+      response: replies(page(STAFF_SUBMISSION)),
+    }),
+    async ({query: {status, cursor = null, limit}}) => {
+      const rows = await db.query(
+        `${STAFF_VIEW} WHERE status = $1 AND ($2::uuid IS NULL OR id < $2) ORDER BY id DESC LIMIT $3`,
+        [status, cursor, limit + 1],
+      );
+      return pageOf(await withOwners(db, rows), limit);
+    },
   );
 
-  app.get(
-    '/ops/kyc/:id',
-    forStaff('One submission', {params: ID_PARAMS}),
-    ({params}) => find(db, params.id),
+  app.get('/ops/kyc/:id', forStaff('One submission', ONE), ({params}) =>
+    find(db, params.id),
   );
 
   app.get(
@@ -57,6 +70,7 @@ export function addStaffRoutes(app, {db}, {submissions, photoStore}) {
           ...ID_PARAMS.properties,
           name: {enum: Object.keys(PHOTOS)},
         }),
+        response: file('image/jpeg'),
       },
       {isSensitive: true},
     ),
@@ -78,7 +92,7 @@ export function addStaffRoutes(app, {db}, {submissions, photoStore}) {
   app.post(
     '/ops/kyc/:id/decision',
     forStaff('Decide a submission, or override its verdict', {
-      params: ID_PARAMS,
+      ...ONE,
       body: DECISION,
     }),
     ({params, body}) =>

@@ -4,14 +4,21 @@ import {v7 as newId} from 'uuid';
 import {assertActive, lockUser} from '../accounts/users.js';
 import {ApiError, conflict} from '../platform/errors.js';
 
+/** The kind of task that runs the automatic check. */
+export const CHECK = 'check identity';
+
 export const COLUMNS = `id, user_id, legal_name, dob::text, address_line, city, postcode,
   status, reject_reason, submitted_at, decided_at,
-  status = 'pending' AND check_due_at IS NULL AS in_review`;
+  status = 'pending' AND NOT awaits_check AS in_review`;
 
-export function createSubmissions(
-  {db, clock, accounts, notifications, tellUser},
+export function createSubmissions({
+  clock,
+  queue,
+  accounts,
+  notifications,
+  tellUser,
   photoStore,
-) {
+}) {
   const now = () => new Date(clock.now());
 
   const madeToday = (source, userId) =>
@@ -65,33 +72,33 @@ export function createSubmissions(
     return submission;
   }
 
-  const submit = (userId, {details, photos}) =>
-    db.transaction(async tx => {
-      await assertMaySubmit(tx, await lockUser(tx, userId));
-      await tx.query(
-        `UPDATE kyc_submissions
-         SET status = 'rejected', reject_reason = 'Replaced by a newer submission.', check_due_at = NULL, decided_at = $2
-         WHERE user_id = $1 AND status = 'pending'`,
-        [userId, now()],
-      );
-      const id = newId();
-      const {legalName, dob, addressLine, city, postcode} = details;
-      await tx.query(
-        `INSERT INTO kyc_submissions
-           (user_id, id, legal_name, dob, address_line, city, postcode, status, submitted_at, check_due_at)
-         VALUES ($1, $2, $3, $4, $5, $6, $7, 'pending', $8, $8)`,
-        [userId, id, legalName, dob, addressLine, city, postcode, now()],
-      );
-      await photoStore.save(tx, {userId, id}, photos);
-      return announce(tx, userId);
-    });
+  async function submit(tx, userId, {details, photos}) {
+    await assertMaySubmit(tx, await lockUser(tx, userId));
+    await tx.query(
+      `UPDATE kyc_submissions
+       SET status = 'rejected', reject_reason = 'Replaced by a newer submission.', awaits_check = false, decided_at = $2
+       WHERE user_id = $1 AND status = 'pending'`,
+      [userId, now()],
+    );
+    const id = newId();
+    const {legalName, dob, addressLine, city, postcode} = details;
+    await tx.query(
+      `INSERT INTO kyc_submissions
+         (user_id, id, legal_name, dob, address_line, city, postcode, status, submitted_at, awaits_check)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, 'pending', $8, true)`,
+      [userId, id, legalName, dob, addressLine, city, postcode, now()],
+    );
+    await photoStore.save(tx, {userId, id}, photos);
+    await queue.add(tx, CHECK, {key: id, payload: {userId}});
+    return announce(tx, userId);
+  }
 
   /** Records a verdict on the latest submission of a user whom `tx` has locked. */
   async function record(tx, {userId, id}, {status, reason, note, documentKey}) {
     await tx.query(
       `UPDATE kyc_submissions
        SET status = $3, reject_reason = $4, note = coalesce($5, note),
-         document_key = coalesce($6, document_key), decided_at = $7, check_due_at = NULL
+         document_key = coalesce($6, document_key), decided_at = $7, awaits_check = false
        WHERE user_id = $1 AND id = $2`,
       [
         userId,
@@ -127,7 +134,16 @@ export function createSubmissions(
     );
     if (submission.status !== status || submission.rejectReason !== reason)
       await record(tx, submission, {status, reason});
+    if (status === 'verified')
+      await accounts.setIdentityReviewed(tx, submission.userId);
   }
 
-  return {latest, assertMaySubmit, submit, record, decide};
+  async function countPending(source) {
+    const {count} = await source.one(
+      `SELECT count(*) FROM kyc_submissions WHERE status = 'pending'`,
+    );
+    return count;
+  }
+
+  return {latest, assertMaySubmit, submit, record, decide, countPending};
 }

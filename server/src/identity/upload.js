@@ -1,3 +1,4 @@
+import {createHash} from 'node:crypto';
 import {parseDay} from '@exchange/core/days';
 import {
   DETAIL_RULES,
@@ -6,6 +7,7 @@ import {
   PHOTOS,
   tidyText,
 } from '@exchange/core/identity';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import {ApiError, invalid} from '../platform/errors.js';
 
@@ -27,6 +29,9 @@ export const MULTIPART_OPTIONS = {
 
 // Checked before sharp sees a file, which would also render SVG and more.
 const PHOTO_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
+
+// Decoding shares its threads with the checking of passwords.
+const decodeInTurn = pLimit(1);
 
 /** An upright JPEG of a modest size. Re-encoding leaves all metadata behind. */
 async function cleanPhoto(name, {bytes, truncated}) {
@@ -62,7 +67,8 @@ async function cleanPhoto(name, {bytes, truncated}) {
     .catch(refuse);
 }
 
-async function readParts(request) {
+/** The form as it was sent: `{texts, files}`, each by name. */
+export async function readForm(request) {
   if (!request.isMultipart())
     throw invalid('Send the form and its photos as multipart/form-data');
   if (
@@ -96,10 +102,14 @@ async function readParts(request) {
   return {texts, files};
 }
 
-/** The verification form as `{details, photos}`, checked and ready to store. */
-export async function readUpload(request, today) {
-  const {texts, files} = await readParts(request);
+export function digestOf({texts, files}) {
+  const hash = createHash('sha256').update(JSON.stringify([...texts]));
+  for (const [name, {bytes}] of files) hash.update(name).update(bytes);
+  return hash.digest('base64url');
+}
 
+/** The verification form as `{details, photos}`, checked and ready to store. */
+export async function checkForm({texts, files}, today) {
   const details = {};
   for (const [name, problemWith] of Object.entries(DETAIL_RULES)) {
     details[name] = tidyText(texts.get(name) ?? '');
@@ -111,7 +121,7 @@ export async function readUpload(request, today) {
   for (const [name, {missing}] of Object.entries(PHOTOS)) {
     // A browser sends an empty file for a file field that was left alone.
     if (files.get(name)?.bytes.length)
-      photos[name] = await cleanPhoto(name, files.get(name));
+      photos[name] = await decodeInTurn(cleanPhoto, name, files.get(name));
     else if (missing) throw invalid(missing, name);
   }
   return {details: {...details, dob: parseDay(details.dob)}, photos};

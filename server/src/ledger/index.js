@@ -45,5 +45,11 @@ export function setUpLedger(app, parts) {
     () => audit(db),
   );
 
-  return {post};
+  const balancesOf = (source, userId) =>
+    source.query(
+      'SELECT asset, available, locked FROM balances WHERE user_id = $1 ORDER BY asset',
+      [userId],
+    );
+
+  return {post, balancesOf};
 }

@@ -1,7 +1,7 @@
 import {HEARTBEAT_MS} from '@exchange/core/tickers';
 import websocket from '@fastify/websocket';
-import {networkOf} from '../accounts/throttle.js';
 import {ApiError} from '../platform/errors.js';
+import {networkOf} from '../platform/http/network.js';
 import {CLOSE, createClients} from './clients.js';
 import {createPriceBroadcast} from './priceBroadcast.js';
 import {createStreams} from './streams.js';

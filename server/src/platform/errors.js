@@ -29,3 +29,10 @@ export const conflict = (code, message, field) =>
 /** Like `forbidden`, it takes a problem as core's rules give it. */
 export const unprocessable = ({code, message}, field) =>
   new ApiError(422, code, message, field);
+
+export const overloaded = () =>
+  new ApiError(
+    503,
+    'overloaded',
+    'The exchange is very busy. Try again in a moment.',
+  );

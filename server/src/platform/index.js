@@ -24,7 +24,7 @@ export async function openPlatform(settings) {
   const bus = await createBus({db, log});
   const queue = createQueue({db, clock, jobs, log});
   pruneIdempotencyKeys({db, clock, jobs});
-  const mail = createMail({db, clock, jobs, settings, log});
+  const mail = createMail({db, clock, jobs, queue, settings, log});
   // The embedded database has no background process to do this.
   if (!db.isShared)
     jobs.every('vacuum', VACUUM_EVERY_MS, () => db.script('VACUUM'));

@@ -33,7 +33,7 @@ export function createJobs({log}) {
     every(name, intervalMs, work) {
       jobs.push({name, intervalMs, work, lastRun: Promise.resolve()});
     },
-    /** `stop` waits for this too. */
+    /** `stop` ends with these, one after another. */
     onStop: finish => void finishers.push(finish),
     isRunning: () => Boolean(loops) && !signal.aborted,
     /** Runs every job once more, without waiting for its time. */
@@ -47,7 +47,7 @@ export function createJobs({log}) {
     async stop() {
       stopping.abort();
       await Promise.all(loops ?? []);
-      await Promise.all(finishers.map(finish => finish()));
+      for (const finish of finishers) await finish();
     },
   };
 }

@@ -1,16 +1,12 @@
-import {DAY_MS, HOUR_MS, MINUTE_MS} from '@exchange/core/durations';
+import {DAY_MS, HOUR_MS} from '@exchange/core/durations';
 import nodemailer from 'nodemailer';
 import {v7 as newId} from 'uuid';
+import {prune} from './database/prune.js';
 
-const SEND_EVERY_MS = 1000;
-const RETRY_AFTER_MS = 5 * MINUTE_MS;
-// A silent mail server must be given up on well before another process may claim the letter.
+const SEND = 'send mail';
+const LETTERS_AT_ONCE = 4;
 const SMTP_TIMEOUTS = {connectionTimeout: 20_000, socketTimeout: 60_000};
-const PRUNE_EVERY_MS = HOUR_MS;
 const KEPT_MS = 7 * DAY_MS;
-
-/** The mail server works, and objects to this letter only. */
-const isAboutLetter = ({command}) => ['RCPT TO', 'DATA'].includes(command);
 
 /** 530 and 5.7.x, such as "relaying denied", mean that our own set-up is wrong. */
 const isUndeliverable = ({command, responseCode, response}) =>
@@ -18,64 +14,71 @@ const isUndeliverable = ({command, responseCode, response}) =>
   responseCode >= 500 &&
   !/^(530|\d+[ -]5\.7\.)/.test(response);
 
+function sendQueuedMail({queue, settings, log}) {
+  const smtp = nodemailer.createTransport({
+    url: settings.smtpUrl,
+    ...SMTP_TIMEOUTS,
+  });
+
+  async function send({key: id}, db) {
+    const letter = await db.one(
+      'SELECT recipient AS "to", subject, text FROM mail WHERE id = $1',
+      [id],
+    );
+    if (!letter) return;
+    await smtp.sendMail({from: settings.mailFrom, ...letter}).catch(err => {
+      if (!isUndeliverable(err)) throw err;
+      log.warn({err, mailId: id}, 'Mail was not sent and is dropped');
+    });
+    await db.query('DELETE FROM mail WHERE id = $1', [id]);
+  }
+
+  queue.handle(SEND, send, {concurrency: LETTERS_AT_ONCE});
+}
+
 /**
  * Mail is queued in the transaction that causes it and sent afterwards, at least
- * once. Without an SMTP server it stays in the queue, where the sandbox shows it.
+ * once. Without an SMTP server it stays in the outbox, where the sandbox shows it.
  */
-export function createMail({db, clock, jobs, settings, log}) {
-  const fromNow = ms => new Date(clock.now() + ms);
-
-  /** Putting off the next try is also what keeps other servers away from it. */
-  const claim = () =>
-    db.one(
-      `UPDATE mail SET due_at = $2 WHERE id = (
-         SELECT id FROM mail WHERE due_at <= $1 ORDER BY due_at LIMIT 1 FOR UPDATE SKIP LOCKED)
-       RETURNING *`,
-      [fromNow(0), fromNow(RETRY_AFTER_MS)],
-    );
-
-  const remove = id => db.query('DELETE FROM mail WHERE id = $1', [id]);
-
-  async function noteFailure(id, err) {
-    const isFinal = isUndeliverable(err);
-    const fate = isFinal ? 'is dropped' : 'will be tried again';
-    log.warn({err, mailId: id}, `Mail was not sent and ${fate}`);
-    if (isFinal) await remove(id);
-  }
-
-  async function sendDue(smtp) {
-    for (let letter = await claim(); letter; letter = await claim()) {
-      const {id, recipient: to, subject, text} = letter;
-      try {
-        await smtp.sendMail({from: settings.mailFrom, to, subject, text});
-      } catch (err) {
-        await noteFailure(id, err);
-        if (isAboutLetter(err)) continue;
-        return;
-      }
-      await remove(id);
-    }
-  }
-
-  if (settings.smtpUrl) {
-    const smtp = nodemailer.createTransport({
-      url: settings.smtpUrl,
-      ...SMTP_TIMEOUTS,
-    });
-    jobs.every('send mail', SEND_EVERY_MS, () => sendDue(smtp));
-  }
-  jobs.every('prune mail', PRUNE_EVERY_MS, () =>
-    db.query('DELETE FROM mail WHERE created_at < $1', [fromNow(-KEPT_MS)]),
+export function createMail({db, clock, jobs, queue, settings, log}) {
+  if (settings.smtpUrl) sendQueuedMail({queue, settings, log});
+  jobs.every('prune mail', HOUR_MS, () =>
+    prune(db, 'mail', 'created_at < $1', [new Date(clock.now() - KEPT_MS)]),
   );
 
-  async function queue(tx, {to, subject, text}) {
-    // A deleted account has no address.
-    if (!to) return;
-    await tx.query(
-      'INSERT INTO mail (id, recipient, subject, text, due_at, created_at) VALUES ($1, $2, $3, $4, $5, $5)',
-      [newId(), to, subject, text, fromNow(0)],
-    );
-  }
+  return {
+    /** Takes `{to, subject, text}` or a list of them. */
+    async queue(tx, given) {
+      // A deleted account has no address.
+      const letters = [given].flat().filter(({to}) => to);
+      if (letters.length === 0) return;
+      const ids = letters.map(() => newId());
+      await tx.query(
+        `INSERT INTO mail (id, recipient, subject, text, created_at)
+         SELECT id, recipient, subject, text, $5
+         FROM unnest($1::uuid[], $2::text[], $3::text[], $4::text[]) AS letter (id, recipient, subject, text)`,
+        [
+          ids,
+          ...['to', 'subject', 'text'].map(part =>
+            letters.map(letter => letter[part]),
+          ),
+          new Date(clock.now()),
+        ],
+      );
+      if (settings.smtpUrl)
+        await queue.add(
+          tx,
+          SEND,
+          ids.map(key => ({key})),
+        );
+    },
 
-  return {queue};
+    /** The unsent letters to any of these addresses, newest first, and one more than `limit`. */
+    unsentTo: (addresses, {cursor = null, limit}) =>
+      db.query(
+        `SELECT id, recipient AS "to", subject, text, created_at FROM mail
+         WHERE recipient = ANY($1::text[]) AND ($2::uuid IS NULL OR id < $2) ORDER BY id DESC LIMIT $3`,
+        [addresses, cursor, limit + 1],
+      ),
+  };
 }

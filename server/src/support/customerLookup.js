@@ -1,29 +1,48 @@
-import {emailSpellings} from '@exchange/core/email';
 import {roundAmount} from '@exchange/core/money';
 import {validate as isUuid} from 'uuid';
+import {findUser, findUserByEmail} from '../accounts/users.js';
 import {notFound} from '../platform/errors.js';
-import {object, text} from '../platform/schemas.js';
+import {
+  BOOLEAN,
+  INSTANT,
+  STRING,
+  UUID,
+  listOf,
+  nullable,
+  object,
+  replies,
+  text,
+} from '../platform/schemas.js';
 import {forStaff} from '../platform/staffRoute.js';
 
+const CUSTOMER = object({
+  id: UUID,
+  email: nullable(STRING),
+  emailConfirmed: BOOLEAN,
+  country: STRING,
+  kycStatus: STRING,
+  identityReviewed: BOOLEAN,
+  frozen: BOOLEAN,
+  createdAt: INSTANT,
+  deletedAt: nullable(INSTANT),
+  balances: listOf(object({asset: STRING, available: STRING, locked: STRING})),
+});
+
 /** Customers write in by e-mail, and the other staff routes want their id. */
-export function addCustomerLookup(app, {db}) {
+export function addCustomerLookup(app, {db, ledger}) {
   app.get(
     '/ops/customer',
     forStaff('A customer and their balances, by e-mail address or id', {
       querystring: object({who: text(300)}),
+      response: replies(CUSTOMER),
     }),
     async ({query: {who}}) => {
-      const customer = await db.one(
-        `SELECT id, email, country, kyc_status, frozen, created_at, deleted_at
-         FROM users WHERE id = $1 OR email = ANY($2::text[])
-         ORDER BY array_position($2::text[], email) LIMIT 1`,
-        [isUuid(who) ? who : null, emailSpellings(who)],
+      const customer = await (isUuid(who) ? findUser : findUserByEmail)(
+        db,
+        who,
       );
       if (!customer) throw notFound('customer');
-      const rows = await db.query(
-        'SELECT * FROM balances WHERE user_id = $1 ORDER BY asset',
-        [customer.id],
-      );
+      const rows = await ledger.balancesOf(db, customer.id);
       const balances = rows.map(({asset, available, locked}) => ({
         asset,
         available: roundAmount(available, asset),

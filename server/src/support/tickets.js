@@ -6,6 +6,8 @@ import {ApiError, conflict, notFound} from '../platform/errors.js';
 const MOST_OPEN_TICKETS = 20;
 const MOST_REPLIES = 100;
 
+const COLUMNS = 'id, user_id, subject, body, status, created_at';
+
 const tooMany = message => new ApiError(422, 'ticket_limit', message);
 
 /** A ticket is open while the customer had the last word, and answered while staff did. */
@@ -14,7 +16,7 @@ export function createTickets({db, clock, notifications, mail, tellUser}) {
 
   async function withReplies(source, tickets) {
     const replies = await source.query(
-      'SELECT * FROM ticket_replies WHERE ticket_id = ANY($1::uuid[]) ORDER BY id',
+      'SELECT id, ticket_id, from_staff, body, created_at FROM ticket_replies WHERE ticket_id = ANY($1::uuid[]) ORDER BY id',
       [tickets.map(({id}) => id)],
     );
     return tickets.map(ticket => ({
@@ -26,7 +28,7 @@ export function createTickets({db, clock, notifications, mail, tellUser}) {
   /** Without a `userId`, it is staff who ask, and any ticket will do. */
   async function find(source, id, userId = null) {
     const ticket = await source.one(
-      'SELECT * FROM tickets WHERE id = $1 AND user_id = coalesce($2, user_id)',
+      `SELECT ${COLUMNS} FROM tickets WHERE id = $1 AND user_id = coalesce($2, user_id)`,
       [id, userId],
     );
     if (!ticket) throw notFound('ticket');
@@ -36,7 +38,7 @@ export function createTickets({db, clock, notifications, mail, tellUser}) {
   /** One more than `limit`, so that the caller can tell whether another page follows. */
   async function list(userId, {status = null, cursor = null, limit}) {
     const tickets = await db.query(
-      `SELECT * FROM tickets
+      `SELECT ${COLUMNS} FROM tickets
        WHERE ($1::uuid IS NULL OR user_id = $1) AND ($2::text IS NULL OR status = $2)
          AND ($3::uuid IS NULL OR id < $3)
        ORDER BY id DESC LIMIT $4`,
@@ -56,37 +58,35 @@ export function createTickets({db, clock, notifications, mail, tellUser}) {
   }
 
   /** The same words sent again, as after a lost reply, give the ticket that is already open. */
-  const open = (userId, {subject, body}) =>
-    db.transaction(async tx => {
-      await lockUser(tx, userId);
-      const waiting = await tx.query(
-        `SELECT * FROM tickets WHERE user_id = $1 AND status = 'open'`,
-        [userId],
+  async function open(tx, userId, {subject, body}) {
+    await lockUser(tx, userId);
+    const waiting = await tx.query(
+      `SELECT id, subject, body FROM tickets WHERE user_id = $1 AND status = 'open'`,
+      [userId],
+    );
+    const same = waiting.find(
+      one => one.subject === subject && one.body === body,
+    );
+    if (same) return find(tx, same.id);
+    if (waiting.length >= MOST_OPEN_TICKETS) {
+      throw tooMany(
+        `You have ${MOST_OPEN_TICKETS} open tickets. Please reply to one of those.`,
       );
-      const same = waiting.find(
-        one => one.subject === subject && one.body === body,
-      );
-      if (same) return find(tx, same.id);
-      if (waiting.length >= MOST_OPEN_TICKETS) {
-        throw tooMany(
-          `You have ${MOST_OPEN_TICKETS} open tickets. Please reply to one of those.`,
-        );
-      }
-      const id = newId();
-      await tx.query(
-        `INSERT INTO tickets (user_id, id, subject, body, status, created_at)
-         VALUES ($1, $2, $3, $4, 'open', $5)`,
-        [userId, id, subject, body, now()],
-      );
-      return announce(tx, id);
-    });
+    }
+    const id = newId();
+    await tx.query(
+      `INSERT INTO tickets (user_id, id, subject, body, status, created_at)
+       VALUES ($1, $2, $3, $4, 'open', $5)`,
+      [userId, id, subject, body, now()],
+    );
+    return announce(tx, id);
+  }
 
-  const changing = (id, userId, change) =>
-    db.transaction(async tx => {
-      const owner = await lockUser(tx, (await find(tx, id, userId)).userId);
-      await change(tx, await find(tx, id), owner);
-      return announce(tx, id);
-    });
+  async function changing(tx, id, userId, change) {
+    const owner = await lockUser(tx, (await find(tx, id, userId)).userId);
+    await change(await find(tx, id), owner);
+    return announce(tx, id);
+  }
 
   const setStatus = (tx, id, status) =>
     tx.query('UPDATE tickets SET status = $2 WHERE id = $1', [id, status]);
@@ -109,16 +109,16 @@ export function createTickets({db, clock, notifications, mail, tellUser}) {
     return true;
   }
 
-  const followUp = (userId, id, body) =>
-    changing(id, userId, (tx, ticket) => {
+  const followUp = (tx, userId, id, body) =>
+    changing(tx, id, userId, ticket => {
       if (ticket.replies.length >= MOST_REPLIES) {
         throw tooMany('This ticket is full. Please send a new message.');
       }
       return addReply(tx, ticket, {fromStaff: false, body});
     });
 
-  const answer = (id, body) =>
-    changing(id, null, async (tx, ticket, owner) => {
+  const answer = (tx, id, body) =>
+    changing(tx, id, null, async (ticket, owner) => {
       if (!(await addReply(tx, ticket, {fromStaff: true, body}))) return;
       await notifications.notify(tx, owner.id, {
         type: 'support',
@@ -126,6 +126,8 @@ export function createTickets({db, clock, notifications, mail, tellUser}) {
         body: ticket.subject,
         subjectId: id,
       });
+      // An address that is not confirmed may be a stranger's.
+      if (!owner.emailConfirmed) return;
       await mail.queue(tx, {
         to: owner.email,
         subject: `Reply to your ticket ${formatReference(id)}`,
@@ -133,7 +135,8 @@ export function createTickets({db, clock, notifications, mail, tellUser}) {
       });
     });
 
-  const close = id => changing(id, null, tx => setStatus(tx, id, 'closed'));
+  const close = (tx, id) =>
+    changing(tx, id, null, () => setStatus(tx, id, 'closed'));
 
-  return {list, open, followUp, answer, close};
+  return {find, list, open, followUp, answer, close};
 }

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
+import {DAY_MS} from '@exchange/core/durations';
 import {describeDeletion} from './deletion.cases.js';
 import {describeEmailLinks} from './emailLinks.cases.js';
 import {describeInbox} from './inbox.cases.js';
 import {describeMail} from './mail.cases.js';
+import {describeRepeats} from './repeats.cases.js';
 import {describeThrottling} from './throttling.cases.js';
 import {
   MINUTE_MS,
@@ -83,6 +85,7 @@ describe('signing up and in', () => {
     for (const [field, value] of [
       ['email', 'a@b.com, c@d.com'],
       ['password', 'too short'],
+      ['password', 'x'.repeat(1001)],
       ['country', 'US'],
     ]) {
       const {status, error} = await signUp({[field]: value});
@@ -97,6 +100,15 @@ describe('tokens', () => {
     server.parts.clock.advance(16 * MINUTE_MS);
     assert.equal(await statusOf('GET /me', {as: account}), 401);
     assert.equal(await statusOf('GET /me', {as: await refresh(account)}), 200);
+  });
+
+  test('a sign-in lasts while it is used, and ends after 30 days without', async () => {
+    const [used, idle] = [await signUp(), await signUp()];
+    server.parts.clock.advance(29 * DAY_MS);
+    const renewed = await refresh(used);
+    server.parts.clock.advance(2 * DAY_MS);
+    assert.equal((await refresh(renewed)).status, 200);
+    assert.match((await refresh(idle)).error.message, /sign-in has ended/);
   });
 
   test('refreshes that overlap agree, but later reuse ends the sign-in', async () => {
@@ -173,6 +185,7 @@ describe('tokens', () => {
 
 describeThrottling();
 describeEmailLinks();
+describeRepeats();
 describeInbox();
 describeDeletion();
 describeMail();

@@ -3,6 +3,8 @@ import {describe, test} from 'node:test';
 import {
   MINUTE_MS,
   NEW_PASSWORD,
+  PASSWORD,
+  call,
   confirm,
   forget,
   forgetful,
@@ -14,7 +16,12 @@ import {
   signIn,
   signUp,
   statusOf,
+  trader,
 } from './support.js';
+
+const checkLink = token => call('POST /auth/check-reset-link', {body: {token}});
+const correct = (as, email, password = PASSWORD) =>
+  call('POST /me/email', {as, body: {email, password}});
 
 export const describeEmailLinks = () =>
   describe('e-mail links', () => {
@@ -26,21 +33,64 @@ export const describeEmailLinks = () =>
         await forget({user: {email: newEmail()}}),
       );
       assert.equal((await mailTo(account)).length, 1);
-      assert.equal((await confirm(await signUp(), token)).status, 400);
+      assert.equal((await confirm(await signUp(), token)).status, 409);
       assert.equal(await reset(token), 400);
       assert.equal((await confirm(account, token)).emailConfirmed, true);
     });
 
+    test('a confirmation link names the mismatch to another account, even a confirmed one', async () => {
+      const [owner, {account: other}] = [await signUp(), await forgetful()];
+      const token = await latestToken(owner);
+      for (let time = 0; time < 2; time++) {
+        const {error} = await confirm(other, token);
+        assert.equal(error.code, 'wrong_account');
+        assert.ok(error.message.includes(other.user.email));
+        assert.equal((await confirm(owner, token)).emailConfirmed, true);
+      }
+    });
+
+    test('a mistyped address can be corrected, until it is confirmed or funds have been held', async () => {
+      const as = await signUp();
+      const oldToken = await latestToken(as);
+      const email = newEmail();
+      assert.equal((await correct(as, email, 'not the password')).status, 403);
+      assert.equal(
+        (await correct(as, (await signUp()).user.email)).error.code,
+        'email_taken',
+      );
+      assert.equal((await correct(as, email)).email, email);
+      assert.equal((await correct(as, email)).email, email);
+      assert.equal((await mailTo({user: {email}})).length, 1);
+      assert.equal((await confirm(as, oldToken)).status, 400);
+      await confirm(as, await latestToken({user: {email}}));
+      assert.match(
+        (await correct(as, newEmail())).error.message,
+        /is confirmed/,
+      );
+
+      const funded = await trader({EUR: '1'});
+      await server.ops.post(`/ops/users/${funded.user.id}/email`, {
+        email: newEmail(),
+      });
+      assert.match(
+        (await correct(funded, newEmail())).error.message,
+        /has held funds/,
+      );
+    });
+
     test('a reset works once and signs out every device', async () => {
       const {account, token} = await forgetful();
-      assert.deepEqual(
-        (await Promise.all([reset(token), reset(token)])).sort(),
-        [204, 400],
+      const passwords = [NEW_PASSWORD, `not ${NEW_PASSWORD}`];
+      const statuses = await Promise.all(
+        passwords.map(each => reset(token, each)),
       );
+      assert.deepEqual(statuses.toSorted(), [204, 400]);
+      assert.match((await checkLink(token)).error.message, /already been used/);
       assert.equal(await statusOf('GET /me', {as: account}), 401);
       assert.equal((await signIn(account.user.email)).status, 401);
       assert.equal(
-        (await signIn(account.user.email, NEW_PASSWORD)).status,
+        (await signIn(account.user.email, passwords[statuses.indexOf(204)]))
+          .status,
         200,
       );
     });
@@ -61,7 +111,9 @@ export const describeEmailLinks = () =>
 
     test('a reset link lasts an hour', async () => {
       const {token} = await forgetful();
+      assert.equal((await checkLink(token)).status, 204);
       server.parts.clock.advance(61 * MINUTE_MS);
+      assert.match((await checkLink(token)).error.message, /has expired/);
       assert.equal(await reset(token), 400);
     });
   });

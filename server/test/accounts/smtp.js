@@ -1,20 +1,37 @@
 import {once} from 'node:events';
 import {SMTPServer} from 'smtp-server';
 import {createMail} from '../../src/platform/mail.js';
-import {jobsOf} from './support.js';
+import {server} from './support.js';
 
-/** Starts a mail server with these handlers, and gives the job that sends the queue to it. */
-export async function sendingThrough(t, handlers) {
+/** Starts a mail server with these handlers, and gives what posts a letter to it through the queue. */
+export async function sendingThrough(t, handlers, urlOptions = '') {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    closeTimeout: 1,
     ...handlers,
   });
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  t.after(() => smtp.close());
+  const {db, clock, queue, log} = server.parts;
+  t.after(async () => {
+    await db.query(`DELETE FROM tasks WHERE kind = 'send mail'`);
+    smtp.close();
+  });
   const settings = {
-    smtpUrl: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    smtpUrl: `smtp://127.0.0.1:${smtp.server.address().port}${urlOptions}`,
     mailFrom: 'exchange@example.com',
   };
-  return jobsOf(createMail, {settings})['send mail'];
+  const mail = createMail({
+    db,
+    clock,
+    queue,
+    log,
+    settings,
+    jobs: {every() {}},
+  });
+  return (...addresses) =>
+    mail.queue(
+      db,
+      addresses.map(to => ({to, subject: 'Hello', text: 'Hello'})),
+    );
 }

@@ -74,9 +74,9 @@ export const confirm = (as, token) =>
   call('POST /auth/confirm-email', {as, body: {token}});
 export const forget = ({user}) =>
   statusOf('POST /auth/forgot-password', {body: {email: user.email}});
-export const reset = token =>
+export const reset = (token, password = NEW_PASSWORD) =>
   statusOf('POST /auth/reset-password', {
-    body: {token, password: NEW_PASSWORD},
+    body: {token, password},
   });
 
 /** A new account with a confirmed address, and the token of a reset link for it. */
@@ -85,12 +85,4 @@ export async function forgetful() {
   await confirm(account, await latestToken(account));
   await forget(account);
   return {account, token: await latestToken(account)};
-}
-
-/** Sets a feature up again on the server's parts, and gives its jobs by name to be run at will. */
-export function jobsOf(setUp, changes) {
-  const jobs = {};
-  const every = (name, intervalMs, work) => (jobs[name] = work);
-  setUp({...server.parts, ...changes, jobs: {every}});
-  return jobs;
 }

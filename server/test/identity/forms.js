@@ -41,8 +41,8 @@ export const blankPhoto = (width, height) =>
 /** Sends the form, with these changes to a valid one, and gives `{status, body}`. */
 export async function submit(server, account, changes = {}) {
   const body = formOf({
-    document: await passport(server),
-    selfie: await selfie(server, 'match'),
+    document: changes.document ?? (await passport(server)),
+    selfie: changes.selfie ?? (await selfie(server, 'match')),
     ...changes,
   });
   const reply = await fetch(`${server.url}/kyc`, {

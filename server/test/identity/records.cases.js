@@ -2,8 +2,7 @@ import assert from 'node:assert/strict';
 import {randomBytes} from 'node:crypto';
 import {describe, test} from 'node:test';
 import {createPhotoStore} from '../../src/identity/photos.js';
-import {enforceRetention} from '../../src/identity/retention.js';
-import {call, jobsOf, remove, server, signUp} from '../accounts/support.js';
+import {call, remove, server, signUp} from '../accounts/support.js';
 import {blankPhoto, formOf} from './forms.js';
 
 /** A new account, with a submission that staff have given this status. */
@@ -41,11 +40,22 @@ export function describeIdentityRecords() {
         );
     });
 
+    test('counts as reviewed once staff verify it, until they reject it', async () => {
+      const {submission} = await applicant('verified');
+      const path = `/ops/kyc/${submission.id}`;
+      assert.equal((await server.ops.get(path)).identityReviewed, true);
+      const rejected = await server.ops.post(`${path}/decision`, {
+        status: 'rejected',
+        reason: 'Forged',
+      });
+      assert.equal(rejected.identityReviewed, false);
+    });
+
     test('opens only with its key, in its place and unaltered', async () => {
       const {db, secrets} = server.parts;
       const {submission} = await applicant('rejected');
       const load = (key = secrets.key('identity photos')) =>
-        createPhotoStore(key).load(db, submission);
+        createPhotoStore([key]).load(db, submission);
       const storeAs = (name, sealed) =>
         db.query(
           'UPDATE kyc_photos SET sealed_jpeg = $3 WHERE user_id = $1 AND name = $2',
@@ -75,7 +85,10 @@ export function describeIdentityRecords() {
         `UPDATE users SET deleted_at = now() - $2::interval WHERE id = $1 AND deleted_at IS NOT NULL`,
         [submission.userId, interval],
       );
-      await jobsOf(enforceRetention)['erase identity records']();
+      await db.query(`UPDATE tasks SET due_at = 'epoch' WHERE key = $1`, [
+        submission.userId,
+      ]);
+      await server.parts.queue.runDue();
       const submissions = await db.query(
         'SELECT id FROM kyc_submissions WHERE user_id = $1',
         [submission.userId],

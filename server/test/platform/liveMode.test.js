@@ -3,7 +3,7 @@ import {after, before, describe, test} from 'node:test';
 import {apiClient} from '../../../testing/apiClient.js';
 import {eventually} from '../../../testing/eventually.js';
 import {BITCOIN, refuses} from '../custody/support.js';
-import {passport, selfie, submit} from '../identity/forms.js';
+import {blankPhoto, passport, selfie, submit} from '../identity/forms.js';
 import {createDatabase, startServer} from '../support/server.js';
 import {ECB_RATE, startStandIns} from '../support/standIns.js';
 
@@ -70,6 +70,60 @@ describe('two live servers, against local stand-ins', {skip}, () => {
       }),
       /EXCHANGE_SECRET is not the one/,
     ));
+
+  test('keep identity photos through a change of secret, and move them to the new key', async t => {
+    const own = await createDatabase();
+    t.after(own.remove);
+    const OLD = standIns.settings.EXCHANGE_SECRET;
+    const NEW = `${OLD}0`;
+    async function withServer(secrets, work) {
+      const server = await startServer({
+        ...standIns.settings,
+        ...own.settings,
+        ...secrets,
+      });
+      return work(server).finally(server.stop);
+    }
+    const photo = await blankPhoto(64, 64);
+    let path, stored, accessToken;
+    await withServer({}, async server => {
+      await server.parts.jobs.stop();
+      ({accessToken} = await server.api.post('/auth/signup', {
+        ...LOGIN,
+        email: 'rotated@example.com',
+        country: 'DE',
+      }));
+      const {body} = await submit(
+        server,
+        {accessToken},
+        {document: photo, selfie: photo},
+      );
+      await server.ops.post(`/ops/kyc/${body.id}/decision`, {
+        status: 'verified',
+      });
+      path = `/ops/kyc/${body.id}/photos/selfie`;
+      stored = await server.ops.get(path);
+    });
+    await withServer(
+      {EXCHANGE_SECRET: NEW, PREVIOUS_EXCHANGE_SECRET: OLD},
+      async ({url, ops, parts}) => {
+        await assert.rejects(apiClient(url, accessToken).get('/me'), {
+          status: 401,
+        });
+        assert.deepEqual(await ops.get(path), stored);
+        await eventually(async () =>
+          assert.deepEqual(
+            await parts.db.query('SELECT DISTINCT generation FROM kyc_photos'),
+            [{generation: 1}],
+          ),
+        );
+      },
+    );
+    await withServer({EXCHANGE_SECRET: NEW}, async ({ops}) =>
+      assert.deepEqual(await ops.get(path), stored),
+    );
+    await assert.rejects(withServer({}), /EXCHANGE_SECRET is not the one/);
+  });
 
   test('send each letter once between them', async () => {
     const to = 'many@example.com';

@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import {once} from 'node:events';
 import {connect} from 'node:net';
+import {PassThrough} from 'node:stream';
 import {text} from 'node:stream/consumers';
 import {it} from 'node:test';
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import {pino} from 'pino';
 import {createHttpServer} from '../../src/platform/http/index.js';
 import {MOST_IN_FLIGHT} from '../../src/platform/http/overload.js';
+import {limitWork} from '../../src/platform/workLimit.js';
 import {readSettings} from '../../src/settings.js';
 
 const createApp = () =>
@@ -33,6 +35,54 @@ it('sheds requests beyond its limit, keeps /health and urgent routes answering, 
   release({isDone: true});
   await Promise.all(replies);
   assert.equal((await app.inject('/work')).statusCode, 200);
+});
+
+it('bounds costly work for each user and in all, and drops it once its client has left', async () => {
+  const limit = limitWork({atOnce: 1, waiting: 2, perUser: 2});
+  const requestOf = id => ({user: {id}, socket: {destroyed: false}});
+  const leaver = requestOf('bo');
+  const started = [];
+  let release;
+  const released = new Promise(resolve => (release = resolve));
+  const outcomes = [
+    requestOf('al'),
+    requestOf('al'),
+    requestOf('al'),
+    leaver,
+    requestOf('cy'),
+  ].map((request, index) =>
+    limit
+      .run(request, () => started.push(index) && released)
+      .catch(({status}) => status),
+  );
+  await nextTurn();
+  assert.deepEqual(started, [0]);
+  leaver.socket.destroyed = true;
+  release('done');
+  assert.deepEqual(await Promise.all(outcomes), [
+    'done',
+    'done',
+    429,
+    503,
+    503,
+  ]);
+  assert.deepEqual(started, [0, 1]);
+  assert.equal(await limit.run(requestOf('al'), () => 'again'), 'again');
+});
+
+it('keeps a download’s place until it has been sent', async t => {
+  const app = await createApp();
+  t.after(() => app.close());
+  const body = new PassThrough();
+  const {untilSent} = limitWork({atOnce: 1, waiting: 0});
+  app.get('/file', {preHandler: untilSent}, () => body);
+  const url = `${await app.listen({host: '127.0.0.1', port: 0})}/file`;
+  body.write('start');
+  const first = await fetch(url);
+  assert.equal((await fetch(url)).status, 503);
+  body.end();
+  assert.equal(await first.text(), 'start');
+  assert.equal((await fetch(url)).status, 200);
 });
 
 it('refuses a malformed address in the usual shape', async t => {

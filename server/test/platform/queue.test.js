@@ -124,7 +124,7 @@ test('another server’s claim is respected, however the clock moves, until it l
   const seen = record('claimed');
   await db.query(
     `INSERT INTO tasks (kind, key, due_at, attempts, claim, claimed_until)
-     VALUES ('claimed', 'a', now(), 1, gen_random_uuid(), now() + interval '10 minutes')`,
+     VALUES ('claimed', 'a', 'epoch', 1, gen_random_uuid(), now() + interval '10 minutes')`,
   );
   await pass(HOUR_MS);
   assert.equal(seen.length, 0);

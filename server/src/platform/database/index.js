@@ -1,4 +1,5 @@
 import {migrate} from './migrate.js';
+import {createTurns} from './turns.js';
 
 const camelNames = new Map();
 
@@ -28,23 +29,31 @@ function queriesOn(connection) {
   };
 }
 
+const UNHURRIED = 'SET LOCAL statement_timeout = 0; SET LOCAL lock_timeout = 0';
+
 function databaseOver(pool) {
+  const withTurns = createTurns();
+
   async function transaction(work) {
-    const committed = [];
-    const result = await pool.reserve(async connection => {
-      await connection.script('BEGIN');
-      try {
-        const outcome = await work({
-          ...queriesOn(connection),
-          afterCommit: action => void committed.push(action),
-        });
-        await connection.script('COMMIT');
-        return outcome;
-      } catch (error) {
-        await connection.script('ROLLBACK');
-        throw error;
-      }
-    });
+    let committed;
+    const result = await withTurns(takeTurn =>
+      pool.reserve(async connection => {
+        committed = [];
+        await connection.script('BEGIN');
+        try {
+          const outcome = await work({
+            ...queriesOn(connection),
+            afterCommit: action => void committed.push(action),
+            takeTurn,
+          });
+          await connection.script('COMMIT');
+          return outcome;
+        } catch (error) {
+          await connection.script('ROLLBACK');
+          throw error;
+        }
+      }),
+    );
     for (const action of committed) action();
     return result;
   }
@@ -52,14 +61,21 @@ function databaseOver(pool) {
   return {
     ...queriesOn(pool),
     afterCommit: action => void action(),
+    takeTurn() {},
     transaction,
+    /** A transaction with no time limits, for work that grows with the data. */
+    unhurried: work =>
+      transaction(async tx => {
+        await tx.script(UNHURRIED);
+        return work(tx);
+      }),
   };
 }
 
 /**
  * One interface over PostgreSQL and the embedded database, migrated. The result and
- * its transactions both offer `query`, `one`, `script` and `afterCommit`. Work that no
- * customer waits for uses `background`, which has a few connections of its own.
+ * its transactions both offer `query`, `one`, `script`, `afterCommit` and `takeTurn`.
+ * Work that no customer waits for uses `background`, which has a few connections of its own.
  */
 export async function openDatabase({settings, log}) {
   const {openEngine} = await (settings.databaseUrl

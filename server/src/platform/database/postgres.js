@@ -12,6 +12,9 @@ const PROBE_AFTER_IDLE_MS = 10_000;
 const IDLE_KEPT_MS = 10 * MINUTE_MS;
 // A stalled server must lose its locks before the prices waiting behind them go stale.
 const STALLED_TRANSACTION_MS = 20_000;
+const LOCK_TIMEOUT_MS = 5000;
+const STATEMENT_TIMEOUT_MS = 15_000;
+const BACKGROUND_STATEMENT_TIMEOUT_MS = MINUTE_MS;
 const RECONNECT_AFTER_MS = 500;
 
 const types = {
@@ -39,15 +42,27 @@ function openPool(options, noteLoss) {
   pool.on('connect', client => client.on('error', noteLoss));
 
   async function reserve(work) {
-    const client = await pool.connect();
+    const client = await pool.connect().catch(error => {
+      throw Object.assign(error, {isUnreachable: true});
+    });
     try {
-      return await work(connectionOver(client));
-    } finally {
+      const result = await work(connectionOver(client));
       client.release();
+      return result;
+    } catch (error) {
+      // After a fatal error the connection is about to close, and must not be handed on.
+      client.release(error.severity === 'FATAL');
+      throw error;
     }
   }
 
-  return {...connectionOver(pool), reserve, end: () => pool.end()};
+  return {
+    query: (sql, values) =>
+      reserve(connection => connection.query(sql, values)),
+    script: sql => reserve(connection => connection.script(sql)),
+    reserve,
+    end: () => pool.end(),
+  };
 }
 
 export function openEngine({settings, log}) {
@@ -56,6 +71,8 @@ export function openEngine({settings, log}) {
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     options: '-c timezone=UTC',
     idle_in_transaction_session_timeout: STALLED_TRANSACTION_MS,
+    lock_timeout: LOCK_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: PROBE_AFTER_IDLE_MS,
     types,
@@ -63,7 +80,11 @@ export function openEngine({settings, log}) {
   const noteLoss = err => log.warn({err}, 'A database connection was lost');
   const foreground = openPool({...options, max: POOL_SIZE}, noteLoss);
   const background = openPool(
-    {...options, max: BACKGROUND_POOL_SIZE},
+    {
+      ...options,
+      max: BACKGROUND_POOL_SIZE,
+      statement_timeout: BACKGROUND_STATEMENT_TIMEOUT_MS,
+    },
     noteLoss,
   );
   let listener;

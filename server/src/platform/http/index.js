@@ -1,5 +1,7 @@
 import swagger from '@fastify/swagger';
 import Fastify, {LogController} from 'fastify';
+import {mapOf, replies} from '../schemas.js';
+import {addHealthRoutes} from './health.js';
 import {addLoadShedding} from './overload.js';
 import {addRateLimit, addSecurityHeaders} from './protections.js';
 import {REFUSAL, addRefusals, refuse} from './refusals.js';
@@ -9,8 +11,7 @@ import {addWebApp} from './webApp.js';
 const LARGEST_BODY_BYTES = 1024 * 1024;
 
 /** The HTTP server with everything that is not a feature. */
-export async function createHttpServer(parts) {
-  const {settings, log} = parts;
+export async function createHttpServer({settings, log, db}) {
   const app = Fastify({
     loggerInstance: log,
     logController: new LogController({disableRequestLogging: true}),
@@ -22,7 +23,7 @@ export async function createHttpServer(parts) {
   addValidation(app);
   await addLoadShedding(app);
   addSecurityHeaders(app);
-  await addRateLimit(app, parts);
+  await addRateLimit(app, {settings});
   addRefusals(app);
   await app.register(swagger, {
     openapi: {
@@ -38,7 +39,7 @@ export async function createHttpServer(parts) {
       },
     }),
   });
-  await addWebApp(app, parts);
+  await addWebApp(app, {settings});
 
   app.addHook('onResponse', (request, reply, done) => {
     // A line for each refusal would add to an overload. The metrics count them.
@@ -57,15 +58,16 @@ export async function createHttpServer(parts) {
     app.server.keepAliveTimeout = 1;
   });
 
-  const config = {access: 'public', rateLimit: false};
-  app.get(
-    '/health',
-    {config, schema: {summary: 'Whether this server is ready'}},
-    () => ({status: 'ok', mode: settings.mode}),
-  );
+  addHealthRoutes(app, {settings, db});
   app.get(
     '/openapi.json',
-    {config, schema: {summary: 'This description of the API'}},
+    {
+      config: {access: 'public', rateLimit: false},
+      schema: {
+        summary: 'This description of the API',
+        response: replies(mapOf(true)),
+      },
+    },
     () => app.swagger(),
   );
   return app;

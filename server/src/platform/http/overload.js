@@ -1,17 +1,14 @@
 import underPressure from '@fastify/under-pressure';
-import {refusalJson} from './refusals.js';
+import {overloaded} from '../errors.js';
+import {RETRY_AFTER_SECONDS, refusalJson} from './refusals.js';
 
 export const MOST_IN_FLIGHT = 1024;
 // A slow event loop with little waiting is a slow machine, and refusing would not help it.
 const MOST_IN_FLIGHT_WHEN_SLOW = 256;
 const SLOW_EVENT_LOOP_MS = 200;
-const RETRY_AFTER_SECONDS = 2;
 
 // A flood is mostly refusals, so each is written straight to the connection.
-const REFUSAL = refusalJson({
-  code: 'overloaded',
-  message: 'The exchange is very busy. Try again in a moment.',
-});
+const REFUSAL = refusalJson(overloaded());
 const REFUSAL_HEADERS = {
   'content-type': 'application/json',
   'content-length': Buffer.byteLength(REFUSAL),
@@ -19,7 +16,7 @@ const REFUSAL_HEADERS = {
 };
 
 // Health checks, files and the price feed go on. Sockets last, and have a limit of their own.
-const isExempt = ({url, config}) =>
+const isExempt = ({url, config = {}}) =>
   config.rateLimit === false || config.access === 'ops' || url === '/live';
 
 /**
@@ -28,11 +25,26 @@ const isExempt = ({url, config}) =>
  */
 export async function addLoadShedding(app) {
   let inFlight = 0;
+  // Work goes on after its client has left, so it is counted until it ends.
+  let working = 0;
   const leave = () => inFlight--;
 
   await app.register(underPressure, {
     maxEventLoopDelay: SLOW_EVENT_LOOP_MS,
     pressureHandler: () => {},
+  });
+
+  app.addHook('onRoute', route => {
+    if (isExempt(route)) return;
+    const {handler} = route;
+    route.handler = async function (request, reply) {
+      working++;
+      try {
+        return await handler.call(this, request, reply);
+      } finally {
+        working--;
+      }
+    };
   });
 
   app.addHook('onRequest', (request, reply, done) => {
@@ -42,7 +54,8 @@ export async function addLoadShedding(app) {
     const room = app.isUnderPressure()
       ? MOST_IN_FLIGHT_WHEN_SLOW
       : MOST_IN_FLIGHT;
-    if (inFlight >= (route.config.isUrgent ? 2 * MOST_IN_FLIGHT : room)) {
+    const load = Math.max(inFlight, working);
+    if (load >= (route.config.isUrgent ? 2 * MOST_IN_FLIGHT : room)) {
       reply.hijack().raw.writeHead(503, REFUSAL_HEADERS).end(REFUSAL);
       return;
     }

@@ -1,7 +1,8 @@
 import {MINUTE_MS} from '@exchange/core/durations';
-import rateLimit, {normalizeIP} from '@fastify/rate-limit';
+import rateLimit from '@fastify/rate-limit';
 import helmet from 'helmet';
 import {ApiError} from '../errors.js';
+import {networkOf} from './network.js';
 
 const MOST_CALLERS_COUNTED = 100_000;
 
@@ -30,7 +31,7 @@ export const addRateLimit = (app, {settings}) =>
     max: settings.rateLimitPerMinute,
     timeWindow: MINUTE_MS,
     cache: MOST_CALLERS_COUNTED,
-    keyGenerator: request => request.bearerId ?? normalizeIP(request.ip),
+    keyGenerator: request => request.bearerId ?? networkOf(request),
     allowList: request => request.isStaff,
     errorResponseBuilder: () =>
       new ApiError(

@@ -1,5 +1,8 @@
 import {ApiError, invalid} from '../errors.js';
 import {STRING, object} from '../schemas.js';
+import {schemaProblem} from './schemaWords.js';
+
+export const RETRY_AFTER_SECONDS = 2;
 
 export const REFUSAL = {
   description: 'A refusal or a fault',
@@ -8,25 +11,24 @@ export const REFUSAL = {
 
 const NUL_IN_TEXT = ['22021', '22P05'];
 
-function invalidField({instancePath, params, keyword, message}, part) {
-  const path = instancePath.split('/').slice(1);
-  const field = [...path, params.missingProperty ?? params.additionalProperty]
-    .filter(Boolean)
-    .join('.');
-  const reasons = {
-    required: 'is missing',
-    additionalProperties: 'is not expected',
-    pattern: 'is not in the expected form',
-    enum: `must be one of ${params.allowedValues?.join(', ')}`,
-  };
-  const text = `${field || `The request's ${part}`} ${reasons[keyword] ?? message}.`;
-  return invalid(text, field || undefined);
-}
+// A statement or lock timeout, a deadlock, or a lack of disk, memory or connections.
+const DATABASE_GAVE_UP = /^(57014|55P03|40P01|53...)$/;
+
+const UNAVAILABLE = new ApiError(
+  503,
+  'unavailable',
+  'We cannot do that just now. Try again in a moment.',
+);
 
 function refusalOf(error) {
   if (error instanceof ApiError) return error;
-  if (error.validation)
-    return invalidField(error.validation[0], error.validationContext);
+  if (error.validation) {
+    const {message, field} = schemaProblem(
+      error.validation[0],
+      error.validationContext,
+    );
+    return invalid(message, field);
+  }
   if (NUL_IN_TEXT.includes(error.code)) {
     return invalid('Text cannot contain a null character.');
   }
@@ -34,6 +36,9 @@ function refusalOf(error) {
     return new ApiError(error.statusCode, 'invalid_request', error.message);
   }
 }
+
+const faultOf = ({code, isUnreachable}) =>
+  isUnreachable || DATABASE_GAVE_UP.test(code) ? UNAVAILABLE : SERVER_FAULT;
 
 const SERVER_FAULT = new ApiError(
   500,
@@ -49,7 +54,8 @@ export function refuse(error, request, reply) {
   const refusal = refusalOf(error);
   if (!refusal)
     request.log.error({err: error, req: request}, 'A request failed');
-  const told = refusal ?? SERVER_FAULT;
+  const told = refusal ?? faultOf(error);
+  if (told.status === 503) reply.header('retry-after', RETRY_AFTER_SECONDS);
   reply.code(told.status).type('application/json').send(refusalJson(told));
 }
 

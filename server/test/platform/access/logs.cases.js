@@ -153,11 +153,12 @@ export const describeLogs = () =>
         body: `{"password": ${PASSWORD}`,
       });
 
-      const send = await sendingThrough(t, {
+      const post = await sendingThrough(t, {
         onRcptTo: ({address}, session, done) =>
           done(new Error(`<${address}> is unknown`)),
       });
-      await send();
+      await post(as.user.email);
+      await server.parts.queue.runDue();
 
       const realFetch = fetch;
       t.mock.method(globalThis, 'fetch', (url, options) =>

@@ -32,8 +32,11 @@ const ATTEMPTS = {
   'GET /me': {},
   'PATCH /me': {},
   'DELETE /me': {},
+  'POST /me/email': {},
+  'PUT /me/favourites/{asset}': {},
+  'DELETE /me/favourites/{asset}': {},
   'POST /auth/confirm-email': {
-    token: [400, ({keys}) => ({body: {token: keys.emailLink}})],
+    token: [409, ({keys}) => ({body: {token: keys.emailLink}})],
   },
   'POST /auth/resend-confirmation': {},
   'GET /kyc': {},
@@ -83,8 +86,7 @@ const ATTEMPTS = {
   'POST /tickets/{id}/replies': inPath('ticket', {body: 'Any news?'}),
 };
 
-const NAMES_A_THING =
-  /(^id|Id|[tT]oken)s?$|^(challenge|reference|idempotency-key)$/;
+const NAMES_A_THING = /(^id|Id|[tT]oken)s?$|^(challenge|reference)$/;
 const UUID_SCHEMA = /uuid|\{12\}/;
 const takesAnId = ([name, schema]) =>
   NAMES_A_THING.test(name) || UUID_SCHEMA.test(JSON.stringify(schema));
@@ -132,7 +134,9 @@ export const describeOwnership = () =>
       ]);
       const tried = Object.entries(ATTEMPTS).map(([name, inputs]) => [
         name,
-        Object.keys(inputs).sort(),
+        Object.keys(inputs)
+          .filter(input => input !== 'idempotency-key')
+          .sort(),
       ]);
       assert.deepEqual(
         Object.fromEntries(tried),

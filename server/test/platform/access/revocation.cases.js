@@ -31,7 +31,11 @@ const withSocket = async account => ({
 });
 
 async function assertSignedOut(device) {
-  await assertAllUnauthenticated((await readRoutes()).guarded, device);
+  // A deletion that is repeated is told that it has happened.
+  const routes = (await readRoutes()).guarded.filter(
+    ({name}) => name !== 'DELETE /me',
+  );
+  await assertAllUnauthenticated(routes, device);
   assert.equal((await refresh(device)).status, 401);
   await device.socket.next('unauthenticated');
   device.socket.send({type: 'auth', token: device.accessToken});
