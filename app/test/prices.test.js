@@ -111,9 +111,7 @@ test('Acceptance 9: Price alert', async () => {
     name: 'Notification: BTC above €59,999.50',
   });
   await tap(/^Notifications/);
-  await userEvent.press(
-    (await screen.findAllByText('Bitcoin reached €60,000.00.'))[0],
-  );
+  await tap(/^Unread: .*Bitcoin reached €60,000.00./);
   await screen.findByText('24h high');
 });
 

@@ -16,11 +16,10 @@ export function useAccountGate() {
   const guard =
     handler =>
     (...args) => {
-      if (!user) return goTo('SignIn');
       const problem = tradingProblem(user);
       if (!problem) return handler(...args);
       if (problem === NOT_VERIFIED) {
-        return goTo('Verification', {message: problem.message});
+        return goTo('Verification', {to: 'trade'});
       }
       return dispatch(refusalShown(problem.message));
     };

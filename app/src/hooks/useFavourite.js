@@ -2,9 +2,9 @@ import {assetOf} from '@exchange/core/assets';
 import {useDispatch, useSelector} from 'react-redux';
 import {selectFavourites, toggleFavourite} from '../store/favourites';
 import {selectIsSignedIn} from '../store/session';
-import {goTo} from '../utils/navigation';
+import {askToSignUp} from '../utils/navigation';
 
-/** What a favourite star needs. A visitor is asked to sign in. */
+/** What a favourite star needs. A visitor is asked to sign up. */
 export function useFavourite(asset) {
   const dispatch = useDispatch();
   const isSignedIn = useSelector(selectIsSignedIn);
@@ -19,6 +19,8 @@ export function useFavourite(asset) {
       ? `Remove ${name} from favourites`
       : `Add ${name} to favourites`,
     toggle: () =>
-      isSignedIn ? dispatch(toggleFavourite(asset)) : goTo('SignIn'),
+      isSignedIn
+        ? dispatch(toggleFavourite(asset))
+        : askToSignUp('favourite', asset),
   };
 }

@@ -6,8 +6,9 @@ import {formDraftChanged, selectFormDraft} from '../store/session';
 
 /**
  * react-hook-form's form, which `send`s its values. A refusal appears beside the
- * field it names, or else as `failure`; what was typed stays either way. With a
- * `draft` name, it also outlives the screen until it is sent.
+ * field it names, if that is on screen, or else as `failure`, until something is
+ * changed. What was typed stays either way. With a `draft` name, it also outlives
+ * the screen until it is sent.
  */
 export function useServerForm(defaultValues, send, {draft} = {}) {
   const dispatch = useDispatch();
@@ -18,7 +19,7 @@ export function useServerForm(defaultValues, send, {draft} = {}) {
   const form = useForm({
     defaultValues: selectFormDraft(store.getState(), draft) ?? defaultValues,
   });
-  const {control, formState, subscribe} = form;
+  const {clearErrors, control, formState, subscribe} = form;
 
   useEffect(() => {
     if (!draft) return undefined;
@@ -28,8 +29,17 @@ export function useServerForm(defaultValues, send, {draft} = {}) {
     });
   }, [dispatch, draft, subscribe]);
 
+  const failure = formState.errors.root?.message;
+  useEffect(() => {
+    if (!failure) return undefined;
+    return subscribe({
+      formState: {values: true},
+      callback: ({type}) => type === 'change' && clearErrors('root'),
+    });
+  }, [clearErrors, failure, subscribe]);
+
   function showRefusal({field, message}) {
-    const name = field in defaultValues ? field : 'root';
+    const name = inputs.current[field] ? field : 'root';
     form.setError(name, {message}, {shouldFocus: true});
   }
 
@@ -69,6 +79,6 @@ export function useServerForm(defaultValues, send, {draft} = {}) {
     showRefusal,
     isOffline,
     isSubmitting: formState.isSubmitting,
-    failure: formState.errors.root?.message,
+    failure,
   };
 }

@@ -15,6 +15,9 @@ export function goTo(name, params) {
 
 export const showPair = pair => goTo('AssetDetail', {pair});
 
+/** Tells a visitor why an account is needed: `to` 'buy', 'sell', 'alert' or 'favourite'. */
+export const askToSignUp = (to, asset) => goTo('SignUp', {to, asset});
+
 /** Closes everything but the first screen: Home, or Welcome for a visitor. */
 export function goToStart() {
   const [name] = navigationRef.getRootState().routeNames;

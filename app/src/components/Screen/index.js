@@ -4,7 +4,9 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {makeStyles, radius, space, useIsWide, useTheme} from '../../styles';
 import {TAB_NAMES} from '../../utils/navigation';
+import {Boundary} from '../Boundary';
 import {Gradient} from '../Gradient';
+import {Banner} from './Banner';
 import {OfflineBanner} from './OfflineBanner';
 import {AboveKeyboard, Scroller} from './Scroller';
 import {TitleBar} from './TitleBar';
@@ -99,6 +101,9 @@ export function Screen({
         ) : (
           content
         )}
+        <Boundary frame={() => null}>
+          <Banner style={!isLoose && surface} />
+        </Boundary>
         {footer && (
           <AboveKeyboard
             gapBelow={insets.bottom + (isWide ? space.xl : 0)}

@@ -9,7 +9,7 @@ import Animated, {FadeOut} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStableCallback} from '../../hooks/useStableCallback';
 import {Boundary} from '../Boundary';
-import {useIsCovered} from './layers';
+import {useSheetLayer} from './openSheets';
 import {Handle, SheetHeader} from './SheetHeader';
 import {TOP_GAP, useSheetStyles} from './styles';
 
@@ -69,7 +69,7 @@ function OpenSheet({
 }) {
   const styles = useSheetStyles();
   const insets = useSafeAreaInsets();
-  const isCovered = useIsCovered();
+  const {isCovered} = useSheetLayer();
   const close = useStableCallback(() => locked || onClose());
   const goBack = () => locked || (onBack ?? onClose)();
   useBackButton(goBack);

@@ -3,6 +3,7 @@ import {createPortal} from 'react-dom';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {makeStyles, radius, size, space, useIsWide} from '../../styles';
+import {useSheetLayer} from './openSheets';
 import {Handle, SheetHeader} from './SheetHeader';
 import {TOP_GAP, useSheetStyles} from './styles';
 
@@ -69,6 +70,7 @@ function OpenSheet({
   const styles = useStyles();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
+  useSheetLayer();
   const close = () => locked || onClose();
   const Body = scroll ? ScrollView : View;
   return (

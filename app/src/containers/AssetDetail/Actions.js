@@ -9,11 +9,11 @@ import {selectIsOffline} from '../../store/connection';
 import {selectIsEnabled} from '../../store/market';
 import {selectIsSignedIn} from '../../store/session';
 import {space, useTextScale} from '../../styles';
-import {goTo} from '../../utils/navigation';
+import {askToSignUp} from '../../utils/navigation';
 
 const ROOM_FOR_THREE_BUTTONS = 370;
 
-/** Set alert, Sell and Buy. Each asks a visitor to sign in. */
+/** Set alert, Sell and Buy. Each asks a visitor to sign up. */
 export function Actions({pair}) {
   const {asset, currency} = splitPair(pair);
   const {name, tradable} = assetOf(asset);
@@ -32,7 +32,8 @@ export function Actions({pair}) {
     icon: 'bell-plus-outline',
     kind: 'tinted',
     disabled: isOffline,
-    onPress: () => (isSignedIn ? setIsSettingAlert(true) : goTo('SignIn')),
+    onPress: () =>
+      isSignedIn ? setIsSettingAlert(true) : askToSignUp('alert', asset),
   };
   const {width} = useWindowDimensions();
   const isCramped = width / useTextScale() < ROOM_FOR_THREE_BUTTONS;

@@ -1,11 +1,12 @@
-import {amountHeld} from '@exchange/core/portfolio';
+import {isFiat} from '@exchange/core/assets';
 import {View} from 'react-native';
 import {AssetIcon, Button, ListRow, Notice, Screen} from '../../components';
+import {LockedFunds} from '../../components/LockedFunds';
 import {useAccountGate} from '../../hooks/useAccountGate';
 import {usePrint} from '../../hooks/usePrint';
 import {goTo} from '../../utils/navigation';
 
-export function WithdrawFirst({held}) {
+export function WithdrawFirst({spendable}) {
   const print = usePrint();
   const {offline, guard} = useAccountGate();
   const footer = (
@@ -13,14 +14,16 @@ export function WithdrawFirst({held}) {
       <Button
         label="Withdraw"
         disabled={offline}
-        onPress={guard(() => goTo('Withdraw', {asset: held[0].asset}))}
+        onPress={guard(() => goTo('Withdraw', {asset: spendable[0].asset}))}
       />
-      <Button
-        kind="tinted"
-        label="Convert small balances"
-        disabled={offline}
-        onPress={guard(() => goTo('SmallBalances'))}
-      />
+      {spendable.some(({asset}) => !isFiat(asset)) && (
+        <Button
+          kind="tinted"
+          label="Convert small balances"
+          disabled={offline}
+          onPress={guard(() => goTo('SmallBalances'))}
+        />
+      )}
     </>
   );
 
@@ -30,15 +33,16 @@ export function WithdrawFirst({held}) {
         An account can be deleted only when every balance is zero.
       </Notice>
       <View>
-        {held.map(({asset, ...balance}) => (
+        {spendable.map(({asset, available}) => (
           <ListRow
             key={asset}
             left={<AssetIcon asset={asset} />}
             title={asset}
-            right={print.amount(amountHeld(balance), asset)}
+            right={print.amount(available, asset)}
           />
         ))}
       </View>
+      <LockedFunds />
     </Screen>
   );
 }

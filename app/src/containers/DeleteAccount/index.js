@@ -1,16 +1,47 @@
-import {ALL_SYMBOLS} from '@exchange/core/assets';
-import {amountHeld} from '@exchange/core/portfolio';
-import {shallowEqual, useSelector} from 'react-redux';
-import {selectBalance} from '../../store/portfolio';
+import {ACCOUNT_FROZEN} from '@exchange/core/accounts';
+import {Decimal} from '@exchange/core/money';
+import {useSelector} from 'react-redux';
+import {Button, Notice, Screen} from '../../components';
+import {LockedFunds} from '../../components/LockedFunds';
+import {selectBalances} from '../../store/portfolio';
+import {selectUser} from '../../store/session';
+import {goTo} from '../../utils/navigation';
 import {Confirm} from './Confirm';
 import {WithdrawFirst} from './WithdrawFirst';
 
-const isHeld = balance => balance && amountHeld(balance).gt(0);
-const selectHeld = state =>
-  ALL_SYMBOLS.map(asset => selectBalance(state, asset)).filter(isHeld);
+const Frozen = () => (
+  <Screen
+    title="Delete account"
+    footer={
+      <Button
+        label="Contact support"
+        onPress={() => goTo('Support', {tab: 'messages'})}
+      />
+    }>
+    <Notice tone="error" title="A frozen account cannot be deleted">
+      {ACCOUNT_FROZEN.message}
+    </Notice>
+  </Screen>
+);
+
+const StillLeaving = () => (
+  <Screen title="Delete account">
+    <Notice tone="warning" title="Your withdrawal has not been sent yet">
+      You can delete your account as soon as it has.
+    </Notice>
+    <LockedFunds />
+  </Screen>
+);
 
 /** The server has the last word. This only saves asking for a password in vain. */
 export default function DeleteAccount() {
-  const held = useSelector(selectHeld, shallowEqual);
-  return held.length > 0 ? <WithdrawFirst held={held} /> : <Confirm />;
+  const {frozen} = useSelector(selectUser);
+  const balances = Object.values(useSelector(selectBalances));
+  const spendable = balances.filter(({available}) => Decimal(available).gt(0));
+  if (frozen) return <Frozen />;
+  if (spendable.length > 0) return <WithdrawFirst spendable={spendable} />;
+  if (balances.some(({locked}) => Decimal(locked).gt(0))) {
+    return <StillLeaving />;
+  }
+  return <Confirm />;
 }

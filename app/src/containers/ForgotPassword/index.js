@@ -18,6 +18,11 @@ function Sent({to, onChange}) {
         />
       )}
       <Button kind="tinted" label="Use another address" onPress={onChange} />
+      <Button
+        kind="text"
+        label="No e-mail? Contact support"
+        onPress={() => goTo('Support', {tab: 'messages'})}
+      />
     </>
   );
   return (
@@ -26,7 +31,7 @@ function Sent({to, onChange}) {
         role="alert"
         icon="email-fast-outline"
         title="Check your e-mail"
-        detail={`If ${to} is the confirmed address of an account, a link to reset its password is on its way.`}
+        detail={`If ${to} is the confirmed address of an account, a link to reset its password is on its way. An address that was never confirmed gets none.`}
       />
     </Screen>
   );

@@ -24,14 +24,10 @@ export default function Markets() {
   const [chosenCurrency, setCurrency] = useState(null);
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState('all');
-  const [sort, setSort] = useState(sortFor(filter));
+  const [chosenSort, setSort] = useState(null);
   const isTextLarge = useTextScale() > MODEST_TEXT_SCALE;
   const currency = chosenCurrency ?? displayCurrency;
-
-  function chooseFilter(next) {
-    setFilter(next);
-    setSort(sortFor(next));
-  }
+  const sort = chosenSort ?? sortFor(filter);
 
   return (
     <Screen
@@ -52,7 +48,7 @@ export default function Markets() {
           label="Show"
           options={FILTERS}
           value={filter}
-          onChange={chooseFilter}
+          onChange={setFilter}
         />
         <FavouritesError />
       </View>

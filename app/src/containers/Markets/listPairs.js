@@ -35,16 +35,23 @@ export const SORT_OPTIONS = Object.entries(SORTS).map(([value, {label}]) => ({
   label,
 }));
 
-/** The order that a filter starts in. */
+/** The order of a filter until the user chooses one. */
 export const sortFor = filter =>
   ({gainers: 'gain', losers: 'loss'})[filter] ?? 'name';
 
 const UNPRICED = {last: '0', volume24h: '0', change24hPct: 0};
 
-/** "bitcoin cash", "btc/eur" and " BTC " all find something. */
-function matches({symbol, name, pair}, search) {
-  const words = search.toLowerCase().split(/[\s/-]+/);
-  const text = `${symbol} ${name} ${pair.replace('-', '')}`.toLowerCase();
+/** What follows the asset in a pair, even half typed: "btc/eu", "BTC GBP", "btceur". */
+const CURRENCY = /(\w)(?:[/ -]+(?:eu?|gb?)?|[/ -]*(?:eur|gbp))$/;
+
+/** Looks in names and symbols only. "bitcoin cash" and " BTC " find something. */
+function matches({symbol, name}, search) {
+  const words = search
+    .trim()
+    .toLowerCase()
+    .replace(CURRENCY, '$1')
+    .split(/[\s/-]+/);
+  const text = `${symbol.toLowerCase()} ${name}`;
   return words.every(word => text.includes(word));
 }
 

@@ -6,7 +6,6 @@ import {refusalShown, selectRefusal} from '../../store/session';
 import {selectIsTradeOpen, tradeClosed} from '../../store/trade';
 import {useIsWide} from '../../styles';
 import {goTo} from '../../utils/navigation';
-import Banners from '../Banners';
 import Trade from '../Trade';
 
 function Refusal() {
@@ -52,9 +51,6 @@ export const Overlays = memo(function Overlays() {
     <>
       {isTrading && !isWide && <TradeSheet />}
       <Refusal />
-      <Boundary frame={() => null}>
-        <Banners />
-      </Boundary>
     </>
   );
 });

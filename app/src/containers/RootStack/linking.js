@@ -12,17 +12,19 @@ const pathsOf = routes =>
     Object.entries(routes).map(([name, {path}]) => [name, path]),
   );
 
-const config = {
-  screens: {
-    Tabs: {screens: pathsOf(TABS)},
-    ...pathsOf({...SIGNED_OUT, ...SIGNED_IN, ...PUBLIC}),
-  },
-};
+// A visitor's Markets is written with the tab's address, which is read as the tab.
+const {VisitorMarkets, ...stackPaths} = pathsOf({
+  ...SIGNED_OUT,
+  ...SIGNED_IN,
+  ...PUBLIC,
+});
+const config = {screens: {Tabs: {screens: pathsOf(TABS)}, ...stackPaths}};
+const writingConfig = {screens: {...config.screens, VisitorMarkets}};
 
 const stateAt = address =>
   getStateFromPath(address.replace(/^\/?app(?=[/?]|$)/, ''), config);
 
-export const addressOf = state => BASE + getPathFromState(state, config);
+export const addressOf = state => BASE + getPathFromState(state, writingConfig);
 
 /** The `{name, params}` of the screen at an address. */
 export function routeAt(address) {
@@ -37,6 +39,7 @@ function detour(address, isSignedIn) {
   if (name in SIGNED_OUT) return isSignedIn ? {name: 'Tabs'} : undefined;
   if (isSignedIn) return undefined;
   if (name === 'Home') return {name: 'Welcome'};
+  if (name === 'Markets') return {name: 'VisitorMarkets'};
   return {name: 'SignIn', params: {next: address}};
 }
 

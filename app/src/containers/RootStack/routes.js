@@ -26,6 +26,7 @@ export const TABS = {
 // prettier-ignore
 export const SIGNED_OUT = {
   Welcome: {path: '', title: 'Welcome', component: Welcome},
+  VisitorMarkets: route('markets', 'Markets', () => import('../Markets')),
   SignUp: route('sign-up', 'Sign up', () => import('../SignUp')),
   SignIn: route('sign-in', 'Sign in', () => import('../SignIn')),
 };
@@ -40,17 +41,20 @@ export const SIGNED_IN = {
   Withdraw: route('withdraw', 'Withdraw', () => import('../Withdraw')),
   PaymentReturn: route('payment/:kind/:id', 'Payment', () => import('../PaymentReturn')),
   Inbox: route('inbox', 'Notifications', () => import('../Inbox')),
-  Support: route('support', 'Support', () => import('../Support')),
   Settings: route('settings', 'Settings', () => import('../Settings')),
   Verification: route('verification', 'Verification', () => import('../Verification')),
   ConfirmEmail: route('confirm-email', 'Confirm e-mail', () => import('../ConfirmEmail')),
   DeleteAccount: route('delete-account', 'Delete account', () => import('../DeleteAccount')),
 };
 
-/** Open to everyone. Signing in or out closes them, unless they `stayOpen`. */
+/**
+ * Open to everyone. Signing in or out closes them, unless they `stayOpen`. A
+ * visitor who signs in from one that `resumes` is brought back to it.
+ */
 // prettier-ignore
 export const PUBLIC = {
-  AssetDetail: route('markets/:pair', 'Price', () => import('../AssetDetail')),
+  AssetDetail: {...route('markets/:pair', 'Price', () => import('../AssetDetail')), resumes: true},
+  Support: {...route('support', 'Support', () => import('../Support')), resumes: true},
   ForgotPassword: route('forgot-password', 'Forgot password', () => import('../ForgotPassword')),
   ResetPassword: {...route('reset-password', 'Reset password', () => import('../ResetPassword')), stayOpen: true},
   Outbox: route('outbox', 'Outbox', () => import('../Outbox')),

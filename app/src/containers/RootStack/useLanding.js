@@ -3,7 +3,7 @@ import {useStore} from 'react-redux';
 import {selectSignOutReason, selectUser} from '../../store/session';
 import {goTo, navigationRef} from '../../utils/navigation';
 import {addressOf, routeAt} from './linking';
-import {SIGNED_OUT} from './routes';
+import {PUBLIC, SIGNED_OUT} from './routes';
 
 function placeNow() {
   const state = navigationRef.getRootState();
@@ -11,32 +11,42 @@ function placeNow() {
   return {name, params, state, isUsers: state.routeNames.includes('Tabs')};
 }
 
-function afterSignIn(from, {kycStatus}) {
-  const wanted = from.params?.next && routeAt(from.params.next);
-  if (wanted && !(wanted.name in SIGNED_OUT)) goTo(wanted.name, wanted.params);
+/** The link that led to signing in, or else the screen that the visitor came from. */
+function wantedRoute({params: {next, owner} = {}, state}, userId) {
+  if (owner && owner !== userId) return undefined;
+  const linked = next && routeAt(next);
+  if (linked && !(linked.name in SIGNED_OUT)) return linked;
+  return state.routes.findLast(({name}) => PUBLIC[name]?.resumes);
+}
+
+function afterSignIn(from, {id, kycStatus}) {
+  const wanted = wantedRoute(from, id);
+  if (wanted) goTo(wanted.name, wanted.params);
   else if (kycStatus !== 'verified') goTo('Verification');
 }
 
-function afterSessionEnded(from) {
-  const next = from.name === 'Home' ? undefined : addressOf(from.state);
-  goTo('SignIn', {next});
+function afterSessionEnded({name, state, userId}) {
+  if (name === 'Home') goTo('SignIn');
+  else goTo('SignIn', {next: addressOf(state), owner: userId});
 }
 
 /**
- * Returns a function to call whenever the screen changes. Signing in leads to the
- * link that asked for it, or else to Verification until that is passed. A sign-in
- * that the server ends leads to Sign in, and from there back.
+ * Returns a function to call whenever the screen changes. Signing in leads to what
+ * the visitor wanted, or else to Verification until that is passed. A sign-in that
+ * the server ends leads to Sign in, and from there back, but only for the same user.
  */
 export function useLanding() {
   const store = useStore();
   const last = useRef();
   return () => {
-    const [from, to] = [last.current, placeNow()];
+    const state = store.getState();
+    const user = selectUser(state);
+    const from = last.current;
+    const to = {...placeNow(), userId: user?.id ?? from?.userId};
     last.current = to;
     if (!from || from.isUsers === to.isUsers) return;
-    const state = store.getState();
     if (to.isUsers) {
-      afterSignIn(from, selectUser(state));
+      afterSignIn(from, user);
     } else if (
       to.name === 'Welcome' &&
       selectSignOutReason(state) === 'ended'

@@ -41,8 +41,9 @@ export default function SignIn({route}) {
       <Button
         kind="text"
         label="New here? Create an account"
-        onPress={() => goTo('SignUp')}
+        onPress={() => goTo('SignUp', route.params)}
       />
+      <Button kind="text" label="Get help" onPress={() => goTo('Support')} />
     </Screen>
   );
 }

@@ -7,8 +7,9 @@ import {useServerForm} from '../../hooks/useServerForm';
 import {signUp} from '../../store/session';
 import {goTo} from '../../utils/navigation';
 import {CountryField} from './CountryField';
+import {Reason} from './Reason';
 
-export default function SignUp() {
+export default function SignUp({route}) {
   const dispatch = useDispatch();
   const form = useServerForm(
     {email: useTypedEmail(), password: '', country: ''},
@@ -21,9 +22,10 @@ export default function SignUp() {
       <Text variant="headline" heading>
         Create your account
       </Text>
+      <Reason {...route.params} />
       <Text color="muted">
-        Next you verify your identity with an ID document and a selfie. That
-        usually takes about a minute.
+        Before you trade, you verify your identity with an ID document and a
+        selfie. That usually takes about a minute.
       </Text>
       <EmailField
         {...form.field('email', {next: 'password'})}
@@ -34,7 +36,7 @@ export default function SignUp() {
       <Button
         kind="text"
         label="I already have an account"
-        onPress={() => goTo('SignIn')}
+        onPress={() => goTo('SignIn', route.params)}
       />
     </Screen>
   );

@@ -1,21 +1,11 @@
-import {
-  Button,
-  Card,
-  ErrorState,
-  Loading,
-  Text,
-  ValueRow,
-} from '../../components';
-import {
-  useSupportContactQuery,
-  useTicketsInfiniteQuery,
-} from '../../store/support';
+import {Button, ErrorState, Loading, Text} from '../../components';
+import {useTicketsInfiniteQuery} from '../../store/support';
+import {SupportAddress} from './SupportAddress';
 import {Ticket} from './Ticket';
 import {TicketForm} from './TicketForm';
 
 /** The ticket that a notification was about comes first. */
 export function Messages({wantedId}) {
-  const {data: contact} = useSupportContactQuery();
   const query = useTicketsInfiniteQuery();
   const tickets = query.data?.pages.flatMap(({items}) => items) ?? [];
   const wanted = tickets.find(({id}) => id === wantedId);
@@ -27,11 +17,7 @@ export function Messages({wantedId}) {
         New message
       </Text>
       <TicketForm />
-      {contact && (
-        <Card>
-          <ValueRow copy label="Or e-mail" value={contact.email} />
-        </Card>
-      )}
+      <SupportAddress label="Or e-mail" />
       {(!wanted || others.length > 0) && (
         <Tickets tickets={others} query={query} />
       )}

@@ -1,6 +1,9 @@
+import {useSelector} from 'react-redux';
 import {Button, HeaderTabs, Screen} from '../../components';
+import {selectIsSignedIn} from '../../store/session';
 import {HelpPage} from './HelpPage';
 import {Messages} from './Messages';
+import {SignedOut} from './SignedOut';
 
 const TABS = [
   {value: 'help', label: 'Help'},
@@ -11,6 +14,7 @@ export default function Support({navigation, route}) {
   const tab = route.params?.tab === 'messages' ? 'messages' : 'help';
   const showTab = value => navigation.setParams({tab: value});
   const showsMessages = tab === 'messages';
+  const Contact = useSelector(selectIsSignedIn) ? Messages : SignedOut;
   return (
     <Screen
       title="Support"
@@ -33,7 +37,7 @@ export default function Support({navigation, route}) {
         )
       }>
       {showsMessages ? (
-        <Messages wantedId={route.params?.ticket} />
+        <Contact wantedId={route.params?.ticket} />
       ) : (
         <HelpPage />
       )}

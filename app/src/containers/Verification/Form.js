@@ -70,8 +70,7 @@ export function Form({notice, onSent}) {
       {PHOTO_NAMES.map(name => (
         <PhotoField
           key={name}
-          control={form.control}
-          name={name}
+          {...form.field(name)}
           onPicked={photo => setCropping({name, photo})}
         />
       ))}

@@ -38,7 +38,7 @@ const SUBJECTS = {
   },
 };
 
-export function PhotoField({control, name, onPicked}) {
+export function PhotoField({control, name, inputRef, onPicked}) {
   const styles = useStyles();
   const {title, noun, advice, icon, facing} = SUBJECTS[name];
   const {
@@ -66,7 +66,12 @@ export function PhotoField({control, name, onPicked}) {
   }
 
   return (
-    <Card ref={ref} tabIndex={-1}>
+    <Card
+      ref={card => {
+        ref(card);
+        inputRef(card);
+      }}
+      tabIndex={-1}>
       <Stack>
         <Row>
           {photo ? (

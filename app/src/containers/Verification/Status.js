@@ -1,3 +1,4 @@
+import {ACCOUNT_FROZEN} from '@exchange/core/accounts';
 import {MAX_SUBMISSIONS_PER_DAY} from '@exchange/core/identity';
 import {useSelector} from 'react-redux';
 import {
@@ -13,6 +14,7 @@ import {selectUser} from '../../store/session';
 import {selectSubmission} from '../../store/verification';
 import {formatCalendarDay} from '../../utils/dates';
 import {goTo} from '../../utils/navigation';
+import {Leave} from './Leave';
 
 const STAGES = {
   checking: {
@@ -33,13 +35,19 @@ const STAGES = {
     detail: 'You can now buy, sell, deposit and withdraw.',
   },
   rejected: {mood: 'bad', title: 'We could not verify you'},
+  frozen: {
+    mood: 'over',
+    title: 'You cannot trade for now',
+    detail: ACCOUNT_FROZEN.message,
+  },
 };
 
 export function Status({notice, onRetry}) {
-  const {kycStatus, kycRejectReason} = useSelector(selectUser);
+  const {frozen, kycStatus, kycRejectReason} = useSelector(selectUser);
   const submission = useSelector(selectSubmission);
   const pendingStage = submission?.inReview ? 'inReview' : 'checking';
-  const stage = kycStatus === 'pending' ? pendingStage : kycStatus;
+  const checkStage = kycStatus === 'pending' ? pendingStage : kycStatus;
+  const stage = frozen ? 'frozen' : checkStage;
   const mayRetry = stage === 'rejected' || stage === 'inReview';
   const isOutOfTries = mayRetry && submission?.submissionsLeft === 0;
 
@@ -52,18 +60,14 @@ export function Status({notice, onRetry}) {
           onPress={onRetry}
         />
       )}
-      {stage === 'rejected' ? (
+      {frozen || stage === 'rejected' ? (
         <Button
           label="Contact support"
           kind="tinted"
           onPress={() => goTo('Support', {tab: 'messages'})}
         />
       ) : (
-        <Button
-          label="Go to Home"
-          kind={stage === 'verified' ? 'primary' : 'tinted'}
-          onPress={() => goTo('Home')}
-        />
+        <Leave kind={stage === 'verified' ? 'primary' : 'tinted'} />
       )}
     </>
   );

@@ -1,3 +1,4 @@
+import {NOT_VERIFIED, tradingProblem} from '@exchange/core/accounts';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import {Notice} from '../../components';
@@ -7,16 +8,16 @@ import {Form} from './Form';
 import {Status} from './Status';
 
 export default function Verification({route}) {
-  const {kycStatus} = useSelector(selectUser);
+  const user = useSelector(selectUser);
   const [isRetrying, setRetrying] = useState(false);
   useSubmissionQuery();
 
-  const isVerified = kycStatus === 'verified';
-  const message = route.params?.message;
-  const notice =
-    message && !isVerified ? <Notice tone="warning" title={message} /> : null;
+  const isNeeded = tradingProblem(user) === NOT_VERIFIED;
+  const notice = isNeeded && route.params?.to === 'trade' && (
+    <Notice tone="warning" title={NOT_VERIFIED.message} />
+  );
 
-  if (kycStatus === 'none' || (isRetrying && !isVerified)) {
+  if (isNeeded && (user.kycStatus === 'none' || isRetrying)) {
     return <Form notice={notice} onSent={() => setRetrying(false)} />;
   }
   return <Status notice={notice} onRetry={() => setRetrying(true)} />;

@@ -6,6 +6,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {
   Button,
   Divider,
+  HeaderButton,
   Logo,
   Notice,
   Row,
@@ -21,6 +22,8 @@ import {makeStyles, space} from '../../styles';
 import {goTo, showPair} from '../../utils/navigation';
 
 const PAIRS = TRADABLE_ASSETS.map(({symbol}) => pairOf(symbol, 'EUR'));
+
+const showMarkets = () => goTo('VisitorMarkets');
 
 function SandboxOffer() {
   const dispatch = useDispatch();
@@ -86,6 +89,20 @@ export default function Welcome() {
     <Screen
       title="Exchange"
       logo={<Logo size={30} />}
+      actions={
+        <>
+          <HeaderButton
+            icon="magnify"
+            label="Search markets"
+            onPress={showMarkets}
+          />
+          <HeaderButton
+            icon="help-circle-outline"
+            label="Help"
+            onPress={() => goTo('Support')}
+          />
+        </>
+      }
       hero={hero}
       footer={footer}>
       <Text variant="small" color="muted">
@@ -108,6 +125,7 @@ export default function Welcome() {
           </Fragment>
         ))}
       </View>
+      <Button kind="tinted" label="See all markets" onPress={showMarkets} />
     </Screen>
   );
 }
