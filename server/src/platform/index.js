@@ -9,7 +9,13 @@ import {createMail} from './mail.js';
 import {createQueue} from './queue/index.js';
 import {openSecrets} from './secrets.js';
 
-const VACUUM_EVERY_MS = 10 * MINUTE_MS;
+const TIDY_EVERY_MS = 2 * MINUTE_MS;
+
+/** The embedded database has no background processes to reuse its dead rows and its log. */
+async function tidy(db) {
+  await db.script('VACUUM');
+  await db.script('CHECKPOINT');
+}
 
 /** The parts that every feature builds on. */
 export async function openPlatform(settings) {
@@ -25,9 +31,8 @@ export async function openPlatform(settings) {
   const queue = createQueue({db, clock, jobs, log});
   pruneIdempotencyKeys({db, clock, jobs});
   const mail = createMail({db, clock, jobs, queue, settings, log});
-  // The embedded database has no background process to do this.
   if (!db.isShared)
-    jobs.every('vacuum', VACUUM_EVERY_MS, () => db.script('VACUUM'));
+    jobs.every('tidy the database', TIDY_EVERY_MS, () => tidy(db));
 
   /** Sends a frame to the user's sockets once `source` has committed. */
   const tellUser = (source, userId, frame) =>
