@@ -42,10 +42,9 @@ describe('the embedded database', {skip}, () => {
       const closed = once(full, 'close');
       let output = '';
       full.stdout.on('data', text => (output += text));
-      const [url] = await eventually(
-        () => [...output.match(/http:[^ ]+(?=\/app)/)],
-        60_000,
-      );
+      const [url] = await eventually(() => [
+        ...output.match(/http:[^ ]+(?=\/app)/),
+      ]);
       const {accessToken} = await apiClient(url).post('/sandbox/users', {
         balances: {EUR: '12.34'},
       });
