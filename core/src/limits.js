@@ -2,8 +2,10 @@ import {DEFAULT_LIMITS} from './assetLimits.js';
 import {assetOf, splitPair} from './assets.js';
 import {formatAmount, formatFiat} from './format.js';
 import {Decimal, fromEur} from './money.js';
+import {priceTrade} from './pricing.js';
 
 export const QUOTE_LIFETIME_MS = 15_000;
+const QUOTE_TOLERANCE = '0.005';
 export const REQUEST_TIMEOUT_MS = 15_000;
 export const PRICE_STALE_AFTER_MS = 30_000;
 
@@ -68,6 +70,24 @@ export function orderProblem({pair, payMethod, amount, total}, limits) {
     );
   }
 }
+
+/** The market may move no further than the fee covers, so that waiting to confirm gains nothing. */
+export const isQuoteHonoured = (quoted, market) =>
+  Decimal(market)
+    .minus(quoted)
+    .abs()
+    .lte(Decimal(quoted).times(QUOTE_TOLERANCE));
+
+/** Whether a whole holding is too little for an order at this price. */
+export function isSmallBalance({pair, amount, price}) {
+  const {total} = priceTrade({pair, side: 'sell', amount, price});
+  const {minOrder} = assetOf(splitPair(pair).asset);
+  return Decimal(total).lt(MIN_ORDER_TOTAL) || Decimal(amount).lt(minOrder);
+}
+
+/** Whether cash is too little for an order, so that its owner may give it up. */
+export const isRemainder = amount =>
+  Decimal(amount).gt(0) && Decimal(amount).lt(MIN_ORDER_TOTAL);
 
 /** What a trade takes from the user's balances; undefined if it is paid from outside. */
 export function fundsNeeded({pair, side, payMethod, amount, total}) {

@@ -14,6 +14,7 @@ export const METHOD_NAMES = {
   skrill: 'Skrill',
   neteller: 'Neteller',
   crypto: 'Crypto',
+  sandbox: 'Play money',
 };
 
 const paysProvider = (side, payMethod) =>
@@ -28,16 +29,23 @@ export const feeRate = (side, payMethod) =>
  * Prices a trade from either `amount` (crypto) or `fiatAmount`, which is what
  * leaves or reaches the user's cash. `value` is the trade before fees, and the
  * lines always add up: a buy's `total` is `value + fee`, a sell's `value − fee`,
- * and `fee` is `tradingFee + paymentFee`.
+ * and `fee` is `tradingFee + paymentFee`. A sale for the sum that all the
+ * `available` coins would bring is a sale of all of them.
  */
-export function priceTrade({pair, side, price, payMethod, amount, fiatAmount}) {
+export function priceTrade(terms) {
+  const {pair, side, price, payMethod, amount, fiatAmount, available} = terms;
   const {asset} = splitPair(pair);
   const rate = feeRate(side, payMethod);
   const factor =
     side === 'buy' ? Decimal(1).plus(rate) : Decimal(1).minus(rate);
   const priceWithFee = factor.times(price);
+  const sellsAll =
+    side === 'sell' &&
+    fiatAmount &&
+    available &&
+    Decimal(fiatAmount).eq(roundFiat(priceWithFee.times(available)));
   const traded = roundDown(
-    amount ?? Decimal(fiatAmount).div(priceWithFee),
+    amount ?? (sellsAll ? available : Decimal(fiatAmount).div(priceWithFee)),
     asset,
   );
   const exactValue = Decimal(traded).times(price);

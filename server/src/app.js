@@ -3,11 +3,12 @@ import {setUpAlerts} from './alerts/index.js';
 import {setUpCustody} from './custody/index.js';
 import {setUpFunding} from './funding/index.js';
 import {setUpIdentity} from './identity/index.js';
-import {setUpLedger} from './ledger/index.js';
+import {createLedger} from './ledger/index.js';
 import {setUpLive} from './live/index.js';
 import {setUpMarket} from './market/index.js';
 import {setUpNotifications} from './notifications/index.js';
 import {setUpActionLog} from './operations/actionLog.js';
+import {addAuditRoute} from './operations/auditRoute.js';
 import {setUpMetrics} from './operations/metrics.js';
 import {addSuspenseRoutes} from './operations/suspenseRoutes.js';
 import {setUpPayments} from './payments/index.js';
@@ -16,24 +17,35 @@ import {setUpPortfolio} from './portfolio/index.js';
 import {setUpSupport} from './support/index.js';
 import {setUpTrading} from './trading/index.js';
 
-/** Builds the exchange. A feature may use the `parts` that those above it have added. */
-export async function buildApp(parts) {
-  const app = await createHttpServer(parts);
-  setUpActionLog(app, parts);
-  setUpMetrics(app, parts);
-  parts.accounts = await setUpAccounts(app, parts);
-  parts.notifications = await setUpNotifications(app, parts);
-  parts.market = await setUpMarket(app, parts);
-  parts.ledger = await setUpLedger(app, parts);
-  parts.live = await setUpLive(app, parts);
-  parts.payments = await setUpPayments(app, parts);
-  parts.custody = await setUpCustody(app, parts);
-  parts.funding = await setUpFunding(app, parts);
-  await setUpTrading(app, parts);
-  await setUpPortfolio(app, parts);
-  await setUpIdentity(app, parts);
-  await setUpAlerts(app, parts);
-  await setUpSupport(app, parts);
-  addSuspenseRoutes(app, parts);
-  return app;
+/**
+ * Builds the exchange. Each feature is given the `platform` (database, clock, queue
+ * and the like) and, by name, the features that it uses.
+ */
+export async function buildApp(platform) {
+  const app = await createHttpServer(platform);
+  const setUp = (feature, uses) => feature(app, {...platform, ...uses});
+
+  const ledger = createLedger(platform);
+  setUp(setUpActionLog);
+  const accounts = await setUp(setUpAccounts, {ledger});
+  const notifications = setUp(setUpNotifications, {accounts});
+  const market = await setUp(setUpMarket);
+  const live = await setUp(setUpLive, {accounts, market});
+
+  const basics = {accounts, ledger, market, notifications};
+  const payments = setUp(setUpPayments, basics);
+  const funding = setUp(setUpFunding, {...basics, payments});
+  const trading = await setUp(setUpTrading, {...basics, payments, funding});
+  const custody = setUp(setUpCustody, {...basics, payments, funding});
+  const portfolio = setUp(setUpPortfolio, {...basics, live});
+  const identity = setUp(setUpIdentity, {accounts, ledger, notifications});
+  setUp(setUpAlerts, {accounts, market, notifications});
+  setUp(setUpSupport, {accounts, ledger, notifications});
+
+  setUp(addAuditRoute, {ledger});
+  setUp(addSuspenseRoutes, {payments, funding, custody});
+  setUp(setUpMetrics, {ledger, market, payments, custody, trading, identity});
+
+  const features = {live, payments, funding, trading, custody, portfolio};
+  return {app, features: {...basics, ...features}};
 }

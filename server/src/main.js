@@ -30,25 +30,27 @@ function explainDatabase(error, {databaseUrl}) {
 
 /** Starts the exchange. `stop` finishes the work under way and then closes everything. */
 export async function startExchange(settings) {
-  const parts = await openPlatform(settings).catch(error =>
+  const platform = await openPlatform(settings).catch(error =>
     explainDatabase(error, settings),
   );
   let app;
 
   async function stop() {
-    await Promise.all([parts.jobs.stop(), app?.close()]);
-    await parts.bus.flush();
-    await parts.db.close();
+    await Promise.all([platform.jobs.stop(), app?.close()]);
+    await platform.bus.flush();
+    await platform.db.close();
   }
 
   try {
-    app = await buildApp(parts);
+    const built = await buildApp(platform);
+    app = built.app;
+    const parts = Object.freeze({...platform, ...built.features});
     const sandbox =
       settings.mode === 'sandbox' ? await setUpSandbox(app, parts) : undefined;
     const url = await listen(app, settings);
     settings.publicUrl ??= url;
     sandbox?.servedAt(url);
-    parts.jobs.start();
+    platform.jobs.start();
     return {url, parts, stop};
   } catch (error) {
     await stop();

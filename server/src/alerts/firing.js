@@ -1,6 +1,3 @@
-import {describeAlert} from '@exchange/core/alerts';
-import {assetOf, splitPair} from '@exchange/core/assets';
-import {formatPrice} from '@exchange/core/format';
 import {Decimal} from '@exchange/core/money';
 import {findAlert} from './queries.js';
 
@@ -56,16 +53,11 @@ export async function fireAlerts(tx, ticks, now) {
   return true;
 }
 
-function notificationOf(fired) {
-  const {asset, currency} = splitPair(fired.pair);
-  const reached = formatPrice(fired.triggeredPrice, currency, {exact: true});
-  return {
-    type: 'alert',
-    title: describeAlert(fired),
-    body: `${assetOf(asset).name} reached ${reached}.`,
-    subjectId: fired.pair,
-  };
-}
+const eventOf = ({pair, direction, price, triggeredPrice}) => ({
+  kind: 'alert.fired',
+  subjectId: pair,
+  facts: {pair, direction, price, triggeredPrice},
+});
 
 /** Empties the queue. Each entry leaves it in the transaction that notifies its owner. */
 export async function tellOwners({db, notifications, tellUser}) {
@@ -78,7 +70,7 @@ export async function tellOwners({db, notifications, tellUser}) {
       [TOLD_AT_ONCE],
     );
     for (const fired of rows) {
-      await notifications.notify(tx, fired.userId, notificationOf(fired));
+      await notifications.notify(tx, fired.userId, eventOf(fired));
       const alert = await findAlert(tx, fired.userId, fired.id);
       if (alert) tellUser(tx, fired.userId, {type: 'alert', alert});
     }

@@ -1,32 +1,21 @@
-import {pairOf} from '@exchange/core/assets';
-import {formatAmount} from '@exchange/core/format';
-import {negate} from '@exchange/core/money';
 import {depositOf} from '../funding/depositRows.js';
+import {transfer as move} from '../ledger/postings.js';
+import {worthNow} from '../market/worth.js';
 
 const SUSPENSE_PREFIX = 'transfer:';
 
 /** How a transfer in each status appears to its owner. */
 const APPEARANCES = {
-  pending: {
-    status: 'pending',
-    title: 'Deposit on its way',
-    outcome: 'is waiting to be confirmed.',
-  },
-  confirmed: {
-    status: 'completed',
-    title: 'Deposit received',
-    outcome: 'was added to your balance.',
-  },
+  pending: {status: 'pending', kind: 'deposit.pending'},
+  confirmed: {status: 'completed', kind: 'deposit.completed'},
   dropped: {
     status: 'failed',
-    title: 'Deposit failed',
-    outcome: 'did not arrive.',
+    kind: 'deposit.dropped',
     failReason: 'The network dropped this transfer before confirming it.',
   },
   retracted: {
     status: 'failed',
-    title: 'Deposit failed',
-    outcome: 'was not meant for your account.',
+    kind: 'deposit.retracted',
     failReason: 'This transfer was listed in your account by mistake.',
   },
 };
@@ -61,18 +50,20 @@ export function createCoinDeposits({
       userId,
       type: 'deposit',
       reference: id,
-      priceEur: market.lastPrice(pairOf(asset, 'EUR')),
-      legs: [
-        {account: from, asset, amount: negate(amount)},
-        {account: 'available', asset, amount},
-      ],
+      legs: move({
+        from,
+        to: 'available',
+        asset,
+        amount,
+        value: worthNow(market, {asset, amount}),
+      }),
     });
 
   async function show(
     tx,
     {id, userId, asset, amount, txHash, createdAt, status: stage},
   ) {
-    const {status, title, outcome, failReason = null} = APPEARANCES[stage];
+    const {status, kind, failReason = null} = APPEARANCES[stage];
     const completedAt = status === 'completed' ? new Date(clock.now()) : null;
     const row = await tx.one(
       `INSERT INTO deposits
@@ -95,10 +86,9 @@ export function createCoinDeposits({
     );
     await tellUser(tx, userId, {type: 'deposit', deposit: depositOf(row)});
     await notifications.notify(tx, userId, {
-      type: 'deposit',
+      kind,
       subjectId: id,
-      title,
-      body: `${formatAmount(amount, asset)} ${outcome}`,
+      facts: {asset, amount},
     });
   }
 

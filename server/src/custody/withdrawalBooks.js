@@ -1,43 +1,66 @@
-import {isFiat, pairOf} from '@exchange/core/assets';
+import {isFiat} from '@exchange/core/assets';
 import {negate} from '@exchange/core/money';
-import {newsOf} from './withdrawalNews.js';
+import {worthNow} from '../market/worth.js';
 import {withdrawalOf} from './withdrawalRows.js';
 
-/** What a withdrawal moves on reaching each status, as amounts by account. */
-const POSTINGS = {
-  processing: ({amount}) => ({available: negate(amount), locked: amount}),
-  rejected: ({amount}) => ({locked: negate(amount), available: amount}),
-  sent: ({asset, amount, fee, net}) =>
-    isFiat(asset)
-      ? {locked: negate(amount), provider: amount}
-      : {locked: negate(amount), chain: net, fees: fee},
+const WITHDRAWAL_POSTINGS = {
+  subject: 'withdrawal',
+  types: ['withdrawal'],
+  expected: `
+    SELECT user_id, 'withdrawal', id, 'hold' FROM withdrawals
+    UNION ALL SELECT user_id, 'withdrawal', id, '' FROM withdrawals WHERE status = 'sent'
+    UNION ALL SELECT user_id, 'withdrawal', id, 'release' FROM withdrawals WHERE status = 'rejected'`,
 };
+
+const holdOf = ({id, userId, asset, amount}) => ({
+  userId,
+  reason: 'withdrawal',
+  reference: id,
+  asset,
+  amount,
+});
 
 export function createWithdrawalBooks({
   ledger,
   market,
   notifications,
-  mail,
   tellUser,
 }) {
-  /** Moves the money for a withdrawal's new status, and tells its owner. */
-  async function enter(tx, row, owner) {
-    const withdrawal = withdrawalOf(row);
-    const {id, userId, asset, status} = withdrawal;
-    await ledger.post(tx, {
+  ledger.expectPostings(WITHDRAWAL_POSTINGS);
+
+  function spendHold(tx, withdrawal) {
+    const {id, userId, asset, amount, fee, net} = withdrawal;
+    const value = worthNow(market, withdrawal);
+    return ledger.post(tx, {
       userId,
       type: 'withdrawal',
       reference: id,
-      priceEur:
-        status === 'sent' ? market.lastPrice(pairOf(asset, 'EUR')) : undefined,
-      legs: Object.entries(POSTINGS[status](withdrawal)).map(
-        ([account, amount]) => ({account, asset, amount}),
-      ),
+      legs: [
+        {account: 'locked', asset, amount: negate(amount), value},
+        {account: isFiat(asset) ? 'provider' : 'chain', asset, amount: net},
+        {account: 'fees', asset, amount: fee},
+      ],
     });
-    const news = newsOf(withdrawal);
-    await tellUser(tx, userId, {type: 'withdrawal', withdrawal});
-    await notifications.notify(tx, userId, news.notification);
-    await mail.queue(tx, {to: owner.email, ...news.mail});
+  }
+
+  const moves = {
+    processing: (tx, withdrawal) => ledger.hold(tx, holdOf(withdrawal)),
+    rejected: (tx, withdrawal) => ledger.release(tx, holdOf(withdrawal)),
+    sent: spendHold,
+  };
+
+  /** Moves the money for a withdrawal's new status, and tells its owner. */
+  async function enter(tx, row) {
+    const withdrawal = withdrawalOf(row);
+    const {id, userId, status, asset, amount, net} = withdrawal;
+    const {method, address, memo, rejectReason} = withdrawal;
+    await moves[status](tx, withdrawal);
+    tellUser(tx, userId, {type: 'withdrawal', withdrawal});
+    await notifications.notify(tx, userId, {
+      kind: `withdrawal.${status}`,
+      subjectId: id,
+      facts: {asset, amount, net, method, address, memo, rejectReason},
+    });
   }
 
   return {enter};

@@ -23,14 +23,14 @@ export function createWithdrawalDecisions({db, clock, queue, payouts, books}) {
       return change(tx, await find(tx, id), user);
     });
 
-  async function decide(tx, id, user, {status, txHash = null, reason = null}) {
+  async function decide(tx, id, {status, txHash = null, reason = null}) {
     const row = await tx.one(
       `UPDATE withdrawals
        SET status = $2, tx_hash = $3, reject_reason = $4, decided_at = $5, is_paying_out = false
        WHERE id = $1 RETURNING *`,
       [id, status, txHash, reason, new Date(clock.now())],
     );
-    await books.enter(tx, row, user);
+    await books.enter(tx, row);
     return row;
   }
 
@@ -42,10 +42,10 @@ export function createWithdrawalDecisions({db, clock, queue, payouts, books}) {
 
   async function followPayout(id) {
     const {status, providerRef, reason} = await payouts.drive(id);
-    return changing(id, async (tx, row, user) => {
+    return changing(id, async (tx, row) => {
       if (row.status !== 'processing' || status === 'pending') return row;
       if (status === 'sent')
-        return decide(tx, id, user, {status, txHash: providerRef});
+        return decide(tx, id, {status, txHash: providerRef});
       // Staff may have released it again since that refusal.
       return (await payouts.hasStarted(tx, id))
         ? row
@@ -75,13 +75,13 @@ export function createWithdrawalDecisions({db, clock, queue, payouts, books}) {
           'Give the hash of the transaction that sends the coins.';
         throw invalid(message, 'txHash');
       }
-      return decide(tx, id, user, {status: 'sent', txHash});
+      return decide(tx, id, {status: 'sent', txHash});
     });
     return released.isPayingOut ? followPayout(id) : released;
   }
 
   const reject = (id, reason) =>
-    changing(id, async (tx, row, user) => {
+    changing(id, async (tx, row) => {
       if (row.status === 'rejected') return row;
       if (row.status === 'sent') throw alreadyDecided(row);
       if (await payouts.hasStarted(tx, id)) {
@@ -90,7 +90,7 @@ export function createWithdrawalDecisions({db, clock, queue, payouts, books}) {
           'The payout has started, so the money may have left.',
         );
       }
-      return decide(tx, id, user, {status: 'rejected', reason});
+      return decide(tx, id, {status: 'rejected', reason});
     });
 
   // Carries on after a timeout or a killed server.

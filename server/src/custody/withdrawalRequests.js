@@ -130,7 +130,7 @@ export function createWithdrawalRequests({
       ],
     );
     await keys.spend(tx, attempt, row.id);
-    await books.enter(tx, row, locked);
+    await books.enter(tx, row);
     return {result: withdrawalOf(row), isNew: true};
   }
 

@@ -1,6 +1,5 @@
 import {isFiat} from '@exchange/core/assets';
 import {MINUTE_MS} from '@exchange/core/durations';
-import {formatFiat} from '@exchange/core/format';
 import {depositProblem} from '@exchange/core/limits';
 import {Decimal, fitsDecimals, negate, roundFiat} from '@exchange/core/money';
 import {v7 as newId} from 'uuid';
@@ -133,12 +132,10 @@ export function createFiatDeposits({
       [userId, id, note, new Date(clock.now())],
     );
     await announce(tx, payment);
-    const added = `${formatFiat(amount, asset)} was added to your cash balance.`;
     await notifications.notify(tx, userId, {
-      type: 'deposit',
+      kind: 'deposit.completed',
       subjectId: id,
-      title: 'Deposit received',
-      body: note ? `${added} ${note}` : added,
+      facts: {asset, amount, note},
     });
   }
 
@@ -151,10 +148,9 @@ export function createFiatDeposits({
     await announce(tx, payment);
     if (isCancelled) return;
     await notifications.notify(tx, userId, {
-      type: 'deposit',
+      kind: 'deposit.failed',
       subjectId: id,
-      title: 'Deposit failed',
-      body: reason,
+      facts: {reason},
     });
   }
 

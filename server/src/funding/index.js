@@ -11,6 +11,7 @@ import {
   depositOf,
 } from './depositRows.js';
 import {createFiatDeposits} from './fiatDeposits.js';
+import {createGifts} from './gifts.js';
 
 const NEW_DEPOSIT = {
   summary: 'Start a deposit by card or e-wallet',
@@ -42,7 +43,7 @@ const oneDeposit = summary => ({
 
 export function setUpFunding(
   app,
-  {db, clock, tellUser, accounts, notifications, ledger, payments},
+  {db, clock, tellUser, accounts, notifications, ledger, market, payments},
 ) {
   const deposits = createFiatDeposits({
     db,
@@ -53,6 +54,11 @@ export function setUpFunding(
     payments,
   });
 
+  ledger.expectPostings({
+    subject: 'completed deposit',
+    types: ['deposit'],
+    expected: `SELECT user_id, 'deposit', id, '' FROM deposits WHERE status = 'completed'`,
+  });
   accounts.onDeletion(async (tx, userId) => {
     const unfinished = await tx.one(
       `SELECT id FROM deposits WHERE user_id = $1 AND status = 'pending' LIMIT 1`,
@@ -92,5 +98,9 @@ export function setUpFunding(
     ({user, params}) => deposits.cancel(user.id, params.id),
   );
 
-  return {takeOver: deposits.takeOver, giveTo: deposits.giveTo};
+  return {
+    takeOver: deposits.takeOver,
+    giveTo: deposits.giveTo,
+    give: createGifts({clock, ledger, market}),
+  };
 }

@@ -111,19 +111,12 @@ export function createSubmissions({
       ],
     );
     await announce(tx, userId);
-    const message = {
-      verified: {
-        title: 'Identity verified',
-        body: 'You can now buy, sell, deposit and withdraw.',
-      },
-      rejected: {title: 'Verification failed', body: reason},
-    }[status];
-    if (message)
-      await notifications.notify(tx, userId, {
-        type: 'kyc',
-        subjectId: id,
-        ...message,
-      });
+    if (status === 'pending') return;
+    await notifications.notify(tx, userId, {
+      kind: `kyc.${status}`,
+      subjectId: id,
+      facts: {reason},
+    });
   }
 
   /** Like `record`, for a decision by staff. Repeating one tells the user nothing new. */

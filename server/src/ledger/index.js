@@ -1,55 +1,43 @@
 import {INSUFFICIENT_BALANCE} from '@exchange/core/limits';
-import {ApiError, conflict} from '../platform/errors.js';
-import {audit} from './audit.js';
-import {balancesFrame} from './balanceRows.js';
-import {sqlPosting} from './postings.js';
+import {batched} from '../platform/database/batched.js';
+import {unprocessable} from '../platform/errors.js';
+import {createAudit} from './audit.js';
+import {availableOfEach, balancesOf, holdsOf, totalsOwed} from './balances.js';
+import {heldAt, movementsOf} from './history.js';
+import {customerAssetsOf, holding, releasing, sqlPosting} from './postings.js';
 
 /** The double-entry books. Nothing else changes a balance. */
-export function setUpLedger(app, parts) {
-  const {db, clock} = parts;
-
-  /** Writes `{userId, type, reference, legs, priceEur?}` and tells the user their new balances. */
-  async function post(tx, posting) {
-    const {changed} = await tx.one(
-      'SELECT post_entries($1::text::jsonb) AS changed',
-      [JSON.stringify(sqlPosting(posting, new Date(clock.now())))],
-    );
-    if (!changed) {
-      const {code, message} = INSUFFICIENT_BALANCE;
-      throw new ApiError(422, code, message, 'amount');
-    }
-    if (changed.length > 0) {
-      await parts.tellUser(tx, posting.userId, balancesFrame(changed));
-    }
+export function createLedger({db, clock, tellUser}) {
+  /** Tells the user which balances a written posting has changed. */
+  function announce(source, posting) {
+    const assets = customerAssetsOf(posting);
+    if (assets.length > 0)
+      tellUser(source, posting.userId, {type: 'balances', assets});
   }
 
-  // Locked funds are refused by the feature that locked them, which can say why.
-  parts.accounts.onDeletion(async (tx, userId) => {
-    const funds = await tx.one(
-      'SELECT asset FROM balances WHERE user_id = $1 AND available <> 0 LIMIT 1',
-      [userId],
+  /** Writes `{userId, type, reference, step?, legs}`, or refuses for want of funds. */
+  async function post(tx, details) {
+    const posting = sqlPosting(details, new Date(clock.now()));
+    const {postedAt} = await tx.one(
+      'SELECT write_posting($1::text::jsonb) AS posted_at',
+      [JSON.stringify(posting)],
     );
-    if (!funds) return;
-    throw conflict(
-      'balance_not_zero',
-      'Withdraw your funds first. An account can be deleted only when it is empty.',
-    );
-  });
+    if (!postedAt) throw unprocessable(INSUFFICIENT_BALANCE, 'amount');
+    announce(tx, posting);
+  }
 
-  app.get(
-    '/ops/audit',
-    {
-      config: {access: 'ops'},
-      schema: {summary: 'Check that the books balance'},
-    },
-    () => audit(db),
-  );
-
-  const balancesOf = (source, userId) =>
-    source.query(
-      'SELECT asset, available, locked FROM balances WHERE user_id = $1 ORDER BY asset',
-      [userId],
-    );
-
-  return {post, balancesOf};
+  return {
+    post,
+    /** Sets `{userId, reason, reference, asset, amount}` aside, until it is released or spent whole. */
+    hold: (tx, hold) => post(tx, holding(hold)),
+    release: (tx, hold) => post(tx, releasing(hold)),
+    announce,
+    availableOf: batched(wanted => availableOfEach(db, wanted)),
+    balancesOf,
+    holdsOf,
+    totalsOwed,
+    movementsOf,
+    heldAt,
+    ...createAudit(),
+  };
 }

@@ -1,5 +1,4 @@
-import {isFiat} from '@exchange/core/assets';
-import {Decimal, fitsDecimals} from '@exchange/core/money';
+import {Decimal, fitsDecimals, negate} from '@exchange/core/money';
 
 const isCustomers = ({account}) =>
   account === 'available' || account === 'locked';
@@ -9,11 +8,6 @@ function assertWholeUnits({asset, amount}) {
     throw new RangeError(`A balance cannot hold ${amount} ${asset}`);
   }
 }
-
-const valued = (leg, priceEur) =>
-  priceEur && isCustomers(leg) && !isFiat(leg.asset)
-    ? {valueEur: Decimal(leg.amount).abs().times(priceEur).toFixed(), ...leg}
-    : leg;
 
 /** Notes the fee on one customer leg only, so a statement's fees can be summed. */
 function withFeeNoted(legs) {
@@ -28,14 +22,35 @@ function withFeeNoted(legs) {
 }
 
 /**
- * The argument of the SQL function `post_entries`. A leg is `{account, asset,
- * amount}`; a customer's coin leg may add the `valueEur` and `feeEur` that it
- * counts for in cost, profit and fees paid. `priceEur` values those without.
+ * The argument of the SQL function `write_posting`. A cause that moves money more than once
+ * names each `step`. A leg is `{account, asset, amount}`, and a customer's leg may note
+ * its `value` and its `feeValue`, each `{EUR, GBP}`.
  */
-export function sqlPosting({userId, type, reference, legs, priceEur}, at) {
+export function sqlPosting({userId, type, reference, step = '', legs}, at) {
   legs.filter(isCustomers).forEach(assertWholeUnits);
-  const moving = legs
-    .filter(({amount}) => !Decimal(amount).isZero())
-    .map(leg => valued(leg, priceEur));
-  return {userId, type, reference, at, legs: withFeeNoted(moving)};
+  const moving = legs.filter(({amount}) => !Decimal(amount).isZero());
+  return {userId, type, reference, step, at, legs: withFeeNoted(moving)};
 }
+
+export const customerAssetsOf = ({legs}) =>
+  legs.filter(isCustomers).map(({asset}) => asset);
+
+/** The two legs that move `amount` between accounts. */
+export const transfer = ({from, to, asset, amount, value}) =>
+  [
+    {account: from, asset, amount: negate(amount)},
+    {account: to, asset, amount},
+  ].map(leg => (isCustomers(leg) ? {...leg, value} : leg));
+
+const movingHold =
+  (step, from, to) =>
+  ({userId, reason, reference, asset, amount}) => ({
+    userId,
+    type: reason,
+    reference,
+    step,
+    legs: transfer({from, to, asset, amount}),
+  });
+
+export const holding = movingHold('hold', 'available', 'locked');
+export const releasing = movingHold('release', 'locked', 'available');

@@ -5,6 +5,7 @@ import {networkOf} from '../platform/http/network.js';
 import {CLOSE, createClients} from './clients.js';
 import {createPriceBroadcast} from './priceBroadcast.js';
 import {createStreams} from './streams.js';
+import {createUserFrames} from './userFrames.js';
 
 const LARGEST_FRAME_BYTES = 4096;
 const MOST_MESSAGES_A_BEAT = 20;
@@ -23,8 +24,10 @@ function tokenIn(data) {
 }
 
 /** The WebSocket: prices for everyone, and each user's own frames. */
-export async function setUpLive(app, parts) {
-  const {settings, log, clock, bus, jobs, market, accounts} = parts;
+export async function setUpLive(
+  app,
+  {settings, log, clock, bus, jobs, market, accounts},
+) {
   const clients = createClients();
   const prices = createPriceBroadcast({clients, market, clock});
   const streams = createStreams({
@@ -33,6 +36,8 @@ export async function setUpLive(app, parts) {
     verifyToken: accounts.verifyToken,
     endedAmong: accounts.endedAmong,
   });
+
+  const frames = createUserFrames({clients, streams, log});
 
   function receive(client, data) {
     if (++client.messages > MOST_MESSAGES_A_BEAT) {
@@ -105,7 +110,7 @@ export async function setUpLive(app, parts) {
 
   prices.sendNews();
   market.onChange(prices.sendNews);
-  bus.subscribe('user', ({userId, frame}) => streams.deliver(userId, frame));
+  bus.subscribe('user', ({userId, frame}) => frames.send(userId, frame));
   bus.subscribe('signedOut', streams.revoke);
   bus.onReconnect(streams.recheck);
   jobs.every('sign sockets out', SIGN_IN_CHECK_MS, streams.revokeEnded);
@@ -118,6 +123,7 @@ export async function setUpLive(app, parts) {
   app.addHook('preClose', async () => timers.forEach(clearInterval));
 
   return {
+    completeFrames: frames.complete,
     revokeEnded: streams.revokeEnded,
     socketCount: () => clients.all.size,
     /** Cuts every socket, as a failing network would. */

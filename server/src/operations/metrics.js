@@ -2,7 +2,7 @@ import {PAIRS} from '@exchange/core/assets';
 import {MINUTE_MS} from '@exchange/core/durations';
 import {LRUCache} from 'lru-cache';
 import {Counter, Gauge, Histogram, Registry} from 'prom-client';
-import {audit} from '../ledger/audit.js';
+import {file} from '../platform/schemas.js';
 import {forStaff} from '../platform/staffRoute.js';
 
 // The audit reads the whole ledger, which is too much for every scrape.
@@ -57,9 +57,10 @@ function measureTraffic(app, registers) {
   });
 }
 
-/** The features are read from `parts` at each scrape, since they are set up after this. */
-function measureExchange(parts, registers) {
-  const {db, clock} = parts;
+function measureExchange(
+  {db, clock, ledger, market, custody, trading},
+  registers,
+) {
   const gauge = (name, help, fill, labelNames = []) =>
     new Gauge({
       name,
@@ -82,7 +83,7 @@ function measureExchange(parts, registers) {
   const audits = new LRUCache({
     max: 1,
     ttl: AUDIT_KEPT_MS,
-    fetchMethod: () => audit(db),
+    fetchMethod: () => db.background.unhurried(ledger.audit),
   });
   gauge('exchange_audit_ok', 'Whether the books balance', async metric =>
     metric.set(Number((await audits.fetch('latest')).ok)),
@@ -93,18 +94,34 @@ function measureExchange(parts, registers) {
     'Time since the last tick',
     metric => {
       for (const pair of PAIRS)
-        metric.set({pair}, secondsSince(parts.market.ticker(pair)?.ts));
+        metric.set({pair}, secondsSince(market.ticker(pair)?.ts));
     },
     ['pair'],
   );
   gauge('exchange_rate_age_seconds', 'Time since the ECB rate’s date', metric =>
-    metric.set(secondsSince(parts.market.rate()?.date)),
+    metric.set(secondsSince(market.rate()?.date)),
+  );
+  const ofPositions = field => async metric => {
+    for (const line of await trading.position.report())
+      metric.set({asset: line.asset}, Number(line[field]));
+  };
+  gauge(
+    'exchange_position_eur',
+    'What the house is long (+) or short (-) of',
+    ofPositions('valueEur'),
+    ['asset'],
+  );
+  gauge(
+    'exchange_position_limit_eur',
+    'The position past which orders are refused',
+    ofPositions('maxPosition'),
+    ['asset'],
   );
   gauge(
     'exchange_addresses_free',
     'Deposit addresses left for new customers',
     async metric => {
-      for (const {asset, available} of await parts.custody.pool.counts())
+      for (const {asset, available} of await custody.pool.counts())
         metric.set({asset}, available);
     },
     ['asset'],
@@ -112,13 +129,15 @@ function measureExchange(parts, registers) {
 }
 
 /** Serves Prometheus metrics to holders of the operations token. */
-export function setUpMetrics(app, parts) {
+export function setUpMetrics(app, features) {
   const registry = new Registry();
   measureTraffic(app, [registry]);
-  measureExchange(parts, [registry]);
+  measureExchange(features, [registry]);
   app.get(
     '/ops/metrics',
-    forStaff('Metrics in the Prometheus text format'),
+    forStaff('Metrics in the Prometheus text format', {
+      response: file('text/plain'),
+    }),
     async (request, reply) => {
       const text = await registry.metrics();
       return reply.type(registry.contentType).send(text);

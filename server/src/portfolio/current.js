@@ -1,25 +1,36 @@
 import {pairOf} from '@exchange/core/assets';
+import {NOTHING_HELD} from '@exchange/core/cost';
+import {roundFiat} from '@exchange/core/money';
 import {valuePortfolio} from '@exchange/core/portfolio';
-import {balanceOf} from '../ledger/balanceRows.js';
+import {createCosts} from './costs.js';
 
-export async function readBalances(source, userId) {
-  const rows = await source.query(
-    'SELECT * FROM balances WHERE user_id = $1 ORDER BY asset',
-    [userId],
-  );
-  return rows.map(balanceOf);
-}
+const withCost = (balance, {EUR} = NOTHING_HELD) => ({
+  ...balance,
+  averageCost: EUR.averageCost,
+  realisedProfit: roundFiat(EUR.realised),
+  feesPaid: roundFiat(EUR.fees),
+});
 
-/** The user's balances at the latest prices, in their display currency. */
-export async function readPortfolio(
-  {db, market},
-  {id, displayCurrency: currency},
-) {
-  const valued = valuePortfolio({
-    balances: await readBalances(db, id),
-    eurPriceOf: asset => market.lastPrice(pairOf(asset, 'EUR')),
-    gbpRate: market.rate()?.GBP,
-    currency,
-  });
-  return {currency, ...valued};
+export function createCurrent({db, ledger, market}) {
+  const costsOf = createCosts({db, ledger});
+
+  /** Costs are read last, so they are never older than the version that they go out under. */
+  async function readBalances(userId) {
+    const balances = await ledger.balancesOf(db, userId);
+    const costs = await costsOf(userId);
+    return balances.map(balance => withCost(balance, costs[balance.asset]));
+  }
+
+  /** The user's balances at the latest prices, in their display currency. */
+  async function readPortfolio({id, displayCurrency: currency}) {
+    const valued = valuePortfolio({
+      balances: await readBalances(id),
+      eurPriceOf: asset => market.lastPrice(pairOf(asset, 'EUR')),
+      gbpRate: market.rate()?.GBP,
+      currency,
+    });
+    return {currency, ...valued, holds: await ledger.holdsOf(db, id)};
+  }
+
+  return {readBalances, readPortfolio};
 }

@@ -1,47 +1,74 @@
 import {Readable} from 'node:stream';
+import {amountHeld} from '@exchange/core/portfolio';
+import {conflict} from '../platform/errors.js';
 import {idempotent} from '../platform/idempotency.js';
-import {readPortfolio} from './current.js';
+import {limitWork} from '../platform/workLimit.js';
+import {createCurrent} from './current.js';
+import {giveUpRemainders} from './remainders.js';
 import {
-  NEW_SWEEP,
+  GIVE_UP_REMAINDERS,
   PORTFOLIO,
   STATEMENT,
-  SWEEP_PREVIEW,
   VALUE_HISTORY,
 } from './schemas.js';
 import {statementCsv} from './statement.js';
-import {createSweeps} from './sweeps.js';
-import {readValueHistory} from './valueHistory.js';
+import {createValueHistory} from './valueHistory.js';
 
 /** What a user holds, what it was worth, and how it came to be. */
-export function setUpPortfolio(app, parts) {
-  const sweeps = createSweeps(parts);
+export function setUpPortfolio(
+  app,
+  {db, clock, accounts, ledger, market, notifications, live},
+) {
+  const {readBalances, readPortfolio} = createCurrent({db, ledger, market});
+  const readValueHistory = createValueHistory({
+    db,
+    clock,
+    ledger,
+    market,
+    readPortfolio,
+  });
 
-  app.get('/portfolio', {schema: PORTFOLIO}, ({user}) =>
-    readPortfolio(parts, user),
-  );
+  const downloads = limitWork({atOnce: 2, waiting: 50, perUser: 2});
+
+  live.completeFrames('balances', async (userId, {type, assets}) => {
+    const balances = await readBalances(userId);
+    return {
+      type,
+      balances: balances.filter(({asset}) => assets.includes(asset)),
+    };
+  });
+
+  accounts.onDeletion(async (tx, userId) => {
+    const balances = await ledger.balancesOf(tx, userId);
+    if (balances.every(balance => amountHeld(balance).isZero())) return;
+    throw conflict(
+      'balance_not_zero',
+      'Withdraw your funds first. An account can be deleted only when it is empty.',
+    );
+  });
+
+  app.get('/portfolio', {schema: PORTFOLIO}, ({user}) => readPortfolio(user));
 
   app.get('/portfolio/history', {schema: VALUE_HISTORY}, ({user, query}) =>
-    readValueHistory(parts, user, query.range),
+    readValueHistory(user, query.range),
   );
 
-  app.get('/statement.csv', {schema: STATEMENT}, ({user, query}, reply) =>
-    reply
-      .type('text/csv; charset=utf-8')
-      .header('content-disposition', 'attachment; filename="statement.csv"')
-      .send(
-        Readable.from(statementCsv(parts.db, user.id, query), {
-          objectMode: false,
-        }),
-      ),
-  );
-
-  app.get('/sweeps/preview', {schema: SWEEP_PREVIEW}, ({user, query}) =>
-    sweeps.preview(user.id, query.currency),
+  app.get(
+    '/statement.csv',
+    {schema: STATEMENT, preHandler: downloads.untilSent},
+    ({user, query: {from, to}}, reply) => {
+      const readers = {db: db.background, ledger, market};
+      const csv = statementCsv(readers, user.id, {from, to});
+      return reply
+        .type('text/csv; charset=utf-8')
+        .header('content-disposition', 'attachment; filename="statement.csv"')
+        .send(Readable.from(csv, {objectMode: false}));
+    },
   );
 
   app.post(
-    '/sweeps',
-    {schema: NEW_SWEEP, config: {access: 'trader'}},
-    idempotent(sweeps.convert),
+    '/remainders',
+    {schema: GIVE_UP_REMAINDERS},
+    idempotent(giveUpRemainders({db, ledger, notifications})),
   );
 }

@@ -1,11 +1,60 @@
-import {CRYPTO_SYMBOLS, CURRENCIES} from '@exchange/core/assets';
+import {CURRENCIES} from '@exchange/core/assets';
 import {CHART_RANGES} from '@exchange/core/candles';
 import {IDEMPOTENCY_HEADERS} from '../platform/idempotency.js';
-import {TIME, object} from '../platform/schemas.js';
+import {
+  BOOLEAN,
+  DECIMAL,
+  INSTANT,
+  INTEGER,
+  STRING,
+  TIME,
+  UUID,
+  choice,
+  created,
+  file,
+  listOf,
+  nullable,
+  object,
+  replies,
+} from '../platform/schemas.js';
 
-const currency = {enum: CURRENCIES};
+const currency = choice(CURRENCIES);
 
-export const PORTFOLIO = {summary: 'Balances, and their worth now'};
+const BALANCE = object({
+  userId: UUID,
+  asset: STRING,
+  available: DECIMAL,
+  locked: DECIMAL,
+  version: INTEGER,
+  updatedAt: INSTANT,
+  averageCost: nullable(DECIMAL),
+  realisedProfit: STRING,
+  feesPaid: DECIMAL,
+  value: nullable(DECIMAL),
+  valueEur: nullable(DECIMAL),
+});
+
+const HOLD = object({
+  reason: STRING,
+  reference: UUID,
+  asset: STRING,
+  amount: DECIMAL,
+  createdAt: INSTANT,
+});
+
+export const PORTFOLIO = {
+  summary: 'Balances, and their worth now',
+  response: replies(
+    object({
+      currency,
+      total: nullable(DECIMAL),
+      totalEur: DECIMAL,
+      incomplete: BOOLEAN,
+      balances: listOf(BALANCE),
+      holds: listOf(HOLD),
+    }),
+  ),
+};
 
 export const VALUE_HISTORY = {
   summary: 'What the account was worth over time',
@@ -13,28 +62,25 @@ export const VALUE_HISTORY = {
     {},
     {range: {enum: Object.keys(CHART_RANGES), default: '1D'}},
   ),
+  response: replies(
+    object({currency, items: listOf(object({time: INSTANT, value: DECIMAL}))}),
+  ),
 };
 
 export const STATEMENT = {
   summary: 'Every movement of the balances, as CSV',
   querystring: object({}, {from: TIME, to: TIME}),
+  response: file('text/csv'),
 };
 
-export const SWEEP_PREVIEW = {
-  summary: 'What the holdings that are too small to sell would convert to',
-  querystring: object({currency}),
-};
-
-export const NEW_SWEEP = {
-  summary: 'Convert small holdings to cash',
+export const GIVE_UP_REMAINDERS = {
+  summary: 'Give up cash balances that are too small to spend',
   headers: IDEMPOTENCY_HEADERS,
-  body: object({
-    assets: {
-      type: 'array',
-      minItems: 1,
-      uniqueItems: true,
-      items: {enum: CRYPTO_SYMBOLS},
-    },
-    currency,
-  }),
+  body: object({assets: {...listOf(currency), minItems: 1, uniqueItems: true}}),
+  response: created(
+    object({
+      id: UUID,
+      items: listOf(object({asset: currency, amount: DECIMAL})),
+    }),
+  ),
 };

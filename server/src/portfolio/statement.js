@@ -1,5 +1,5 @@
 import {isFiat} from '@exchange/core/assets';
-import {Decimal, roundAmount, roundFiat, toEur} from '@exchange/core/money';
+import {roundAmount, roundFiat, toEur} from '@exchange/core/money';
 import {stringify} from 'csv-stringify/sync';
 
 const COLUMNS = [
@@ -13,23 +13,14 @@ const COLUMNS = [
   'value_eur',
   'reference',
 ];
-const BATCH_SIZE = 1000;
 
-const NEXT_ENTRIES = `
-  SELECT entries.*,
-    (SELECT gbp FROM rates WHERE date <= created_at::date ORDER BY date DESC LIMIT 1) AS gbp_rate
-  FROM entries
-  WHERE user_id = $1 AND id > $2 AND balance IS NOT NULL
-    AND created_at >= $3::text::timestamptz AND created_at < $4::text::timestamptz
-  ORDER BY id LIMIT ${BATCH_SIZE}`;
-
-function valueEurOf({asset, amount, valueEur, gbpRate}) {
+function valueEurOf({asset, amount, valueEur}, gbpRate) {
   if (valueEur !== null) return roundFiat(valueEur);
   const isCash = isFiat(asset) && (asset === 'EUR' || gbpRate);
   return isCash ? roundFiat(toEur(amount, asset, gbpRate).abs()) : '';
 }
 
-const lineOf = entry => [
+const lineOf = (entry, gbpRate) => [
   entry.createdAt.toISOString(),
   entry.type,
   entry.asset,
@@ -37,41 +28,20 @@ const lineOf = entry => [
   roundAmount(entry.balance, entry.asset),
   roundAmount(entry.fee ?? 0, entry.feeAsset ?? entry.asset),
   entry.feeAsset,
-  valueEurOf(entry),
+  valueEurOf(entry, gbpRate),
   entry.reference,
 ];
 
-/** Locking or unlocking is two entries that cancel out, which is no movement. */
-const cancels = (entry, next) =>
-  entry?.asset === next?.asset &&
-  entry.version === next.version &&
-  Decimal(entry.amount).plus(next.amount).isZero();
-
 /** The statement as pieces of CSV, read a batch at a time. */
-export async function* statementCsv(
-  db,
-  userId,
-  {from = '-infinity', to = 'infinity'},
-) {
+export async function* statementCsv({db, ledger, market}, userId, period) {
   yield stringify([COLUMNS]);
-  let previous;
-  let hasMore = true;
-  while (hasMore) {
-    const batch = await db.query(NEXT_ENTRIES, [
-      userId,
-      previous?.id ?? 0,
-      from,
-      to,
-    ]);
-    hasMore = batch.length === BATCH_SIZE;
-    // A full batch's last entry is judged with the next batch, where its twin may be.
-    const judged = hasMore ? batch.slice(0, -1) : batch;
-    const movements = judged.filter(
-      (entry, index) =>
-        !cancels(batch[index - 1] ?? previous, entry) &&
-        !cancels(entry, batch[index + 1]),
+  for await (const entries of ledger.movementsOf(db, userId, period)) {
+    const inPounds = entries.filter(({asset}) => asset === 'GBP');
+    const rates = await market.ratesAt(
+      inPounds.map(({createdAt}) => createdAt),
+      db,
     );
-    if (movements.length > 0) yield stringify(movements.map(lineOf));
-    previous = judged.at(-1);
+    const rateOf = new Map(inPounds.map((entry, nth) => [entry, rates[nth]]));
+    yield stringify(entries.map(entry => lineOf(entry, rateOf.get(entry))));
   }
 }

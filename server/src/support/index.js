@@ -9,9 +9,9 @@ const HELP_PATH = '/help';
 
 export function setUpSupport(
   app,
-  {settings, db, clock, mail, tellUser, accounts, notifications, ledger},
+  {settings, db, clock, tellUser, accounts, notifications, ledger},
 ) {
-  const tickets = createTickets({db, clock, notifications, mail, tellUser});
+  const tickets = createTickets({db, clock, notifications, tellUser});
   addHelpRoutes(app, settings);
   addTicketRoutes(app, {db, tickets});
   addCustomerLookup(app, {db, ledger});

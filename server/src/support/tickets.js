@@ -1,4 +1,3 @@
-import {formatReference} from '@exchange/core/format';
 import {v7 as newId} from 'uuid';
 import {lockUser} from '../accounts/users.js';
 import {ApiError, conflict, notFound} from '../platform/errors.js';
@@ -11,7 +10,7 @@ const COLUMNS = 'id, user_id, subject, body, status, created_at';
 const tooMany = message => new ApiError(422, 'ticket_limit', message);
 
 /** A ticket is open while the customer had the last word, and answered while staff did. */
-export function createTickets({db, clock, notifications, mail, tellUser}) {
+export function createTickets({db, clock, notifications, tellUser}) {
   const now = () => new Date(clock.now());
 
   async function withReplies(source, tickets) {
@@ -121,17 +120,9 @@ export function createTickets({db, clock, notifications, mail, tellUser}) {
     changing(tx, id, null, async (ticket, owner) => {
       if (!(await addReply(tx, ticket, {fromStaff: true, body}))) return;
       await notifications.notify(tx, owner.id, {
-        type: 'support',
-        title: 'Support has replied',
-        body: ticket.subject,
+        kind: 'support.replied',
         subjectId: id,
-      });
-      // An address that is not confirmed may be a stranger's.
-      if (!owner.emailConfirmed) return;
-      await mail.queue(tx, {
-        to: owner.email,
-        subject: `Reply to your ticket ${formatReference(id)}`,
-        text: `About "${ticket.subject}":\n\n${body}\n\nYou can answer under Support in the app.`,
+        facts: {subject: ticket.subject, reply: body},
       });
     });
 

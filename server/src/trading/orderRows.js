@@ -1,21 +1,51 @@
-import {roundPrice} from '@exchange/core/money';
+import {v7 as newId} from 'uuid';
 
-/** A row of `orders` as the API gives it. `numeric` keeps the sums as the quote wrote them. */
-export const orderOf = row => ({
-  id: row.id,
-  userId: row.userId,
-  quoteId: row.id,
-  pair: row.pair,
-  side: row.side,
-  amount: row.amount,
-  avgPrice: roundPrice(row.avgPrice),
-  fee: row.fee,
-  total: row.total,
-  feeEur: row.feeEur,
-  totalEur: row.totalEur,
-  payMethod: row.payMethod,
-  status: row.status,
-  failReason: row.failReason,
-  createdAt: row.createdAt,
-  filledAt: row.filledAt,
+const FIELDS =
+  `id userId type quoteId sweepId pair side amount fiatAmount avgPrice fee total
+  feeEur totalEur feeGbp totalGbp payMethod status failReason createdAt filledAt`.split(
+    /\s+/,
+  );
+
+const COLUMNS = FIELDS.map(field =>
+  field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`),
+);
+
+export const ORDER_COLUMNS = COLUMNS.join(', ');
+
+/** An order under its columns' names, for `jsonb_populate_record`. */
+export function rowOf(order) {
+  const row = {};
+  FIELDS.forEach((field, index) => (row[COLUMNS[index]] = order[field]));
+  return row;
+}
+
+/** An order that is not stored yet. `trade` is what `priceTrade` gave, with its terms. */
+export const newOrder = (trade, nowMs) => ({
+  id: newId(),
+  userId: trade.userId,
+  type: trade.type ?? 'market',
+  quoteId: trade.quoteId ?? null,
+  sweepId: trade.sweepId ?? null,
+  pair: trade.pair,
+  side: trade.side,
+  amount: trade.amount,
+  fiatAmount: trade.fiatAmount ?? null,
+  avgPrice: trade.price,
+  fee: trade.fee,
+  total: trade.total,
+  payMethod: trade.payMethod ?? 'balance',
+  failReason: null,
+  createdAt: new Date(nowMs),
+  filledAt: null,
 });
+
+/** That an order has reached its status, with what its words are made from. */
+export function eventOf(order) {
+  const {id, status, type, pair, side, amount, total} = order;
+  const {sweepId, failReason} = order;
+  return {
+    kind: `order.${status}`,
+    subjectId: id,
+    facts: {type, pair, side, amount, total, sweepId, failReason},
+  };
+}

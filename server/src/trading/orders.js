@@ -1,107 +1,93 @@
 import {PAIRS} from '@exchange/core/assets';
 import {MAX as MAX_ID} from 'uuid';
-import {failedNews, filledNews} from './orderNews.js';
-import {orderOf} from './orderRows.js';
-import {tradePosting} from './tradePosting.js';
+import {ORDER_COLUMNS, eventOf, rowOf} from './orderRows.js';
 
 const pairsWith = asset =>
   PAIRS.filter(pair => pair.split('-').includes(asset));
 
-/** Reads orders, and keeps the books of those that wait for a payment. */
-export function createOrders({
-  db,
-  clock,
-  ledger,
-  notifications,
-  payments,
-  tellUser,
-}) {
-  async function find(source, userId, id) {
-    const row = await source.one(
-      'SELECT * FROM orders WHERE user_id = $1 AND id = $2',
+const page = condition => `
+  SELECT ${ORDER_COLUMNS} FROM orders WHERE user_id = $1 AND id < $2 AND ${condition}
+  ORDER BY id DESC LIMIT $3`;
+
+/** Each filter has an index, so a page costs the same however many orders it skips. */
+function listQuery({asset, status, quoteId}) {
+  const hasStatus = '($5::text IS NULL OR status = $5)';
+  if (quoteId) return [page('quote_id = $4'), [quoteId]];
+  if (status && status !== 'filled') {
+    return [
+      page(`status <> 'filled' AND status = $4 AND pair = ANY($5)`),
+      [status, asset ? pairsWith(asset) : PAIRS],
+    ];
+  }
+  if (!asset) return [page(status ? `status = 'filled'` : 'true'), []];
+  return [
+    `SELECT ${ORDER_COLUMNS} FROM unnest($4::text[]) AS wanted,
+       LATERAL (${page(`pair = wanted AND ${hasStatus}`)}) AS newest
+     ORDER BY id DESC LIMIT $3`,
+    [pairsWith(asset), status ?? null],
+  ];
+}
+
+/** Stored orders, and every change to one but its fill. Each change also tells the user. */
+export function createOrders({db, notifications, payments, tellUser}) {
+  const findBy = column => async (source, userId, id) => {
+    const rows = await source.query(
+      `SELECT ${ORDER_COLUMNS} FROM orders WHERE user_id = $1 AND ${column} = $2`,
       [userId, id],
     );
-    if (!row) return undefined;
-    const [order] = await payments.attach(source, [orderOf(row)]);
-    return order;
-  }
+    return (await payments.attach(source, rows))[0];
+  };
+  const find = findBy('id');
 
   /** Newest first, with one more than `limit` if there is a next page. */
-  async function list(
-    userId,
-    {asset = null, status = null, cursor = MAX_ID, limit},
-  ) {
-    const rows = await db.query(
-      `SELECT * FROM orders
-       WHERE user_id = $1 AND ($2::text[] IS NULL OR pair = ANY($2))
-         AND ($3::text IS NULL OR status = $3) AND id < $4
-       ORDER BY id DESC LIMIT $5`,
-      [userId, asset && pairsWith(asset), status, cursor, limit + 1],
-    );
-    return payments.attach(db, rows.map(orderOf));
+  async function list(userId, {cursor = MAX_ID, limit, ...filters}) {
+    const [sql, values] = listQuery(filters);
+    const rows = await db.query(sql, [userId, cursor, limit + 1, ...values]);
+    return payments.attach(db, rows);
   }
 
-  async function announce(tx, row) {
-    const [order] = await payments.attach(tx, [orderOf(row)]);
-    await tellUser(tx, order.userId, {type: 'order', order});
+  async function announce(tx, {userId, id}) {
+    const order = await find(tx, userId, id);
+    tellUser(tx, userId, {type: 'order', order});
     return order;
   }
 
-  async function awaitPayment(tx, quote) {
-    const row = await tx.one(
-      `INSERT INTO orders
-         (user_id, id, pair, side, amount, avg_price, fee, total, fee_eur, total_eur, pay_method, status, created_at)
-       VALUES ($1, $2, $3, 'buy', $4, $5, $6, $7, $8, $9, $10, 'awaiting_payment', $11)
-       RETURNING *`,
-      [
-        quote.userId,
-        quote.id,
-        quote.pair,
-        quote.amount,
-        quote.price,
-        quote.fee,
-        quote.total,
-        quote.feeEur,
-        quote.totalEur,
-        quote.payMethod,
-        new Date(clock.now()),
-      ],
+  /** Stores a new order, or the end of a waiting one. */
+  async function save(tx, order) {
+    const saved = await tx.one(
+      `INSERT INTO orders (${ORDER_COLUMNS})
+       SELECT ${ORDER_COLUMNS} FROM jsonb_populate_record(NULL::orders, $1::text::jsonb)
+       ON CONFLICT (user_id, id) DO UPDATE
+         SET status = excluded.status, fail_reason = excluded.fail_reason
+         WHERE orders.status = 'awaiting_payment'
+       RETURNING id`,
+      [JSON.stringify(rowOf(order))],
     );
-    return announce(tx, row);
-  }
-
-  async function end(tx, {userId, id}, {status, failReason = null, news}) {
-    const filledAt = status === 'filled' ? new Date(clock.now()) : null;
-    const row = await tx.one(
-      `UPDATE orders SET status = $3, fail_reason = $4, filled_at = $5
-       WHERE user_id = $1 AND id = $2 AND status = 'awaiting_payment' RETURNING *`,
-      [userId, id, status, failReason, filledAt],
-    );
-    if (!row) throw new Error(`Order ${id} has already ended`);
-    await announce(tx, row);
-    if (news) {
-      await notifications.notify(tx, userId, {
-        type: 'order',
-        subjectId: id,
-        ...news,
-      });
-    }
+    if (!saved) throw new Error(`Order ${order.id} has already ended`);
+    return announce(tx, order);
   }
 
   return {
     find,
+    findByQuote: findBy('quote_id'),
     list,
-    awaitPayment,
-    async fillFromProvider(tx, order) {
-      await ledger.post(tx, tradePosting(order));
-      await end(tx, order, {status: 'filled', news: filledNews(order)});
+    announce,
+    awaitPayment: (tx, order) =>
+      save(tx, {...order, status: 'awaiting_payment'}),
+    cancel: (tx, order) => save(tx, {...order, status: 'cancelled'}),
+
+    async fail(tx, order, failReason) {
+      const failed = await save(tx, {...order, status: 'failed', failReason});
+      await notifications.notify(tx, order.userId, eventOf(failed));
+      return failed;
     },
-    fail: (tx, order, failReason) =>
-      end(tx, order, {
-        status: 'failed',
-        failReason,
-        news: failedNews(order, failReason),
-      }),
-    cancel: (tx, order) => end(tx, order, {status: 'cancelled'}),
+
+    async countWaiting(source, userId) {
+      const {count} = await source.one(
+        `SELECT count(*) FROM orders WHERE user_id = $1 AND status <> 'filled' AND status = 'awaiting_payment'`,
+        [userId],
+      );
+      return count;
+    },
   };
 }

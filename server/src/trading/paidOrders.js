@@ -6,35 +6,35 @@ import {
   PAYMENT_WINDOW_MS,
 } from '@exchange/core/limits';
 import {Decimal} from '@exchange/core/money';
-import {lockUser} from '../accounts/users.js';
 import {ApiError, conflict, notFound} from '../platform/errors.js';
 
 const TOO_MANY_UNPAID = `You have ${MAX_ORDERS_AWAITING_PAYMENT} orders awaiting payment. Pay or cancel one of them first.`;
 const KEPT_AS_CASH = 'Your money was added to your cash balance.';
 
-/**
- * Buys by card or e-wallet. `orders` is the order book-keeping that they share
- * with balance orders: each of its changes also tells the user.
- */
-export function createPaidOrders(
-  {db, clock, market, payments, funding},
-  orders,
-) {
-  async function assertRoomForAnother(tx, userId) {
-    const unpaid = await tx.query(
-      `SELECT id FROM payments WHERE user_id = $1 AND purpose = 'order' AND status = 'open'`,
-      [userId],
-    );
-    if (unpaid.length >= MAX_ORDERS_AWAITING_PAYMENT) {
-      throw new ApiError(422, 'too_many_pending', TOO_MANY_UNPAID);
-    }
-  }
+/** Why an order could not fill once its money was here, by the refusal's code. */
+const REASONS = {
+  too_late: 'The payment arrived too late for the price you confirmed.',
+  price_rose: 'The price rose too far before the payment arrived.',
+  prices_unavailable: 'Prices were unavailable when the payment arrived.',
+  not_tradable: 'Trading was paused when the payment arrived.',
+  house_limit: 'We could not sell more of this coin when the payment arrived.',
+  account_frozen: 'Your account is frozen, so the order could not be filled.',
+  not_verified: 'Your identity is no longer verified.',
+};
 
-  /** Places the order for a quote that has not expired; of two at once, the second gets the first's. */
-  async function place(quote) {
-    const {id, userId, pair, payMethod, amount, total} = quote;
+/** Buys by card or e-wallet, which wait for their payment and then fill. */
+export function createPaidOrders({
+  clock,
+  db,
+  market,
+  payments,
+  funding,
+  orders,
+  fill,
+}) {
+  function prepare({id, userId, pair, payMethod, amount, total}) {
     const {asset, currency} = splitPair(pair);
-    const payment = await payments.prepare(
+    return payments.prepare(
       {
         id,
         userId,
@@ -45,17 +45,14 @@ export function createPaidOrders(
       },
       `Buy ${formatAmount(amount, asset)}`,
     );
-    return db.transaction(async tx => {
-      const user = await lockUser(tx, userId);
-      const earlier = await orders.find(tx, userId, id);
-      if (earlier) return {order: earlier, isNew: false};
-      await assertRoomForAnother(tx, userId);
-      await payments.open(tx, user, payment, PAYMENT_WINDOW_MS);
-      return {
-        order: await orders.awaitPayment(tx, quote),
-        isNew: true,
-      };
-    });
+  }
+
+  async function open(tx, user, order, payment) {
+    const unpaid = await orders.countWaiting(tx, user.id);
+    if (unpaid >= MAX_ORDERS_AWAITING_PAYMENT)
+      throw new ApiError(422, 'too_many_pending', TOO_MANY_UNPAID);
+    await payments.open(tx, user, payment, PAYMENT_WINDOW_MS);
+    return orders.awaitPayment(tx, order);
   }
 
   async function cancel(userId, id) {
@@ -69,40 +66,38 @@ export function createPaidOrders(
     );
   }
 
-  function currentPrice(pair) {
-    try {
-      return market.freshPrice(pair);
-    } catch (error) {
-      if (error.code !== 'prices_unavailable') throw error;
-    }
-  }
-
-  /** Why an order cannot be filled now that its money is here; undefined if it can. */
-  function reasonNotToFill(order, payment, user) {
-    if (clock.now() >= payment.expiresAt)
-      return 'The payment arrived too late for the price you confirmed.';
-    if (user.frozen)
-      return 'Your account is frozen, so the order could not be filled.';
-    if (!market.isEnabled(splitPair(order.pair).asset))
-      return 'Trading was paused when the payment arrived.';
-    const price = currentPrice(order.pair);
-    if (!price) return 'Prices were unavailable when the payment arrived.';
+  function priceProblem(order, payment) {
+    if (clock.now() >= payment.expiresAt) return 'too_late';
+    const price = market.goodPrice(order.pair);
+    if (!price) return 'prices_unavailable';
     const highest = Decimal(PAYMENT_PRICE_TOLERANCE)
       .plus(1)
       .times(order.avgPrice);
-    if (highest.lt(price))
-      return 'The price rose too far before the payment arrived.';
+    if (highest.lt(price)) return 'price_rose';
+  }
+
+  /** Resolves with the code of whatever stood in the way. */
+  async function tryToFill(tx, order, payment, user) {
+    const problem = priceProblem(order, payment);
+    if (problem) return problem;
+    try {
+      await fill(tx, order, user);
+    } catch (error) {
+      if (!REASONS[error.code]) throw error;
+      return error.code;
+    }
   }
 
   payments.addPurpose('order', {
     async paid(tx, payment, user) {
       if (payment.status === 'open') {
         const order = await orders.find(tx, user.id, payment.id);
-        const reason = reasonNotToFill(order, payment, user);
-        if (!reason) return orders.fillFromProvider(tx, order);
-        await orders.fail(tx, order, `${reason} ${KEPT_AS_CASH}`);
+        const problem = await tryToFill(tx, order, payment, user);
+        if (!problem) return;
+        await orders.fail(tx, order, `${REASONS[problem]} ${KEPT_AS_CASH}`);
       }
-      return funding.takeOver(tx, payment);
+      await funding.takeOver(tx, payment);
+      await orders.announce(tx, payment);
     },
     async unpaid(tx, {userId, id}, {reason, isCancelled}) {
       const order = await orders.find(tx, userId, id);
@@ -110,7 +105,8 @@ export function createPaidOrders(
         ? orders.cancel(tx, order)
         : orders.fail(tx, order, reason));
     },
+    changed: orders.announce,
   });
 
-  return {place, cancel};
+  return {prepare, open, cancel};
 }

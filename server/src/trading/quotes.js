@@ -5,29 +5,12 @@ import {
   fundsNeeded,
   orderProblem,
 } from '@exchange/core/limits';
+import {Decimal} from '@exchange/core/money';
 import {priceTrade} from '@exchange/core/pricing';
 import {v7 as newId} from 'uuid';
-import {batched} from '../platform/database/batched.js';
-import {
-  conflict,
-  invalid,
-  notFound,
-  unprocessable,
-} from '../platform/errors.js';
+import {invalid, notFound, unprocessable} from '../platform/errors.js';
 import {assertAmount} from '../platform/schemas.js';
-import {inEuros} from './inEuros.js';
 import {createQuoteTokens} from './quoteTokens.js';
-
-const FUNDS_SUFFICE = `
-  SELECT (
-    SELECT available >= (need->>'amount')::numeric FROM balances
-    WHERE user_id = (need->>'userId')::uuid AND asset = need->>'asset'
-  ) AS suffice
-  FROM jsonb_array_elements($1::text::jsonb) WITH ORDINALITY AS needs(need, place)
-  ORDER BY place`;
-
-export const quoteExpired = () =>
-  conflict('quote_expired', 'This price has expired. Get a new quote.');
 
 const amountFieldOf = ({amount}) =>
   amount === undefined ? 'fiatAmount' : 'amount';
@@ -46,50 +29,58 @@ function assertWellFormed(request) {
   }
 }
 
-export function createQuotes({db, clock, secrets, market, payments}) {
+export function createQuotes({
+  db,
+  clock,
+  secrets,
+  market,
+  ledger,
+  payments,
+  admit,
+}) {
   const tokens = createQuoteTokens(secrets.key('quotes'));
 
-  const readFunds = batched(needs =>
-    db.query(FUNDS_SUFFICE, [JSON.stringify(needs)]),
-  );
-
-  async function fundsProblem(userId, trade) {
-    const needed = fundsNeeded(trade);
-    if (!needed) return undefined;
-    const {suffice} = await readFunds({userId, ...needed});
-    return suffice ? undefined : INSUFFICIENT_BALANCE;
-  }
-
-  /** Reserves nothing: funds and the card cap are checked again by the order. */
-  async function create(userId, request) {
+  /** Reserves nothing: funds and limits are checked again by the order. */
+  async function create(user, request) {
     assertWellFormed(request);
     const {pair, side, payMethod, amount, fiatAmount} = request;
     const {asset, currency} = splitPair(pair);
+    const userId = user.id;
+    const available =
+      payMethod === 'balance'
+        ? await ledger.availableOf({
+            userId,
+            asset: side === 'buy' ? currency : asset,
+          })
+        : undefined;
+
     market.assertTradable(asset);
-    const expiresAt = new Date(clock.now() + QUOTE_LIFETIME_MS).toISOString();
     const price = market.freshPrice(pair);
+    const terms = {pair, side, payMethod, fiatAmount};
     const quote = {
       id: newId(),
       userId,
-      pair,
-      side,
-      payMethod,
-      expiresAt,
-      ...priceTrade({pair, side, payMethod, price, amount, fiatAmount}),
+      expiresAt: new Date(clock.now() + QUOTE_LIFETIME_MS).toISOString(),
+      ...terms,
+      ...priceTrade({...terms, price, amount, available}),
     };
 
-    const problem = orderProblem(quote) ?? (await fundsProblem(userId, quote));
+    const problem =
+      orderProblem(quote, {
+        maxOrderEur: market.limitsOf(asset).maxOrder,
+        gbpRate: market.rate()?.GBP,
+      }) ??
+      (available && Decimal(available).lt(fundsNeeded(quote).amount)
+        ? INSUFFICIENT_BALANCE
+        : undefined);
     if (problem) throw unprocessable(problem, amountFieldOf(request));
+    const {values} = admit(quote, user);
     if (payMethod === 'card') {
       await payments.cardCap.check(db, {userId, amount: quote.total, currency});
     }
 
-    Object.assign(quote, inEuros(quote, currency, market.rate()?.GBP));
-    return {
-      token: tokens.sign(quote),
-      expiresInMs: QUOTE_LIFETIME_MS,
-      ...quote,
-    };
+    const token = tokens.sign(quote);
+    return {token, expiresInMs: QUOTE_LIFETIME_MS, ...quote, ...values};
   }
 
   /** The quote in a token, expired or not. */

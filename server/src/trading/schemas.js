@@ -1,7 +1,74 @@
-import {ALL_SYMBOLS, PAIRS} from '@exchange/core/assets';
+import {
+  ALL_SYMBOLS,
+  CRYPTO_SYMBOLS,
+  CURRENCIES,
+  PAIRS,
+} from '@exchange/core/assets';
 import {PAY_METHODS, SIDES} from '@exchange/core/pricing';
+import {PAYMENT_FIELDS} from '../payments/schemas.js';
+import {IDEMPOTENCY_HEADERS} from '../platform/idempotency.js';
 import {ID_PARAMS, PAGE_QUERY} from '../platform/paging.js';
-import {DECIMAL, object, text} from '../platform/schemas.js';
+import {
+  DECIMAL,
+  INSTANT,
+  INTEGER,
+  STRING,
+  UUID,
+  choice,
+  created,
+  listOf,
+  nullable,
+  object,
+  page,
+  replies,
+  text,
+} from '../platform/schemas.js';
+
+const STATUSES = ['awaiting_payment', 'filled', 'failed', 'cancelled'];
+
+const TRADE = {
+  id: UUID,
+  userId: UUID,
+  pair: STRING,
+  side: choice(SIDES),
+  payMethod: choice(PAY_METHODS),
+  amount: DECIMAL,
+  fee: DECIMAL,
+  total: DECIMAL,
+  feeEur: DECIMAL,
+  totalEur: DECIMAL,
+  feeGbp: nullable(DECIMAL),
+  totalGbp: nullable(DECIMAL),
+};
+
+const QUOTE = object(
+  {
+    ...TRADE,
+    token: STRING,
+    expiresAt: INSTANT,
+    expiresInMs: INTEGER,
+    price: DECIMAL,
+    value: DECIMAL,
+    tradingFee: DECIMAL,
+    paymentFee: DECIMAL,
+  },
+  {fiatAmount: DECIMAL},
+);
+
+export const ORDER_FIELDS = {
+  ...TRADE,
+  type: choice(['market']),
+  quoteId: nullable(UUID),
+  sweepId: nullable(UUID),
+  fiatAmount: nullable(DECIMAL),
+  avgPrice: DECIMAL,
+  status: choice(STATUSES),
+  failReason: nullable(STRING),
+  createdAt: INSTANT,
+  filledAt: nullable(INSTANT),
+};
+
+const ORDER = object(ORDER_FIELDS, PAYMENT_FIELDS);
 
 export const NEW_QUOTE = {
   summary: 'Get a firm price for an amount of a coin, or of cash',
@@ -13,11 +80,13 @@ export const NEW_QUOTE = {
       payMethod: {enum: PAY_METHODS, default: 'balance'},
     },
   ),
+  response: replies(QUOTE),
 };
 
 export const NEW_ORDER = {
   summary: 'Confirm a quote. Sending it again returns the same order',
   body: object({quoteToken: text(2000)}),
+  response: created(ORDER),
 };
 
 export const ORDER_LIST = {
@@ -27,14 +96,50 @@ export const ORDER_LIST = {
     {
       ...PAGE_QUERY,
       asset: {enum: ALL_SYMBOLS},
-      status: {enum: ['awaiting_payment', 'filled', 'failed', 'cancelled']},
+      status: {enum: STATUSES},
+      quoteId: ID_PARAMS.properties.id,
     },
+  ),
+  response: replies(page(ORDER)),
+};
+
+export const ONE_ORDER = {
+  summary: 'Get an order',
+  params: ID_PARAMS,
+  response: replies(ORDER),
+};
+
+export const CANCEL_ORDER = {
+  ...ONE_ORDER,
+  summary: 'Cancel an order that awaits payment',
+};
+
+const SWEEP_FIELDS = {
+  currency: choice(CURRENCIES),
+  total: DECIMAL,
+  items: listOf(
+    object({
+      asset: STRING,
+      amount: DECIMAL,
+      price: DECIMAL,
+      fee: DECIMAL,
+      total: DECIMAL,
+    }),
   ),
 };
 
-export const ONE_ORDER = {summary: 'Get an order', params: ID_PARAMS};
+export const SWEEP_PREVIEW = {
+  summary: 'What the holdings that are too small to sell would convert to',
+  querystring: object({currency: {enum: CURRENCIES}}),
+  response: replies(object(SWEEP_FIELDS)),
+};
 
-export const CANCEL_ORDER = {
-  summary: 'Cancel an order that awaits payment',
-  params: ID_PARAMS,
+export const NEW_SWEEP = {
+  summary: 'Convert small holdings to cash',
+  headers: IDEMPOTENCY_HEADERS,
+  body: object({
+    assets: {...listOf({enum: CRYPTO_SYMBOLS}), minItems: 1, uniqueItems: true},
+    currency: {enum: CURRENCIES},
+  }),
+  response: created(object({id: UUID, ...SWEEP_FIELDS})),
 };

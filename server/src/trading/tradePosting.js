@@ -1,20 +1,23 @@
 import {splitPair} from '@exchange/core/assets';
 import {Decimal, negate} from '@exchange/core/money';
 
-/** What a trade moves. The house is the other side, and its fee is in cash. */
-export function tradePosting(trade) {
-  const {id, userId, pair, side, payMethod, amount, total, fee} = trade;
+/** What a filled order moves. The house is the other side, and its fee is in cash. */
+export function tradePosting(order) {
+  const {id, sweepId, userId, pair, side, payMethod, amount, total, fee} =
+    order;
   const {asset, currency} = splitPair(pair);
   const coins = side === 'buy' ? amount : negate(amount);
   const cash = side === 'buy' ? negate(total) : total;
   const cashAccount = payMethod === 'balance' ? 'available' : 'provider';
-  const {totalEur: valueEur, feeEur} = trade;
+  const value = {EUR: order.totalEur, GBP: order.totalGbp};
+  const feeValue = {EUR: order.feeEur, GBP: order.feeGbp};
   return {
     userId,
-    type: side,
-    reference: id,
+    type: sweepId ? 'sweep' : side,
+    reference: sweepId ?? id,
+    step: sweepId ? asset : '',
     legs: [
-      {account: 'available', asset, amount: coins, valueEur, feeEur},
+      {account: 'available', asset, amount: coins, value, feeValue},
       {account: 'house', asset, amount: negate(coins)},
       {account: cashAccount, asset: currency, amount: cash},
       {account: 'fees', asset: currency, amount: fee},
@@ -26,3 +29,13 @@ export function tradePosting(trade) {
     ],
   };
 }
+
+/** For the audit: every filled order has that posting, and no other order has one. */
+export const TRADE_POSTINGS = {
+  subject: 'filled order',
+  types: ['buy', 'sell', 'sweep'],
+  expected: `
+    SELECT user_id, side, id, '' FROM orders WHERE status = 'filled' AND sweep_id IS NULL
+    UNION ALL
+    SELECT user_id, 'sweep', sweep_id, split_part(pair, '-', 1) FROM orders WHERE sweep_id IS NOT NULL`,
+};

@@ -15,7 +15,10 @@ export const describeInbox = () =>
       assert.deepEqual([user.favourites, user.kycStatus], [['BTC'], 'none']);
       for (const type of ['order', 'alert']) {
         await db.transaction(tx =>
-          notifications.notify(tx, user.id, {type, title: type, body: type}),
+          notifications.notify(tx, user.id, {
+            kind: `${type}.message`,
+            facts: {title: type, body: type},
+          }),
         );
       }
       const {items} = await call('GET /notifications', {as});

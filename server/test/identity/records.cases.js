@@ -115,8 +115,8 @@ export function describeIdentityRecords() {
     test('of a user who held funds are kept although staff later rejected them', async () => {
       const leaver = await applicant('rejected');
       await server.parts.db.query(
-        `INSERT INTO balances (user_id, asset, available, LOCKED, version, realised_profit, fees_paid, updated_at)
-         VALUES ($1, 'EUR', 0, 0, 2, 0, 0, now())`,
+        `INSERT INTO balances (user_id, asset, available, LOCKED, version, updated_at)
+         VALUES ($1, 'EUR', 0, 0, 2, now())`,
         [leaver.user.id],
       );
       await remove(leaver);

@@ -35,6 +35,7 @@ beforeEach(t => {
   const market = {
     tickers: () => structuredClone(tickers),
     rate() {},
+    maxOrders() {},
     switches: () => ({}),
   };
   prices = createPriceBroadcast({clients, market, clock});

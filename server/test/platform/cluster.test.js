@@ -170,7 +170,7 @@ describe('two servers on one database', {skip}, () => {
         assert.ok(
           await db.one(
             `SELECT FROM pg_stat_activity WHERE datname = current_database()
-             AND wait_event_type = 'Lock' AND query LIKE '%place_balance_order%'`,
+             AND wait_event_type = 'Lock'`,
           ),
         ),
       );

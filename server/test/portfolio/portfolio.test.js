@@ -68,6 +68,33 @@ test('small balances convert once for a key, and larger ones are refused', async
     balances.map(({asset, available}) => `${available} ${asset}`),
     ['0 EOS', '1 ETH', '1.99 EUR'],
   );
+  const {items: orders} = await user.api.get('/orders?asset=EOS');
+  assert.deepEqual(
+    orders.map(({status, total, sweepId}) => [status, total, Boolean(sweepId)]),
+    [['filled', '1.99', true]],
+  );
+});
+
+test('a paused coin is left out of the small balances on offer', async t => {
+  const user = await server.createUser({balances: {EOS: '4', ETH: '0.001'}});
+  t.after(() => server.ops.post('/ops/assets/ETH', {enabled: true}));
+  await server.ops.post('/ops/assets/ETH', {enabled: false});
+  const {items} = await user.api.get('/sweeps/preview?currency=EUR');
+  assert.deepEqual(
+    items.map(({asset}) => asset),
+    ['EOS'],
+  );
+});
+
+test('a remainder under 10.00 can be given up, once', async () => {
+  const user = await server.createUser({balances: {EUR: '3.07', GBP: '10'}});
+  const giveUp = async (key, assets) =>
+    (await postWithKey(`${server.url}/remainders`, user, key, {assets})).status;
+  assert.equal(await giveUp('both', ['EUR', 'GBP']), 422);
+  assert.equal(await giveUp('euros', ['EUR']), 201);
+  assert.equal(await giveUp('euros', ['EUR']), 200);
+  const {type, amount, balance} = (await statementOf(user)).at(-1);
+  assert.deepEqual([type, amount, balance], ['remainder', '-3.07', '0.00']);
 });
 
 test('a withdrawal is on the statement once it is sent, with its fee', async () => {

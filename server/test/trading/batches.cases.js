@@ -3,9 +3,6 @@ import {describe, test} from 'node:test';
 import {DAY_MS} from '@exchange/core/durations';
 import {v7 as newId} from 'uuid';
 import {lockUser} from '../../src/accounts/users.js';
-import {createBalanceOrders} from '../../src/trading/balanceOrders.js';
-import {createOrders} from '../../src/trading/orders.js';
-import {createQuotes} from '../../src/trading/quotes.js';
 import {holdings, quote, times} from './support.js';
 
 const outcomeOf = placing =>
@@ -18,8 +15,7 @@ const outcomeOf = placing =>
 export const describeBatches = current =>
   describe('requests that share a database call', () => {
     const withCash = EUR => current().createUser({balances: {EUR}});
-    const balanceOrders = () =>
-      createBalanceOrders(current().parts, createOrders(current().parts));
+    const confirmations = () => current().parts.trading.confirmations;
 
     test('each get their own sign-in', async () => {
       const {parts, api} = current();
@@ -37,7 +33,7 @@ export const describeBatches = current =>
     });
 
     test('each have their own funds checked', async () => {
-      const quotes = createQuotes(current().parts);
+      const quotes = current().parts.trading.quotes;
       const accounts = await Promise.all(
         ['60.29', '60.30', '0', '99'].map(withCash),
       );
@@ -48,7 +44,7 @@ export const describeBatches = current =>
         payMethod: 'balance',
       };
       const results = await Promise.allSettled(
-        accounts.map(({user}) => quotes.create(user.id, request)),
+        accounts.map(({user}) => quotes.create(user, request)),
       );
       assert.deepEqual(
         results.map(({value, reason}) => value?.total ?? reason.code),
@@ -69,7 +65,7 @@ export const describeBatches = current =>
       });
       late[0].expiresAt = new Date(0).toISOString();
 
-      const {place} = balanceOrders();
+      const {confirm: place} = confirmations();
       assert.deepEqual(
         await Promise.all(
           [first, first, second, blocked, late, unrelated].map(order =>
@@ -101,7 +97,7 @@ export const describeBatches = current =>
       async () => {
         const [busy, free] = await times(2, () => withCash('100.00'));
         const offers = [await quote(busy), await quote(free)];
-        const {place} = balanceOrders();
+        const {confirm: place} = confirmations();
         let waiting;
         await current().parts.db.transaction(async tx => {
           await lockUser(tx, busy.user.id);
@@ -124,7 +120,7 @@ export const describeBatches = current =>
         old,
         recent,
       ]);
-      await balanceOrders().forgetExpiredQuotes();
+      await confirmations().forgetExpired();
       assert.deepEqual(
         await db.query('SELECT id FROM expired_quotes WHERE user_id = $1', [
           user.id,

@@ -64,6 +64,8 @@ function customerReadings(server, {api, user, requests}) {
       server.api.get(`/sandbox/mail?to=${user.email}&limit=100`),
     '/ops/customer': () => server.ops.get(`/ops/customer?who=${user.id}`),
     'repeated requests': async () => {
+      // A frozen user's repeat was refused, and now gets its order.
+      if ((await api.get('/me')).frozen) return [];
       const replies = [];
       for (const {path, send} of requests)
         replies.push({path, ...(await send())});

@@ -1,6 +1,7 @@
 // What the commands share. Output is JSON, so that scripts can read it and
 // customers' text cannot drive a terminal.
-import {ALL_SYMBOLS} from '@exchange/core/assets';
+import {ALL_SYMBOLS, decimalsOf} from '@exchange/core/assets';
+import {parseDecimal} from '@exchange/core/parseAmount';
 import {Argument, Option} from 'commander';
 import {callOps} from './client.js';
 
@@ -36,6 +37,19 @@ export const statusOption = statuses =>
   new Option('--status <status>', 'which ones to list')
     .choices(statuses)
     .default(statuses[0]);
+
+/** Chain explorers print decimal points, so "1.234" reads as printed. */
+export function amountOf(text, asset, {allowZero} = {}) {
+  const {value, error} = parseDecimal(text, {
+    unit: asset,
+    decimals: decimalsOf(asset),
+    decimalMark: text.includes('.') ? '.' : undefined,
+    allowZero,
+  });
+  if (error)
+    throw new Error(`"${text}" is not an amount of ${asset}: ${error}`);
+  return value;
+}
 
 export function assetArgument(symbols = ALL_SYMBOLS) {
   const argument = new Argument('<asset>', 'its symbol').choices(symbols);

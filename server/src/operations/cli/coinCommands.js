@@ -1,7 +1,7 @@
-import {CRYPTO_SYMBOLS, decimalsOf} from '@exchange/core/assets';
-import {parseDecimal} from '@exchange/core/parseAmount';
+import {CRYPTO_SYMBOLS} from '@exchange/core/assets';
 import {Option} from 'commander';
 import {
+  amountOf,
   assetArgument,
   check,
   list,
@@ -25,19 +25,6 @@ export function addCoinCommands(ops) {
   addReserveCommands(
     ops.command('reserves').description('what is held against what is owed'),
   );
-}
-
-/** Chain explorers print decimal points, so "1.234" reads as printed. */
-function amountOf(text, asset, {allowZero} = {}) {
-  const {value, error} = parseDecimal(text, {
-    unit: asset,
-    decimals: decimalsOf(asset),
-    decimalMark: text.includes('.') ? '.' : undefined,
-    allowZero,
-  });
-  if (error)
-    throw new Error(`"${text}" is not an amount of ${asset}: ${error}`);
-  return value;
 }
 
 function addAddressCommands(addresses) {

@@ -3,6 +3,7 @@ import {check} from './actions.js';
 import {addCashCommands} from './cashCommands.js';
 import {addCoinCommands} from './coinCommands.js';
 import {addCustomerCommands} from './customerCommands.js';
+import {addHouseCommands} from './houseCommands.js';
 import {addPriceCommands} from './priceCommands.js';
 
 /** `crypto-exchange ops`: every staff route, as a command. */
@@ -14,6 +15,7 @@ export function opsCommand() {
   addCoinCommands(ops);
   addCashCommands(ops);
   addPriceCommands(ops);
+  addHouseCommands(ops);
   ops
     .command('audit')
     .description('check the books; fails if they do not balance')

@@ -1,19 +1,14 @@
 import {generateKeyPairSync, randomUUID, sign} from 'node:crypto';
 import {approvalText} from '@exchange/core/withdrawals';
-import {
-  PASSWORD,
-  call,
-  latestToken,
-  server,
-  trader,
-} from '../../accounts/support.js';
+import {PASSWORD, call, latestToken, server} from '../../accounts/support.js';
 import {BITCOIN} from '../../custody/support.js';
 
 export const DEPOSIT = {asset: 'EUR', amount: '20', method: 'card'};
 export const WITHDRAWAL = {asset: 'BTC', amount: '0.01', address: BITCOIN};
 export const SWEEP = {assets: ['DOGE'], currency: 'EUR'};
+export const REMAINDER = {assets: ['GBP']};
 export const BUY = {pair: 'BTC-EUR', side: 'buy', fiatAmount: '50'};
-export const FUNDS = {EUR: '500.00', BTC: '1', DOGE: '1'};
+export const FUNDS = {EUR: '500.00', GBP: '1.00', BTC: '1', DOGE: '1'};
 
 /** Enrols a biometric key, and gives its approval of a withdrawal. */
 async function approvalBy({api}) {
@@ -36,7 +31,11 @@ async function approvalBy({api}) {
 
 /** A customer who has one of everything. `ids` and `keys` hold what names each thing. */
 export async function customerWithEverything() {
-  const account = await trader(FUNDS);
+  const account = await server.createUser({
+    password: PASSWORD,
+    balances: FUNDS,
+    emailConfirmed: false,
+  });
   const {api, user} = account;
   const keys = {idempotency: randomUUID(), device: randomUUID()};
   const create = (path, body) =>
@@ -49,7 +48,8 @@ export async function customerWithEverything() {
   await api.post('/auth/resend-confirmation');
   keys.emailLink = await latestToken(account);
   await api.post('/device-tokens', {token: keys.device, platform: 'ios'});
-  keys.quote = (await api.post('/quotes', {...BUY, payMethod: 'card'})).token;
+  const quote = await api.post('/quotes', {...BUY, payMethod: 'card'});
+  Object.assign(keys, {quote: quote.token, quoteId: quote.id});
   const things = {
     user,
     order: await create('/orders', {quoteToken: keys.quote}),
@@ -59,6 +59,7 @@ export async function customerWithEverything() {
       password: PASSWORD,
     }),
     sweep: await create('/sweeps', SWEEP),
+    remainder: await create('/remainders', REMAINDER),
     alert: await create('/alerts', {
       pair: 'BTC-EUR',
       direction: 'above',

@@ -4,6 +4,7 @@ import {PASSWORD, call, server, trader} from '../../accounts/support.js';
 import {
   DEPOSIT,
   FUNDS,
+  REMAINDER,
   SWEEP,
   WITHDRAWAL,
   customerWithEverything,
@@ -53,11 +54,15 @@ const ATTEMPTS = {
   'GET /statement.csv': {},
   'GET /sweeps/preview': {},
   'POST /sweeps': withKey(SWEEP),
+  'POST /remainders': withKey(REMAINDER),
   'POST /quotes': {},
   'POST /orders': {
     quoteToken: [404, ({keys}) => ({body: {quoteToken: keys.quote}})],
   },
-  'GET /orders': asCursor,
+  'GET /orders': {
+    ...asCursor,
+    quoteId: [200, ({keys}) => ({query: `?quoteId=${keys.quoteId}`})],
+  },
   'GET /orders/{id}': inPath('order'),
   'POST /orders/{id}/cancel': inPath('order'),
   'GET /card-allowance': {},

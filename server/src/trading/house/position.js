@@ -1,0 +1,95 @@
+import {CRYPTO_SYMBOLS, assetOf, pairOf} from '@exchange/core/assets';
+import {Decimal, roundAmount, roundFiat, toEur} from '@exchange/core/money';
+import {unprocessable} from '../../platform/errors.js';
+import {countFills, readPositions} from './books.js';
+import {changesBy} from './changes.js';
+
+export const POSITION_ASSETS = [...CRYPTO_SYMBOLS, 'GBP'];
+
+const NONE = {amount: '0', cashEur: '0', feesEur: '0'};
+
+function houseLimit(asset, change) {
+  const verb = change.isNegative() ? 'sell' : 'buy';
+  const message =
+    asset === 'GBP'
+      ? 'We cannot trade this much in pounds right now. Try a smaller amount, or euros.'
+      : `We cannot ${verb} this much ${assetOf(asset).name} right now. Try a smaller amount, or again later.`;
+  return unprocessable({code: 'house_limit', message});
+}
+
+function addTo(amounts, {asset, amount}) {
+  amounts.set(asset, Decimal(amount).plus(amounts.get(asset) ?? 0));
+}
+
+/**
+ * What the house is long or short of. Each process checks orders against its own copy,
+ * which has its own fills at once and the other servers' by the next `refresh`.
+ */
+export function createPosition({db, market}) {
+  let amounts = new Map();
+  let sinceCount = [];
+  let refreshing = Promise.resolve();
+
+  function valueEurOf(asset, amount) {
+    const price = market.lastPrice(pairOf(asset, 'EUR'));
+    if (price) return amount.times(price);
+    const rate = market.rate();
+    return asset === 'GBP' && rate ? toEur(amount, asset, rate.GBP) : null;
+  }
+
+  /** A trade that brings a position nearer to zero always passes. */
+  function assertRoom(changes) {
+    for (const {asset, amount} of changes) {
+      const before = amounts.get(asset) ?? Decimal(0);
+      const size = before.plus(amount).abs();
+      if (
+        size.gt(before.abs()) &&
+        valueEurOf(asset, size)?.gt(market.limitsOf(asset).maxPosition)
+      )
+        throw houseLimit(asset, Decimal(amount));
+    }
+  }
+
+  /** Takes a fill that has been committed. */
+  function note(changes) {
+    sinceCount.push(...changes);
+    changes.forEach(change => addTo(amounts, change));
+  }
+
+  // A fill that lands meanwhile may count twice until the next refresh, but is never missed.
+  async function recount() {
+    sinceCount = [];
+    await countFills(db);
+    const rows = await readPositions(db);
+    amounts = new Map();
+    [...rows, ...sinceCount].forEach(change => addTo(amounts, change));
+    return rows;
+  }
+
+  const refresh = () => (refreshing = refreshing.then(recount, recount));
+
+  function lineOf(asset, {amount, cashEur, feesEur} = NONE) {
+    const position = Decimal(amount);
+    const value = position.isZero() ? position : valueEurOf(asset, position);
+    return {
+      asset,
+      position: roundAmount(position, asset),
+      valueEur: value && roundFiat(value),
+      resultEur: value && roundFiat(value.plus(cashEur)),
+      feesEur: roundFiat(feesEur),
+      maxPosition: market.limitsOf(asset).maxPosition,
+    };
+  }
+
+  async function report() {
+    const rows = await refresh();
+    return POSITION_ASSETS.map(asset =>
+      lineOf(
+        asset,
+        rows.find(row => row.asset === asset),
+      ),
+    );
+  }
+
+  return {changesBy, assertRoom, note, refresh, report};
+}

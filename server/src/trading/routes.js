@@ -1,0 +1,56 @@
+import {notFound} from '../platform/errors.js';
+import {idempotent} from '../platform/idempotency.js';
+import {pageOf} from '../platform/paging.js';
+import {
+  CANCEL_ORDER,
+  NEW_ORDER,
+  NEW_QUOTE,
+  NEW_SWEEP,
+  ONE_ORDER,
+  ORDER_LIST,
+  SWEEP_PREVIEW,
+} from './schemas.js';
+
+export function addOrderRoutes(
+  app,
+  {db, quotes, confirmations, orders, paidOrders},
+) {
+  app.post(
+    '/quotes',
+    {config: {access: 'trader'}, schema: NEW_QUOTE},
+    ({user, body}) => quotes.create(user, body),
+  );
+
+  // Not for traders only: a user frozen since must still learn of the first result.
+  app.post(
+    '/orders',
+    {config: {isUrgent: true}, schema: NEW_ORDER},
+    async ({user, body}, reply) => {
+      const quote = quotes.read(user.id, body.quoteToken);
+      const {order, isNew} = await confirmations.confirm(quote, user);
+      reply.code(isNew ? 201 : 200);
+      return order;
+    },
+  );
+
+  app.get('/orders', {schema: ORDER_LIST}, async ({user, query}) =>
+    pageOf(await orders.list(user.id, query), query.limit),
+  );
+
+  app.get('/orders/:id', {schema: ONE_ORDER}, async ({user, params}) => {
+    const order = await orders.find(db, user.id, params.id);
+    if (!order) throw notFound('order');
+    return order;
+  });
+
+  app.post('/orders/:id/cancel', {schema: CANCEL_ORDER}, ({user, params}) =>
+    paidOrders.cancel(user.id, params.id),
+  );
+}
+
+export function addSmallBalanceRoutes(app, {smallBalances}) {
+  app.get('/sweeps/preview', {schema: SWEEP_PREVIEW}, ({user, query}) =>
+    smallBalances.preview(user.id, query.currency),
+  );
+  app.post('/sweeps', {schema: NEW_SWEEP}, idempotent(smallBalances.convert));
+}
