@@ -33,11 +33,7 @@ export function formatAmount(value, asset, {signed = false} = {}) {
  * "€61,240.50", "€0.5312", "€0.00001234": two decimals from 10 up, and below
  * that at least four, with up to six significant digits. `exact` keeps them all.
  */
-export function formatPrice(
-  value,
-  currency,
-  {signed = false, exact = false} = {},
-) {
+export function formatPrice(value, currency, {exact = false} = {}) {
   const price = Decimal(value);
   const isLarge = price.abs().gte(10);
   let shown = price;
@@ -49,7 +45,16 @@ export function formatPrice(
   // The exponent term pads a sub-cent price to three significant digits.
   const fewestPlaces = isLarge ? 2 : Math.max(4, 2 - shown.e);
   const places = Math.max(fewestPlaces, shown.decimalPlaces());
-  return signOf(shown, signed) + FIAT[currency].sign + digitsOf(shown, places);
+  return FIAT[currency].sign + digitsOf(shown, places);
+}
+
+/** A price's move, to as many decimals as the price shows: "+£3.01", "−€0.0120". */
+export function formatPriceChange(from, to, currency) {
+  const places = formatPrice(to, currency).split('.')[1].length;
+  const change = Decimal(to)
+    .minus(from)
+    .decimalPlaces(places, Decimal.ROUND_HALF_UP);
+  return signOf(change, true) + FIAT[currency].sign + digitsOf(change, places);
 }
 
 /** A change in percent: "+2.34%", "−1.12%", "0.00%". */

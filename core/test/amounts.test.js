@@ -2,7 +2,12 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
 import {ALL_SYMBOLS, decimalsOf} from '../src/assets.js';
-import {formatAmount, formatFiat, formatPrice} from '../src/format.js';
+import {
+  formatAmount,
+  formatFiat,
+  formatPrice,
+  formatPriceChange,
+} from '../src/format.js';
 import {DECIMAL_PATTERN, Decimal, fitsDecimals} from '../src/money.js';
 import {parseAmount, parsePrice, unambiguous} from '../src/parseAmount.js';
 
@@ -124,6 +129,16 @@ test('totals keep two places and tiny prices keep their digits', () => {
   );
   assert.equal(formatPrice('0.00001234', 'EUR'), '€0.00001234');
   assert.equal(formatPrice('1.942', 'EUR'), '€1.9420');
+});
+
+test('a move has the decimals of its price', () => {
+  assert.equal(formatPriceChange('70', '73.01', 'GBP'), '+£3.01');
+  assert.equal(formatPriceChange('60000', '60000.004', 'EUR'), '€0.00');
+  assert.equal(formatPriceChange('0.512', '0.5', 'EUR'), '−€0.0120');
+  assert.equal(
+    formatPriceChange('0.000012', '0.00001234', 'EUR'),
+    '+€0.00000034',
+  );
 });
 
 test('a price with two readings is refused, unless it is respelled', () => {

@@ -1,6 +1,9 @@
 import {splitPair} from '@exchange/core/assets';
-import {formatPercent, formatPrice} from '@exchange/core/format';
-import {Decimal} from '@exchange/core/money';
+import {
+  formatPercent,
+  formatPrice,
+  formatPriceChange,
+} from '@exchange/core/format';
 import {percentChange} from '@exchange/core/tickers';
 import {StyleSheet, View} from 'react-native';
 import {AssetIcon, ChangePill, Figure, Row, Tag, Text} from '../../components';
@@ -47,8 +50,7 @@ export function PriceHeader({pair, last, startPrice, range, isHoldOnly}) {
 
 function Change({from, to, currency}) {
   const percent = percentChange(from, to);
-  const difference = Decimal(to).minus(from);
-  const amount = formatPrice(difference, currency, {signed: true});
+  const amount = formatPriceChange(from, to, currency);
   return (
     <ChangePill
       kind="tinted"
