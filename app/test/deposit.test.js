@@ -56,7 +56,7 @@ test('a deposit reads a decimal comma, keeps to the card cap and explains a decl
   expect(deposits).toMatchObject([{amount: '12.50', method: 'card'}]);
 
   await settle(deposits[0], 'declined');
-  await ready('New deposit');
+  await ready('Try again');
   expect(screen.getAllByText(/^Your bank declined/)).not.toHaveLength(0);
 });
 
@@ -145,7 +145,7 @@ test('a frozen account cannot go on to pay a pending deposit, but can cancel it'
   await screen.findByText(/Your account is frozen/);
   await tap('Close');
   await tap('Cancel deposit');
-  await ready('New deposit');
+  await ready('Try again');
 });
 
 test('a push missed while away is raised, counted, and opens its subject from the inbox', async () => {

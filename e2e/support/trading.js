@@ -15,6 +15,16 @@ export const amountOf = page => page.getByLabel(/^Amount in/);
 export const ordersOf = async account =>
   (await account.api.get('/orders')).items;
 
+/** Places an order through the API: a purchase of Bitcoin in euros, unless `terms` differ. */
+export async function placeOrder({api}, terms) {
+  const {token} = await api.post('/quotes', {
+    pair: 'BTC-EUR',
+    side: 'buy',
+    ...terms,
+  });
+  return api.post('/orders', {quoteToken: token});
+}
+
 export async function enter(page, side, amount) {
   await button(page, side).click();
   await amountOf(page).fill(amount);

@@ -1,7 +1,7 @@
 import {format} from 'date-fns';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AssetIcon, StatusLabel, Text, Touchable, statusName} from '.';
+import {AssetIcon, StatusLabel, Text, Touchable} from '.';
 import {useEntrySummary} from '../hooks/useEntrySummary';
 import {size, space} from '../styles';
 import {goTo} from '../utils/navigation';
@@ -11,12 +11,12 @@ import {goTo} from '../utils/navigation';
  * line shares out its own width, so a long status takes no room from the amount.
  */
 export const HistoryRow = memo(function HistoryRow({kind, item, isUnderDay}) {
-  const {title, figure, asset, notes, isSettled} = useEntrySummary(kind, item);
+  const {title, figure, asset, notes, outcome} = useEntrySummary(kind, item);
   const when = format(item.createdAt, isUnderDay ? 'HH:mm' : 'd MMM, HH:mm');
   const detail = [when, ...notes].join(' · ');
   return (
     <Touchable
-      label={[title, figure, statusName(item.status), detail].join(', ')}
+      label={[title, figure, outcome.label, detail].join(', ')}
       onPress={() => goTo('HistoryDetail', {kind, id: item.id})}
       style={styles.row}>
       <AssetIcon asset={asset} />
@@ -28,7 +28,7 @@ export const HistoryRow = memo(function HistoryRow({kind, item, isUnderDay}) {
           <Text
             weight="semibold"
             align="right"
-            color={isSettled ? 'text' : 'muted'}
+            color={outcome.mood === 'good' ? 'text' : 'muted'}
             style={styles.end}>
             {figure}
           </Text>
@@ -37,7 +37,7 @@ export const HistoryRow = memo(function HistoryRow({kind, item, isUnderDay}) {
           <Text variant="small" color="muted" style={styles.start}>
             {detail}
           </Text>
-          <StatusLabel status={item.status} />
+          <StatusLabel outcome={outcome} />
         </View>
       </View>
     </Touchable>

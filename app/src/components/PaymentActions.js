@@ -6,21 +6,9 @@ import {Row} from './layout';
 import {Notice} from './Notice';
 
 /** Resumes or cancels an order or a deposit that has not been paid. */
-export function PaymentActions({
-  kind,
-  item,
-  onPay,
-  onCancelled,
-  paused,
-  takesFocus,
-}) {
+export function PaymentActions({kind, item, onPay, paused, takesFocus}) {
   const {offline, guard} = useAccountGate();
   const [cancelPayment, {error, isLoading}] = useCancelPaymentMutation();
-
-  async function cancel() {
-    const {data} = await cancelPayment({kind, id: item.id});
-    if (data) onCancelled?.(data);
-  }
 
   return (
     <>
@@ -30,7 +18,7 @@ export function PaymentActions({
           grow
           kind="tinted"
           label={`Cancel ${KINDS[kind].name.toLowerCase()}`}
-          onPress={cancel}
+          onPress={() => cancelPayment({kind, id: item.id})}
           loading={isLoading}
           disabled={offline}
           paused={paused}

@@ -3,34 +3,27 @@ import {Icon} from './Icon';
 import {Row} from './layout';
 import {Text} from './Text';
 
-const done = label => ({label, icon: 'check-circle', color: 'gain'});
-const waiting = label => ({label, icon: 'clock-outline', color: 'warning'});
-const failed = label => ({label, icon: 'alert-circle', color: 'loss'});
-const over = label => ({label, icon: 'cancel', color: 'muted'});
-
-const STATUSES = {
-  filled: done('Filled'),
-  completed: done('Completed'),
-  sent: done('Sent'),
-  verified: done('Verified'),
-  answered: done('Answered'),
-  created: waiting('Placed'),
-  awaiting_payment: waiting('Awaiting payment'),
-  pending: waiting('Pending'),
-  requested: waiting('Requested'),
-  processing: waiting('Processing'),
-  open: waiting('Open'),
-  failed: failed('Failed'),
-  rejected: failed('Rejected'),
-  cancelled: over('Cancelled'),
-  closed: over('Closed'),
-  none: over('Not verified'),
+const MOODS = {
+  good: {icon: 'check-circle', color: 'gain'},
+  waiting: {icon: 'clock-outline', color: 'warning'},
+  bad: {icon: 'alert-circle', color: 'loss'},
+  over: {icon: 'cancel', color: 'muted'},
 };
 
-export const statusName = status => STATUSES[status].label;
+/** Those of a verification and of a ticket. */
+const STATUSES = {
+  verified: {mood: 'good', label: 'Verified'},
+  answered: {mood: 'good', label: 'Answered'},
+  pending: {mood: 'waiting', label: 'Pending'},
+  open: {mood: 'waiting', label: 'Open'},
+  rejected: {mood: 'bad', label: 'Rejected'},
+  closed: {mood: 'over', label: 'Closed'},
+  none: {mood: 'over', label: 'Not verified'},
+};
 
-export function StatusLabel({status, label = statusName(status)}) {
-  const {icon, color} = STATUSES[status];
+/** An icon and a word, for a `status` or for an entry's `outcome`. */
+export function StatusLabel({status, outcome = STATUSES[status]}) {
+  const {icon, color} = MOODS[outcome.mood];
   return (
     <Row gap={space.xs}>
       <Icon name={icon} size={14} color={color} />
@@ -39,7 +32,7 @@ export function StatusLabel({status, label = statusName(status)}) {
         weight="semibold"
         color={color}
         style={{flexShrink: 1}}>
-        {label}
+        {outcome.label}
       </Text>
     </Row>
   );

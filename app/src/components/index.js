@@ -23,7 +23,7 @@ export {SeeAll} from './SeeAll';
 export {HeaderTabs, Segmented} from './Segmented';
 export {Sheet} from './Sheet';
 export {Empty, ErrorState, Loading} from './states';
-export {StatusLabel, statusName} from './StatusLabel';
+export {StatusLabel} from './StatusLabel';
 export {Tag} from './Tag';
 export {Text} from './Text';
 export {Touchable} from './Touchable';

@@ -66,7 +66,8 @@ export function ListRow({
 }
 
 /** An outlined row that shows a choice, with a way to change it. */
-export function ChoiceCard({action = 'Change', ...props}) {
+export function ChoiceCard({action = 'Change', dense, ...props}) {
+  const styles = useStyles();
   const right = props.onPress && (
     <Row gap={0}>
       <Text variant="label" color="link">
@@ -75,7 +76,13 @@ export function ChoiceCard({action = 'Change', ...props}) {
       <Icon name="chevron-right" size={20} color="link" />
     </Row>
   );
-  return <ListRow right={right} style={useStyles().choice} {...props} />;
+  return (
+    <ListRow
+      right={right}
+      style={[styles.choice, dense && styles.dense]}
+      {...props}
+    />
+  );
 }
 
 export function SwitchRow({title, detail, value, onChange, disabled}) {
@@ -162,6 +169,7 @@ const useStyles = makeStyles(({colors}) => ({
     borderColor: colors.hairline,
     borderRadius: radius.field,
   },
+  dense: {minHeight: size.target, paddingVertical: space.xxs},
   value: {minHeight: 32, rowGap: 0, alignContent: 'center'},
   figure: {marginLeft: 'auto', flexShrink: 1, maxWidth: '100%'},
   shrinks: {flexShrink: 1, minWidth: 0},

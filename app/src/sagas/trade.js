@@ -1,3 +1,4 @@
+import {QUOTE_LIFETIME_MS} from '@exchange/core/limits';
 import {
   delay,
   put,
@@ -5,48 +6,27 @@ import {
   race,
   select,
   take,
-  takeLeading,
+  takeLatest,
 } from 'redux-saga/effects';
-import {selectIsOffline} from '../store/connection';
 import {connectionRestored, frameReceived} from '../store/events';
-import {
-  isPending,
-  recoverOrder,
-  refreshOrder,
-  selectSavedOrder,
-  selectTrade,
-} from '../store/trade';
+import {answerMissed, checkOrder, selectSavedOrder} from '../store/trade';
 import {whileSignedIn} from './whileSignedIn';
 
 const ASK_EVERY_MS = 4000;
+const NEWS = [connectionRestored.match, frameReceived('order').match];
 
-function* recover() {
-  const unanswered = yield select(selectSavedOrder);
-  if (unanswered && !unanswered.isSending) yield put(recoverOrder());
-}
-
-function* isWaitingForPayment() {
-  const {order} = yield select(selectTrade);
-  return order !== null && isPending(order);
-}
-
-/** The socket tells of a payment at once. Asking covers a frame that was lost. */
-function* followOrders() {
-  yield takeLeading(
-    [connectionRestored.match, frameReceived('order').match],
-    recover,
-  );
-  yield* recover();
-  while (true) {
-    if (!(yield* isWaitingForPayment())) {
-      yield take(({type}) => type.startsWith('trade/'));
-      continue;
-    }
-    yield race([delay(ASK_EVERY_MS), take(connectionRestored.match)]);
-    if ((yield* isWaitingForPayment()) && !(yield select(selectIsOffline))) {
-      yield putResolve(refreshOrder());
-    }
+/** Asks after an unanswered order until it is found, or can no longer come. */
+function* settleUnanswered() {
+  const quoteEndsBy = performance.now() + QUOTE_LIFETIME_MS;
+  while (yield select(selectSavedOrder)) {
+    yield putResolve(checkOrder({isLast: performance.now() >= quoteEndsBy}));
+    yield race([delay(ASK_EVERY_MS), take(NEWS)]);
   }
+}
+
+function* followOrders() {
+  yield takeLatest(answerMissed.match, settleUnanswered);
+  if (yield select(selectSavedOrder)) yield put(answerMissed());
 }
 
 export const tradeSaga = whileSignedIn(followOrders);

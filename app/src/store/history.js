@@ -14,25 +14,35 @@ const byKind = (result, error, {kind}) =>
   follows(SUBJECTS[kind])(result, error);
 
 /** A `kind` is 'orders', 'deposits' or 'withdrawals'. */
-export const {useHistoryEntryQuery, useHistoryInfiniteQuery} =
-  api.injectEndpoints({
-    endpoints: build => ({
-      history: build.infiniteQuery({
-        infiniteQueryOptions: BY_CURSOR,
-        query: ({queryArg: {kind, asset, status}, pageParam: cursor}) => ({
-          url: `/${kind}`,
-          params: {
-            asset,
-            status,
-            cursor,
-            limit: cursor ? PAGE_SIZE : FIRST_PAGE_SIZE,
-          },
-        }),
-        providesTags: byKind,
+const historyApi = api.injectEndpoints({
+  endpoints: build => ({
+    history: build.infiniteQuery({
+      infiniteQueryOptions: BY_CURSOR,
+      query: ({queryArg: {kind, asset, status}, pageParam: cursor}) => ({
+        url: `/${kind}`,
+        params: {
+          asset,
+          status,
+          cursor,
+          limit: cursor ? PAGE_SIZE : FIRST_PAGE_SIZE,
+        },
       }),
-      historyEntry: build.query({
-        query: ({kind, id}) => `/${kind}/${encodeURIComponent(id)}`,
-        providesTags: byKind,
-      }),
+      providesTags: byKind,
     }),
-  });
+    historyEntry: build.query({
+      query: ({kind, id}) => `/${kind}/${encodeURIComponent(id)}`,
+      providesTags: byKind,
+    }),
+  }),
+});
+
+export const {useHistoryEntryQuery, useHistoryInfiniteQuery} = historyApi;
+
+export const selectEntry = (state, kind, id) =>
+  historyApi.endpoints.historyEntry.select({kind, id})(state).data;
+
+/** Keeps a reply, so that its screen opens without asking again. */
+export const entryArrived = (kind, item) =>
+  historyApi.util.upsertQueryEntries([
+    {endpointName: 'historyEntry', arg: {kind, id: item.id}, value: item},
+  ]);

@@ -73,9 +73,12 @@ async function deliver(dispatch, kind, saved, secrets, isRepeat) {
 
 const contentOf = ({url, body}) => JSON.stringify([url, body]);
 
-/** Posts `body` with `secrets`, which are never stored. A double tap sends once. */
+/**
+ * Posts `body` with `secrets`, which are never stored. `about` is stored, and
+ * never sent. A double tap sends once.
+ */
 export const sendSaved =
-  (kind, {url, body, secrets}) =>
+  (kind, {url, body, about, secrets}) =>
   async (dispatch, getState) => {
     const earlier = selectSavedRequest(getState(), kind)?.saved;
     if (earlier && contentOf(earlier) !== contentOf({url, body})) {
@@ -84,7 +87,7 @@ export const sendSaved =
         message: 'Your last request has no answer yet. Check that one first.',
       });
     }
-    const saved = earlier ?? {url, body, key: randomId()};
+    const saved = earlier ?? {url, body, about, key: randomId()};
     if (!repliesUnderWay.has(saved.key)) {
       repliesUnderWay.set(
         saved.key,

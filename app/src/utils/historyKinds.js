@@ -3,29 +3,31 @@ import {formatPrice} from '@exchange/core/format';
 import {negate} from '@exchange/core/money';
 import {METHOD_NAMES} from '@exchange/core/pricing';
 
+const SIDE_NAMES = {buy: 'Buy', sell: 'Sell'};
+
 function summariseOrder({pair, side, amount, avgPrice, total, ...order}) {
   const {asset, currency} = splitPair(pair);
-  const method = METHOD_NAMES[order.payMethod];
+  const method = order.sweepId
+    ? 'Small balance'
+    : METHOD_NAMES[order.payMethod];
   return {
-    action: side === 'buy' ? 'Buy' : 'Sell',
+    action: order.sweepId ? 'Convert' : SIDE_NAMES[side],
     asset,
     quantity: amount,
     notes: avgPrice ? [method, formatPrice(avgPrice, currency)] : [method],
     change: side === 'buy' ? negate(total) : total,
     unit: currency,
-    isSettled: order.status === 'filled',
   };
 }
 
 const summariseTransfer =
-  (action, signed, settledStatus) =>
-  ({asset, amount, method, status}) => ({
+  (action, signed) =>
+  ({asset, amount, method}) => ({
     action,
     asset,
     notes: [METHOD_NAMES[method]],
     change: signed(amount),
     unit: asset,
-    isSettled: status === settledStatus,
   });
 
 /** The three histories. `summarise` gives their entries one shape. */
@@ -34,12 +36,12 @@ export const KINDS = {
   deposits: {
     name: 'Deposit',
     label: 'Deposits',
-    summarise: summariseTransfer('Deposit', amount => amount, 'completed'),
+    summarise: summariseTransfer('Deposit', amount => amount),
   },
   withdrawals: {
     name: 'Withdrawal',
     label: 'Withdrawals',
-    summarise: summariseTransfer('Withdraw', negate, 'sent'),
+    summarise: summariseTransfer('Withdraw', negate),
   },
 };
 

@@ -1,30 +1,29 @@
 import {formatReference} from '@exchange/core/format';
 import {METHOD_NAMES} from '@exchange/core/pricing';
 import {useSelector} from 'react-redux';
-import {Button, Card, Outcome, Row, Screen, ValueRow} from '../../components';
+import {Button, Row, Screen, ValueRow} from '../../components';
+import {EntryOutcome} from '../../components/EntryOutcome';
+import {EntryReceipt} from '../../components/EntryReceipt';
 import {PaymentActions} from '../../components/PaymentActions';
 import {PaymentSheet} from '../../components/PaymentSheet';
 import {Unloaded} from '../../components/Unloaded';
 import {useAccountGate} from '../../hooks/useAccountGate';
 import {useOpenTrade} from '../../hooks/useOpenTrade';
-import {useFiatDepositQuery} from '../../store/deposits';
-import {selectBalance} from '../../store/portfolio';
+import {useRepeat} from '../../hooks/useRepeat';
+import {useHistoryEntryQuery} from '../../store/history';
+import {selectAvailable} from '../../store/portfolio';
 import {goTo} from '../../utils/navigation';
+import {outcomeOf} from '../../utils/outcomes';
 
-const OUTCOMES = {
-  pending: {
-    mood: 'waiting',
-    title: 'Deposit pending',
-    detail:
-      'If you have paid, there is nothing more to do. Your balance updates as soon as the payment is confirmed.',
-  },
-  completed: {mood: 'good', title: 'Deposit complete'},
-  failed: {mood: 'bad', title: 'Deposit failed'},
-};
+const HOME = {label: 'Back to Home', onPress: () => goTo('Home')};
 
 /** One deposit by card or e-wallet, as the server sees it. */
-export function DepositStatus({id, isPaying, onPayingChange, onNewDeposit}) {
-  const {currentData: deposit, error, refetch} = useFiatDepositQuery(id);
+export function DepositStatus({id, isPaying, onPayingChange}) {
+  const {
+    currentData: deposit,
+    error,
+    refetch,
+  } = useHistoryEntryQuery({kind: 'deposits', id});
 
   if (!deposit) {
     return <Unloaded title="Deposit" error={error} onRetry={refetch} />;
@@ -35,23 +34,11 @@ export function DepositStatus({id, isPaying, onPayingChange, onNewDeposit}) {
     refetch();
   }
 
-  const actions = {
-    pending: (
-      <PaymentActions
-        kind="deposits"
-        item={deposit}
-        onPay={() => onPayingChange(true)}
-      />
-    ),
-    completed: <CompletedActions currency={deposit.asset} />,
-    failed: <Button label="New deposit" onPress={onNewDeposit} />,
-  };
   return (
-    <Screen title="Deposit" footer={actions[deposit.status]}>
-      <Outcome
-        {...OUTCOMES[deposit.status]}
-        reason={deposit.failReason ?? deposit.note}
-      />
+    <Screen
+      title="Deposit"
+      footer={<Actions deposit={deposit} onPay={() => onPayingChange(true)} />}>
+      <EntryOutcome kind="deposits" item={deposit} />
       <Details deposit={deposit} />
       {isPaying && deposit.payment && (
         <PaymentSheet
@@ -64,44 +51,53 @@ export function DepositStatus({id, isPaying, onPayingChange, onNewDeposit}) {
   );
 }
 
-function Details({deposit: {id, asset, amount, method, status}}) {
-  const balance = useSelector(state => selectBalance(state, asset));
+function Details({deposit}) {
+  const {id, asset, amount, method, status} = deposit;
+  const balance = useSelector(state => selectAvailable(state, asset));
+  const total =
+    status === 'completed' && balance
+      ? {label: `${asset} balance`, value: balance, asset}
+      : {label: 'You get', value: amount, asset};
   return (
-    <Card>
+    <EntryReceipt kind="deposits" item={deposit} total={total}>
       <ValueRow label="Amount" value={amount} asset={asset} />
       <ValueRow label="Method" value={METHOD_NAMES[method]} />
       <ValueRow label="Reference" value={formatReference(id)} />
-      {status === 'completed' && balance && (
-        <ValueRow
-          strong
-          label={`${asset} balance`}
-          value={balance.available}
-          asset={asset}
-        />
-      )}
-    </Card>
+    </EntryReceipt>
   );
 }
 
-function CompletedActions({currency}) {
+function Actions({deposit, onPay}) {
   const {offline} = useAccountGate();
   const openTrade = useOpenTrade();
-
-  function buy() {
-    goTo('Home');
-    openTrade({side: 'buy', currency});
+  const repeat = useRepeat('deposits', deposit);
+  const {isPayable, isRepeatable, related, mood} = outcomeOf(
+    'deposits',
+    deposit,
+  );
+  if (isPayable) {
+    return <PaymentActions kind="deposits" item={deposit} onPay={onPay} />;
   }
 
+  const buy = {
+    label: 'Buy crypto',
+    disabled: offline,
+    onPress() {
+      goTo('Home');
+      openTrade({side: 'buy', currency: deposit.asset});
+    },
+  };
+  const link = related && {
+    label: related.label,
+    onPress: () => goTo(related.route, related.params),
+  };
+  const [second, first] = isRepeatable
+    ? [HOME, repeat]
+    : [mood === 'good' ? buy : link, HOME];
   return (
     <Row wrap>
-      <Button
-        grow
-        kind="tinted"
-        label="Buy crypto"
-        disabled={offline}
-        onPress={buy}
-      />
-      <Button grow label="Back to Home" onPress={() => goTo('Home')} />
+      {second && <Button grow kind="tinted" {...second} />}
+      <Button grow {...first} />
     </Row>
   );
 }

@@ -12,31 +12,40 @@ const TABS = [
   {value: 'crypto', label: 'Crypto'},
 ];
 
-export default function Deposit({navigation, route}) {
-  const {id, asset} = route.params ?? {};
-  const coin = CRYPTO_SYMBOLS.find(symbol => symbol === asset);
-  const isCash = (route.params?.tab ?? (coin ? 'crypto' : 'fiat')) !== 'crypto';
+export default function Deposit({navigation, route: {params = {}}}) {
   const [isPaying, setIsPaying] = useState(false);
-
-  const show = depositId => navigation.setParams({id: depositId});
-  const form = useFiatForm({
-    currency: isFiat(asset) ? asset : undefined,
-    onOpened(deposit) {
-      show(deposit.id);
-      setIsPaying(Boolean(deposit.payment));
-    },
-  });
-
-  if (id) {
+  if (params.id) {
     return (
       <DepositStatus
-        id={id}
+        id={params.id}
         isPaying={isPaying}
         onPayingChange={setIsPaying}
-        onNewDeposit={() => show(undefined)}
       />
     );
   }
+  // "Try again" gives an amount, with which the form starts afresh.
+  return (
+    <NewDeposit
+      key={params.amount}
+      {...{navigation, params}}
+      onPayingChange={setIsPaying}
+    />
+  );
+}
+
+function NewDeposit({navigation, params, onPayingChange}) {
+  const {asset, amount, method} = params;
+  const coin = CRYPTO_SYMBOLS.find(symbol => symbol === asset);
+  const isCash = (params.tab ?? (coin ? 'crypto' : 'fiat')) !== 'crypto';
+
+  const show = id => navigation.setParams({id});
+  const form = useFiatForm({
+    given: isFiat(asset) ? {currency: asset, amount, method} : {},
+    onOpened(deposit) {
+      show(deposit.id);
+      onPayingChange(Boolean(deposit.payment));
+    },
+  });
 
   return (
     <Screen

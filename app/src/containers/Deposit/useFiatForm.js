@@ -9,24 +9,28 @@ import {useDispatch, useSelector} from 'react-redux';
 import {useAccountGate} from '../../hooks/useAccountGate';
 import {useSavedRequest} from '../../hooks/useSavedRequest';
 import {useServerForm} from '../../hooks/useServerForm';
-import {depositOpened} from '../../store/deposits';
+import {entryArrived} from '../../store/history';
 import {useCardAllowanceQuery} from '../../store/payments';
 import {preferencesChanged, selectPreferences} from '../../store/preferences';
 import {selectDisplayCurrency} from '../../store/session';
 
 /** The fiat deposit form, from what is typed to the deposit that the server opened. */
-export function useFiatForm({currency: wanted, onOpened}) {
+export function useFiatForm({given, onOpened}) {
   const dispatch = useDispatch();
   const displayCurrency = useSelector(selectDisplayCurrency);
   const lastMethod = useSelector(
     state => selectPreferences(state).depositMethod,
   );
-  const [currency, setCurrency] = useState(wanted ?? displayCurrency);
-  const [method, setMethod] = useState(lastMethod ?? PROVIDER_METHODS[0]);
   const {data: allowance} = useCardAllowanceQuery();
+  const [currency, setCurrency] = useState(given.currency ?? displayCurrency);
+  const [method, setMethod] = useState(
+    PROVIDER_METHODS.includes(given.method)
+      ? given.method
+      : (lastMethod ?? PROVIDER_METHODS[0]),
+  );
   const {guard} = useAccountGate();
   const request = useSavedRequest('deposit');
-  const form = useServerForm({amount: ''}, guard(send));
+  const form = useServerForm({amount: given.amount ?? ''}, guard(send));
   const amount = parseAmount(
     useWatch({control: form.control, name: 'amount'}),
     currency,
@@ -41,7 +45,7 @@ export function useFiatForm({currency: wanted, onOpened}) {
   }
 
   function show(deposit) {
-    dispatch(depositOpened(deposit));
+    dispatch(entryArrived('deposits', deposit));
     dispatch(preferencesChanged({depositMethod: deposit.method}));
     onOpened(deposit);
   }

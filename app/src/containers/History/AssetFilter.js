@@ -1,10 +1,11 @@
+import {ALL_SYMBOLS} from '@exchange/core/assets';
 import {useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Chip, Picker, assetOptions} from '../../components';
 import {space} from '../../styles';
 
 /** Chips for the likeliest assets and the chosen one; the rest are behind More. */
-export function AssetFilter({symbols, shortcuts, value, onChange}) {
+export function AssetFilter({shortcuts, value, onChange}) {
   const [isPicking, setPicking] = useState(false);
   const shown =
     !value || shortcuts.includes(value)
@@ -36,7 +37,7 @@ export function AssetFilter({symbols, shortcuts, value, onChange}) {
         searchable
         visible={isPicking}
         title="Filter by asset"
-        options={assetOptions(symbols)}
+        options={assetOptions(ALL_SYMBOLS)}
         value={value}
         onSelect={onChange}
         onClose={() => setPicking(false)}

@@ -11,10 +11,12 @@ import {
 } from '../../components';
 import {HistoryRow} from '../../components/HistoryRow';
 import {List} from '../../components/List';
+import {useToday} from '../../hooks/useToday';
 import {selectIsOffline} from '../../store/connection';
 import {useHistoryInfiniteQuery} from '../../store/history';
 import {space} from '../../styles';
-import {dayName, groupByDay} from './groupByDay';
+import {dayName} from '../../utils/dates';
+import {groupByDay} from './groupByDay';
 import {NoEntries} from './NoEntries';
 
 // Far enough ahead that the next page arrives before a fling does.
@@ -23,14 +25,16 @@ const SCREENS_AHEAD = 2;
 const keyOf = ({key}) => key;
 const typeOf = ({type}) => type;
 
+function DayHeading({moment}) {
+  return (
+    <Text heading variant="caption" color="muted" style={styles.day}>
+      {dayName(moment, useToday())}
+    </Text>
+  );
+}
+
 function ListLine({kind, row}) {
-  if (row.type === 'day') {
-    return (
-      <Text heading variant="caption" color="muted" style={styles.day}>
-        {dayName(row.item.createdAt)}
-      </Text>
-    );
-  }
+  if (row.type === 'day') return <DayHeading moment={row.item.createdAt} />;
   return (
     <>
       {!row.startsDay && <Divider />}

@@ -1,14 +1,5 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
-import {format, isSameDay, isThisYear, isToday, isYesterday} from 'date-fns';
-
-export function dayName(moment) {
-  if (isToday(moment)) return 'Today';
-  if (isYesterday(moment)) return 'Yesterday';
-  return format(
-    moment,
-    isThisYear(moment) ? 'EEEE d MMMM' : 'EEEE d MMMM yyyy',
-  );
-}
+import {isSameDay} from 'date-fns';
 
 // Kept for each page, so that a new page costs the same however many precede it.
 const rowsOf = weakMapMemoize((items, itemBefore) =>

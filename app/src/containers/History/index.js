@@ -1,4 +1,4 @@
-import {ALL_SYMBOLS, CURRENCIES, TRADABLE_ASSETS} from '@exchange/core/assets';
+import {ALL_SYMBOLS, CURRENCIES} from '@exchange/core/assets';
 import {HeaderButton, HeaderTabs, Screen} from '../../components';
 import {KINDS, isKind} from '../../utils/historyKinds';
 import {goTo} from '../../utils/navigation';
@@ -7,20 +7,14 @@ import {HistoryList} from './HistoryList';
 
 const TABS = Object.entries(KINDS).map(([value, {label}]) => ({value, label}));
 
-const ORDER_FILTER = {
-  symbols: TRADABLE_ASSETS.map(({symbol}) => symbol),
-  shortcuts: ['BTC', 'ETH', 'ADA'],
-};
-const TRANSFER_FILTER = {
-  symbols: ALL_SYMBOLS,
-  shortcuts: [...CURRENCIES, 'BTC'],
-};
+const ORDER_SHORTCUTS = ['BTC', 'ETH', 'ADA'];
+const TRANSFER_SHORTCUTS = [...CURRENCIES, 'BTC'];
 
 /** The tab and the filter are route parameters, so links and reloads keep them. */
 export default function History({navigation, route: {params = {}}}) {
   const kind = isKind(params.tab) ? params.tab : 'orders';
-  const filter = kind === 'orders' ? ORDER_FILTER : TRANSFER_FILTER;
-  const asset = filter.symbols.find(symbol => symbol === params.asset);
+  const shortcuts = kind === 'orders' ? ORDER_SHORTCUTS : TRANSFER_SHORTCUTS;
+  const asset = ALL_SYMBOLS.find(symbol => symbol === params.asset);
   const filterBy = symbol => navigation.setParams({asset: symbol});
 
   return (
@@ -44,7 +38,7 @@ export default function History({navigation, route: {params = {}}}) {
           onChange={tab => navigation.setParams({tab})}
         />
       }>
-      <AssetFilter {...filter} value={asset} onChange={filterBy} />
+      <AssetFilter shortcuts={shortcuts} value={asset} onChange={filterBy} />
       <HistoryList
         key={`${kind}/${asset}`}
         kind={kind}

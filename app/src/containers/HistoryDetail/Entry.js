@@ -5,12 +5,13 @@ import {
   Card,
   Figure,
   Notice,
-  Receipt,
   Stack,
   StatusLabel,
   ValueRow,
 } from '../../components';
+import {EntryReceipt} from '../../components/EntryReceipt';
 import {useEntrySummary} from '../../hooks/useEntrySummary';
+import {usePrint} from '../../hooks/usePrint';
 import {space} from '../../styles';
 import {FIGURES} from './figures';
 
@@ -22,9 +23,9 @@ const Lines = ({lines}) =>
     .map(line => <ValueRow key={line.label} {...line} />);
 
 export function Entry({kind, item}) {
-  const {title, asset} = useEntrySummary(kind, item);
-  const {money, total, facts} = FIGURES[kind](item);
-  const reason = item.failReason ?? item.rejectReason;
+  const print = usePrint();
+  const {title, asset, outcome} = useEntrySummary(kind, item);
+  const {terms, charges, total, facts} = FIGURES[kind](item, outcome);
   return (
     <>
       <Stack gap={space.xs} role="status" style={styles.headline}>
@@ -36,13 +37,20 @@ export function Entry({kind, item}) {
           text={title}
           style={styles.title}
         />
-        <StatusLabel status={item.status} />
+        <StatusLabel outcome={outcome} />
       </Stack>
-      {reason && <Notice tone="warning">{reason}</Notice>}
-      {item.note && <Notice tone="info">{item.note}</Notice>}
-      <Receipt {...total}>
-        <Lines lines={money} />
-      </Receipt>
+      {outcome.reason && (
+        <Notice
+          tone={outcome.mood === 'bad' ? 'warning' : 'info'}
+          title={item.depositId && outcome.title}>
+          {print.sentence(outcome.reason)}
+        </Notice>
+      )}
+      <EntryReceipt
+        {...{kind, item, total}}
+        charges={<Lines lines={charges} />}>
+        <Lines lines={terms} />
+      </EntryReceipt>
       <Card style={styles.facts}>
         <Lines lines={facts} />
         <ValueRow

@@ -7,24 +7,26 @@ import {formatDateTime} from '../../utils/dates';
 
 const moment = (label, time) => ({label, value: time && formatDateTime(time)});
 const copyable = (label, value) => ({label, value, copy: true});
+const sum = (label, value, asset) => ({label, value, asset});
 
 function orderFigures(order) {
   const {amount, avgPrice, fee, total} = order;
   const {asset, currency} = splitPair(order.pair);
   const isBuy = order.side === 'buy';
-  const cash = (label, value) => ({label, value, asset: currency});
   const value = isBuy ? Decimal(total).minus(fee) : Decimal(total).plus(fee);
   return {
-    money: [
-      {label: 'Amount', value: amount, asset},
+    terms: [
+      sum('Amount', amount, asset),
       {
         label: `Price per ${asset}`,
         value: avgPrice && formatPrice(avgPrice, currency, {exact: true}),
       },
-      cash('Order value', value.toFixed()),
-      cash('Fee', fee),
     ],
-    total: {label: isBuy ? 'Total' : 'Proceeds', total, asset: currency},
+    charges: [
+      sum('Order value', value.toFixed(), currency),
+      sum('Fee', fee, currency),
+    ],
+    total: sum(isBuy ? 'Total' : 'Proceeds', total, currency),
     facts: [
       {
         label: isBuy ? 'Payment method' : 'Paid into',
@@ -37,39 +39,46 @@ function orderFigures(order) {
 }
 
 const depositFigures = ({asset, amount, ...deposit}) => ({
-  money: [
+  terms: [
     {label: 'Method', value: METHOD_NAMES[deposit.method]},
-    {label: 'Fee', value: 'None'},
+    sum('Amount', amount, asset),
   ],
-  total: {label: 'Amount', total: amount, asset},
+  charges: [{label: 'Fee', value: 'None'}],
+  total: sum(
+    deposit.completedAt ? 'Added to your balance' : 'You get',
+    amount,
+    asset,
+  ),
   facts: [
     moment('Started', deposit.createdAt),
-    moment('Completed', deposit.completedAt),
+    moment('Received', deposit.completedAt),
     copyable(isFiat(asset) ? 'Payment ID' : 'Transaction', deposit.providerRef),
   ],
 });
 
-function withdrawalFigures({asset, amount, fee, net, ...withdrawal}) {
-  return {
-    money: [
-      {label: 'Amount', value: amount, asset},
-      {label: 'Fee', value: fee, asset},
-    ],
-    total: {label: 'After fee', total: net, asset},
-    facts: [
-      isFiat(asset)
-        ? {label: 'To', value: `Your ${METHOD_NAMES[withdrawal.method]} wallet`}
-        : copyable('Address', withdrawal.address),
-      copyable('Memo / tag', withdrawal.memo),
-      moment('Requested', withdrawal.createdAt),
-      moment(
-        withdrawal.status === 'sent' ? 'Sent' : 'Rejected',
-        withdrawal.decidedAt,
-      ),
-      copyable('Transaction', withdrawal.txHash),
-    ],
-  };
-}
+const withdrawalFigures = (
+  {asset, amount, fee, net, ...withdrawal},
+  outcome,
+) => ({
+  terms: [sum('Amount', amount, asset)],
+  charges: [sum('Fee', fee, asset)],
+  total: sum('After fee', net, asset),
+  facts: [
+    isFiat(asset)
+      ? {
+          label: 'To',
+          value:
+            withdrawal.method === 'card'
+              ? 'Your card'
+              : `Your ${METHOD_NAMES[withdrawal.method]} wallet`,
+        }
+      : copyable('Address', withdrawal.address),
+    copyable('Memo / tag', withdrawal.memo),
+    moment('Requested', withdrawal.createdAt),
+    moment(outcome.label, withdrawal.decidedAt),
+    copyable('Transaction', withdrawal.txHash),
+  ],
+});
 
 export const FIGURES = {
   orders: orderFigures,

@@ -8,12 +8,13 @@ import {
 import {useHistoryEntryQuery} from '../../store/history';
 import {KINDS, isKind} from '../../utils/historyKinds';
 import {goTo} from '../../utils/navigation';
+import {outcomeOf} from '../../utils/outcomes';
+import {Actions, hasActions} from './Actions';
 import {Entry} from './Entry';
-import {Unpaid, awaitsPayment} from './Unpaid';
 
 const NO_SUCH_ENTRY = [400, 404];
 
-export default function HistoryDetail({route}) {
+export default function HistoryDetail({navigation, route}) {
   const {kind, id} = route.params;
   const {
     currentData: item,
@@ -37,6 +38,7 @@ export default function HistoryDetail({route}) {
     );
   }
 
+  const outcome = item && outcomeOf(kind, item);
   const placeholder = error ? (
     <ErrorState error={error} onRetry={refetch} />
   ) : (
@@ -44,6 +46,7 @@ export default function HistoryDetail({route}) {
   );
   return (
     <Screen
+      eye
       title={KINDS[kind].name}
       actions={
         <HeaderButton
@@ -53,9 +56,13 @@ export default function HistoryDetail({route}) {
         />
       }
       footer={
-        item &&
-        awaitsPayment(item) && (
-          <Unpaid kind={kind} item={item} onPaymentClosed={refetch} />
+        outcome &&
+        hasActions(outcome) && (
+          <Actions
+            {...{kind, item, outcome}}
+            onOpen={related => navigation.push(related.route, related.params)}
+            onPaymentClosed={refetch}
+          />
         )
       }>
       {item ? <Entry kind={kind} item={item} /> : placeholder}

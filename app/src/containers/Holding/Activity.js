@@ -1,4 +1,3 @@
-import {isFiat} from '@exchange/core/assets';
 import {ErrorState, Loading, Section, SeeAll, Text} from '../../components';
 import {ActivityRows, entriesOf} from '../../components/ActivityRows';
 import {useHistoryInfiniteQuery} from '../../store/history';
@@ -11,9 +10,8 @@ const newestFirst = (a, b) =>
 
 /** An asset's latest orders, deposits and withdrawals in one list. */
 export function Activity({asset}) {
-  const isCash = isFiat(asset);
   const queries = Object.entries({
-    orders: useHistoryInfiniteQuery({kind: 'orders', asset}, {skip: isCash}),
+    orders: useHistoryInfiniteQuery({kind: 'orders', asset}),
     deposits: useHistoryInfiniteQuery({kind: 'deposits', asset}),
     withdrawals: useHistoryInfiniteQuery({kind: 'withdrawals', asset}),
   });
@@ -24,13 +22,18 @@ export function Activity({asset}) {
   const states = queries.map(([, query]) => query);
   const failed = states.filter(({isError}) => isError);
   const isLoading = states.some(query => query.isLoading);
-  const tab = isCash ? 'deposits' : 'orders';
+  const tab = entries[0]?.kind;
 
   return (
     <Section
-      title={isCash ? 'Deposits and withdrawals' : 'Activity'}
+      title="Activity"
       aside={
-        <SeeAll what="activity" onPress={() => goTo('History', {tab, asset})} />
+        tab && (
+          <SeeAll
+            what="activity"
+            onPress={() => goTo('History', {tab, asset})}
+          />
+        )
       }>
       {isLoading ? <Loading /> : <ActivityRows entries={entries} />}
       {failed.length > 0 && (

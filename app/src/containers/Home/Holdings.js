@@ -1,5 +1,3 @@
-import {MIN_ORDER_TOTAL} from '@exchange/core/limits';
-import {Decimal} from '@exchange/core/money';
 import {amountHeld} from '@exchange/core/portfolio';
 import {useState} from 'react';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
@@ -11,6 +9,7 @@ import {space, useTextScale} from '../../styles';
 import {totalOf} from '../../utils/amounts';
 import {goTo} from '../../utils/navigation';
 import {Allocation} from './Allocation';
+import {useHasSmallBalance} from './useHasSmallBalance';
 
 const NARROWEST_CARD = 168;
 const ROWS_IN_VIEW = 4;
@@ -34,8 +33,7 @@ export function Holdings() {
     ? coins.slice(0, columns * ROWS_IN_VIEW)
     : coins;
   const isPriced = ({valueEur}) => valueEur !== null;
-  const isSmall = coin =>
-    isPriced(coin) && Decimal(coin.valueEur).lt(MIN_ORDER_TOTAL);
+  const hasSmallBalance = useHasSmallBalance();
 
   return (
     <Section
@@ -60,7 +58,7 @@ export function Holdings() {
           </View>
         ))}
       </View>
-      {coins.some(isSmall) && (
+      {hasSmallBalance && (
         <Button
           kind="text"
           label="Convert small balances"

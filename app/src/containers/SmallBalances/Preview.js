@@ -1,8 +1,8 @@
-import {CURRENCIES} from '@exchange/core/assets';
+import {CURRENCIES, isFiat} from '@exchange/core/assets';
 import {MIN_ORDER_TOTAL} from '@exchange/core/limits';
 import {useState} from 'react';
 import {View} from 'react-native';
-import {useSelector} from 'react-redux';
+import {shallowEqual, useSelector} from 'react-redux';
 import {
   Button,
   Empty,
@@ -15,6 +15,7 @@ import {
 } from '../../components';
 import {useAccountGate} from '../../hooks/useAccountGate';
 import {usePrint} from '../../hooks/usePrint';
+import {selectIsEnabled} from '../../store/market';
 import {selectDisplayCurrency} from '../../store/session';
 import {useSweepPreviewQuery} from '../../store/sweeps';
 import {formatUnhidden, totalOf} from '../../utils/amounts';
@@ -24,15 +25,22 @@ import {Line, Totals} from './Lines';
 const REPRICE_EVERY_MS = 5_000;
 const TARGETS = CURRENCIES.map(value => ({value, label: `To ${value}`}));
 
-export function Preview({onConvert, isConverting, failure}) {
+export function Preview({wanted, onConvert, isConverting, failure}) {
   const print = usePrint();
   const {offline, guard} = useAccountGate();
-  const [currency, setCurrency] = useState(useSelector(selectDisplayCurrency));
+  const usual = useSelector(selectDisplayCurrency);
+  const [currency, setCurrency] = useState(isFiat(wanted) ? wanted : usual);
   const [kept, setKept] = useState([]);
   const {currentData, error, refetch} = useSweepPreviewQuery(currency, {
     pollingInterval: isConverting ? 0 : REPRICE_EVERY_MS,
   });
-  const items = currentData?.items ?? [];
+  const items = useSelector(
+    state =>
+      (currentData?.items ?? []).filter(({asset}) =>
+        selectIsEnabled(state, asset),
+      ),
+    shallowEqual,
+  );
   const chosen = items.filter(({asset}) => !kept.includes(asset));
   const toggle = asset =>
     setKept(
@@ -51,7 +59,7 @@ export function Preview({onConvert, isConverting, failure}) {
         <Empty
           icon="check"
           title="No small balances"
-          detail="Coins that are too few to sell will be listed here."
+          detail="Coins that are too few to sell are listed here, unless their trading is paused."
           action={{label: 'Done', kind: 'tinted', onPress: goBack}}
         />
       );

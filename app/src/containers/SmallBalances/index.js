@@ -26,7 +26,7 @@ function Converted({sweep: {items, currency}}) {
   );
 }
 
-export default function SmallBalances() {
+export default function SmallBalances({route}) {
   const dispatch = useDispatch();
   const {offline} = useAccountGate();
   const {unanswered, sending, send, resend} = useSavedRequest('sweep');
@@ -57,13 +57,15 @@ export default function SmallBalances() {
           />
         }>
         <Notice tone="warning" title="This conversion got no answer">
-          It may have gone through. Retry finds out, and never converts twice.
+          It may have gone through. If not, Retry converts it now, and never
+          twice.
         </Notice>
       </Screen>
     );
   }
   return (
     <Preview
+      wanted={route.params?.currency}
       onConvert={body => follow(send({url: '/sweeps', body}))}
       isConverting={sending}
       failure={failure}

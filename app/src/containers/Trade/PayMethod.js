@@ -25,8 +25,9 @@ const iconOf = (method, currency) =>
   );
 
 /** The way a purchase is paid, with each other way's fee and limit a tap away. */
-export function PayMethod({form, value, detail, onChange}) {
-  const {currency, available, cardLeft} = form;
+export function PayMethod({form, value, detail, dense, onChange}) {
+  const {currency, available, cardAllowance} = form;
+  const cardLeft = cardAllowance?.remaining[currency];
   const print = usePrint();
   const [isChoosing, setChoosing] = useState(false);
 
@@ -49,9 +50,10 @@ export function PayMethod({form, value, detail, onChange}) {
   return (
     <>
       <ChoiceCard
-        left={iconOf(value, currency)}
+        left={!dense && iconOf(value, currency)}
         title={`Pay ${methodPhrase(value, currency)}`}
         detail={detail ?? termsOf(value)}
+        dense={dense}
         onPress={() => setChoosing(true)}
       />
       <Picker

@@ -3,6 +3,7 @@ import {View, useWindowDimensions} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {Sheet} from '../../components';
 import {SheetHeader} from '../../components/Sheet/SheetHeader';
+import {selectEntry} from '../../store/history';
 import {
   amountReopened,
   selectSavedOrder,
@@ -20,7 +21,9 @@ const ROOM_FOR_STEPS = 660;
 const VIEWS = {amount: Amount, quote: Quote, result: Result};
 
 /** The docked quote has no room for the payment card, so its title names the method. */
-function titleOf({draft, quote, order}, docked) {
+function selectTitle(state, docked) {
+  const {draft, quote, orderId} = selectTrade(state);
+  const order = orderId && selectEntry(state, 'orders', orderId);
   const subject = order ? {...splitPair(order.pair), side: order.side} : draft;
   if (!subject) return 'Your order';
   const title = `${subject.side === 'buy' ? 'Buy' : 'Sell'} ${assetOf(subject.asset).name}`;
@@ -53,7 +56,7 @@ function CurrentStep({docked}) {
 export default function Trade({docked = false}) {
   const styles = useStyles();
   const dispatch = useDispatch();
-  const title = useSelector(state => titleOf(selectTrade(state), docked));
+  const title = useSelector(state => selectTitle(state, docked));
   const canGoBack = useSelector(state => selectTrade(state).step === 'quote');
   const frame = {
     title,

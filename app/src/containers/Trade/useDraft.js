@@ -1,9 +1,15 @@
 import {assetOf, pairOf} from '@exchange/core/assets';
 import {MIN_ORDER_TOTAL} from '@exchange/core/limits';
 import {Decimal} from '@exchange/core/money';
-import {useDispatch, useSelector} from 'react-redux';
+import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 import {selectIsOffline} from '../../store/connection';
-import {selectIsEnabled, selectIsStale, selectTicker} from '../../store/market';
+import {
+  selectIsEnabled,
+  selectIsStale,
+  selectMaxOrder,
+  selectRate,
+  selectTicker,
+} from '../../store/market';
 import {useCardAllowanceQuery} from '../../store/payments';
 import {selectAvailable} from '../../store/portfolio';
 import {preferencesChanged, selectPreferences} from '../../store/preferences';
@@ -23,11 +29,15 @@ function selectPayMethod(state, {side, currency, payMethod}) {
 
 /** Why no amount at all could be quoted now. */
 function selectObstacle(state, {asset, currency}) {
-  if (selectIsOffline(state)) return 'You are offline';
+  if (selectIsOffline(state))
+    return {code: 'offline', message: 'You are offline'};
   if (!selectIsEnabled(state, asset))
-    return `Trading in ${assetOf(asset).name} is paused`;
+    return {
+      code: 'not_tradable',
+      message: `Trading in ${assetOf(asset).name} is paused`,
+    };
   if (selectIsStale(state, pairOf(asset, currency)))
-    return 'Prices unavailable';
+    return {code: 'prices_unavailable', message: 'Prices unavailable'};
 }
 
 /** The draft with all that follows from it at this moment's price and balances. */
@@ -35,19 +45,25 @@ export function useDraft(draft) {
   const dispatch = useDispatch();
   const {side, asset, currency} = draft;
   const payMethod = useSelector(state => selectPayMethod(state, draft));
-  const obstacle = useSelector(state => selectObstacle(state, draft));
+  const obstacle = useSelector(
+    state => selectObstacle(state, draft),
+    shallowEqual,
+  );
   const price = useSelector(
     state => selectTicker(state, pairOf(asset, currency))?.last,
   );
   const available = useSelector(state =>
     selectAvailable(state, side === 'buy' ? currency : asset),
   );
-  const {allowance} = useCardAllowanceQuery(undefined, {
+  const {data: cardAllowance} = useCardAllowanceQuery(undefined, {
     skip: side === 'sell',
-    selectFromResult: ({data}) => ({allowance: data}),
   });
+  const limits = {
+    maxOrderEur: useSelector(state => selectMaxOrder(state, asset)),
+    gbpRate: useSelector(selectRate)?.GBP,
+  };
 
-  const facts = {payMethod, price, available, allowance};
+  const facts = {payMethod, price, available, cardAllowance, limits};
   const outcome = estimate(draft, facts);
   const change = changes => dispatch(draftChanged(changes));
 
@@ -56,11 +72,12 @@ export function useDraft(draft) {
     ...facts,
     ...outcome,
     obstacle,
-    cardLeft: allowance?.remaining[currency],
-    text: shownText(draft, outcome.priced),
+    text: shownText(draft, outcome),
     change,
     chooseMethod(method) {
-      change({payMethod: method});
+      // Max is the most of a balance, so another method keeps only its figure.
+      const pinned = draft.pinned && (outcome.wanted ?? null);
+      change({payMethod: method, pinned});
       dispatch(preferencesChanged({payMethod: method}));
     },
   };

@@ -1,22 +1,20 @@
+export {openTrade} from './opening';
 export {
+  checkOrder,
+  confirmQuote,
+  resendOrder,
+  selectSavedOrder,
+} from './placing';
+export {msLeft, renewQuote, requestQuote} from './quoting';
+export {
+  MAX,
   amountReopened,
+  answerMissed,
   draftChanged,
-  isPending,
-  orderArrived,
+  orderShown,
   payingChanged,
   selectIsTradeOpen,
   selectTrade,
   tradeClosed,
   tradeSlice,
 } from './slice';
-export {
-  confirmQuote,
-  msLeft,
-  openTrade,
-  recoverOrder,
-  refreshOrder,
-  renewQuote,
-  requestQuote,
-  selectSavedOrder,
-  showOrder,
-} from './thunks';

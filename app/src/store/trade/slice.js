@@ -1,11 +1,12 @@
-import {splitPair} from '@exchange/core/assets';
 import {defineSlice} from '../defineSlice';
-import {frameReceived} from '../events';
+
+/** The most that the balance and the limits allow, whatever that is at the time. */
+export const MAX = {isMax: true};
 
 /**
- * The amount is `text` in `unit`, unless it is `pinned` to `{amount}` or
- * `{fiatAmount}`. Max and the unit switch pin it, so that it stays exact while
- * the figure on screen follows the price.
+ * The amount is `text` in `unit`, unless it is `pinned` to `{amount}`,
+ * `{fiatAmount}` or MAX. Then it stays exact while the figure on screen
+ * follows the price.
  */
 const emptyAmount = side => ({
   unit: side === 'buy' ? 'fiat' : 'crypto',
@@ -21,28 +22,18 @@ const initialState = {
   asking: null,
   /** After the first, it has a count of `renewals` and the `previousPrice`. */
   quote: null,
+  /** Of the result on show; null while a confirmed quote has had no answer. */
   orderId: null,
-  order: null,
+  /** The server, asked about that quote, knew of no order. */
+  isMissing: false,
   isPaying: false,
   error: null,
 };
 
-export const isPending = ({status}) =>
-  status === 'created' || status === 'awaiting_payment';
-
-function keepOrder(state, order) {
-  // Replies and frames can cross; a finished order never becomes pending again.
-  if (state.order && !isPending(state.order)) return;
-  state.order = {...order, payment: order.payment ?? state.order?.payment};
-  state.error = null;
-  if (!isPending(order)) state.isPaying = false;
+function holdsCoins({pinned, side, unit}) {
+  if (!pinned) return unit === 'crypto';
+  return pinned.isMax ? side === 'sell' : 'amount' in pinned;
 }
-
-const draftOf = choices => ({
-  payMethod: null,
-  ...emptyAmount(choices.side),
-  ...choices,
-});
 
 export const tradeSlice = defineSlice({
   name: 'trade',
@@ -51,31 +42,19 @@ export const tradeSlice = defineSlice({
     tradeOpened: (state, {payload: choices}) => ({
       ...initialState,
       step: 'amount',
-      draft: draftOf(choices),
+      draft: {payMethod: null, ...emptyAmount(choices.side), ...choices},
     }),
     tradeClosed: () => initialState,
     draftChanged(state, {payload: changes}) {
       const {draft} = state;
       const {side = draft.side, asset = draft.asset} = changes;
-      const holdsCoins = draft.pinned
-        ? 'amount' in draft.pinned
-        : draft.unit === 'crypto';
       // A number of coins means nothing for another coin, nor a purchase for a sale.
       const startsOver =
-        side !== draft.side || (asset !== draft.asset && holdsCoins);
+        side !== draft.side || (asset !== draft.asset && holdsCoins(draft));
       Object.assign(draft, startsOver && emptyAmount(side), changes);
       Object.assign(state, {asking: null, error: null});
     },
-    /** Back to the amount: the one typed, or else that of the order on show. */
-    amountReopened({draft, order}) {
-      const again = order && {
-        ...splitPair(order.pair),
-        side: order.side,
-        text: order.side === 'buy' ? order.total : order.amount,
-        payMethod: order.payMethod,
-      };
-      return {...initialState, step: 'amount', draft: draft ?? draftOf(again)};
-    },
+    amountReopened: ({draft}) => ({...initialState, step: 'amount', draft}),
     quoteAsked(state, {payload: body}) {
       Object.assign(state, {asking: body, error: null});
     },
@@ -85,41 +64,39 @@ export const tradeSlice = defineSlice({
     failed(state, {payload: error}) {
       if (state.step) Object.assign(state, {asking: null, error});
     },
-    /** Carries the ids that are known, of the order and of its quote. */
-    resultOpened(state, {payload: {orderId = null, quoteId}}) {
-      const isOwn = Boolean(quoteId) && quoteId === state.quote?.id;
-      return {
-        ...initialState,
-        step: 'result',
-        orderId,
-        draft: isOwn ? state.draft : null,
-      };
+    /** A confirmed quote may or may not have become an order. */
+    answerMissed: ({draft}) => ({...initialState, step: 'result', draft}),
+    orderMissed(state) {
+      Object.assign(state, {isMissing: true, error: null});
     },
-    orderArrived(state, {payload: order}) {
-      if (order.id === state.orderId) keepOrder(state, order);
-    },
+    orderShown: (state, {payload: orderId}) => ({
+      ...initialState,
+      step: 'result',
+      orderId,
+    }),
     payingChanged(state, {payload: isPaying}) {
-      state.isPaying = isPaying && state.order?.status === 'awaiting_payment';
+      state.isPaying = isPaying;
     },
   },
-  extraReducers: builder =>
-    builder.addCase(frameReceived('order'), (state, {payload: {order}}) => {
-      if (order.id === state.orderId) keepOrder(state, order);
-    }),
 });
 
 export const {
   amountReopened,
+  answerMissed,
   draftChanged,
   failed,
-  orderArrived,
+  orderMissed,
+  orderShown,
   payingChanged,
   quoteArrived,
   quoteAsked,
-  resultOpened,
   tradeClosed,
   tradeOpened,
 } = tradeSlice.actions;
 
 export const selectTrade = state => state.trade;
 export const selectIsTradeOpen = state => state.trade.step !== null;
+
+/** Whether the sheet shows a confirmed quote that has had no answer. */
+export const selectIsChecking = ({trade}) =>
+  trade.step === 'result' && trade.orderId === null;

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import {Card, CopyButton, Divider, IconButton, Text} from '../../../components';
+import {Card, CopyButton, Divided, IconButton, Text} from '../../../components';
 import {makeStyles, radius, space, useTheme} from '../../../styles';
 
 const CODE_SIZE = 176;
@@ -16,40 +16,48 @@ export function AddressCard({address, memo}) {
     ? 'Scan for the address, then add the memo'
     : 'Scan for the address';
 
+  const code = (
+    <View style={styles.scan}>
+      <View
+        role="img"
+        aria-label={`QR code of the ${shown}`}
+        style={styles.code}>
+        <QRCode
+          value={showsMemo ? memo : address}
+          size={CODE_SIZE}
+          color={colors.black}
+          backgroundColor={colors.white}
+        />
+      </View>
+      <Text variant="small" color="muted" align="center">
+        {showsMemo ? 'Scan for the memo' : caption}
+      </Text>
+    </View>
+  );
+
+  // Coins sent without their memo are lost, so it must not need scrolling to.
   return (
     <Card style={styles.card}>
-      <View style={styles.scan}>
-        <View
-          role="img"
-          aria-label={`QR code of the ${shown}`}
-          style={styles.code}>
-          <QRCode
-            value={showsMemo ? memo : address}
-            size={CODE_SIZE}
-            color={colors.black}
-            backgroundColor={colors.white}
-          />
-        </View>
-        <Text variant="small" color="muted" align="center">
-          {showsMemo ? 'Scan for the memo' : caption}
-        </Text>
-      </View>
-      <Line
-        name="address"
-        title="DEPOSIT ADDRESS"
-        value={address}
-        shown={shown}
-        onShow={setShown}
-      />
-      {memo && (
+      <Divided>
+        {!memo && code}
         <Line
-          name="memo"
-          title="MEMO / TAG · REQUIRED"
-          value={memo}
+          name="address"
+          title="DEPOSIT ADDRESS"
+          value={address}
           shown={shown}
           onShow={setShown}
         />
-      )}
+        {memo && (
+          <Line
+            name="memo"
+            title="MEMO / TAG · REQUIRED"
+            value={memo}
+            shown={shown}
+            onShow={setShown}
+          />
+        )}
+        {memo && code}
+      </Divided>
     </Card>
   );
 }
@@ -57,29 +65,26 @@ export function AddressCard({address, memo}) {
 function Line({name, title, value, shown, onShow}) {
   const styles = useStyles();
   return (
-    <>
-      <Divider />
-      <View style={styles.line}>
-        <View style={styles.words}>
-          <Text variant="caption" color="muted" style={styles.title}>
-            {title}
-          </Text>
-          <Text
-            selectable
-            variant={name === 'memo' ? 'title' : 'body'}
-            weight={name === 'memo' ? 'bold' : 'semibold'}>
-            {value}
-          </Text>
-        </View>
-        <IconButton
-          icon="qrcode"
-          label={`Show the ${name} as a QR code`}
-          kind={shown === name ? 'primary' : 'tinted'}
-          onPress={() => onShow(name)}
-        />
-        <CopyButton value={value} label={`Copy the ${name}`} />
+    <View style={styles.line}>
+      <View style={styles.words}>
+        <Text variant="caption" color="muted" style={styles.title}>
+          {title}
+        </Text>
+        <Text
+          selectable
+          variant={name === 'memo' ? 'title' : 'body'}
+          weight={name === 'memo' ? 'bold' : 'semibold'}>
+          {value}
+        </Text>
       </View>
-    </>
+      <IconButton
+        icon="qrcode"
+        label={`Show the ${name} as a QR code`}
+        kind={shown === name ? 'primary' : 'tinted'}
+        onPress={() => onShow(name)}
+      />
+      <CopyButton value={value} label={`Copy the ${name}`} />
+    </View>
   );
 }
 

@@ -16,6 +16,7 @@ import {
 } from '../../../store/depositAddresses';
 import {size, space} from '../../../styles';
 import {goTo} from '../../../utils/navigation';
+import {outcomeOf} from '../../../utils/outcomes';
 
 /** What has lately arrived at this address, and in the sandbox a way to send more. */
 export function Transfers({asset, address, memo}) {
@@ -48,13 +49,15 @@ export function Transfers({asset, address, memo}) {
           Recent transfers
         </Text>
       )}
-      {transfers.map(({id, amount, status}) => (
+      {transfers.map(transfer => (
         <ListRow
-          key={id}
+          key={transfer.id}
           chevron
-          title={print.amount(amount, asset)}
-          right={<StatusLabel status={status} />}
-          onPress={() => goTo('HistoryDetail', {kind: 'deposits', id})}
+          title={print.amount(transfer.amount, asset)}
+          right={<StatusLabel outcome={outcomeOf('deposits', transfer)} />}
+          onPress={() =>
+            goTo('HistoryDetail', {kind: 'deposits', id: transfer.id})
+          }
         />
       ))}
     </>

@@ -23,7 +23,7 @@ export function AmountEntry({
 }) {
   const styles = useStyles();
   const {colors} = useTheme();
-  const {text, unit, wanted, change} = form;
+  const {text, unit, pinned, wanted, change} = form;
   const symbol = unitSymbol(form);
   const otherUnit = unit === 'fiat' ? 'crypto' : 'fiat';
   const otherSymbol = unitSymbol({...form, unit: otherUnit});
@@ -88,7 +88,7 @@ export function AmountEntry({
       <Touchable
         label={`Enter the amount in ${otherSymbol}`}
         onPress={() =>
-          change({unit: otherUnit, text: '', pinned: wanted ?? null})
+          change({unit: otherUnit, text: '', pinned: pinned ?? wanted ?? null})
         }
         style={styles.swap}>
         <IconDisc name="swap-vertical" size={size.target} />

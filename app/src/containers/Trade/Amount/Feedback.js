@@ -12,6 +12,12 @@ export const unitPrice = ({asset, currency, price}) =>
     ? `1 ${asset} = ${formatPrice(price, currency)}`
     : 'Waiting for a price';
 
+const ADVICE = {
+  prices_unavailable:
+    'You can go on as soon as they are back, or choose another coin',
+  house_limit: 'Try a smaller amount, or come back later',
+};
+
 function estimateLine({side, unit, asset, currency, priced}) {
   if (!priced)
     return side === 'buy'
@@ -26,15 +32,17 @@ function estimateLine({side, unit, asset, currency, priced}) {
 }
 
 /** Under the figure: what it comes to, or else why it cannot be confirmed. */
-export function Feedback({form, complaint}) {
+export function Feedback({form, refusal, isBrief}) {
   const styles = useStyles();
   const print = usePrint();
+  const complaint = refusal?.message;
   useAnnouncement(complaint);
   const {side, asset, currency, available} = form;
   const context =
     side === 'sell' && available !== undefined
       ? `You have ${print.amount(available, asset)} available to sell`
       : `${unitPrice(form)} · minimum ${formatUnhidden(MIN_ORDER_TOTAL, currency)}`;
+  const note = ADVICE[refusal?.code] ?? (!isBrief && context);
   return (
     <View style={styles.feedback}>
       {complaint ? (
@@ -53,9 +61,11 @@ export function Feedback({form, complaint}) {
           {estimateLine(form)}
         </Text>
       )}
-      <Text variant="small" color="muted" align="center">
-        {context}
-      </Text>
+      {note && (
+        <Text variant="small" color="muted" align="center">
+          {note}
+        </Text>
+      )}
     </View>
   );
 }

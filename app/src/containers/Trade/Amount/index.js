@@ -18,6 +18,7 @@ import {unitSymbol} from '../estimate';
 import {PayMethod, cashName} from '../PayMethod';
 import {StepLayout} from '../StepLayout';
 import {useDraft} from '../useDraft';
+import {useWayOut} from '../useWayOut';
 import {AmountEntry} from './AmountEntry';
 import {Feedback, unitPrice} from './Feedback';
 import {NumberPad} from './NumberPad';
@@ -29,9 +30,13 @@ const SIDES = [
   {value: 'sell', label: 'Sell'},
 ];
 
+const TOO_SMALL = ['below_minimum', 'small_balance'];
+
 const SIDES_WIDTH = 160;
 /** On a lower screen a fixed pad would leave no room for the amount. */
 const ROOM_FOR_FIXED_PAD = 520;
+/** On a lower one the quick amounts scroll, so that the payment method need not. */
+const ROOM_FOR_EVERYTHING = 660;
 
 const SideChoice = memo(function SideChoice({side, onChange}) {
   const maxWidth = SIDES_WIDTH * useTextScale();
@@ -46,17 +51,22 @@ const SideChoice = memo(function SideChoice({side, onChange}) {
   );
 });
 
-export function Amount({trade: {draft, asking, error}, docked}) {
+export function Amount({trade, docked}) {
+  const {draft, asking, error} = trade;
   const styles = useStyles();
   const dispatch = useDispatch();
   const input = useRef(null);
-  const isPadFixed = useWindowDimensions().height >= ROOM_FOR_FIXED_PAD;
+  const {height} = useWindowDimensions();
+  const isPadFixed = height >= ROOM_FOR_FIXED_PAD;
   const form = useDraft(draft);
   const {side, asset, currency, unit, text, body, problem, obstacle} = form;
+  const isTight = side === 'buy' && !docked && height < ROOM_FOR_EVERYTHING;
   const change = useStableCallback(form.change);
   const canConfirm = Boolean(body) && !problem && !obstacle;
   // Every amount starts out too small, which is no mistake yet.
-  const isWrong = Boolean(problem) && problem.code !== 'below_minimum';
+  const isWrong = Boolean(problem) && !TOO_SMALL.includes(problem.code);
+  const refusal = obstacle ?? problem ?? error;
+  const wayOut = useWayOut(refusal, trade, form.cardAllowance);
 
   useEffect(() => input.current.focus(), [side, asset, unit, draft.pinned]);
 
@@ -73,12 +83,16 @@ export function Amount({trade: {draft, asking, error}, docked}) {
   const footer = (
     <>
       {isPadFixed && pad}
-      <Button
-        label={error && !error.status ? 'Retry' : 'Confirm amount'}
-        onPress={confirm}
-        disabled={!canConfirm}
-        loading={asking !== null}
-      />
+      {wayOut ? (
+        <Button {...wayOut} />
+      ) : (
+        <Button
+          label={error && !(error.status < 500) ? 'Retry' : 'Confirm amount'}
+          onPress={confirm}
+          disabled={!canConfirm}
+          loading={asking !== null}
+        />
+      )}
     </>
   );
 
@@ -96,17 +110,15 @@ export function Amount({trade: {draft, asking, error}, docked}) {
           onChangeText={type}
           onSubmit={confirm}
         />
-        <Feedback
-          form={form}
-          complaint={obstacle ?? problem?.message ?? error?.message}
-        />
+        <Feedback form={form} refusal={refusal} isBrief={isTight} />
       </View>
-      <QuickAmounts form={form} />
+      {!isTight && <QuickAmounts form={form} />}
       {side === 'buy' ? (
         <PayMethod
           form={form}
           value={form.payMethod}
           onChange={form.chooseMethod}
+          dense={isTight}
         />
       ) : (
         <ChoiceCard
@@ -115,6 +127,7 @@ export function Amount({trade: {draft, asking, error}, docked}) {
           detail={`${formatRate(TRADING_FEE_RATE)} fee · ${unitPrice(form)}`}
         />
       )}
+      {isTight && <QuickAmounts form={form} />}
       {!isPadFixed && pad}
     </StepLayout>
   );

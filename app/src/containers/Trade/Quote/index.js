@@ -17,6 +17,7 @@ import {PayMethod} from '../PayMethod';
 import {StepLayout} from '../StepLayout';
 import {useDraft} from '../useDraft';
 import {useIsSettled} from '../useIsSettled';
+import {useWayOut} from '../useWayOut';
 import {Breakdown, Comparison} from './Breakdown';
 import {Countdown} from './Countdown';
 import {Headline} from './Headline';
@@ -32,11 +33,8 @@ function whatComesNext(payMethod) {
     : `${METHOD_NAMES[payMethod]} opens next`;
 }
 
-export function Quote({
-  trade: {draft, quote, asking, error},
-  isPlacing,
-  docked,
-}) {
+export function Quote({trade: sheet, isPlacing, docked}) {
+  const {draft, quote, asking, error} = sheet;
   const dispatch = useDispatch();
   const form = useDraft(draft);
   const isOffline = useSelector(selectIsOffline);
@@ -44,6 +42,7 @@ export function Quote({
   const isInBackground = useSelector(selectIsInBackground);
   const mayRenew = !(isPlacing || isOffline || isInBackground || error);
   const {seconds, isRenewing} = useQuoteClock({quote, asking}, mayRenew);
+  const wayOut = useWayOut(error, sheet, form.cardAllowance);
   const isSettled = useIsSettled(quote.body.payMethod);
 
   const {pair, side, payMethod} = quote.body;
@@ -70,9 +69,21 @@ export function Quote({
 
   const footer = (
     <>
-      {(isOffline || error) && (
-        <Notice tone="error">
-          {isOffline ? 'You are offline' : error.message}
+      {isOffline && <Notice tone="error">You are offline</Notice>}
+      {!isOffline && error && (
+        <Notice tone="error" action={wayOut}>
+          {error.message}
+        </Notice>
+      )}
+      {quote.wasRefused && !isOffline && !error && (
+        <Notice
+          tone="warning"
+          title={
+            quote.price === quote.previousPrice
+              ? 'That quote had run out'
+              : 'The price moved'
+          }>
+          Nothing was placed. Confirm again if this quote suits you.
         </Notice>
       )}
       <Row>

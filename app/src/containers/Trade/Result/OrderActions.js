@@ -1,24 +1,19 @@
 import {useDispatch} from 'react-redux';
 import {Button, Row} from '../../../components';
 import {PaymentActions} from '../../../components/PaymentActions';
-import {useAccountGate} from '../../../hooks/useAccountGate';
-import {
-  amountReopened,
-  isPending,
-  orderArrived,
-  payingChanged,
-  tradeClosed,
-} from '../../../store/trade';
-import {goTo} from '../../../utils/navigation';
+import {useRepeat} from '../../../hooks/useRepeat';
+import {payingChanged} from '../../../store/trade';
 import {useIsSettled} from '../useIsSettled';
+import {useLeave} from '../useWayOut';
 
 /** What can be done next with an order. */
-export function OrderActions({order}) {
+export function OrderActions({order, outcome}) {
   const dispatch = useDispatch();
-  const {guard} = useAccountGate();
-  const paused = !useIsSettled(order.status);
+  const leave = useLeave();
+  const repeat = useRepeat('orders', order);
+  const paused = !useIsSettled(outcome.label);
 
-  if (isPending(order)) {
+  if (outcome.isPayable) {
     return (
       <PaymentActions
         takesFocus
@@ -26,26 +21,20 @@ export function OrderActions({order}) {
         item={order}
         paused={paused}
         onPay={() => dispatch(payingChanged(true))}
-        onCancelled={cancelled => dispatch(orderArrived(cancelled))}
       />
     );
   }
 
-  const leaveFor = (route, params) => () => {
-    dispatch(tradeClosed());
-    goTo(route, params);
-  };
-  const home = {label: 'Back to Home', onPress: leaveFor('Home')};
-  const view = {
+  const home = {label: 'Back to Home', onPress: leave('Home')};
+  const {label, route, params} = outcome.related ?? {
     label: 'View order',
-    onPress: leaveFor('HistoryDetail', {kind: 'orders', id: order.id}),
+    route: 'HistoryDetail',
+    params: {kind: 'orders', id: order.id},
   };
-  const again = {
-    label: 'Try again',
-    onPress: guard(() => dispatch(amountReopened())),
-  };
-  const [second, first] =
-    order.status === 'filled' ? [view, home] : [home, again];
+  const link = {label, onPress: leave(route, params)};
+  const [second, first] = outcome.isRepeatable
+    ? [outcome.related ? link : home, repeat]
+    : [link, home];
   return (
     <Row wrap>
       <Button grow kind="tinted" paused={paused} {...second} />

@@ -1,56 +1,78 @@
 import {useDispatch, useSelector} from 'react-redux';
-import {Button, ErrorState, Loading, Outcome} from '../../../components';
+import {Button, Outcome, Row} from '../../../components';
 import {
-  recoverOrder,
-  refreshOrder,
+  amountReopened,
+  resendOrder,
   selectSavedOrder,
   tradeClosed,
 } from '../../../store/trade';
 import {StepLayout} from '../StepLayout';
+import {useIsSettled} from '../useIsSettled';
 
-/** The result step while there is no order to show. */
-export function Unknown({orderId, error}) {
+const NOT_HEARD = 'We have not heard whether it went through.';
+const NOT_ARRIVED =
+  'It has not reached us so far. If it does not within a few seconds, nothing is charged.';
+
+/** The result step of a confirmed quote that has had no answer. */
+export function Unknown({trade: {draft, isMissing, error}}) {
   const dispatch = useDispatch();
   const unanswered = useSelector(selectSavedOrder);
+  const paused = !useIsSettled(Boolean(unanswered));
+  const close = () => dispatch(tradeClosed());
 
   if (unanswered) {
-    const retry = (
+    const resend = (
       <Button
-        label="Retry"
+        label="Send the order again"
         loading={unanswered.isSending}
-        onPress={() => dispatch(recoverOrder())}
+        paused={paused}
+        onPress={() => dispatch(resendOrder())}
       />
     );
     return (
-      <StepLayout footer={retry}>
+      <StepLayout footer={resend}>
         <Outcome
           mood="waiting"
           title="Checking your order"
-          reason="We have not heard whether it went through. Retrying is safe: it cannot be placed twice."
-          detail={error?.message}
+          reason={isMissing ? NOT_ARRIVED : NOT_HEARD}
+          detail="Sending it again is safe: it cannot be placed twice."
         />
       </StepLayout>
     );
   }
 
-  if (!error) return <Loading />;
-
-  return (
-    <StepLayout
-      footer={<Button label="Done" onPress={() => dispatch(tradeClosed())} />}>
-      {error.code === 'quote_expired' ? (
-        <Outcome
-          mood="over"
-          title="Order not placed"
-          reason="It did not reach us before its quote expired. You have paid nothing."
-        />
-      ) : (
-        <ErrorState
-          title="We could not show this order"
-          error={error}
-          onRetry={orderId ? () => dispatch(refreshOrder()) : undefined}
+  const footer = (
+    <Row wrap>
+      <Button
+        grow
+        kind="tinted"
+        label="Close"
+        paused={paused}
+        onPress={close}
+      />
+      {draft && (
+        <Button
+          grow
+          label="Try again"
+          paused={paused}
+          onPress={() => dispatch(amountReopened())}
         />
       )}
+    </Row>
+  );
+  const isRefused = error && error.code !== 'quote_expired';
+  return (
+    <StepLayout footer={footer}>
+      <Outcome
+        mood="over"
+        title="Order not placed"
+        reason={
+          isRefused
+            ? error.message
+            : 'It did not reach us while its price still held.'
+        }
+        detail="Nothing was charged."
+      />
     </StepLayout>
   );
 }

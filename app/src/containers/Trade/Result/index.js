@@ -1,102 +1,72 @@
 import {splitPair} from '@exchange/core/assets';
-import {formatPrice, formatRate, formatReference} from '@exchange/core/format';
-import {feeRate} from '@exchange/core/pricing';
-import {format, isToday} from 'date-fns';
+import {formatReference} from '@exchange/core/format';
 import {useCallback} from 'react';
 import {useDispatch} from 'react-redux';
-import {Notice, Outcome, Receipt, ValueRow} from '../../../components';
+import {ErrorState, Loading, Notice} from '../../../components';
+import {EntryOutcome} from '../../../components/EntryOutcome';
 import {PaymentSheet} from '../../../components/PaymentSheet';
-import {payingChanged, refreshOrder} from '../../../store/trade';
-import {cashName, methodPhrase} from '../PayMethod';
+import {useToday} from '../../../hooks/useToday';
+import {useHistoryEntryQuery} from '../../../store/history';
+import {payingChanged} from '../../../store/trade';
+import {dayName, formatTime} from '../../../utils/dates';
+import {outcomeOf} from '../../../utils/outcomes';
 import {StepLayout} from '../StepLayout';
 import {NowHeld} from './NowHeld';
 import {OrderActions} from './OrderActions';
+import {OrderReceipt} from './OrderReceipt';
 import {Unknown} from './Unknown';
 
-const WAITING = {
-  mood: 'waiting',
-  title: 'Awaiting payment',
-  reason:
-    'If you have paid, the order fills as soon as we get the confirmation. You can close this and we will tell you.',
-};
-
-const OUTCOMES = {
-  created: WAITING,
-  awaiting_payment: WAITING,
-  filled: {mood: 'good', title: 'Order filled'},
-  failed: {mood: 'bad', title: 'Order failed'},
-  cancelled: {
-    mood: 'over',
-    title: 'Order cancelled',
-    reason:
-      'Should a payment still arrive, it goes to your cash balance in full.',
-  },
-};
-
-function stamp({id, filledAt, createdAt}) {
-  const moment = new Date(filledAt ?? createdAt);
-  const day = isToday(moment) ? 'Today' : format(moment, 'd MMM yyyy');
-  return `${day} at ${format(moment, 'HH:mm')} · order ${formatReference(id)}`;
+function stamp({id, filledAt, createdAt}, today) {
+  const moment = filledAt ?? createdAt;
+  return `${dayName(moment, today)} at ${formatTime(moment)} · order ${formatReference(id)}`;
 }
 
-function totalLabel({status, side, payMethod}, currency) {
-  if (status !== 'filled') return 'Order total';
-  if (side === 'sell') return `Added to your ${cashName(currency)}`;
-  return `Paid ${methodPhrase(payMethod, currency)}`;
-}
-
-export function Result({trade: {order, orderId, isPaying, error}, docked}) {
+function Placed({trade: {orderId, isPaying}, docked}) {
   const dispatch = useDispatch();
+  const today = useToday();
+  const {
+    currentData: order,
+    error,
+    refetch,
+  } = useHistoryEntryQuery({kind: 'orders', id: orderId});
   const endPayment = useCallback(() => {
     dispatch(payingChanged(false));
-    dispatch(refreshOrder());
-  }, [dispatch]);
+    refetch();
+  }, [dispatch, refetch]);
 
-  if (!order) return <Unknown {...{orderId, error}} />;
-
-  const {status, side, payMethod, amount, avgPrice, fee, total, failReason} =
-    order;
-  const {asset, currency} = splitPair(order.pair);
-  const isFilled = status === 'filled';
-  const outcome = OUTCOMES[status];
-
-  return (
-    <StepLayout footer={<OrderActions order={order} />}>
-      <Outcome
-        {...outcome}
-        reason={outcome.reason ?? failReason}
-        detail={stamp(order)}
+  if (!order) {
+    return error ? (
+      <ErrorState
+        title="We could not show this order"
+        error={error}
+        onRetry={refetch}
       />
-      {error && <Notice tone="error">{error.message}</Notice>}
-      <Receipt
-        label={totalLabel(order, currency)}
-        total={total}
-        asset={currency}>
-        <ValueRow
-          label={isFilled ? 'Filled amount' : 'Amount'}
-          value={amount}
-          asset={asset}
-        />
-        {avgPrice && (
-          <ValueRow
-            label={isFilled ? 'Average price' : 'Price'}
-            value={formatPrice(avgPrice, currency)}
-          />
-        )}
-        <ValueRow
-          label={`Fees (${formatRate(feeRate(side, payMethod))})`}
-          value={fee}
-          asset={currency}
-        />
-      </Receipt>
-      {isFilled && !docked && <NowHeld {...{asset, currency}} />}
-      {isPaying && (
+    ) : (
+      <Loading />
+    );
+  }
+
+  const outcome = outcomeOf('orders', order);
+  return (
+    <StepLayout footer={<OrderActions {...{order, outcome}} />}>
+      <EntryOutcome kind="orders" item={order} detail={stamp(order, today)} />
+      {error && outcome.isPayable && (
+        <Notice tone="error">{error.message}</Notice>
+      )}
+      <OrderReceipt order={order} />
+      {order.status === 'filled' && !docked && (
+        <NowHeld {...splitPair(order.pair)} />
+      )}
+      {isPaying && outcome.isPayable && (
         <PaymentSheet
           payment={order.payment}
-          method={payMethod}
+          method={order.payMethod}
           onClose={endPayment}
         />
       )}
     </StepLayout>
   );
 }
+
+export const Result = props =>
+  props.trade.orderId ? <Placed {...props} /> : <Unknown {...props} />;
