@@ -84,7 +84,8 @@ BEGIN
     posted_at := NULL;
     outcome := 'needs_lock';
 
-    PERFORM FROM users WHERE id = filled.user_id AND NOT frozen AND kyc_status = 'verified'
+    PERFORM FROM users
+    WHERE id = filled.user_id AND (NOT frozen AND kyc_status = 'verified' OR request ? 'isByStaff')
     FOR NO KEY UPDATE SKIP LOCKED;
     -- A statement of its own, which sees whatever was committed before the lock was won.
     IF FOUND THEN

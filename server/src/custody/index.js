@@ -49,5 +49,12 @@ export function setUpCustody(app, parts) {
     reserves: createReserves(parts),
   });
 
-  return {pool, transfers, giveTo: coinDeposits.giveTo};
+  const waiting = async () =>
+    (
+      await parts.db.one(
+        `SELECT count(*) FROM withdrawals WHERE status = 'processing'`,
+      )
+    ).count;
+
+  return {waiting, pool, transfers, giveTo: coinDeposits.giveTo};
 }

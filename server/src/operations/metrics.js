@@ -11,21 +11,26 @@ const AUDIT_KEPT_MS = 5 * MINUTE_MS;
 const WAITING = {
   exchange_payments_pending: [
     'Checkouts awaiting payment',
-    `payments WHERE status = 'open'`,
+    async ({payments}) => (await payments.waiting()).payments,
   ],
   exchange_withdrawals_pending: [
     'Withdrawals not yet sent or rejected',
-    `withdrawals WHERE status = 'processing'`,
+    ({custody}) => custody.waiting(),
   ],
   exchange_suspense_items: [
     'Sums that await a decision by staff',
-    'suspense_items WHERE resolved_at IS NULL',
+    async ({payments}) => (await payments.waiting()).suspense,
   ],
   exchange_verifications_pending: [
     'Identity checks not yet decided',
-    `kyc_submissions WHERE status = 'pending'`,
+    ({identity}) => identity.countPending(),
   ],
-  exchange_mail_pending: ['Letters not yet sent', 'mail'],
+  exchange_mail_pending: [
+    'Letters not yet sent',
+    async ({queue}) =>
+      (await queue.counts()).find(({kind}) => kind === 'send mail')?.waiting ??
+      0,
+  ],
 };
 
 function measureTraffic(app, registers) {
@@ -57,10 +62,8 @@ function measureTraffic(app, registers) {
   });
 }
 
-function measureExchange(
-  {db, clock, ledger, market, custody, trading},
-  registers,
-) {
+function measureExchange(features, registers) {
+  const {db, clock, queue, ledger, market, custody, trading} = features;
   const gauge = (name, help, fill, labelNames = []) =>
     new Gauge({
       name,
@@ -75,10 +78,19 @@ function measureExchange(
   const secondsSince = time =>
     time ? (clock.now() - Date.parse(time)) / 1000 : Infinity;
 
-  for (const [name, [help, rows]] of Object.entries(WAITING))
-    gauge(name, help, async metric =>
-      metric.set((await db.one(`SELECT count(*) FROM ${rows}`)).count),
-    );
+  for (const [name, [help, countIn]] of Object.entries(WAITING))
+    gauge(name, help, async metric => metric.set(await countIn(features)));
+
+  gauge(
+    'exchange_tasks_failing',
+    'Background work whose last attempt failed',
+    async metric => {
+      metric.reset();
+      for (const {kind, failing} of await queue.counts())
+        metric.set({kind}, failing);
+    },
+    ['kind'],
+  );
 
   const audits = new LRUCache({
     max: 1,

@@ -40,7 +40,7 @@ export function createFill({
 
   /** Refuses a trade that could not fill now, whatever its funds. Returns its value in both currencies. */
   function admit(trade, user) {
-    assertMayTrade(user);
+    if (!trade.isByStaff) assertMayTrade(user);
     market.assertTradable(splitPair(trade.pair).asset);
     const values = inBothCurrencies(trade, market.rate());
     const changes = position.changesBy({...trade, ...values});
@@ -56,10 +56,10 @@ export function createFill({
    */
   async function fill(source, priced, user) {
     const {values, changes} = admit(priced, user);
-    const order = {...priced, ...values, status: 'filled'};
+    const {isByStaff, ...order} = {...priced, ...values, status: 'filled'};
     const posting = sqlPosting(tradePosting(order), new Date(clock.now()));
     const event = notifications.newEvent(user.id, eventOf(order));
-    const request = {order: rowOf(order), posting, changes, event};
+    const request = {order: rowOf(order), posting, changes, event, isByStaff};
 
     const {outcome, postedAt} = await write(source, request);
     if (outcome === 'short') throw unprocessable(INSUFFICIENT_BALANCE);

@@ -9,6 +9,7 @@ import {createPaidOrders} from './paidOrders.js';
 import {createQuotes} from './quotes.js';
 import {addOrderRoutes, addSmallBalanceRoutes} from './routes.js';
 import {createSmallBalances} from './smallBalances.js';
+import {createStaffSale} from './staffSale.js';
 import {TRADE_POSTINGS} from './tradePosting.js';
 
 // A fill waits this long to be counted and as long again to be read, so no server lags by a second.
@@ -73,5 +74,5 @@ export async function setUpTrading(
   addSmallBalanceRoutes(app, {smallBalances});
   addHouseRoutes(app, {db, clock, position});
 
-  return {quotes, confirmations, fill, position};
+  return {quotes, confirmations, position, sellNow: createStaffSale(caller)};
 }
