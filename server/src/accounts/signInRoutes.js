@@ -18,13 +18,16 @@ import {findUserByEmail} from './users.js';
 
 const MOST_TAKEN_ADDRESSES = 20;
 
+// A rush of other requests must not keep customers from their accounts.
+const URGENT = {isUrgent: true};
+
 const REFRESH_BODY = object({}, {refreshToken: TEXT});
 
 // A key belongs to the account that it made, and a repeat must know its password too.
 const keys = idempotencyKeys({subject: 'sign-up', fingerprintOf: () => ''});
 
-const open = (summary, schema) => ({
-  config: {access: 'public'},
+const open = (summary, schema, config) => ({
+  config: {access: 'public', ...config},
   schema: {summary, response: replies(SIGN_IN), ...schema},
   // With the token in a cookie, there may be no body at all.
   preValidation: async request => {
@@ -108,7 +111,7 @@ export function addSignInRoutes(
 
   app.post(
     '/auth/login',
-    open('Sign in', {body: bodyOf('email', 'password')}),
+    open('Sign in', {body: bodyOf('email', 'password')}, URGENT),
     async (request, reply) => {
       const grant = await signIn(request, await emailOf(db, request.body));
       if (!grant)
@@ -119,7 +122,11 @@ export function addSignInRoutes(
 
   app.post(
     '/auth/refresh',
-    open('Exchange a refresh token for new tokens', {body: REFRESH_BODY}),
+    open(
+      'Exchange a refresh token for new tokens',
+      {body: REFRESH_BODY},
+      URGENT,
+    ),
     async (request, reply) => {
       const grant = await sessions.refresh(transport.refreshTokenOf(request));
       if (!grant)

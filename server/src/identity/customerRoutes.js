@@ -17,7 +17,7 @@ const keys = idempotencyKeys({subject: 'submission'});
 
 export function addCustomerRoutes(app, {db, clock, submissions}) {
   // An upload that waits has not been read, so it takes no memory.
-  const uploads = limitWork({atOnce: 3, waiting: 64, perUser: 5});
+  const uploads = limitWork({atOnce: 3, waiting: 32, perUser: 5});
 
   async function submit({userId, key}, request) {
     const form = await readForm(request);

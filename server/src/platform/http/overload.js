@@ -21,7 +21,7 @@ const isExempt = ({url, config = {}}) =>
 
 /**
  * Refuses new requests at once while too many are unanswered, so that those accepted
- * finish. A route with `config.isUrgent` completes earlier work, and has twice the room.
+ * finish. A route with `config.isUrgent`, such as an order or a sign-in, has twice the room.
  */
 export async function addLoadShedding(app) {
   let inFlight = 0;
