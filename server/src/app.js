@@ -40,7 +40,7 @@ export async function buildApp(platform) {
   const portfolio = setUp(setUpPortfolio, {...basics, live});
   const identity = setUp(setUpIdentity, {accounts, ledger, notifications});
   setUp(setUpAlerts, {accounts, market, notifications});
-  setUp(setUpSupport, {accounts, ledger, notifications});
+  setUp(setUpSupport, {ledger, notifications});
 
   setUp(addAuditRoute, {ledger});
   setUp(addSuspenseRoutes, {payments, funding, custody});

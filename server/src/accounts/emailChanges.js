@@ -12,6 +12,7 @@ function explainTaken(error) {
 export function createEmailChanges({
   db,
   mail,
+  ledger,
   users,
   passwords,
   emailLinks,
@@ -40,11 +41,14 @@ export function createEmailChanges({
     return user;
   }
 
+  const hasHeldFunds = async (tx, id) =>
+    (await ledger.balancesOf(tx, id)).length > 0;
+
   /**
-   * A customer's own fix for a mistyped address. Once `hasHeldFunds(tx)`, a stolen
-   * password could use it to get the codes that confirm withdrawals.
+   * A customer's own fix for a mistyped address. Once there have been funds, a
+   * stolen password could use it to get the codes that confirm withdrawals.
    */
-  async function correct(id, body, hasHeldFunds) {
+  async function correct(id, body) {
     const email = await emailOf(db, body);
     if (!(await passwords.check(id, body.password)))
       throw wrongPassword('password');
@@ -54,7 +58,7 @@ export function createEmailChanges({
       assertActive(user);
       if (
         email !== user.email &&
-        (user.emailConfirmed || (await hasHeldFunds(tx)))
+        (user.emailConfirmed || (await hasHeldFunds(tx, id)))
       ) {
         const why = user.emailConfirmed
           ? 'your address is confirmed'

@@ -19,7 +19,7 @@ const PRUNE_EVERY_MS = HOUR_MS;
 
 export async function setUpAccounts(
   app,
-  {settings, db, clock, jobs, bus, secrets, mail, tellUser},
+  {settings, db, clock, jobs, bus, secrets, mail, tellUser, ledger},
 ) {
   await app.register(cookie);
   await app.register(jwt, {
@@ -34,6 +34,7 @@ export async function setUpAccounts(
   const sessions = createSessions({db, clock, bus, secrets, jwt: app.jwt});
   const emailLinks = createEmailLinks({db, clock, mail, settings});
   const emailChanges = createEmailChanges({
+    ledger,
     db,
     mail,
     users,
@@ -56,7 +57,14 @@ export async function setUpAccounts(
   });
   addConfirmationRoutes(app, {db, users, emailLinks, throttle});
   addResetRoutes(app, {db, mail, passwords, sessions, emailLinks, throttle});
-  addProfileRoutes(app, {db, users, passwords, sessions, deletion});
+  addProfileRoutes(app, {
+    db,
+    users,
+    passwords,
+    sessions,
+    emailChanges,
+    deletion,
+  });
   addStaffRoutes(app, {db, users, emailChanges});
 
   jobs.every('prune sign-ins', PRUNE_EVERY_MS, async () => {
@@ -71,7 +79,6 @@ export async function setUpAccounts(
     setFrozen: users.setFrozen,
     setKycStatus: users.setKycStatus,
     setIdentityReviewed: users.setIdentityReviewed,
-    correctEmail: emailChanges.correct,
     endedAmong: sessions.endedAmong,
 
     async verifyToken(token) {

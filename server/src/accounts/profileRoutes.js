@@ -11,7 +11,7 @@ const givingUser = (summary, schema) => ({
 
 export function addProfileRoutes(
   app,
-  {db, users, passwords, sessions, deletion},
+  {db, users, passwords, sessions, emailChanges, deletion},
 ) {
   const change = (user, changesTo) =>
     db.transaction(tx => users.setPreferences(tx, user.id, changesTo));
@@ -38,6 +38,17 @@ export function addProfileRoutes(
       change(user, ({favourites}) => ({
         favourites: favourites.filter(other => other !== asset),
       })),
+  );
+
+  app.post(
+    '/me/email',
+    givingUser(
+      'Correct an unconfirmed address, until the account has held funds',
+      {
+        body: bodyOf('email', 'password'),
+      },
+    ),
+    ({user, body}) => emailChanges.correct(user.id, body),
   );
 
   /** A deletion ends the sign-in, so its repeat after a lost reply arrives as a refusal. */

@@ -1,6 +1,5 @@
 import {STRING, file, object, replies} from '../platform/schemas.js';
 import {addCustomerLookup} from './customerLookup.js';
-import {addEmailCorrection} from './emailCorrection.js';
 import {helpPage} from './helpPage.js';
 import {addTicketRoutes} from './ticketRoutes.js';
 import {createTickets} from './tickets.js';
@@ -9,13 +8,12 @@ const HELP_PATH = '/help';
 
 export function setUpSupport(
   app,
-  {settings, db, clock, tellUser, accounts, notifications, ledger},
+  {settings, db, clock, tellUser, notifications, ledger},
 ) {
   const tickets = createTickets({db, clock, notifications, tellUser});
   addHelpRoutes(app, settings);
   addTicketRoutes(app, {db, tickets});
   addCustomerLookup(app, {db, ledger});
-  addEmailCorrection(app, {accounts, ledger});
 }
 
 function addHelpRoutes(app, {supportEmail}) {

@@ -52,16 +52,17 @@ describe(
         ).token;
       const order = (as, quoteToken) =>
         statusOf('POST /orders', {as, body: {quoteToken}});
-      let changes;
+      const tokens = await Promise.all(
+        Array.from({length: 25}, () => quote(held)),
+      );
+      let orders;
       await holding(held, async () => {
-        changes = Array.from({length: 25}, () =>
-          statusOf('PUT /me/favourites/BTC', {as: held}),
-        );
+        orders = tokens.map(token => order(held, token));
         await eventually(async () => assert.equal(await waitingForLocks(), 1));
         assert.equal(await order(other, await quote(other)), 201);
         assert.equal(await waitingForLocks(), 1);
       });
-      assert.deepEqual(new Set(await Promise.all(changes)), new Set([200]));
+      assert.deepEqual(new Set(await Promise.all(orders)), new Set([201]));
     });
 
     test('locks and statements time out with a 503, except in unhurried work', async t => {
