@@ -92,7 +92,7 @@ export default function Account() {
           />
         )}
       </Section>
-      {!user.emailConfirmed && !isTrial && <UnconfirmedEmail />}
+      <UnconfirmedEmail />
     </Screen>
   );
 }

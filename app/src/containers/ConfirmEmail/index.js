@@ -3,7 +3,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {Button, ErrorState, Loading, Outcome, Screen} from '../../components';
 import {UnconfirmedEmail} from '../../components/UnconfirmedEmail';
 import {useConfirmEmailMutation} from '../../store/account';
-import {selectUser, userUpdated} from '../../store/session';
+import {selectUser, signOut, userUpdated} from '../../store/session';
 import {goTo} from '../../utils/navigation';
 
 const CUT_SHORT = {
@@ -11,14 +11,43 @@ const CUT_SHORT = {
   message: 'Part of it is missing. Open it from the e-mail again.',
 };
 
+const GO_HOME = {label: 'Go to Home', onPress: () => goTo('Home')};
+
+function WrongAccount({token, message}) {
+  const dispatch = useDispatch();
+
+  async function switchAccount() {
+    await dispatch(signOut());
+    const next = `/app/confirm-email?token=${encodeURIComponent(token)}`;
+    goTo('SignIn', {next});
+  }
+
+  const footer = (
+    <>
+      <Button label="Switch account" onPress={switchAccount} />
+      <Button kind="tinted" {...GO_HOME} />
+    </>
+  );
+  return (
+    <Screen title="Confirm e-mail" footer={footer}>
+      <Outcome mood="over" title="Wrong account" detail={message} />
+    </Screen>
+  );
+}
+
 function Failure({error, onRetry}) {
+  const {email, emailConfirmed} = useSelector(selectUser);
   if (error.status !== 400) return <ErrorState {...{error, onRetry}} />;
   return (
     <>
       <Outcome
         mood="over"
         title="This link does not work"
-        detail={error.message}
+        detail={
+          emailConfirmed
+            ? `Your address, ${email}, is already confirmed.`
+            : error.message
+        }
       />
       <UnconfirmedEmail />
     </>
@@ -29,41 +58,42 @@ function Failure({error, onRetry}) {
 export default function ConfirmEmail({route}) {
   const dispatch = useDispatch();
   const token = route.params?.token;
-  const {email, emailConfirmed} = useSelector(selectUser);
-  const [confirmEmail, {data: confirmedUser, error}] =
+  const [confirmEmail, {data: user, error, isSuccess}] =
     useConfirmEmailMutation();
 
+  // Only the server knows whose link this is, so a confirmed user asks too.
   useEffect(() => {
-    if (token && !emailConfirmed) confirmEmail(token);
-  }, [confirmEmail, emailConfirmed, token]);
+    if (token) confirmEmail(token);
+  }, [confirmEmail, token]);
 
   useEffect(() => {
-    if (confirmedUser) dispatch(userUpdated(confirmedUser));
-  }, [confirmedUser, dispatch]);
+    if (user) dispatch(userUpdated(user));
+  }, [dispatch, user]);
 
-  if (!emailConfirmed) {
+  if (error?.code === 'wrong_account') {
+    return <WrongAccount token={token} message={error.message} />;
+  }
+  if (isSuccess) {
     return (
-      <Screen title="Confirm e-mail">
-        {error || !token ? (
-          <Failure
-            error={error ?? CUT_SHORT}
-            onRetry={() => confirmEmail(token)}
-          />
-        ) : (
-          <Loading label="Confirming" />
-        )}
+      <Screen title="Confirm e-mail" footer={<Button {...GO_HOME} />}>
+        <Outcome
+          mood="good"
+          title="Your e-mail address is confirmed"
+          detail={`You can now reset your password through ${user.email}.`}
+        />
       </Screen>
     );
   }
   return (
-    <Screen
-      title="Confirm e-mail"
-      footer={<Button label="Go to Home" onPress={() => goTo('Home')} />}>
-      <Outcome
-        mood="good"
-        title="Your e-mail address is confirmed"
-        detail={`You can now reset your password through ${email}.`}
-      />
+    <Screen title="Confirm e-mail">
+      {error || !token ? (
+        <Failure
+          error={error ?? CUT_SHORT}
+          onRetry={() => confirmEmail(token)}
+        />
+      ) : (
+        <Loading label="Confirming" />
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import {useSelector} from 'react-redux';
 import {Notice, Screen} from '../../components';
 import {BalancesNotLoaded} from '../../components/BalancesNotLoaded';
+import {UnconfirmedEmail} from '../../components/UnconfirmedEmail';
 import {useRefresh} from '../../hooks/useRefresh';
 import {selectIsOffline} from '../../store/connection';
 import {selectHasPortfolio, selectPortfolioError} from '../../store/portfolio';
@@ -23,6 +24,7 @@ export default function Home() {
           {error.message}
         </Notice>
       )}
+      <UnconfirmedEmail />
       {isLoaded ? <Overview /> : <BalancesNotLoaded />}
     </Screen>
   );

@@ -1,51 +1,71 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useDispatch} from 'react-redux';
-import {Button, Outcome, Screen, Text} from '../../components';
+import {Button, Loading, Outcome, Screen, Text} from '../../components';
 import {NewPasswordField} from '../../components/PasswordField';
 import {SubmitButton} from '../../components/SubmitButton';
 import {useServerForm} from '../../hooks/useServerForm';
-import {resetPassword} from '../../store/account';
+import {resetPassword, useCheckResetLinkMutation} from '../../store/account';
 
-export default function ResetPassword({navigation, route}) {
+const isDeadLink = error => error?.field === 'token';
+
+function Changed({navigation}) {
+  const signIn = () =>
+    navigation.reset({routes: [{name: 'Welcome'}, {name: 'SignIn'}]});
+  return (
+    <Screen
+      title="Reset password"
+      footer={<Button label="Sign in" onPress={signIn} />}>
+      <Outcome
+        mood="good"
+        title="Your password has changed"
+        detail="Every device has been signed out, this one too."
+      />
+    </Screen>
+  );
+}
+
+function DeadLink({navigation, error}) {
+  const askAgain = () => navigation.replace('ForgotPassword');
+  return (
+    <Screen
+      title="Reset password"
+      footer={<Button label="Get a new link" onPress={askAgain} />}>
+      <Outcome
+        mood="over"
+        title="This link no longer works"
+        detail={error.message}
+      />
+    </Screen>
+  );
+}
+
+/** If the link cannot be checked first, the form shows anyway, and saving checks it. */
+function Reset({navigation, token}) {
   const dispatch = useDispatch();
-  const token = route.params?.token ?? '';
+  const [checkLink, check] = useCheckResetLinkMutation();
+  const [isChecking, setChecking] = useState(true);
   const [outcome, setOutcome] = useState();
   const form = useServerForm({password: ''}, async ({password}) => {
     try {
       await dispatch(resetPassword({token, password}));
-      setOutcome('changed');
+      setOutcome({isChanged: true});
     } catch (error) {
-      if (error.status !== 400 || error.field === 'password') throw error;
-      setOutcome('deadLink');
+      if (!isDeadLink(error)) throw error;
+      setOutcome({error});
     }
   });
+  const {error} = outcome ?? check;
 
-  if (outcome === 'changed') {
-    const signIn = () =>
-      navigation.reset({routes: [{name: 'Welcome'}, {name: 'SignIn'}]});
+  useEffect(() => {
+    checkLink(token).then(() => setChecking(false));
+  }, [checkLink, token]);
+
+  if (outcome?.isChanged) return <Changed navigation={navigation} />;
+  if (isDeadLink(error)) return <DeadLink {...{navigation, error}} />;
+  if (isChecking) {
     return (
-      <Screen
-        title="Reset password"
-        footer={<Button label="Sign in" onPress={signIn} />}>
-        <Outcome
-          mood="good"
-          title="Your password has changed"
-          detail="Every device has been signed out, this one too."
-        />
-      </Screen>
-    );
-  }
-  if (outcome === 'deadLink') {
-    const askAgain = () => navigation.replace('ForgotPassword');
-    return (
-      <Screen
-        title="Reset password"
-        footer={<Button label="Get a new link" onPress={askAgain} />}>
-        <Outcome
-          mood="over"
-          title="This link no longer works"
-          detail="It has expired or was already used. Your password has not changed."
-        />
+      <Screen title="Reset password">
+        <Loading label="Checking the link" />
       </Screen>
     );
   }
@@ -59,4 +79,9 @@ export default function ResetPassword({navigation, route}) {
       <NewPasswordField {...form.field('password')} label="New password" />
     </Screen>
   );
+}
+
+export default function ResetPassword({navigation, route}) {
+  const token = route.params?.token ?? '';
+  return <Reset key={token} {...{navigation, token}} />;
 }

@@ -25,9 +25,9 @@ function afterSignIn(from, {id, kycStatus}) {
   else if (kycStatus !== 'verified') goTo('Verification');
 }
 
-function afterSessionEnded({name, state, userId}) {
+function afterSessionEnded({name, state}, owner) {
   if (name === 'Home') goTo('SignIn');
-  else goTo('SignIn', {next: addressOf(state), owner: userId});
+  else goTo('SignIn', {next: addressOf(state), owner});
 }
 
 /**
@@ -38,20 +38,21 @@ function afterSessionEnded({name, state, userId}) {
 export function useLanding() {
   const store = useStore();
   const last = useRef();
+  // Read while drawing: the server may end a sign-in before its first screen is ready.
+  const lastUser = useRef(selectUser(store.getState()));
   return () => {
     const state = store.getState();
-    const user = selectUser(state);
-    const from = last.current;
-    const to = {...placeNow(), userId: user?.id ?? from?.userId};
+    const [from, to] = [last.current, placeNow()];
     last.current = to;
+    lastUser.current = selectUser(state) ?? lastUser.current;
     if (!from || from.isUsers === to.isUsers) return;
     if (to.isUsers) {
-      afterSignIn(from, user);
+      afterSignIn(from, lastUser.current);
     } else if (
       to.name === 'Welcome' &&
       selectSignOutReason(state) === 'ended'
     ) {
-      afterSessionEnded(from);
+      afterSessionEnded(from, lastUser.current.id);
     }
   };
 }

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {Notice, Screen, Text} from '../../components';
 import {SubmitButton} from '../../components/SubmitButton';
+import {UnconfirmedEmail} from '../../components/UnconfirmedEmail';
 import {useServerForm} from '../../hooks/useServerForm';
 import {selectIsSandbox} from '../../store/connection';
 import {selectSubmission, submitVerification} from '../../store/verification';
@@ -54,6 +55,7 @@ export function Form({notice, onSent}) {
   return (
     <Screen title="Verification" footer={footer}>
       {notice}
+      <UnconfirmedEmail />
       <Text color="muted">
         {isSandbox
           ? 'This is a sandbox, so keep your real details to yourself. Make some up, or go straight to the specimen documents below.'

@@ -10,6 +10,7 @@ import {
   Text,
   ValueRow,
 } from '../../components';
+import {UnconfirmedEmail} from '../../components/UnconfirmedEmail';
 import {selectUser} from '../../store/session';
 import {selectSubmission} from '../../store/verification';
 import {formatCalendarDay} from '../../utils/dates';
@@ -32,7 +33,7 @@ const STAGES = {
   verified: {
     mood: 'good',
     title: 'You are ready to trade',
-    detail: 'You can now buy, sell, deposit and withdraw.',
+    detail: 'You can now buy, sell and deposit.',
   },
   rejected: {mood: 'bad', title: 'We could not verify you'},
   frozen: {
@@ -91,6 +92,7 @@ export function Status({notice, onRetry}) {
           </>
         )}
       </Card>
+      <UnconfirmedEmail />
       {isOutOfTries && (
         <Text variant="small" color="muted" align="center">
           {`You have used all ${MAX_SUBMISSIONS_PER_DAY} submissions for these 24 hours. Come back tomorrow to try again.`}

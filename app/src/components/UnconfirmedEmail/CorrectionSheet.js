@@ -1,0 +1,42 @@
+import {useDispatch} from 'react-redux';
+import {Button, Sheet} from '..';
+import {useServerForm} from '../../hooks/useServerForm';
+import {correctEmail} from '../../store/account';
+import {goTo} from '../../utils/navigation';
+import {EmailField} from '../EmailField';
+import {PasswordField} from '../PasswordField';
+import {SubmitButton} from '../SubmitButton';
+
+export function CorrectionSheet({email, onClose}) {
+  const dispatch = useDispatch();
+  const form = useServerForm({email, password: ''}, values =>
+    dispatch(correctEmail(values)).then(onClose),
+  );
+
+  function contactSupport() {
+    onClose();
+    goTo('Support', {tab: 'messages'});
+  }
+
+  const footer = (
+    <>
+      <SubmitButton form={form} label="Save and send a link" />
+      <Button
+        kind="text"
+        label="Contact support"
+        disabled={form.isSubmitting}
+        onPress={contactSupport}
+      />
+    </>
+  );
+  return (
+    <Sheet
+      title="Change e-mail address"
+      locked={form.isSubmitting}
+      footer={footer}
+      onClose={onClose}>
+      <EmailField {...form.field('email', {next: 'password'})} />
+      <PasswordField {...form.field('password')} />
+    </Sheet>
+  );
+}
