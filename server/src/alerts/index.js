@@ -1,29 +1,38 @@
-import {ALERT_DIRECTIONS} from '@exchange/core/alerts';
+import {ALERT_LIMIT, MAX_ACTIVE_ALERTS} from '@exchange/core/alerts';
 import {v7 as newId} from 'uuid';
-import {PAIR, POSITIVE_PRICE} from '../market/schemas.js';
-import {ApiError} from '../platform/errors.js';
-import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
-import {BOOLEAN, object} from '../platform/schemas.js';
-import {fireAlerts, tellOwners} from './firing.js';
+import {lockUser} from '../accounts/users.js';
+import {ApiError, unprocessable} from '../platform/errors.js';
 import {
+  OPTIONAL_IDEMPOTENCY_HEADERS,
+  idempotencyKeys,
+  idempotent,
+} from '../platform/idempotency.js';
+import {ID_PARAMS} from '../platform/paging.js';
+import {
+  BOOLEAN,
+  INTEGER,
+  NO_CONTENT,
+  created,
+  object,
+  page,
+  replies,
+} from '../platform/schemas.js';
+import {createFiring} from './firing.js';
+import {
+  countActive,
   deleteAlert,
+  deleteAlertsOf,
   findAlert,
   insertAlert,
   listAlerts,
   updateAlert,
 } from './queries.js';
+import {ALERT, LIST_QUERY, TERMS} from './schemas.js';
 
-/** For the alerts of a process that died between firing them and telling. */
-const SWEEP_EVERY_MS = 5_000;
-
-const TERMS = {
-  pair: PAIR,
-  direction: {type: 'string', enum: ALERT_DIRECTIONS},
-  price: POSITIVE_PRICE,
-};
+const keys = idempotencyKeys({subject: 'alert'});
 
 const route = (summary, schema) => ({
-  schema: {summary, tags: ['alerts'], ...schema},
+  schema: {summary, tags: ['alerts'], response: replies(ALERT), ...schema},
 });
 
 function found(alert) {
@@ -32,57 +41,70 @@ function found(alert) {
   return alert;
 }
 
-export function setUpAlerts(app, parts) {
-  const {log, clock, db, jobs, market, tellUser} = parts;
+export function setUpAlerts(
+  app,
+  {clock, db, accounts, market, notifications, tellUser},
+) {
+  const firing = createFiring({market, notifications, tellUser});
 
-  market.watch(async (tx, ticks) => {
-    if (!(await fireAlerts(tx, ticks, new Date(clock.now())))) return;
-    tx.afterCommit(() => {
-      tellOwners(parts).catch(err =>
-        log.warn({err}, 'Alerts are waiting to be sent'),
-      );
-    });
-  });
-  jobs.every('send fired alerts', SWEEP_EVERY_MS, () => tellOwners(parts));
-
-  parts.accounts.onDeletion(async (tx, userId) => {
-    await tx.query('DELETE FROM alerts WHERE user_id = $1', [userId]);
-    await tx.query('DELETE FROM fired_alerts WHERE user_id = $1', [userId]);
+  accounts.onDeletion(async (tx, userId) => {
+    await firing.forget(tx, userId);
+    await deleteAlertsOf(tx, userId);
   });
 
   /** Makes a change, and tells the user's other devices. */
-  const change = ({id: userId}, write) =>
-    db.transaction(async tx => {
-      const alert = found(await write(tx, userId));
-      tellUser(tx, userId, {type: 'alert', alert});
-      return alert;
+  async function change(tx, userId, write) {
+    // Two requests at once must not both take the last place.
+    await lockUser(tx, userId);
+    await firing.fireMet(tx, [userId]);
+    const alert = found(await write());
+    if ((await countActive(tx, userId)) > MAX_ACTIVE_ALERTS) {
+      throw unprocessable(ALERT_LIMIT);
+    }
+    await firing.follow(tx, alert);
+    tellUser(tx, userId, {type: 'alert', alert});
+    return alert;
+  }
+
+  function create(tx, attempt) {
+    const {userId, body} = attempt;
+    const alert = {...body, id: newId(), createdAt: new Date(clock.now())};
+    return keys.once(tx, attempt, {
+      make: () => change(tx, userId, () => insertAlert(tx, userId, alert)),
+      show: async id => found(await findAlert(tx, userId, id)),
     });
+  }
 
   app.get(
     '/alerts',
-    route('List price alerts', {
-      querystring: object({}, PAGE_QUERY),
+    route('List price alerts, the active ones first', {
+      querystring: LIST_QUERY,
+      response: replies(page(ALERT, {activeCount: INTEGER})),
     }),
-    async ({user, query}) =>
-      pageOf(await listAlerts(db, user.id, query), query.limit),
+    async ({user, query}) => {
+      await firing.catchUp(db, user.id);
+      const activeCount = await countActive(db, user.id);
+      return {...(await listAlerts(db, user.id, query)), activeCount};
+    },
   );
 
   app.post(
     '/alerts',
     route('Create a price alert', {
+      headers: OPTIONAL_IDEMPOTENCY_HEADERS,
       body: object(TERMS),
+      response: created(ALERT),
     }),
-    ({user, body}, reply) => {
-      const alert = {...body, id: newId(), createdAt: new Date(clock.now())};
-      reply.code(201);
-      return change(user, (tx, userId) => insertAlert(tx, userId, alert));
-    },
+    idempotent(attempt => db.transaction(tx => create(tx, attempt))),
   );
 
   app.get(
     '/alerts/:id',
     route('A price alert', {params: ID_PARAMS}),
-    async ({user, params}) => found(await findAlert(db, user.id, params.id)),
+    async ({user, params}) => {
+      await firing.catchUp(db, user.id);
+      return found(await findAlert(db, user.id, params.id));
+    },
   );
 
   app.patch(
@@ -92,17 +114,21 @@ export function setUpAlerts(app, parts) {
       body: object({}, {...TERMS, active: BOOLEAN}),
     }),
     ({user, params, body}) =>
-      change(user, (tx, userId) => updateAlert(tx, userId, params.id, body)),
+      db.transaction(tx =>
+        change(tx, user.id, () => updateAlert(tx, user.id, params.id, body)),
+      ),
   );
 
   app.delete(
     '/alerts/:id',
-    route('Delete a price alert', {params: ID_PARAMS}),
+    route('Delete a price alert', {params: ID_PARAMS, response: NO_CONTENT}),
     async ({user, params}, reply) => {
-      await change(user, async (tx, userId) => {
-        const alert = await deleteAlert(tx, userId, params.id);
-        return alert && {...alert, active: false, deleted: true};
-      });
+      await db.transaction(tx =>
+        change(tx, user.id, async () => {
+          const alert = await deleteAlert(tx, user.id, params.id);
+          return alert && {...alert, active: false, deleted: true};
+        }),
+      );
       return reply.code(204).send();
     },
   );

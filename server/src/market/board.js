@@ -1,8 +1,31 @@
-import {DEFAULT_LIMITS} from '@exchange/core/assetLimits';
 import {CRYPTO_SYMBOLS, PAIRS, assetOf} from '@exchange/core/assets';
-import {PRICE_STALE_AFTER_MS} from '@exchange/core/limits';
+import {doubtsAbout, pairsToDerive} from '@exchange/core/pairRules';
+import {needsStaff} from '@exchange/core/tickRules';
 import {percentChange} from '@exchange/core/tickers';
 import {ApiError} from '../platform/errors.js';
+import {isEnabledIn, limitsIn} from './status.js';
+
+/** Without news only time raises doubts, and every order asks for them. */
+const DOUBTS_KEPT_MS = 100;
+
+const tickerOf = ({
+  pair,
+  last,
+  open24h,
+  high24h,
+  low24h,
+  volume24h,
+  timeMs,
+}) => ({
+  pair,
+  last,
+  change24hPct: percentChange(open24h, last),
+  open24h,
+  high24h,
+  low24h,
+  volume24h,
+  ts: new Date(timeMs).toISOString(),
+});
 
 /**
  * This process's copy of the market, for answers that cannot wait for the
@@ -12,54 +35,48 @@ export function createBoard({clock}) {
   const rows = new Map();
   const listeners = [];
   let status = {version: -1, paused: false, disabledAssets: [], limits: {}};
-
-  const isStale = row =>
-    row.heldPrice !== null || clock.now() - row.timeMs > PRICE_STALE_AFTER_MS;
-
-  function ticker(pair) {
-    const row = rows.get(pair);
-    if (!row) return undefined;
-    const {last, change24hPct, open24h, high24h, low24h, volume24h, ts} = row;
-    const stale = isStale(row);
-    return {
-      pair,
-      last,
-      change24hPct,
-      open24h,
-      high24h,
-      low24h,
-      volume24h,
-      ts,
-      stale,
-    };
-  }
+  let assessed;
 
   function apply({version, tickerRows = [], status: newStatus}) {
     for (const row of tickerRows) {
       if (rows.get(row.pair)?.version >= version) continue;
-      rows.set(row.pair, {
-        ...row,
-        version,
-        change24hPct: percentChange(row.open24h, row.last),
-        ts: new Date(row.timeMs).toISOString(),
-      });
+      rows.set(row.pair, {...row, version, ticker: tickerOf(row)});
     }
     if (newStatus && version > status.version) status = {...newStatus, version};
+    assessed = undefined;
     listeners.forEach(listener => listener());
   }
 
-  const isEnabled = asset =>
-    !status.paused && !status.disabledAssets.includes(asset);
-
-  const limitsOf = asset => ({
-    ...DEFAULT_LIMITS[asset],
-    ...status.limits[asset],
-  });
-
-  function goodPrice(pair) {
-    const row = rows.get(pair);
-    return row && !isStale(row) ? row.last : undefined;
+  function doubtOf(pair) {
+    const nowMs = clock.now();
+    if (!assessed || Math.abs(nowMs - assessed.atMs) >= DOUBTS_KEPT_MS) {
+      assessed = {atMs: nowMs, doubts: doubtsAbout(rows, nowMs)};
+    }
+    return assessed.doubts.get(pair);
   }
+
+  const ticker = pair =>
+    rows.has(pair)
+      ? {...rows.get(pair).ticker, stale: Boolean(doubtOf(pair))}
+      : undefined;
+
+  function describeDoubt(pair) {
+    const {last, suspect} = rows.get(pair) ?? {};
+    return {
+      pair,
+      doubt: doubtOf(pair),
+      last,
+      ...(suspect && {
+        suspectPrice: suspect.price,
+        since: new Date(suspect.sinceMs),
+        needsStaff: needsStaff(suspect.price, last),
+      }),
+    };
+  }
+
+  const goodPrice = pair => (doubtOf(pair) ? undefined : rows.get(pair)?.last);
+  const isEnabled = asset => isEnabledIn(status, asset);
+  const limitsOf = asset => limitsIn(status, asset);
 
   const view = {
     ticker,
@@ -81,6 +98,10 @@ export function createBoard({clock}) {
       ),
     onChange: listener => listeners.push(listener),
 
+    /** Why a pair has no good price: 'stale', 'suspect' or 'disagrees'. */
+    doubtOf,
+    doubts: () => PAIRS.filter(doubtOf).map(describeDoubt),
+
     /** A price that may be traded at, or undefined. */
     goodPrice,
 
@@ -100,5 +121,8 @@ export function createBoard({clock}) {
     },
   };
 
-  return {apply, view};
+  const hasPairsToDerive = () =>
+    pairsToDerive(rows, {rate: status.rate, nowMs: clock.now()}).length > 0;
+
+  return {apply, view, hasPairsToDerive};
 }

@@ -20,8 +20,7 @@ export async function importCandles(tx, market, {candles, replace}) {
   let count = 0;
   for (const [interval, existing] of passes) {
     const bars = candles.filter(item => item.interval === interval).map(barOf);
-    if (bars.length > 0)
-      count += await market.takeHistory(tx, bars, {existing});
+    if (bars.length > 0) count += await market.takeBars(tx, bars, {existing});
   }
   return count;
 }

@@ -1,7 +1,10 @@
-import {CANDLE_INTERVALS, openTimeOf} from '@exchange/core/candles';
-import {DAY_MS, MINUTE_MS} from '@exchange/core/durations';
-
-const SPARKLINE_STEP_MS = 30 * MINUTE_MS;
+import {PAIRS} from '@exchange/core/assets';
+import {
+  CANDLE_INTERVALS,
+  CANDLE_SPANS_MS,
+  openTimeOf,
+} from '@exchange/core/candles';
+import {prune} from '../platform/database/prune.js';
 
 const INTERVALS = `(VALUES ${Object.entries(CANDLE_INTERVALS)
   .map(
@@ -43,7 +46,7 @@ const ONLY_WHOLE =
 export async function storeBars(db, bars, {nowMs, existing}) {
   const rows = await db.query(
     `WITH written AS (
-       INSERT INTO candles
+       INSERT INTO candles (pair, interval, open_time, open, high, low, close, volume)
        SELECT pair, intervals.name,
               to_timestamp((time_ms - time_ms % intervals.span_ms) / 1000) AS open_time,
               (array_agg(open ORDER BY time_ms, position))[1], max(high), min(low),
@@ -63,39 +66,74 @@ export async function storeBars(db, bars, {nowMs, existing}) {
   return rows[0].count;
 }
 
-export const removeOldCandles = (db, nowMs) =>
+const CANDLE_TYPES = {
+  pair: 'text',
+  interval: 'text',
+  timeMs: 'bigint',
+  open: 'numeric',
+  high: 'numeric',
+  low: 'numeric',
+  close: 'numeric',
+  volume: 'numeric',
+};
+// Joined text, since the drivers are slow to quote a long array.
+const CANDLE_LISTS = Object.values(CANDLE_TYPES).map(
+  (type, index) => `string_to_array($${index + 1}, ',')::${type}[]`,
+);
+
+/** Stores candles as they are, with none of the rolling up of `storeBars`. Without `existing`, all must be new. */
+export const storeCandles = (db, candles, {existing}) =>
   db.query(
-    `DELETE FROM candles USING ${INTERVALS}
-     WHERE candles.interval = intervals.name
-       AND open_time < to_timestamp(($1::bigint - kept_ms) / 1000)`,
-    [nowMs],
+    `INSERT INTO candles (pair, interval, open_time, open, high, low, close, volume)
+     SELECT pair, name, to_timestamp(time_ms / 1000), open, high, low, close, volume
+     FROM unnest(${CANDLE_LISTS.join(', ')})
+          AS given (pair, name, time_ms, open, high, low, close, volume)
+     ${existing ? `ON CONFLICT (pair, interval, open_time) DO ${ON_CONFLICT[existing]}` : ''}`,
+    Object.keys(CANDLE_TYPES).map(field =>
+      candles.map(candle => candle[field]).join(),
+    ),
   );
 
-/** The newest `limit` candles, oldest first. */
-export async function listCandles(db, {pair, interval, limit}) {
-  const rows = await db.query(
-    `SELECT pair, interval, open_time AS "openTime", trim_scale(open) AS open,
-            trim_scale(high) AS high, trim_scale(low) AS low,
-            trim_scale(close) AS close, trim_scale(volume) AS volume
-     FROM candles WHERE pair = $1 AND interval = $2
-     ORDER BY open_time DESC LIMIT $3`,
-    [pair, interval, limit],
-  );
-  return rows.reverse();
+export async function removeOldCandles(db, nowMs) {
+  for (const [interval, {keptMs}] of Object.entries(CANDLE_INTERVALS)) {
+    await prune(
+      db,
+      'candles',
+      'pair = ANY($1) AND interval = $2 AND open_time < $3',
+      [PAIRS, interval, new Date(nowMs - keptMs)],
+    );
+  }
 }
 
-/** The start of the rolling 24 hours. It moves on a 5-minute candle at a time. */
-export const dayStartOf = timeMs => openTimeOf(timeMs, '5m') - DAY_MS;
+const FAR_FUTURE_MS = Date.UTC(9000, 0);
 
-/** Each pair's price at every half hour of the last day, and its latest. */
-export async function listSparklines(db, pairs, nowMs) {
-  const rows = await db.query(
-    `SELECT pair, array_agg(trim_scale(close)::text ORDER BY open_time) AS prices
-     FROM candles
-     WHERE pair = ANY($1) AND interval = '5m' AND open_time >= $2
-       AND (extract(epoch FROM open_time - $2) * 1000) % $3 = 0
-     GROUP BY pair`,
-    [pairs, new Date(dayStartOf(nowMs)), SPARKLINE_STEP_MS],
+const STORED_CANDLES = `
+  SELECT open_time, open, high, low, close, volume FROM candles
+  WHERE pair = $1 AND interval = $2 AND open_time < $3
+  ORDER BY open_time DESC LIMIT $4`;
+
+// A week has at most seven days, so the oldest of the weeks that are kept is whole.
+const WEEKS = `
+  SELECT date_trunc('week', open_time, 'UTC') AS open_time,
+         (array_agg(open ORDER BY open_time))[1] AS open, max(high) AS high, min(low) AS low,
+         (array_agg(close ORDER BY open_time DESC))[1] AS close, sum(volume) AS volume
+  FROM (${STORED_CANDLES} * 7) days GROUP BY 1 ORDER BY 1 DESC LIMIT $4`;
+
+/** The newest `limit` candles that opened before a time, oldest first. */
+export async function listCandles(db, {pair, interval, limit, before}) {
+  const beforeMs = Math.min(
+    before ? Date.parse(before) : Infinity,
+    FAR_FUTURE_MS,
   );
-  return rows;
+  const end = new Date(
+    openTimeOf(beforeMs - 1, interval) + CANDLE_SPANS_MS[interval],
+  );
+  const isWeekly = interval === '1w';
+  const rows = await db.query(
+    `SELECT open_time, trim_scale(open) AS open, trim_scale(high) AS high, trim_scale(low) AS low,
+            trim_scale(close) AS close, trim_scale(volume) AS volume
+     FROM (${isWeekly ? WEEKS : STORED_CANDLES}) newest ORDER BY open_time`,
+    [pair, isWeekly ? '1d' : interval, end, limit],
+  );
+  return rows.map(row => ({pair, interval, ...row}));
 }

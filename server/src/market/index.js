@@ -3,6 +3,7 @@ import {createBoard} from './board.js';
 import {removeOldCandles} from './candles.js';
 import {createRateRefresher} from './ecb.js';
 import {createIntake} from './intake.js';
+import {createLevels} from './levels/index.js';
 import {createNews} from './news.js';
 import {createPast} from './past.js';
 import {addPublicRoutes} from './routes.js';
@@ -12,18 +13,27 @@ import {readTickerRows} from './tickerRows.js';
 
 /** News is lost if its process dies between the commit and the telling. */
 const RELOAD_EVERY_MS = 10_000;
+const DERIVE_EVERY_MS = 500;
 
 /** Prices, candles, the ECB rate and the switches that stop trading. */
-export async function setUpMarket(app, {settings, log, clock, db, bus, jobs}) {
+export async function setUpMarket(
+  app,
+  {settings, log, clock, db, bus, jobs, queue},
+) {
   const board = createBoard({clock});
   const news = createNews({bus, board});
-  const editor = createStatusEditor({db, news});
+  const {noteCrossings, watchLevels} = createLevels({clock, queue});
+  const intake = createIntake({clock, news, noteCrossings});
+  const {changePrices} = intake;
+  const editor = createStatusEditor({db, news, changePrices});
   const storedTickers = async tx => [...(await readTickerRows(tx)).values()];
   const market = {
     ...board.view,
-    ...createIntake({clock, news}),
     ...createPast({db}),
+    watchLevels,
+    ...intake,
     storeRates: editor.storeRates,
+    carryRateTo: editor.carryRateTo,
     storedTickers,
   };
 
@@ -42,6 +52,11 @@ export async function setUpMarket(app, {settings, log, clock, db, bus, jobs}) {
     RELOAD_EVERY_MS,
   );
   app.addHook('preClose', async () => clearInterval(reloading));
+
+  // A pair falls silent between its twin's ticks, which may be many seconds apart.
+  jobs.every('derive silent pairs', DERIVE_EVERY_MS, async () => {
+    if (board.hasPairsToDerive()) await db.transaction(tx => changePrices(tx));
+  });
 
   jobs.every('remove old candles', HOUR_MS, () =>
     removeOldCandles(db, clock.now()),

@@ -1,37 +1,64 @@
-import {
-  ASSETS,
-  CRYPTO_SYMBOLS,
-  CURRENCIES,
-  pairOf,
-} from '@exchange/core/assets';
+import {ASSETS, CURRENCIES} from '@exchange/core/assets';
 import {MAX_CANDLES} from '@exchange/core/candles';
 import {LRUCache} from 'lru-cache';
 import {ApiError} from '../platform/errors.js';
-import {object} from '../platform/schemas.js';
-import {listCandles, listSparklines} from './candles.js';
-import {INTERVAL, PAIR} from './schemas.js';
+import {
+  INTEGER,
+  TIME,
+  choice,
+  listOf,
+  object,
+  replies,
+} from '../platform/schemas.js';
+import {listCandles} from './candles.js';
+import {
+  ASSET,
+  CANDLE,
+  INTERVAL,
+  PAIR,
+  RATES,
+  SPARKLINE,
+  STATISTICS,
+  TICKER,
+} from './schemas.js';
+import {readSparklines, readStatistics, withChanges} from './statistics.js';
 
-const SPARKLINES_KEPT_MS = 5_000;
+const SHARED_FOR_MS = 5_000;
 
-const publicRoute = (summary, querystring) => ({
+const CURRENCY_QUERY = object(
+  {},
+  {currency: {...choice(CURRENCIES), default: 'EUR'}},
+);
+const CANDLES_QUERY = object(
+  {pair: PAIR, interval: INTERVAL},
+  {
+    limit: {...INTEGER, minimum: 1, maximum: MAX_CANDLES, default: MAX_CANDLES},
+    before: TIME,
+  },
+);
+
+const publicRoute = (summary, body, schema) => ({
   config: {access: 'public'},
-  schema: {summary, tags: ['market'], ...(querystring && {querystring})},
+  schema: {summary, tags: ['market'], response: replies(body), ...schema},
 });
+const itemsOf = item => object({items: listOf(item)});
 
 export function addPublicRoutes(app, {db, clock, market}) {
-  // Every visitor asks for the same two answers.
-  const sparklines = new LRUCache({
-    max: CURRENCIES.length,
-    ttl: SPARKLINES_KEPT_MS,
-    fetchMethod: currency =>
-      listSparklines(
-        db,
-        CRYPTO_SYMBOLS.map(asset => pairOf(asset, currency)),
-        clock.now(),
-      ),
-  });
+  /** Every visitor asks for the same two answers, one for each currency. */
+  function shared(read) {
+    const answers = new LRUCache({
+      max: CURRENCIES.length,
+      ttl: SHARED_FOR_MS,
+      perf: clock,
+      ttlResolution: 0,
+      fetchMethod: currency => read(db, currency, clock.now()),
+    });
+    return currency => answers.fetch(currency);
+  }
+  const sparklinesIn = shared(readSparklines);
+  const statisticsIn = shared(readStatistics);
 
-  app.get('/assets', publicRoute('The assets'), () => ({
+  app.get('/assets', publicRoute('The assets', itemsOf(ASSET)), () => ({
     items: ASSETS.map(asset => ({
       ...asset,
       enabled: market.isEnabled(asset.symbol),
@@ -39,26 +66,17 @@ export function addPublicRoutes(app, {db, clock, market}) {
     })),
   }));
 
-  app.get('/tickers', publicRoute('Every pair that has had a price'), () => ({
-    items: market.tickers(),
-  }));
+  app.get(
+    '/tickers',
+    publicRoute('Every pair that has had a price', itemsOf(TICKER)),
+    () => ({items: market.tickers()}),
+  );
 
   app.get(
     '/candles',
-    publicRoute(
-      'A pair’s newest candles, oldest first',
-      object(
-        {pair: PAIR, interval: INTERVAL},
-        {
-          limit: {
-            type: 'integer',
-            minimum: 1,
-            maximum: MAX_CANDLES,
-            default: MAX_CANDLES,
-          },
-        },
-      ),
-    ),
+    publicRoute('A pair’s newest candles, oldest first', itemsOf(CANDLE), {
+      querystring: CANDLES_QUERY,
+    }),
     async ({query}) => ({items: await listCandles(db, query)}),
   );
 
@@ -66,23 +84,39 @@ export function addPublicRoutes(app, {db, clock, market}) {
     '/sparklines',
     publicRoute(
       'Each pair’s half-hourly prices over the last day',
-      object(
-        {},
-        {currency: {type: 'string', enum: CURRENCIES, default: 'EUR'}},
-      ),
+      itemsOf(SPARKLINE),
+      {querystring: CURRENCY_QUERY},
     ),
-    async ({query}) => ({items: await sparklines.fetch(query.currency)}),
+    async ({query}) => ({items: await sparklinesIn(query.currency)}),
   );
 
-  app.get('/rates', publicRoute('The ECB’s latest reference rate'), () => {
-    if (!market.rate()) {
-      throw new ApiError(
-        503,
-        'prices_unavailable',
-        'The exchange rate is not available yet.',
-      );
-    }
-    const {date, ...rates} = market.rate();
-    return {date, rates};
-  });
+  app.get(
+    '/statistics',
+    publicRoute(
+      'Each pair’s changes, volume in cash and year',
+      itemsOf(STATISTICS),
+      {querystring: CURRENCY_QUERY},
+    ),
+    async ({query}) => ({
+      items: (await statisticsIn(query.currency))
+        .filter(({pair}) => market.lastPrice(pair))
+        .map(item => withChanges(item, market.lastPrice(item.pair))),
+    }),
+  );
+
+  app.get(
+    '/rates',
+    publicRoute('The ECB’s latest reference rate', RATES),
+    () => {
+      if (!market.rate()) {
+        throw new ApiError(
+          503,
+          'prices_unavailable',
+          'The exchange rate is not available yet.',
+        );
+      }
+      const {date, ...rates} = market.rate();
+      return {date, rates};
+    },
+  );
 }

@@ -1,18 +1,29 @@
 import {DEFAULT_LIMITS} from '@exchange/core/assetLimits';
-import {candleProblem} from '@exchange/core/candles';
-import {roundFiat} from '@exchange/core/money';
-import {invalid} from '../platform/errors.js';
+import {CANDLE_INTERVALS, candleProblem} from '@exchange/core/candles';
+import {conflict, invalid} from '../platform/errors.js';
 import {
   BOOLEAN,
   DECIMAL,
+  INTEGER,
+  STRING,
   TIME,
-  assertAmount,
+  choice,
+  listOf,
   object,
+  replies,
 } from '../platform/schemas.js';
 import {forStaff} from '../platform/staffRoute.js';
+import {ASSET_CHANGES, readAssetChanges} from './assetChanges.js';
 import {importCandles} from './candleImport.js';
 import {MAX_IMPORTED_CANDLES, MAX_TICKS_A_REQUEST} from './limits.js';
-import {INTERVAL, PAIR, POSITIVE_PRICE} from './schemas.js';
+import {
+  DOUBT,
+  LIMITS,
+  PAIR,
+  POSITIVE_PRICE,
+  SWITCHES,
+  TICK_REPORT,
+} from './schemas.js';
 
 const TICK = object(
   {pair: PAIR, price: POSITIVE_PRICE, ts: TIME},
@@ -21,7 +32,7 @@ const TICK = object(
 const CANDLE = object(
   {
     pair: PAIR,
-    interval: INTERVAL,
+    interval: choice(Object.keys(CANDLE_INTERVALS)),
     openTime: TIME,
     open: POSITIVE_PRICE,
     high: POSITIVE_PRICE,
@@ -30,36 +41,6 @@ const CANDLE = object(
   },
   {volume: DECIMAL},
 );
-
-const ASSET_CHANGES = {
-  enabled: BOOLEAN,
-  bandPct: {...DECIMAL, type: ['number', 'string']},
-  maxOrder: DECIMAL,
-  maxPosition: DECIMAL,
-};
-const WIDEST_BAND_PCT = 50;
-
-function readAssetChange(symbol, field, value) {
-  if (symbol === 'GBP' && field !== 'maxPosition') {
-    throw invalid('Pounds have only a largest position.', field);
-  }
-  if (field === 'enabled') return value;
-  if (field === 'bandPct') {
-    if (value > 0 && value <= WIDEST_BAND_PCT) return Number(value);
-    throw invalid(`Give a band above 0 and up to ${WIDEST_BAND_PCT}%.`, field);
-  }
-  assertAmount({asset: 'EUR', amount: value}, field);
-  return roundFiat(value);
-}
-
-function readAssetChanges(symbol, body) {
-  const fields = Object.keys(ASSET_CHANGES);
-  const given = fields.filter(field => field in body);
-  if (given.length === 0) throw invalid(`Give any of ${fields.join(', ')}.`);
-  return Object.fromEntries(
-    given.map(field => [field, readAssetChange(symbol, field, body[field])]),
-  );
-}
 
 const list = (items, maxItems) => ({
   type: 'array',
@@ -73,12 +54,38 @@ export function addStaffRoutes(app, {db, clock, market, editor}) {
     '/ops/prices',
     forStaff('Take in prices', {
       body: object({ticks: list(TICK, MAX_TICKS_A_REQUEST)}),
+      response: replies(TICK_REPORT),
     }),
     async ({body: {ticks}}) => {
-      const report = await db.transaction(tx => market.takeTicks(tx, ticks));
+      const report = await db.transaction(tx =>
+        market.changePrices(tx, batch => batch.feed(ticks)),
+      );
       // One late pair must not hold up the others.
       if (report.refused.length < ticks.length) return report;
       throw invalid(report.refused[0].reason, 'ticks.0');
+    },
+  );
+
+  app.get(
+    '/ops/prices/doubts',
+    forStaff('The pairs that have no good price, and why', {
+      response: replies(object({items: listOf(DOUBT)})),
+    }),
+    () => ({items: market.doubts()}),
+  );
+
+  app.post(
+    '/ops/prices/accept',
+    forStaff('Accept a pair’s suspect level', {
+      body: object({pair: PAIR}),
+      response: replies(object({pair: PAIR, price: STRING})),
+    }),
+    async ({body: {pair}}) => {
+      const price = await db.transaction(tx =>
+        market.changePrices(tx, batch => batch.acceptSuspect(pair)),
+      );
+      if (price) return {pair, price};
+      throw conflict('not_suspect', `${pair} has no suspect price.`);
     },
   );
 
@@ -89,6 +96,7 @@ export function addStaffRoutes(app, {db, clock, market, editor}) {
         {candles: list(CANDLE, MAX_IMPORTED_CANDLES)},
         {replace: BOOLEAN},
       ),
+      response: replies(object({stored: INTEGER})),
     }),
     async ({body: {candles, replace}}) => {
       candles.forEach((item, index) => {
@@ -106,6 +114,7 @@ export function addStaffRoutes(app, {db, clock, market, editor}) {
     '/ops/trading',
     forStaff('Pause or resume all trading', {
       body: object({paused: BOOLEAN}),
+      response: replies(object(SWITCHES)),
     }),
     async ({body}) => {
       await editor.setPaused(body.paused);
@@ -120,6 +129,7 @@ export function addStaffRoutes(app, {db, clock, market, editor}) {
         symbol: {type: 'string', enum: Object.keys(DEFAULT_LIMITS)},
       }),
       body: object({}, ASSET_CHANGES),
+      response: replies(object(SWITCHES, LIMITS)),
     }),
     async ({params: {symbol}, body}) => {
       await editor.editAsset(symbol, readAssetChanges(symbol, body));

@@ -1,7 +1,9 @@
-// The tickers table: each pair's price in force, with its rolling 24 hours.
+// The tickers table: each pair's price in force, with its rolling 24 hours
+// and the standing that its next tick is judged by.
+import {rangeStartOf} from '@exchange/core/candles';
 import {Decimal, sum} from '@exchange/core/money';
-import {dayStartOf} from './candles.js';
 
+// What a board needs. Only the intake reads `recent`.
 const FIELDS = [
   'pair',
   'last',
@@ -10,8 +12,9 @@ const FIELDS = [
   'high24h',
   'low24h',
   'volume24h',
-  'heldPrice',
-  'heldTimeMs',
+  'origin',
+  'ownTimeMs',
+  'suspect',
 ];
 
 // Rows cross the bus as arrays, to fit one notification.
@@ -23,31 +26,31 @@ export const unpackRow = values =>
 export async function readTickerRows(db) {
   const rows = await db.query(
     `SELECT pair, last, ts, open_24h AS "open24h", high_24h AS "high24h",
-            low_24h AS "low24h", volume_24h AS "volume24h",
-            held_price AS "heldPrice", held_ts AS "heldTs"
+            low_24h AS "low24h", volume_24h AS "volume24h", origin, own_ts, recent, suspect
      FROM tickers`,
   );
   return new Map(
-    rows.map(({ts, heldTs, ...row}) => [
+    rows.map(({ts, ownTs, ...row}) => [
       row.pair,
-      {...row, timeMs: ts.getTime(), heldTimeMs: heldTs?.getTime() ?? null},
+      {...row, timeMs: ts.getTime(), ownTimeMs: ownTs.getTime()},
     ]),
   );
 }
 
 export const writeTickerRows = (db, rows) =>
   db.query(
-    `INSERT INTO tickers
-     SELECT pair, last, to_timestamp(time_ms / 1000), open, high, low, volume,
-            held_price, to_timestamp(held_ms / 1000)
-     FROM unnest($1::text[], $2::numeric[], $3::float8[], $4::numeric[], $5::numeric[],
-                 $6::numeric[], $7::numeric[], $8::numeric[], $9::float8[])
-          AS rows (pair, last, time_ms, open, high, low, volume, held_price, held_ms)
+    `INSERT INTO tickers (pair, last, ts, open_24h, high_24h, low_24h, volume_24h,
+                          origin, own_ts, recent, suspect)
+     SELECT pair, last, to_timestamp("timeMs" / 1000), "open24h", "high24h", "low24h",
+            "volume24h", origin, to_timestamp("ownTimeMs" / 1000), recent, suspect
+     FROM json_to_recordset($1::text::json) AS rows (pair text, last numeric, "timeMs" float8,
+          "open24h" numeric, "high24h" numeric, "low24h" numeric, "volume24h" numeric,
+          origin text, "ownTimeMs" float8, recent json, suspect json)
      ON CONFLICT (pair) DO UPDATE
-     SET (last, ts, open_24h, high_24h, low_24h, volume_24h, held_price, held_ts) =
-         (excluded.last, excluded.ts, excluded.open_24h, excluded.high_24h,
-          excluded.low_24h, excluded.volume_24h, excluded.held_price, excluded.held_ts)`,
-    FIELDS.map(field => rows.map(row => row[field])),
+     SET (last, ts, open_24h, high_24h, low_24h, volume_24h, origin, own_ts, recent, suspect) =
+         (excluded.last, excluded.ts, excluded.open_24h, excluded.high_24h, excluded.low_24h,
+          excluded.volume_24h, excluded.origin, excluded.own_ts, excluded.recent, excluded.suspect)`,
+    [JSON.stringify(rows)],
   );
 
 /** A row's 24 hours after more ticks, while the window has not moved on. */
@@ -64,7 +67,7 @@ export function extendDay({high24h, low24h, volume24h}, ticks) {
 export async function recountDays(db, tickerRows) {
   if (tickerRows.length === 0) return;
   const rows = await db.query(
-    `SELECT wanted.pair, day.*
+    `SELECT wanted.pair, "open24h", "high24h", "low24h", "volume24h"
      FROM unnest($1::text[], $2::float8[]) AS wanted (pair, start_ms),
      LATERAL (
        SELECT trim_scale((array_agg(open ORDER BY open_time))[1]) AS "open24h",
@@ -76,7 +79,7 @@ export async function recountDays(db, tickerRows) {
        HAVING count(*) > 0) day`,
     [
       tickerRows.map(({pair}) => pair),
-      tickerRows.map(({timeMs}) => dayStartOf(timeMs)),
+      tickerRows.map(({timeMs}) => rangeStartOf('1D', timeMs)),
     ],
   );
   for (const day of rows) {

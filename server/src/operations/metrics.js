@@ -110,6 +110,19 @@ function measureExchange(features, registers) {
     },
     ['pair'],
   );
+  for (const [doubt, help] of [
+    ['suspect', 'Whether the newest tick is outside the band'],
+    ['disagrees', 'Whether the asset’s two pairs imply an odd rate'],
+  ])
+    gauge(
+      `exchange_price_${doubt}`,
+      help,
+      metric => {
+        for (const pair of PAIRS)
+          metric.set({pair}, Number(market.doubtOf(pair) === doubt));
+      },
+      ['pair'],
+    );
   gauge('exchange_rate_age_seconds', 'Time since the ECB rate’s date', metric =>
     metric.set(secondsSince(market.rate()?.date)),
   );

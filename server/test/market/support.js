@@ -41,6 +41,16 @@ export async function startMarket() {
     advance: clock.advance,
     connect: token => connect(url, token),
     set: body => visitor.post('/sandbox/market', body),
+    jump: advanceMs => visitor.post('/sandbox/clock', {advanceMs}),
+    async candles(pair, interval, limit = 400, before) {
+      const query = new URLSearchParams({
+        pair,
+        interval,
+        limit,
+        ...(before && {before}),
+      });
+      return (await visitor.get(`/candles?${query}`)).items;
+    },
     ticker: async wanted =>
       (await visitor.get('/tickers')).items.find(({pair}) => pair === wanted),
     tick(pair, price, more) {

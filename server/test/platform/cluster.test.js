@@ -6,7 +6,6 @@ import {apiClient} from '../../../testing/apiClient.js';
 import {eventually} from '../../../testing/eventually.js';
 import {launchServer} from '../../../testing/launchServer.js';
 import {lockUser} from '../../src/accounts/users.js';
-import {tellOwners} from '../../src/alerts/firing.js';
 import {connect} from '../market/support.js';
 import {createDatabase, startServer} from '../support/server.js';
 
@@ -100,7 +99,7 @@ describe('two servers on one database', {skip}, () => {
     });
     const socket = await connect(second.url, ann.accessToken);
     await onBoth(({ops}, n) => ops.post('/ops/prices', tickAt(`6100${n}`)));
-    await onBoth(({parts}) => tellOwners(parts));
+    await onBoth(({parts}) => parts.queue.runDue());
     await socket.next('notification');
     assert.equal((await inboxOf(ann, 'alert')).length, 1);
   });
@@ -183,6 +182,17 @@ describe('two servers on one database', {skip}, () => {
     assert.equal((await placing).status, 'filled');
     assert.equal((await staying.next('order')).order.status, 'filled');
     assert.equal(await exiting, 0);
+  });
+
+  test('they share the sandbox’s clock, as does one that starts later', async t => {
+    await setMarket('silent');
+    const {now} = await first.api.post('/sandbox/clock', {advanceMs: 600_000});
+    const hasJumped = ({parts}) =>
+      assert.ok(parts.clock.now() >= Date.parse(now));
+    await eventually(async () => hasJumped(second));
+    const third = await startServer(database.settings);
+    t.after(third.stop);
+    hasJumped(third);
   });
 
   test('after losing every connection they heal, and tell clients to refetch', async () => {

@@ -3,7 +3,6 @@ import {after, before, describe, test} from 'node:test';
 import {apiClient} from '../../../testing/apiClient.js';
 import {eventually} from '../../../testing/eventually.js';
 import {freePort} from '../../../testing/freePort.js';
-import {fireAlerts} from '../../src/alerts/firing.js';
 import {createDatabase, startServer} from '../support/server.js';
 
 let database;
@@ -82,18 +81,18 @@ describe('after a restart', () => {
       prices: {'BTC-EUR': '60000'},
     });
     const account = await server.createUser({balances: {EUR: '12.34'}});
-    for (const price of ['61000', '62000'])
+    for (const price of ['60500', '61000'])
       await account.api.post('/alerts', {
         pair: 'BTC-EUR',
         direction: 'above',
         price,
       });
-    candles = await server.api.get(CANDLES);
 
     // The server dies between firing the first alert and telling its owner.
     const {db, jobs} = server.parts;
     await jobs.stop();
-    await fireAlerts(db, [{pair: 'BTC-EUR', price: '61000'}], new Date());
+    await tick('60500');
+    candles = await server.api.get(CANDLES);
     await db.query(
       `INSERT INTO candles SELECT 'ETH-EUR', name, '2020-01-01Z', 1, 1, 1, 1, 0
        FROM unnest(ARRAY['5m', '1h', '4h']) AS name`,
@@ -105,7 +104,7 @@ describe('after a restart', () => {
 
   test('sign-ins, balances, prices and candles are as they were', async () => {
     assert.equal((await api.get('/portfolio')).total, '12.34');
-    assert.equal(server.parts.market.lastPrice('BTC-EUR'), '60000');
+    assert.equal(server.parts.market.lastPrice('BTC-EUR'), '60500');
     assert.deepEqual(await api.get(CANDLES), candles);
   });
 
@@ -122,9 +121,9 @@ describe('after a restart', () => {
   test('a fired alert is still sent, and a waiting one still fires', async () => {
     const titles = async () =>
       (await api.get('/notifications')).items.map(({title}) => title);
-    const [first, second] = ['BTC above €61,000.00', 'BTC above €62,000.00'];
+    const [first, second] = ['BTC above €60,500.00', 'BTC above €61,000.00'];
     await eventually(async () => assert.deepEqual(await titles(), [first]));
-    await tick('62000');
+    await tick('61000');
     await eventually(async () =>
       assert.deepEqual(await titles(), [second, first]),
     );

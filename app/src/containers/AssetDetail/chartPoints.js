@@ -1,4 +1,8 @@
-import {CANDLE_INTERVALS, CHART_RANGES} from '@exchange/core/candles';
+import {
+  CANDLE_INTERVALS,
+  CHART_RANGES,
+  rangeStartOf,
+} from '@exchange/core/candles';
 
 /**
  * A range's line: where each candle opened, ending at the live price, or at the
@@ -6,7 +10,7 @@ import {CANDLE_INTERVALS, CHART_RANGES} from '@exchange/core/candles';
  */
 export function chartPoints(candles, range, ticker) {
   if (candles.length === 0) return [];
-  const {interval, count} = CHART_RANGES[range];
+  const {interval} = CHART_RANGES[range];
   const {spanMs} = CANDLE_INTERVALS[interval];
   const opens = candles.map(({openTime, open}) => ({
     time: Date.parse(openTime),
@@ -18,6 +22,6 @@ export function chartPoints(candles, range, ticker) {
       ? {time: tickTime, value: ticker.last}
       : {time: opens.at(-1).time + spanMs, value: candles.at(-1).close};
   // After a gap in the feed, the newest candles reach back beyond the range.
-  const start = end.time - (count + 1) * spanMs;
-  return [...opens.filter(({time}) => time > start && time < end.time), end];
+  const start = rangeStartOf(range, end.time);
+  return [...opens.filter(({time}) => time >= start && time < end.time), end];
 }

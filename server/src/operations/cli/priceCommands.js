@@ -1,6 +1,6 @@
 import {DEFAULT_LIMITS} from '@exchange/core/assetLimits';
 import {CRYPTO_SYMBOLS} from '@exchange/core/assets';
-import {assetArgument, print, send} from './actions.js';
+import {assetArgument, list, print, send} from './actions.js';
 import {callOps} from './client.js';
 import {addCandleImport} from './importCandles.js';
 import {describeProblem} from './input/problems.js';
@@ -12,6 +12,16 @@ export function addPriceCommands(ops) {
     .description('send ticks from standard input, one JSON object a line')
     .action(sendPrices);
   addCandleImport(ops);
+  ops
+    .command('price-doubts')
+    .description('list the pairs that have no good price, and why')
+    .action(() => list('/ops/prices/doubts'));
+  ops
+    .command('accept-price <pair>')
+    .description('accept a pair’s suspect level as its price')
+    .action(pair =>
+      send('POST', '/ops/prices/accept', {pair: pair.toUpperCase()}),
+    );
   ops
     .command('set-limits')
     .description('change an asset’s limits; sums are in euros')
