@@ -1,5 +1,4 @@
 // A disposal is a `sale` and its `matches`: each a `lot` and the `rule` that chose it.
-import {dayText} from './calendar.js';
 import {cashText, coinsText, shareOf, totalOf} from './units.js';
 
 const lotsCost = matches => totalOf(matches, ({lot}) => lot.cost);
@@ -10,7 +9,7 @@ export const gainOf = disposal => disposal.sale.proceeds - costOf(disposal);
 
 export const needsCost = ({matches}) => matches.some(({lot}) => lot.uncosted);
 
-export const isOverAYear = (match, day) => match.overAYearFrom <= day;
+export const isOverAYear = ({dates}, day) => dates?.overAYearFrom <= day;
 
 /** The part of a disposal's gain that was made on coins held for over a year. */
 export function gainOverAYear({sale, matches}) {
@@ -21,13 +20,13 @@ export function gainOverAYear({sale, matches}) {
 
 /** A match as the API shows it. Only the pool has no day, and only `fifo` tells lots apart. */
 export function describeMatch(match, saleDay) {
-  const {rule, lot, day, reference} = match;
+  const {rule, lot, dates, reference} = match;
   const described = {
     rule,
     amount: coinsText(lot.amount),
     cost: cashText(lot.cost),
   };
-  if (rule !== 'pool') described.acquiredOn = dayText(day);
+  if (dates) described.acquiredOn = dates.acquiredOn;
   if (rule === 'oldest') {
     described.reference = reference;
     described.isOverAYear = isOverAYear(match, saleDay);

@@ -1,4 +1,4 @@
-import {dayAfterAYear} from './calendar.js';
+import {dayAfterAYear, dayText} from './calendar.js';
 import {assertCovered, split} from './lots.js';
 
 /** Every sale takes the coins that were bought first. */
@@ -6,29 +6,29 @@ export function createFifoBook({asset, onDisposal}) {
   // Oldest first. Those before `first` are used up.
   let held = [];
   let first = 0;
-  const anniversaries = new Map();
+  // A day's lots share these, since dates are slow to work out.
+  let dates = {};
 
   /** A deposit goes where its purchase date puts it, after the other lots of that day. */
   function placeFor(day) {
     let [low, high] = [first, held.length];
     while (low < high) {
       const middle = (low + high) >>> 1;
-      if (held[middle].day <= day) low = middle + 1;
+      if (held[middle].dates.day <= day) low = middle + 1;
       else high = middle;
     }
     return low;
   }
 
   function add({acquiredDay: day, lot, reference}) {
-    if (!anniversaries.has(day)) anniversaries.set(day, dayAfterAYear(day));
-    const overAYearFrom = anniversaries.get(day);
-    held.splice(placeFor(day), 0, {
-      rule: 'oldest',
-      lot,
-      day,
-      reference,
-      overAYearFrom,
-    });
+    if (dates.day !== day) {
+      dates = {
+        day,
+        acquiredOn: dayText(day),
+        overAYearFrom: dayAfterAYear(day),
+      };
+    }
+    held.splice(placeFor(day), 0, {rule: 'oldest', lot, reference, dates});
   }
 
   function take({amount}) {

@@ -6,9 +6,9 @@ import {cashText, coinsText, totalOf} from './units.js';
 
 /** The first day to come on which any of these lots pass one year, and how many coins do. */
 function nextToPassAYear(held, today) {
-  const day = held.find(one => !isOverAYear(one, today))?.overAYearFrom;
+  const day = held.find(one => !isOverAYear(one, today))?.dates.overAYearFrom;
   if (day === undefined) return null;
-  const passing = held.filter(({overAYearFrom}) => overAYearFrom === day);
+  const passing = held.filter(({dates}) => dates.overAYearFrom === day);
   return {
     day: dayText(day),
     amount: coinsText(totalOf(passing, ({lot}) => lot.amount)),

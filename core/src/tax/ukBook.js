@@ -1,4 +1,5 @@
 // HMRC's matching: the same day, then the next 30 days, then the section 104 pool.
+import {dayText} from './calendar.js';
 import {NO_LOT, assertCovered, join, split} from './lots.js';
 import {least} from './units.js';
 
@@ -7,20 +8,20 @@ export const MATCHING_DAYS = 30;
 /** A day's own sales have first call on its purchases; earlier days' get what is `spare`. */
 function afterSameDay({day, bought, sold, steps}) {
   const [sameDay, spare] = split(bought, sold?.amount ?? 0n);
-  return {day, sold, steps, sameDay, spare};
+  return {day, dates: {acquiredOn: dayText(day)}, sold, steps, sameDay, spare};
 }
 
 /** Matches a day's sales as far as purchases go, and takes those from the `later` days. */
-function matchWithPurchases({day, sold, sameDay}, later) {
+function matchWithPurchases({day, dates, sold, sameDay}, later) {
   const matches =
-    sameDay.amount > 0n ? [{rule: 'sameDay', lot: sameDay, day}] : [];
+    sameDay.amount > 0n ? [{rule: 'sameDay', lot: sameDay, dates}] : [];
   let missing = sold.amount - sameDay.amount;
   for (const other of later) {
     if (missing === 0n || other.day > day + MATCHING_DAYS) break;
     const [lot, rest] = split(other.spare, missing);
     other.spare = rest;
     if (lot.amount > 0n)
-      matches.push({rule: 'thirtyDays', lot, day: other.day});
+      matches.push({rule: 'thirtyDays', lot, dates: other.dates});
     missing -= lot.amount;
   }
   return {matches, missing};

@@ -6,7 +6,9 @@ const COIN_DECIMALS = 18;
 
 /** A decimal string of zero or more, rounded half up. */
 function unitsOf(text, decimals) {
-  const [whole, fraction = ''] = text.split('.');
+  const point = text.indexOf('.');
+  const whole = point < 0 ? text : text.slice(0, point);
+  const fraction = text.slice(whole.length + 1);
   const units = BigInt(
     whole + fraction.slice(0, decimals).padEnd(decimals, '0'),
   );

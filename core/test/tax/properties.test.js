@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
+import {NOTHING_HELD, applyMovement} from '../../src/cost.js';
 import {DAY_MS, HOUR_MS} from '../../src/durations.js';
 import {Decimal, sum} from '../../src/money.js';
 import {TAX_METHODS} from '../../src/tax/methods.js';
@@ -134,6 +135,14 @@ test('once everything is sold, each method’s lifetime gain is cash out less ca
       }
     },
   );
+});
+
+test('the moving average agrees with a holding’s realised profit, to the rounding of its cents', () => {
+  check(histories({kinds: [...TRADES, 'withdrawal']}), ({movements}) => {
+    const {realised} = movements.reduce(applyMovement, NOTHING_HELD).EUR;
+    const difference = lifetimeGain('average', movements).minus(realised);
+    assert.ok(difference.abs().lte(0.005 * movements.length));
+  });
 });
 
 test('a deposit or a withdrawal alone changes no gain', () => {
