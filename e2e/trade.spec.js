@@ -161,8 +161,10 @@ test('an order whose reply was lost is found after a reload', async ({
   await confirmBoth(page);
   await expectOutcome(page, 'Checking your order');
 
-  await page.unroute(orders);
-  await page.reload();
+  // Left open, the page would find the order by itself.
+  await page.goto('about:blank');
+  await page.unrouteAll({behavior: 'ignoreErrors'});
+  await page.goto('/app/');
   await expectOutcome(page, 'Order filled');
   expect(await ordersOf(account)).toHaveLength(1);
 });

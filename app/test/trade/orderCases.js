@@ -1,4 +1,9 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {
+  cleanupAsync,
+  fireEvent,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {openSignedIn, reopenApp, server} from '../support';
 import {ready, tap} from '../support/screen';
@@ -41,10 +46,27 @@ export function orderCases() {
     expect(await balanceOf(account, 'ETH')).toBe('0.9');
   });
 
+  async function resend() {
+    mendWire();
+    // Asking goes on failing, or it could find the order first.
+    const calls = tapWire((path, pass) =>
+      path === '/orders' && calls.at(-1).method === 'GET'
+        ? connectionLost()
+        : pass(),
+    );
+    await tap('Send the order again');
+  }
+
+  async function restart() {
+    await cleanupAsync();
+    mendWire();
+    await reopenApp();
+  }
+
   test.each([
-    ['by asking', () => {}],
-    ['by sending it again', () => tap('Send the order again')],
-    ['after a restart', reopenApp],
+    ['by asking', mendWire],
+    ['by sending it again', resend],
+    ['after a restart', restart],
   ])('whose reply is lost is found %s', async (how, recover) => {
     const account = await start('Buy', {EUR: '100.00'}, '50');
     const gate = createGate();
@@ -58,7 +80,6 @@ export function orderCases() {
     });
     gate.open();
     await outcome('Checking your order');
-    mendWire();
     await recover();
     await outcome('Order filled');
     expect(await balanceOf(account, 'EUR')).toBe('50.00');
