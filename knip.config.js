@@ -24,7 +24,7 @@ export default {
       entry: ['**/*.web.js', 'web/{main,serviceWorker}.js'],
       // Reached through an alias, and by file name.
       ignoreDependencies: ['react-native-web', 'source-sans'],
-      ignoreBinaries: ['adb'],
+      ignoreBinaries: ['prlimit', 'adb'],
     },
   },
 };

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {once} from 'node:events';
+import {EventEmitter, once} from 'node:events';
 import {connect} from 'node:net';
 import {PassThrough} from 'node:stream';
 import {text} from 'node:stream/consumers';
@@ -35,6 +35,24 @@ it('sheds requests beyond its limit, keeps /health and urgent routes answering, 
   release({isDone: true});
   await Promise.all(replies);
   assert.equal((await app.inject('/work')).statusCode, 200);
+});
+
+it('counts work until it ends, although its connection has closed', async t => {
+  const app = await createApp();
+  t.after(() => app.close());
+  const ending = new EventEmitter().setMaxListeners(MOST_IN_FLIGHT);
+  app.get('/work', async (request, reply) => {
+    reply.send();
+    await once(ending, 'end');
+  });
+  const statusOfNext = async () => (await app.inject('/work')).statusCode;
+  const statuses = [];
+  for (let count = 0; count <= MOST_IN_FLIGHT; count++)
+    statuses.push(await statusOfNext());
+  assert.deepEqual([statuses[0], statuses.at(-1)], [200, 503]);
+  ending.emit('end');
+  await nextTurn();
+  assert.equal(await statusOfNext(), 200);
 });
 
 it('bounds costly work for each user and in all, and drops it once its client has left', async () => {

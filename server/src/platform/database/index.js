@@ -73,9 +73,9 @@ function databaseOver(pool) {
 }
 
 /**
- * One interface over PostgreSQL and the embedded database, migrated. The result and
- * its transactions both offer `query`, `one`, `script`, `afterCommit` and `takeTurn`.
- * Work that no customer waits for uses `background`, which has a few connections of its own.
+ * One interface over PostgreSQL and the embedded database, migrated. The result and its
+ * transactions both offer `query`, `one`, `script`, `afterCommit` and `takeTurn`. Work
+ * that no customer waits for uses `background`, which has a few connections of its own.
  */
 export async function openDatabase({settings, log}) {
   const {openEngine} = await (settings.databaseUrl
