@@ -189,3 +189,21 @@ test('a confirmed address can reset the password, also while signed in', async (
   await press(page, 'Sign in');
   await expect(page).toHaveURL('/app/verification');
 });
+
+test('a remainder is given up in a step of its own, and then the account can be deleted', async ({
+  page,
+  signIn,
+}) => {
+  const account = await signIn({balances: {EUR: '3.07', GBP: '9.99'}});
+  await page.goto('/app/delete-account');
+  await press(page, 'Give up the remainder');
+  await expectAccessible(page);
+  await press(page, 'Keep it');
+  expect((await account.api.get('/portfolio')).total).not.toBe('0.00');
+
+  await press(page, 'Give up the remainder');
+  await press(page, 'Give up €3.07 and £9.99');
+  await field(page, 'Password').fill(account.password);
+  await press(page, 'Delete my account');
+  await shows(page, 'Your account has been deleted');
+});

@@ -1,14 +1,19 @@
 import {isFiat} from '@exchange/core/assets';
+import {isRemainder} from '@exchange/core/limits';
 import {View} from 'react-native';
 import {AssetIcon, Button, ListRow, Notice, Screen} from '../../components';
 import {LockedFunds} from '../../components/LockedFunds';
 import {useAccountGate} from '../../hooks/useAccountGate';
 import {usePrint} from '../../hooks/usePrint';
 import {goTo} from '../../utils/navigation';
+import {Remainders} from './Remainders';
 
 export function WithdrawFirst({spendable}) {
   const print = usePrint();
   const {offline, guard} = useAccountGate();
+  const remainders = spendable.filter(
+    ({asset, available}) => isFiat(asset) && isRemainder(available),
+  );
   const footer = (
     <>
       <Button
@@ -43,6 +48,7 @@ export function WithdrawFirst({spendable}) {
         ))}
       </View>
       <LockedFunds />
+      {remainders.length > 0 && <Remainders balances={remainders} />}
     </Screen>
   );
 }
