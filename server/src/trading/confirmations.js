@@ -90,14 +90,14 @@ export function createConfirmations({
     const earlier = await orders.findByQuote(db, user.id, quote.id);
     if (earlier) return {order: earlier, isNew: false};
     // Skrill is asked before the lock is taken, and only for an order that can be placed.
-    const {result: payment, refusal} = await attempt(() => {
+    const {result: payment, refusal} = await attempt(async () => {
       assertHonoured(quote);
-      admit(order, user);
+      await admit(db, order, user);
       return paidOrders.prepare(order);
     });
-    return underLock(quote, (tx, locked) => {
+    return underLock(quote, async (tx, locked) => {
       if (refusal) throw refusal;
-      const {values} = admit(order, locked);
+      const {values} = await admit(tx, order, locked);
       return paidOrders.open(tx, locked, {...order, ...values}, payment);
     });
   }

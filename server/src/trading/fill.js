@@ -38,14 +38,14 @@ export function createFill({
       ? writeWithOthers(request)
       : (await writeFills(source, [request]))[0];
 
-  /** Refuses a trade that could not fill now, whatever its funds. Returns its value in both currencies. */
-  function admit(trade, user) {
+  /** Refuses a trade that could not fill now, whatever its funds. Resolves with its value in both currencies. */
+  async function admit(source, trade, user) {
     if (!trade.isByStaff) assertMayTrade(user);
     market.assertTradable(splitPair(trade.pair).asset);
     const values = inBothCurrencies(trade, market.rate());
     const changes = position.changesBy({...trade, ...values});
     // A small balance would otherwise keep its account from being deleted.
-    if (!trade.sweepId) position.assertRoom(changes);
+    if (!trade.sweepId) await position.assertRoom(source, changes);
     return {values, changes};
   }
 
@@ -55,7 +55,7 @@ export function createFill({
    * `source` is a transaction that holds the user's lock or, to share a commit with others, the database.
    */
   async function fill(source, priced, user) {
-    const {values, changes} = admit(priced, user);
+    const {values, changes} = await admit(source, priced, user);
     const {isByStaff, ...order} = {...priced, ...values, status: 'filled'};
     const posting = sqlPosting(tradePosting(order), new Date(clock.now()));
     const event = notifications.newEvent(user.id, eventOf(order));

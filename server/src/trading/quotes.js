@@ -74,7 +74,7 @@ export function createQuotes({
         ? INSUFFICIENT_BALANCE
         : undefined);
     if (problem) throw unprocessable(problem, amountFieldOf(request));
-    const {values} = admit(quote, user);
+    const {values} = await admit(db, quote, user);
     if (payMethod === 'card') {
       await payments.cardCap.check(db, {userId, amount: quote.total, currency});
     }

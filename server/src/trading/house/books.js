@@ -6,12 +6,17 @@ import {changeByHedge} from './changes.js';
 
 const COUNTED_AT_ONCE = 10_000;
 
-const addToPositions = changes => `
-  INSERT INTO positions (asset, amount, cash_eur, fees_eur)
-  SELECT asset, sum(amount), sum("cashEur"), sum("feesEur")
-  FROM ${changes}, jsonb_to_recordset(changes)
-    AS change(asset text, amount numeric, "cashEur" numeric, "feesEur" numeric)
-  GROUP BY asset
+const changesIn = rows => `
+  SELECT asset, amount, "cashEur" AS cash_eur, "feesEur" AS fees_eur
+  FROM ${rows}, jsonb_to_recordset(changes)
+    AS change(asset text, amount numeric, "cashEur" numeric, "feesEur" numeric)`;
+
+const totalsOf = changes => `
+  SELECT asset, sum(amount) AS amount, sum(cash_eur) AS cash_eur, sum(fees_eur) AS fees_eur
+  FROM (${changes}) AS each_change GROUP BY asset`;
+
+const addToPositions = rows => `
+  INSERT INTO positions (asset, amount, cash_eur, fees_eur) ${totalsOf(changesIn(rows))}
   ON CONFLICT (asset) DO UPDATE SET amount = positions.amount + excluded.amount,
     cash_eur = positions.cash_eur + excluded.cash_eur, fees_eur = positions.fees_eur + excluded.fees_eur`;
 
@@ -41,8 +46,12 @@ export async function countFills(db) {
   }
 }
 
-export const readPositions = db =>
-  db.query('SELECT asset, amount, cash_eur, fees_eur FROM positions');
+/** Exact at this moment: with the fills that are yet to be counted. */
+export const readPositions = source =>
+  source.query(
+    totalsOf(`SELECT asset, amount, cash_eur, fees_eur FROM positions
+      UNION ALL ${changesIn('fills')} WHERE number IS NULL`),
+  );
 
 /** The filled orders after the fill with this number, each with its own `number`. */
 export const fillsAfter = (db, number, limit) =>

@@ -8,8 +8,8 @@ export const POSITION_ASSETS = [...CRYPTO_SYMBOLS, 'GBP'];
 
 const NONE = {amount: '0', cashEur: '0', feesEur: '0'};
 
-function houseLimit(asset, change) {
-  const verb = change.isNegative() ? 'sell' : 'buy';
+function houseLimit({asset, amount}) {
+  const verb = Decimal(amount).isNegative() ? 'sell' : 'buy';
   const message =
     asset === 'GBP'
       ? 'We cannot trade this much in pounds right now. Try a smaller amount, or euros.'
@@ -17,8 +17,10 @@ function houseLimit(asset, change) {
   return unprocessable({code: 'house_limit', message});
 }
 
-function addTo(amounts, {asset, amount}) {
-  amounts.set(asset, Decimal(amount).plus(amounts.get(asset) ?? 0));
+function addTo(amounts, changes) {
+  for (const {asset, amount} of changes)
+    amounts.set(asset, Decimal(amount).plus(amounts.get(asset) ?? 0));
+  return amounts;
 }
 
 /**
@@ -27,7 +29,7 @@ function addTo(amounts, {asset, amount}) {
  */
 export function createPosition({db, market}) {
   let amounts = new Map();
-  let sinceCount = [];
+  let sinceRead = [];
   let refreshing = Promise.resolve();
 
   function valueEurOf(asset, amount) {
@@ -37,32 +39,37 @@ export function createPosition({db, market}) {
     return asset === 'GBP' && rate ? toEur(amount, asset, rate.GBP) : null;
   }
 
-  /** A trade that brings a position nearer to zero always passes. */
-  function assertRoom(changes) {
-    for (const {asset, amount} of changes) {
-      const before = amounts.get(asset) ?? Decimal(0);
+  /** A change that brings a position nearer to zero always passes. */
+  const passingLimit = (held, changes) =>
+    changes.find(({asset, amount}) => {
+      const before = held.get(asset) ?? Decimal(0);
       const size = before.plus(amount).abs();
-      if (
+      return (
         size.gt(before.abs()) &&
         valueEurOf(asset, size)?.gt(market.limitsOf(asset).maxPosition)
-      )
-        throw houseLimit(asset, Decimal(amount));
-    }
+      );
+    });
+
+  /** The copy lets an order through, but only the database refuses one. */
+  async function assertRoom(source, changes) {
+    if (!passingLimit(amounts, changes)) return;
+    const exact = addTo(new Map(), await readPositions(source));
+    const excess = passingLimit(exact, changes);
+    if (excess) throw houseLimit(excess);
   }
 
   /** Takes a fill that has been committed. */
   function note(changes) {
-    sinceCount.push(...changes);
-    changes.forEach(change => addTo(amounts, change));
+    sinceRead.push(...changes);
+    addTo(amounts, changes);
   }
 
-  // A fill that lands meanwhile may count twice until the next refresh, but is never missed.
+  // A fill that lands during the read may count twice until the next, but is never missed.
   async function recount() {
-    sinceCount = [];
     await countFills(db);
+    sinceRead = [];
     const rows = await readPositions(db);
-    amounts = new Map();
-    [...rows, ...sinceCount].forEach(change => addTo(amounts, change));
+    amounts = addTo(new Map(), [...rows, ...sinceRead]);
     return rows;
   }
 
