@@ -31,13 +31,14 @@ export const lockStatus = async tx =>
 
 export function createStatusEditor({db, news, changePrices}) {
   // Derived prices follow a new rate in the same transaction.
+  async function changeIn(tx, sql, values) {
+    await lockStatus(tx);
+    await tx.query(sql, values);
+    news.tell(tx, await readStatus(tx));
+    await changePrices(tx);
+  }
   const change = (sql, values) =>
-    db.transaction(async tx => {
-      await lockStatus(tx);
-      await tx.query(sql, values);
-      news.tell(tx, await readStatus(tx));
-      await changePrices(tx);
-    });
+    db.transaction(tx => changeIn(tx, sql, values));
 
   return {
     /** Takes `[{date, GBP}]`. The newest date is the rate in force. */
@@ -50,8 +51,9 @@ export function createStatusEditor({db, news, changePrices}) {
       ),
 
     /** Gives a day with no rate the one in force, or `firstRate` if there is none. */
-    carryRateTo: (date, firstRate) =>
-      change(
+    carryRateTo: (tx, date, firstRate) =>
+      changeIn(
+        tx,
         `INSERT INTO rates (date, gbp)
          VALUES ($1, coalesce((SELECT gbp FROM rates ORDER BY date DESC LIMIT 1), $2))
          ON CONFLICT DO NOTHING`,

@@ -216,6 +216,8 @@ export function commandCases(server) {
     const {paused, disabledAssets} = await ops('enable-asset ADA');
     assert.deepEqual([paused, disabledAssets], [false, []]);
     assert.equal((await ops('set-limits ada --band-pct 6')).bandPct, 6);
+    assert.deepEqual(await ops('price-doubts'), []);
+    await assert.rejects(ops('accept-price ada-eur'), /ADA-EUR has no suspect/);
   });
 
   test('a candle file is checked, then imported', async () => {
