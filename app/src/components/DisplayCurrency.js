@@ -1,8 +1,9 @@
-import {useSelector} from 'react-redux';
-import {useUserChanges} from '../hooks/useUserChanges';
+import {useDispatch, useSelector} from 'react-redux';
 import {selectRate} from '../store/market';
+import {changeUser, selectChangedUser} from '../store/userChanges';
 import {formatCalendarDay} from '../utils/dates';
-import {Notice, Section, Segmented, Stack, Text} from '.';
+import {Section, Segmented, Stack, Text} from '.';
+import {UnsavedChange} from './UnsavedChange';
 
 const CURRENCIES = [
   {value: 'EUR', label: '€ Euro'},
@@ -10,7 +11,8 @@ const CURRENCIES = [
 ];
 
 export function DisplayCurrency() {
-  const {user, change, error} = useUserChanges();
+  const dispatch = useDispatch();
+  const user = useSelector(selectChangedUser);
   const rate = useSelector(selectRate);
 
   return (
@@ -20,14 +22,16 @@ export function DisplayCurrency() {
           label="Display currency"
           options={CURRENCIES}
           value={user.displayCurrency}
-          onChange={displayCurrency => change({displayCurrency})}
+          onChange={value =>
+            dispatch(changeUser({field: 'displayCurrency', value}))
+          }
         />
         <Text variant="small" color="muted">
           {rate
             ? `€1 = £${rate.GBP}, the European Central Bank’s rate of ${formatCalendarDay(rate.date)}`
             : 'The European Central Bank’s rate is not available yet.'}
         </Text>
-        {error && <Notice tone="error" title={error.message} />}
+        <UnsavedChange field="displayCurrency" />
       </Stack>
     </Section>
   );

@@ -1,14 +1,5 @@
-import {useSelector} from 'react-redux';
-import {selectFavouritesError} from '../store/favourites';
-import {Notice} from './Notice';
+import {UnsavedChange} from './UnsavedChange';
 
-/** Explains a star that has gone back because it could not be saved. */
-export function FavouritesError() {
-  const error = useSelector(selectFavouritesError);
-  if (!error) return null;
-  return (
-    <Notice tone="error" title="Your favourites were not saved.">
-      {error}
-    </Notice>
-  );
-}
+export const FavouritesError = () => (
+  <UnsavedChange field="favourites" title="Your favourites were not saved." />
+);

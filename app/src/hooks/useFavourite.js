@@ -1,6 +1,6 @@
 import {assetOf} from '@exchange/core/assets';
 import {useDispatch, useSelector} from 'react-redux';
-import {selectFavourites, toggleFavourite} from '../store/favourites';
+import {changeUser, selectFavourites} from '../store/userChanges';
 import {selectIsSignedIn} from '../store/session';
 import {askToSignUp} from '../utils/navigation';
 
@@ -20,7 +20,9 @@ export function useFavourite(asset) {
       : `Add ${name} to favourites`,
     toggle: () =>
       isSignedIn
-        ? dispatch(toggleFavourite(asset))
+        ? dispatch(
+            changeUser({field: 'favourites', name: asset, value: !isFavourite}),
+          )
         : askToSignUp('favourite', asset),
   };
 }

@@ -7,7 +7,7 @@ import {
   selectIsOffline,
 } from '../store/connection';
 import {connectionRestored} from '../store/events';
-import {request} from '../utils/api';
+import {finishSignOut, request} from '../utils/api';
 import {attempt, onEach} from './effects';
 
 function watchNetwork(listener) {
@@ -33,8 +33,13 @@ const fetchMode = () => async dispatch => {
   dispatch(modeLearned(mode));
 };
 
-export function* connectionSaga() {
-  yield takeEvery(connectionRestored.match, () => attempt(fetchMode()));
-  yield fork(onEach, watchNetwork, noteReachability);
+function* catchUp() {
+  yield fork(attempt, finishSignOut);
   yield* attempt(fetchMode());
+}
+
+export function* connectionSaga() {
+  yield takeEvery(connectionRestored.match, catchUp);
+  yield fork(onEach, watchNetwork, noteReachability);
+  yield* catchUp();
 }

@@ -7,8 +7,8 @@ import {onSessionRefused} from '../utils/api';
 import {onEach} from './effects';
 import {whileSignedIn} from './whileSignedIn';
 
-function* forget() {
-  yield put(forgetSession('ended'));
+function* forget(reason) {
+  yield put(forgetSession(reason));
 }
 
 /** Follows the user's account, and signs out when the server says so. */

@@ -1,4 +1,9 @@
-import {request, whileEndingSession} from '../utils/api';
+import {
+  isUnanswered,
+  request,
+  requestDeletion,
+  whileEndingSession,
+} from '../utils/api';
 import {randomId} from '../utils/device/randomId';
 import {api, tagsOf} from './api';
 import {forgetSession, selectIsSignedIn, signOut, userUpdated} from './session';
@@ -48,12 +53,17 @@ export const correctEmail = data => async dispatch =>
 /** The reply does not say whose link it was, so whoever is here is signed out too. */
 export const resetPassword = data => (dispatch, getState) =>
   whileEndingSession(async () => {
-    await request(post('/auth/reset-password', data));
+    const reset = () => request(post('/auth/reset-password', data));
+    // The link is spent even if the reply is lost, and a repeat says whether it was.
+    await reset().catch(error => {
+      if (!isUnanswered(error)) throw error;
+      return reset();
+    });
     if (selectIsSignedIn(getState())) await dispatch(signOut());
   });
 
 export const deleteAccount = password => dispatch =>
   whileEndingSession(async () => {
-    await request({url: '/me', method: 'DELETE', data: {password}});
+    await requestDeletion(password);
     await dispatch(forgetSession('deleted'));
   });

@@ -3,25 +3,25 @@ import createSagaMiddleware from 'redux-saga';
 import {api} from './api';
 import {appLockSlice} from './appLock';
 import {connectionSlice} from './connection';
-import {favouritesSlice} from './favourites';
 import {marketSlice} from './market';
 import {notificationsSlice} from './notifications';
 import {preferencesSlice} from './preferences';
 import {savedRequestsSlice} from './savedRequests';
 import {sessionSlice} from './session';
 import {tradeSlice} from './trade';
+import {userChangesSlice} from './userChanges';
 import {valueHistorySlice} from './valueHistory';
 
 export const slices = [
   appLockSlice,
   connectionSlice,
-  favouritesSlice,
   marketSlice,
   notificationsSlice,
   preferencesSlice,
   savedRequestsSlice,
   sessionSlice,
   tradeSlice,
+  userChangesSlice,
   valueHistorySlice,
 ];
 

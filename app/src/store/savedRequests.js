@@ -60,8 +60,8 @@ async function deliver(dispatch, kind, saved, secrets, isRepeat) {
     });
   } catch (error) {
     // A rate limit turns this call away, but says nothing of an earlier one.
-    const isTurnedAway = error.status === 429 && !isRepeat;
-    if (isRefusal(error) || isTurnedAway) await dispatch(discardSaved(kind));
+    error.isTurnedAway = error.status === 429 && !isRepeat;
+    if (isRefusal(error)) await dispatch(discardSaved(kind));
     else if (error.code !== 'signed_out') dispatch(leftUnanswered(kind));
     throw error;
   }

@@ -1,4 +1,4 @@
-import {dropSession, openSession, request, revokeSession} from '../utils/api';
+import {dropSession, openSession, revokeSession} from '../utils/api';
 import {deleteBiometricKey} from '../utils/device/biometrics';
 import {removeUserRecords} from '../utils/storage/records';
 import {api, follows, learned, refetched} from './api';
@@ -108,11 +108,6 @@ export const refetchUser = () => refetched('user', 'user');
 export const userUpdated = user => (dispatch, getState) => {
   if (selectUser(getState())?.id === user.id) dispatch(learned('user', user));
 };
-
-export const updateUser = changes => async dispatch =>
-  dispatch(
-    userUpdated(await request({url: '/me', method: 'PATCH', data: changes})),
-  );
 
 /** Wipes the user from this device: tokens, key, state and everything stored. */
 export const forgetSession = reason => async dispatch => {

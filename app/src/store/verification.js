@@ -36,6 +36,7 @@ export const submitVerification =
         url: '/kyc',
         method: 'POST',
         data,
+        fingerprint: [details, document?.uri, documentBack?.uri, selfie?.uri],
         stalledMessage:
           'The upload stopped. Check your connection and try again.',
       });

@@ -2,7 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import {useMemo} from 'react';
 import {shallowEqual, useSelector} from 'react-redux';
 import {useVisibleSelector} from '../../hooks/useVisibleSelector';
-import {selectFavourites} from '../../store/favourites';
+import {selectFavourites} from '../../store/userChanges';
 import {selectTickers} from '../../store/market';
 import {listPairs} from './listPairs';
 

@@ -6,7 +6,7 @@ import {Loading, Row, SearchField} from '../../components';
 import {Boundary} from '../../components/Boundary';
 import {onDemand} from '../../components/onDemand';
 import {Bell, Eye} from '../../components/Screen/HeaderButtons';
-import {selectFavourites} from '../../store/favourites';
+import {selectFavourites} from '../../store/userChanges';
 import {selectIsTradeOpen} from '../../store/trade';
 import {makeStyles, radius, size, space} from '../../styles';
 import Trade from '../Trade';

@@ -1,9 +1,11 @@
 import {NOTIFICATION_TYPES} from '@exchange/core/accounts';
-import {Fragment, useState} from 'react';
+import {Fragment} from 'react';
 import {View} from 'react-native';
-import {Notice, Section, SwitchRow, Text} from '../../components';
+import {useDispatch, useSelector} from 'react-redux';
+import {Section, SwitchRow, Text} from '../../components';
 import {PermissionNotice} from '../../components/PermissionNotice';
-import {useUserChanges} from '../../hooks/useUserChanges';
+import {UnsavedChange} from '../../components/UnsavedChange';
+import {changeUser, selectChangedUser} from '../../store/userChanges';
 
 const TITLES = {
   order: 'Orders',
@@ -15,14 +17,10 @@ const TITLES = {
 };
 
 export function NotificationToggles() {
-  const {user, change, error} = useUserChanges();
-  const {notifications} = user;
-  const [lastChanged, setLastChanged] = useState();
-
-  function toggle(type, isOn) {
-    setLastChanged(type);
-    change({notifications: {...notifications, [type]: isOn}});
-  }
+  const dispatch = useDispatch();
+  const {notifications} = useSelector(selectChangedUser);
+  const toggle = (name, value) =>
+    dispatch(changeUser({field: 'notifications', name, value}));
 
   return (
     <Section title="Notifications">
@@ -38,11 +36,7 @@ export function NotificationToggles() {
               value={notifications[type]}
               onChange={isOn => toggle(type, isOn)}
             />
-            {error && type === lastChanged && (
-              <Notice tone="error" title="Not saved">
-                {error.message}
-              </Notice>
-            )}
+            <UnsavedChange field="notifications" name={type} />
           </Fragment>
         ))}
       </View>

@@ -46,6 +46,10 @@ export const plainError = ({status, code, message, field}) => ({
 const UNAVAILABLE = ['prices_unavailable', 'payments_unavailable'];
 
 /** Whether the server looked at the request and said no. */
-export const isRefusal = ({status, code}) =>
+export const isRefusal = ({status, code, isTurnedAway = false}) =>
+  isTurnedAway ||
   UNAVAILABLE.includes(code) ||
   (status >= 400 && status < 500 && ![401, 408, 429].includes(status));
+
+/** Whether the call may have done its work although it failed. */
+export const isUnanswered = error => !isRefusal(error) && !(error.status < 500);

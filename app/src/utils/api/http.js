@@ -2,9 +2,9 @@ import {REQUEST_TIMEOUT_MS} from '@exchange/core/limits';
 import axios from 'axios';
 import {SERVER_URL} from '../../../env';
 import {ApiError} from './ApiError';
+import {withIdempotencyKey} from './idempotency';
 
-/** One call, with no sign-in: resolves with the body or throws an ApiError. */
-export async function send(config) {
+async function deliver(config) {
   try {
     const response = await axios.request({
       baseURL: SERVER_URL,
@@ -18,3 +18,6 @@ export async function send(config) {
     throw ApiError.fromAxios(error);
   }
 }
+
+/** One call, with no sign-in: resolves with the body or throws an ApiError. */
+export const send = config => withIdempotencyKey(config, deliver);

@@ -1,4 +1,4 @@
-export {ApiError, isRefusal, plainError} from './ApiError';
+export {ApiError, isRefusal, isUnanswered, plainError} from './ApiError';
 export {longRequest} from './longRequest';
 export {
   accessToken,
@@ -7,7 +7,9 @@ export {
   openSession,
   refreshSession,
   request,
+  requestDeletion,
   resumeSession,
   revokeSession,
   whileEndingSession,
 } from './session';
+export {finishSignOut} from './signOut';

@@ -4,8 +4,10 @@ import {
   loadTokens,
   saveTokens,
 } from '../storage/tokens';
-import {ApiError} from './ApiError';
+import {ApiError, isUnanswered} from './ApiError';
 import {send} from './http';
+import {forgetUnanswered} from './idempotency';
+import {beginSignOut, finishSignOut} from './signOut';
 
 // One object for each sign-in, or null. A call compares the one it started
 // under with the current one, so a late reply never reaches the next user.
@@ -15,12 +17,19 @@ const refusalListeners = new Set();
 const postForTokens = (url, data) =>
   send({url, method: 'POST', data, headers: TOKEN_TRANSPORT_HEADERS});
 
+const sendAs = (token, config) =>
+  send({
+    ...config,
+    headers: {...config.headers, Authorization: `Bearer ${token}`},
+  });
+
 function assertStill(session) {
   if (session !== current) throw ApiError.signedOut();
 }
 
 /** Posts to a route that issues tokens, keeps them, and resolves with the user. */
 export async function openSession(url, data) {
+  await finishSignOut();
   const {user, accessToken, refreshToken} = await postForTokens(url, data);
   await saveTokens({accessToken, refreshToken});
   current = {userId: user.id, accessToken, refreshToken};
@@ -34,12 +43,12 @@ export async function resumeSession(userId) {
 
 export async function dropSession() {
   current = null;
+  forgetUnanswered();
   await clearTokens();
 }
 
-/** Asks the server to end the current sign-in. */
-export const revokeSession = () =>
-  postForTokens('/auth/logout', {refreshToken: current?.refreshToken});
+/** Has the server end the current sign-in: now, or when it can next be reached. */
+export const revokeSession = () => beginSignOut(current?.refreshToken);
 
 /**
  * Runs `work`, which makes the server end this sign-in and then drops it. The socket
@@ -51,14 +60,39 @@ export function whileEndingSession(work) {
   return outcome;
 }
 
-/** Calls `listener` when the server ends the sign-in; returns its undoing. */
+/** Deletes the account. If no answer comes, the end of the sign-in is looked into. */
+export async function requestDeletion(password) {
+  const session = current;
+  session.deletion = {url: '/me', method: 'DELETE', data: {password}};
+  try {
+    await request(session.deletion);
+  } catch (error) {
+    if (!isUnanswered(error)) session.deletion = undefined;
+    throw error;
+  }
+}
+
+/** With its sign-in over, a repeated deletion succeeds only if the first one did. */
+async function whyEnded({deletion, accessToken}) {
+  if (!deletion) return 'ended';
+  try {
+    await sendAs(accessToken, deletion);
+    return 'deleted';
+  } catch (error) {
+    if (isUnanswered(error)) throw error;
+    return 'ended';
+  }
+}
+
+/** Calls `listener` with 'ended' or 'deleted' when the server ends the sign-in; returns its undoing. */
 export function onSessionRefused(listener) {
   refusalListeners.add(listener);
   return () => refusalListeners.delete(listener);
 }
 
-function refused() {
-  refusalListeners.forEach(listener => listener());
+function refused(session, reason) {
+  assertStill(session);
+  refusalListeners.forEach(listener => listener(reason));
   return ApiError.signedOut();
 }
 
@@ -66,14 +100,16 @@ async function rotateTokens(session) {
   const {user, accessToken, refreshToken} = await postForTokens(
     '/auth/refresh',
     {refreshToken: session.refreshToken},
-  ).catch(error => {
+  ).catch(async error => {
     assertStill(session);
     // A timeout or a busy server says nothing about the sign-in.
-    throw [400, 401].includes(error.status) ? refused() : error;
+    throw [400, 401].includes(error.status)
+      ? refused(session, await whyEnded(session))
+      : error;
   });
   assertStill(session);
   // Tabs share the cookie, so someone else may have signed in on another.
-  if (user.id !== session.userId) throw refused();
+  if (user.id !== session.userId) throw refused(session, 'ended');
   Object.assign(session, {accessToken, refreshToken});
   await saveTokens(session);
   return accessToken;
@@ -105,8 +141,7 @@ export async function request(config) {
 
   async function sendWith(token) {
     assertStill(session);
-    const headers = {...config.headers, Authorization: `Bearer ${token}`};
-    return send({...config, headers}).finally(() => assertStill(session));
+    return sendAs(token, config).finally(() => assertStill(session));
   }
 
   const token = await accessToken();
