@@ -3,15 +3,16 @@ import {splitPair} from '@exchange/core/assets';
 import {formatPercent, formatPrice} from '@exchange/core/format';
 import {percentChange} from '@exchange/core/tickers';
 import {AssetIcon, Icon, ListRow, Row, Text} from '.';
+import {Freshness} from './Freshness';
 import {useVisibleSelector} from '../hooks/useVisibleSelector';
-import {selectTicker} from '../store/market';
+import {selectIsLive, selectTicker} from '../store/market';
 import {size, space} from '../styles';
 import {formatDateTime} from '../utils/dates';
 
 const ACTIVE = {text: 'Active', icon: 'bell-ring-outline', color: 'gain'};
 const INACTIVE = {text: 'Inactive', icon: 'bell-off-outline', color: 'muted'};
 
-function detailOf(alert, last) {
+function detailOf(alert, last, isLive) {
   const {currency} = splitPair(alert.pair);
   if (!alert.active) {
     if (!alert.triggeredAt) return 'Switched off';
@@ -19,7 +20,7 @@ function detailOf(alert, last) {
     return `Reached ${formatPrice(alert.triggeredPrice, currency)} on ${time}`;
   }
   if (!last) return 'Waiting for a price';
-  const now = `Now ${formatPrice(last, currency)}`;
+  const now = `${isLive ? 'Now' : 'Last'} ${formatPrice(last, currency)}`;
   if (isMet(alert, last)) return now;
   return `${now} · ${formatPercent(percentChange(last, alert.price))} to go`;
 }
@@ -28,12 +29,20 @@ export function AlertRow({alert, onPress}) {
   const last = useVisibleSelector(state =>
     alert.active ? selectTicker(state, alert.pair)?.last : undefined,
   );
+  const isLive = useVisibleSelector(state => selectIsLive(state, alert.pair));
   const {text, icon, color} = alert.active ? ACTIVE : INACTIVE;
   return (
     <ListRow
       left={<AssetIcon asset={splitPair(alert.pair).asset} />}
       title={describeAlert(alert)}
-      detail={detailOf(alert, last)}
+      detail={
+        <>
+          <Text variant="small" color="muted">
+            {detailOf(alert, last, isLive)}
+          </Text>
+          {alert.active && <Freshness pairs={[alert.pair]} />}
+        </>
+      }
       right={
         <Row gap={space.xs}>
           <Icon name={icon} size={size.smallIcon} color={color} />

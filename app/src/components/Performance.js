@@ -1,9 +1,11 @@
+import {splitPair} from '@exchange/core/assets';
 import {Decimal} from '@exchange/core/money';
 import {unrealisedProfit} from '@exchange/core/performance';
 import {View} from 'react-native';
 import {UNKNOWN, useValuation} from '../hooks/useValuation';
 import {totalOf} from '../utils/amounts';
 import {Section, Text, ValueRow} from '.';
+import {Freshness} from './Freshness';
 
 function colorOf(profit = 0) {
   if (Decimal(profit).abs().lt('0.005')) return undefined;
@@ -12,12 +14,15 @@ function colorOf(profit = 0) {
 
 /** Cost, profit and fees of one asset, or without one of the whole account. */
 export function Performance({asset}) {
-  const {balances, currency, showEur, showChange} = useValuation();
+  const {balances, currency, pairs, showEur, showChange} = useValuation();
   const counted = balances.filter(each => !asset || each.asset === asset);
+  const priced = pairs.filter(
+    pair => !asset || splitPair(pair).asset === asset,
+  );
   const unrealised = unrealisedProfit(counted);
   const realised = totalOf(counted, 'realisedProfit');
   return (
-    <Section title="Performance">
+    <Section title="Performance" aside={<Freshness pairs={priced} />}>
       <View>
         <ValueRow
           label="Cost of coins held"

@@ -1,6 +1,6 @@
 import {NOT_VERIFIED, tradingProblem} from '@exchange/core/accounts';
 import {useDispatch, useSelector} from 'react-redux';
-import {selectIsOffline} from '../store/connection';
+import {selectIsCutOff} from '../store/market';
 import {refusalShown, selectUser} from '../store/session';
 import {goTo} from '../utils/navigation';
 
@@ -11,7 +11,7 @@ import {goTo} from '../utils/navigation';
 export function useAccountGate() {
   const dispatch = useDispatch();
   const user = useSelector(selectUser);
-  const offline = useSelector(selectIsOffline);
+  const offline = useSelector(selectIsCutOff);
 
   const guard =
     handler =>

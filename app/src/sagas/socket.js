@@ -1,26 +1,18 @@
-import {PRICE_STALE_AFTER_MS} from '@exchange/core/limits';
 import {call, delay, fork, put, race, select, take} from 'redux-saga/effects';
 import {
   backgroundChanged,
   reachabilityChanged,
   selectIsAwake,
-  selectIsSocketLive,
   socketOpened,
 } from '../store/connection';
-import {frameReceived, signedIn, signedOut} from '../store/events';
-import {
-  feedLost,
-  feedRested,
-  pollRate,
-  pollTickers,
-  tickersPolled,
-} from '../store/market';
-import {attempt, onEach, watchAppState} from './effects';
+import {signedIn, signedOut} from '../store/events';
+import {feedRested} from '../store/market';
+import {onEach, watchAppState} from './effects';
+import {followPrices} from './prices';
 import {runSocket} from './socketConnection';
 
 const FIRST_RETRY_MS = 1_000;
 const LONGEST_RETRY_MS = 30_000;
-const POLL_EVERY_MS = 4_000;
 
 /** Random, so that the clients of a restarted server do not all return at once. */
 function retryDelayMs(failures) {
@@ -38,24 +30,6 @@ function* keepSocketOpen(visit) {
     visit.hasMissedFrames = true;
     yield call(runSocket, {hasMissedFrames});
     yield delay(retryDelayMs(failures++));
-  }
-}
-
-/** Prices keep moving on a network that blocks sockets. */
-function* pollWithoutSocket() {
-  while (true) {
-    yield delay(POLL_EVERY_MS);
-    if (yield select(selectIsSocketLive)) continue;
-    yield* attempt(pollTickers());
-    yield* attempt(pollRate());
-  }
-}
-
-function* noticeSilence() {
-  const prices = [frameReceived('tickers').match, tickersPolled.match];
-  while (true) {
-    const [heard] = yield race([take(prices), delay(PRICE_STALE_AFTER_MS)]);
-    if (!heard) yield put(feedLost());
   }
 }
 
@@ -78,8 +52,7 @@ export function* socketSaga() {
     yield* untilAwakeIs(true);
     const {rest} = yield race({
       socket: call(keepSocketOpen, visit),
-      polling: call(pollWithoutSocket),
-      silence: call(noticeSilence),
+      prices: call(followPrices),
       newUser: take([signedIn.match, signedOut.match]),
       rest: call(function* () {
         yield* untilAwakeIs(false);

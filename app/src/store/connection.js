@@ -1,19 +1,16 @@
-import {MINUTE_MS} from '@exchange/core/durations';
 import {defineSlice} from './defineSlice';
-import {isFrame} from './events';
 
 const initialState = {
   isOffline: false,
   isSocketLive: false,
   isInBackground: false,
-  lastUpdatedAt: null,
   mode: null,
 };
 
 export const connectionSlice = defineSlice({
   name: 'connection',
   initialState,
-  cached: ['lastUpdatedAt', 'mode'],
+  cached: ['mode'],
   shared: Object.keys(initialState),
   reducers: {
     reachabilityChanged(state, {payload: isReachable}) {
@@ -33,11 +30,6 @@ export const connectionSlice = defineSlice({
       state.mode = mode;
     },
   },
-  extraReducers: builder =>
-    builder.addMatcher(isFrame, (state, {meta: {receivedAt}}) => {
-      // The banner shows minutes, so most frames leave the state alone.
-      state.lastUpdatedAt = receivedAt - (receivedAt % MINUTE_MS);
-    }),
 });
 
 export const {
@@ -54,5 +46,4 @@ export const selectIsInBackground = state => state.connection.isInBackground;
 /** On screen and online. */
 export const selectIsAwake = ({connection}) =>
   !connection.isInBackground && !connection.isOffline;
-export const selectLastUpdatedAt = state => state.connection.lastUpdatedAt;
 export const selectIsSandbox = state => state.connection.mode === 'sandbox';

@@ -4,11 +4,7 @@ import {createAction} from '@reduxjs/toolkit';
 const FRAME_PREFIX = 'frame/';
 
 /** The action creator for one type of socket frame; its payload is the frame. */
-export const frameReceived = type =>
-  createAction(FRAME_PREFIX + type, frame => ({
-    payload: frame,
-    meta: {receivedAt: Date.now()},
-  }));
+export const frameReceived = type => createAction(FRAME_PREFIX + type);
 
 export const isFrame = action => action.type.startsWith(FRAME_PREFIX);
 

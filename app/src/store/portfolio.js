@@ -96,6 +96,7 @@ export const selectValuation = createSelector(
     const held = valued.balances
       .filter(balance => amountHeld(balance).gt(0))
       .sort(largestFirst);
+    const coins = held.filter(({asset}) => !isFiat(asset));
     const convert = eur => inCurrency(eur, currency, rate?.GBP);
     const isUnknown = each => each.valueEur === null;
     return {
@@ -105,7 +106,9 @@ export const selectValuation = createSelector(
       currency,
       gbpRate: rate?.GBP,
       convert,
-      coins: held.filter(({asset}) => !isFiat(asset)),
+      coins,
+      /** The pairs whose prices it rests on. */
+      pairs: coins.map(({asset}) => pairOf(asset, 'EUR')),
       cash: held.filter(({asset}) => isFiat(asset)),
       day: dayChange(valued, asset => tickers[asset]?.open24h),
     };

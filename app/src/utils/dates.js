@@ -1,4 +1,10 @@
-import {differenceInCalendarDays, format, isSameYear, parseISO} from 'date-fns';
+import {
+  differenceInCalendarDays,
+  format,
+  isSameYear,
+  isToday,
+  parseISO,
+} from 'date-fns';
 
 /** "3 Jan 2027, 14:32", in the device's time zone. */
 export const formatDateTime = moment =>
@@ -16,3 +22,7 @@ export const dayName = (moment, today) =>
 
 /** "3 January 2027" for a YYYY-MM-DD calendar day, which is the same in every zone. */
 export const formatCalendarDay = day => format(parseISO(day), 'd MMMM yyyy');
+
+/** "14:32" for today, and otherwise "3 Jan". */
+export const formatTimeOrDay = moment =>
+  format(moment, isToday(moment) ? 'HH:mm' : 'd MMM');

@@ -14,9 +14,10 @@ import {
   assetOptions,
 } from '..';
 import {useAlertForm} from './useAlertForm';
+import {Freshness} from '../Freshness';
 import {SubmitButton} from '../SubmitButton';
 import {useVisibleSelector} from '../../hooks/useVisibleSelector';
-import {selectTicker} from '../../store/market';
+import {selectIsLive, selectTicker} from '../../store/market';
 import {space} from '../../styles';
 
 const ASSET_OPTIONS = assetOptions(CRYPTO_SYMBOLS);
@@ -91,6 +92,7 @@ export function AlertSheet({alert, onClose}) {
 function AroundThePrice({form, currency}) {
   const {pair, direction, price} = form;
   const last = useVisibleSelector(state => selectTicker(state, pair)?.last);
+  const isLive = useVisibleSelector(state => selectIsLive(state, pair));
   if (!last) return null;
   return (
     <>
@@ -104,11 +106,13 @@ function AroundThePrice({form, currency}) {
         ))}
       </Row>
       <Text variant="small" color="muted">
-        {`The price is now ${formatPrice(last, currency)}.`}
-        {price &&
+        {`${isLive ? 'The price is now' : 'The last price was'} ${formatPrice(last, currency)}.`}
+        {isLive &&
+          price &&
           isMet({direction, price}, last) &&
           ` That is already ${direction} yours, so the alert will fire straight away.`}
       </Text>
+      <Freshness pairs={[pair]} />
     </>
   );
 }

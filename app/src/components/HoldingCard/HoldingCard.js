@@ -9,6 +9,7 @@ import {
   Text,
   Touchable,
 } from '..';
+import {Freshness} from '../Freshness';
 import {useVisibleSelector} from '../../hooks/useVisibleSelector';
 import {selectTicker} from '../../store/market';
 import {makeStyles, radius, size, space} from '../../styles';
@@ -48,6 +49,7 @@ export const HoldingCard = memo(function HoldingCard({
           text={value}
           style={styles.value}
         />
+        <Freshness pairs={[pairOf(asset, 'EUR')]} color="white" />
         <Row justify="space-between" gap={space.xs} wrap>
           <Text variant="small" color="white" style={styles.amount}>
             {amount}

@@ -1,9 +1,11 @@
+import {pairOf} from '@exchange/core/assets';
 import {formatPrice} from '@exchange/core/format';
 import {fromEur} from '@exchange/core/money';
 import {unrealisedProfit} from '@exchange/core/performance';
 import {amountHeld} from '@exchange/core/portfolio';
 import {View} from 'react-native';
 import {AssetCard, ChangePill, Row, Text, Touchable} from '..';
+import {Freshness} from '../Freshness';
 import {UNKNOWN, useValuation} from '../../hooks/useValuation';
 import {makeStyles, space} from '../../styles';
 import {goTo} from '../../utils/navigation';
@@ -35,9 +37,12 @@ export function HoldingSummary({asset, isLink = true}) {
   const amount = print.amount(amountHeld(holding), asset);
   const card = (
     <AssetCard asset={asset}>
-      <Text variant="label" color="white">
-        My holding
-      </Text>
+      <Row wrap>
+        <Text variant="label" color="white">
+          My holding
+        </Text>
+        <Freshness pairs={[pairOf(asset, 'EUR')]} color="white" />
+      </Row>
       <Row justify="space-between" align="baseline" wrap>
         <Text variant="headline" color="white" style={styles.amount}>
           {value}

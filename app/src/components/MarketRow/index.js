@@ -15,6 +15,7 @@ import {
   useTextScale,
   useTheme,
 } from '../../styles';
+import {Freshness} from '../Freshness';
 import {Sparkline} from '../Sparkline';
 import {FlashingPrice} from './FlashingPrice';
 
@@ -87,7 +88,8 @@ function Figures({pair, currency}) {
   }
   return (
     <>
-      {room >= NARROWEST_WITH_SPARKLINE && (
+      {isStale && <Freshness pairs={[pair]} />}
+      {!isStale && room >= NARROWEST_WITH_SPARKLINE && (
         <Trend pair={pair} currency={currency} isDown={change < 0} />
       )}
       <View style={styles.figures}>

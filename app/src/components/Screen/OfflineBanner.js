@@ -1,26 +1,35 @@
 import NetInfo from '@react-native-community/netinfo';
 import {format, isToday} from 'date-fns';
-import {useSelector} from 'react-redux';
-import {selectIsOffline, selectLastUpdatedAt} from '../../store/connection';
+import {useDispatch, useSelector} from 'react-redux';
+import {selectIsOffline} from '../../store/connection';
+import {
+  pollTickers,
+  selectIsCutOff,
+  selectPricesTime,
+} from '../../store/market';
 import {Notice} from '../Notice';
-
-const RETRY = {label: 'Retry', onPress: () => NetInfo.refresh()};
 
 const timeOf = moment =>
   format(moment, isToday(moment) ? 'HH:mm' : "HH:mm 'on' d MMM");
 
+/** Says why nothing on screen is moving, and since when. */
 export function OfflineBanner({style}) {
+  return useSelector(selectIsCutOff) ? <Banner style={style} /> : null;
+}
+
+function Banner({style}) {
+  const dispatch = useDispatch();
   const isOffline = useSelector(selectIsOffline);
-  const updatedAt = useSelector(selectLastUpdatedAt);
-  if (!isOffline) return null;
+  const updatedAt = useSelector(selectPricesTime);
+  const cause = isOffline ? 'Offline' : 'The exchange is not answering';
+  const retry = () =>
+    Promise.allSettled([NetInfo.refresh(), dispatch(pollTickers())]);
   return (
     <Notice
       tone="warning"
       icon="cloud-off-outline"
-      title={
-        updatedAt ? `Offline – last updated ${timeOf(updatedAt)}` : 'Offline'
-      }
-      action={RETRY}
+      title={updatedAt ? `${cause} – last updated ${timeOf(updatedAt)}` : cause}
+      action={{label: 'Retry', onPress: retry}}
       style={style}
     />
   );

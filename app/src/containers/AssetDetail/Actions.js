@@ -5,8 +5,7 @@ import {useSelector} from 'react-redux';
 import {Button, IconButton, Row, Stack, Text} from '../../components';
 import {AlertSheet} from '../../components/AlertSheet';
 import {useOpenTrade} from '../../hooks/useOpenTrade';
-import {selectIsOffline} from '../../store/connection';
-import {selectIsEnabled} from '../../store/market';
+import {selectIsCutOff, selectIsEnabled} from '../../store/market';
 import {selectIsSignedIn} from '../../store/session';
 import {space, useTextScale} from '../../styles';
 import {askToSignUp} from '../../utils/navigation';
@@ -18,20 +17,20 @@ export function Actions({pair}) {
   const {asset, currency} = splitPair(pair);
   const {name, tradable} = assetOf(asset);
   const isSignedIn = useSelector(selectIsSignedIn);
-  const isOffline = useSelector(selectIsOffline);
+  const isCutOff = useSelector(selectIsCutOff);
   const isEnabled = useSelector(state => selectIsEnabled(state, asset));
   const openTrade = useOpenTrade();
   const [isSettingAlert, setIsSettingAlert] = useState(false);
   const trade = side => ({
     grow: true,
-    disabled: isOffline || !isEnabled,
+    disabled: isCutOff || !isEnabled,
     onPress: () => openTrade({side, asset, currency}),
   });
   const setAlert = {
     label: 'Set alert',
     icon: 'bell-plus-outline',
     kind: 'tinted',
-    disabled: isOffline,
+    disabled: isCutOff,
     onPress: () =>
       isSignedIn ? setIsSettingAlert(true) : askToSignUp('alert', asset),
   };

@@ -7,7 +7,7 @@ import {
 import {percentChange} from '@exchange/core/tickers';
 import {StyleSheet, View} from 'react-native';
 import {AssetIcon, ChangePill, Figure, Row, Tag, Text} from '../../components';
-import {LiveMarker} from '../../components/LiveMarker';
+import {Freshness} from '../../components/Freshness';
 import {space} from '../../styles';
 
 const PERIODS = {
@@ -28,7 +28,7 @@ export function PriceHeader({pair, last, startPrice, range, isHoldOnly}) {
           <Text variant="label" weight="regular" color="muted">
             {asset} / {currency}
           </Text>
-          <LiveMarker pair={pair} />
+          <Freshness heading pairs={[pair]} />
           {isHoldOnly && <Tag label="Hold only" />}
         </Row>
         <Figure variant="total" text={price} />
@@ -41,6 +41,7 @@ export function PriceHeader({pair, last, startPrice, range, isHoldOnly}) {
               </Text>
             </>
           )}
+          <Freshness pairs={[pair]} />
         </Row>
       </View>
       <AssetIcon asset={asset} size={48} />

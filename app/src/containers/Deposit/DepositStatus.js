@@ -1,6 +1,5 @@
 import {formatReference} from '@exchange/core/format';
 import {METHOD_NAMES} from '@exchange/core/pricing';
-import {useSelector} from 'react-redux';
 import {Button, Row, Screen, ValueRow} from '../../components';
 import {EntryOutcome} from '../../components/EntryOutcome';
 import {EntryReceipt} from '../../components/EntryReceipt';
@@ -8,10 +7,10 @@ import {PaymentActions} from '../../components/PaymentActions';
 import {PaymentSheet} from '../../components/PaymentSheet';
 import {Unloaded} from '../../components/Unloaded';
 import {useAccountGate} from '../../hooks/useAccountGate';
+import {useFreshBalance} from '../../hooks/useFreshBalance';
 import {useOpenTrade} from '../../hooks/useOpenTrade';
 import {useRepeat} from '../../hooks/useRepeat';
 import {useHistoryEntryQuery} from '../../store/history';
-import {selectAvailable} from '../../store/portfolio';
 import {goTo} from '../../utils/navigation';
 import {outcomeOf} from '../../utils/outcomes';
 
@@ -53,11 +52,10 @@ export function DepositStatus({id, isPaying, onPayingChange}) {
 
 function Details({deposit}) {
   const {id, asset, amount, method, status} = deposit;
-  const balance = useSelector(state => selectAvailable(state, asset));
-  const total =
-    status === 'completed' && balance
-      ? {label: `${asset} balance`, value: balance, asset}
-      : {label: 'You get', value: amount, asset};
+  const balance = useFreshBalance(asset, {skip: status !== 'completed'});
+  const total = balance
+    ? {label: `${asset} balance`, value: balance.available, asset}
+    : {label: 'You get', value: amount, asset};
   return (
     <EntryReceipt kind="deposits" item={deposit} total={total}>
       <ValueRow label="Amount" value={amount} asset={asset} />

@@ -1,16 +1,14 @@
 import {assetOf} from '@exchange/core/assets';
 import {tradingProblem} from '@exchange/core/accounts';
-import {format} from 'date-fns';
 import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Button, ChangePill, Figure, Row, Stack, Text} from '../../components';
+import {Freshness} from '../../components/Freshness';
 import {describeTime} from '../../components/LineChart/geometry';
 import {useAccountGate} from '../../hooks/useAccountGate';
 import {useOpenTrade} from '../../hooks/useOpenTrade';
 import {UNKNOWN, useValuation} from '../../hooks/useValuation';
-import {selectIsOffline, selectLastUpdatedAt} from '../../store/connection';
-import {selectIsStale} from '../../store/market';
 import {selectHasPortfolio} from '../../store/portfolio';
 import {selectUser} from '../../store/session';
 import {FIRST_RANGE} from '../../store/valueHistory';
@@ -75,11 +73,7 @@ function Total({text}) {
   );
 }
 
-function Movement({valuation: {day, coins, incomplete, showChange}}) {
-  const isStale = useSelector(selectIsStale);
-  const offlineSince = useSelector(
-    state => selectIsOffline(state) && selectLastUpdatedAt(state),
-  );
+function Movement({valuation: {day, coins, pairs, incomplete, showChange}}) {
   if (incomplete) {
     return (
       <Text variant="label" color="barWarning">
@@ -91,15 +85,10 @@ function Movement({valuation: {day, coins, incomplete, showChange}}) {
   return (
     <Row wrap>
       <ChangePill kind="bar" percent={day.percent} text={showChange(day)} />
-      {offlineSince ? (
-        <Text
-          variant="small"
-          color="onBarMuted">{`24h to ${format(offlineSince, 'HH:mm')}`}</Text>
-      ) : (
-        <Text variant="small" color={isStale ? 'barWarning' : 'onBarMuted'}>
-          {isStale ? '24h, at the last known prices' : '24h'}
-        </Text>
-      )}
+      <Text variant="small" color="onBarMuted">
+        24h
+      </Text>
+      <Freshness pairs={pairs} color="barWarning" />
     </Row>
   );
 }

@@ -32,11 +32,13 @@ function sinceFunded(points) {
 
 /** What the account really held over a range, ending at the live total. */
 export function ValueChart({valuation, range, onRange, onSelect}) {
-  const {currency, total, show} = valuation;
+  const {currency, pairs, total, show} = valuation;
   const styles = useStyles();
   const isWide = useIsWide();
   const height = isWide ? 120 : 60;
-  const isLive = useVisibleSelector(selectIsLive);
+  const isLive = useVisibleSelector(state =>
+    pairs.every(pair => selectIsLive(state, pair)),
+  );
   const isOffline = useSelector(selectIsOffline);
   const query = useValueHistoryQuery(
     {range, currency},
@@ -75,7 +77,9 @@ export function ValueChart({valuation, range, onRange, onSelect}) {
       <Row justify="center">
         {hasEnds && <End>{describeTime(range, points[0].time)}</End>}
         <Ranges range={range} onRange={onRange} />
-        {hasEnds && <End align="right">{isOffline ? '' : 'Now'}</End>}
+        {hasEnds && (
+          <End align="right">{isLive && !isOffline ? 'Now' : ''}</End>
+        )}
       </Row>
     </View>
   );

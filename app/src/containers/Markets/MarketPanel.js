@@ -1,10 +1,11 @@
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Row, Text} from '../../components';
-import {LiveMarker} from '../../components/LiveMarker';
+import {Freshness} from '../../components/Freshness';
 import {selectDisplayCurrency} from '../../store/session';
 import {space} from '../../styles';
 import {MarketList} from './MarketList';
+import {pairsIn} from './listPairs';
 
 /** The market list in the right-hand column of a wide window. */
 export default function MarketPanel({search, favouritesOnly}) {
@@ -15,7 +16,7 @@ export default function MarketPanel({search, favouritesOnly}) {
         <Text variant="section" heading>
           {favouritesOnly ? 'Favourites' : 'Markets'}
         </Text>
-        <LiveMarker />
+        <Freshness heading pairs={pairsIn(currency)} />
       </Row>
       <MarketList
         currency={currency}

@@ -13,11 +13,11 @@ import {
   Touchable,
 } from '../../components';
 import {FavouritesError} from '../../components/FavouritesError';
-import {LiveMarker} from '../../components/LiveMarker';
+import {Freshness} from '../../components/Freshness';
 import {selectDisplayCurrency} from '../../store/session';
 import {MODEST_TEXT_SCALE, size, space, useTextScale} from '../../styles';
 import {MarketList} from './MarketList';
-import {FILTERS, SORT_OPTIONS, sortFor} from './listPairs';
+import {FILTERS, SORT_OPTIONS, pairsIn, sortFor} from './listPairs';
 
 export default function Markets() {
   const displayCurrency = useSelector(selectDisplayCurrency);
@@ -61,7 +61,7 @@ export default function Markets() {
           <Row justify="space-between" wrap>
             <Row gap={space.s} wrap>
               <SortButton value={sort} onChange={setSort} />
-              <LiveMarker />
+              <Freshness heading pairs={pairsIn(currency)} />
             </Row>
             <CurrencyChoice
               label="Prices in"

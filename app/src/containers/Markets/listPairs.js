@@ -39,6 +39,9 @@ export const SORT_OPTIONS = Object.entries(SORTS).map(([value, {label}]) => ({
 export const sortFor = filter =>
   ({gainers: 'gain', losers: 'loss'})[filter] ?? 'name';
 
+export const pairsIn = currency =>
+  ASSETS.map(({symbol}) => pairOf(symbol, currency));
+
 const UNPRICED = {last: '0', volume24h: '0', change24hPct: 0};
 
 /** What follows the asset in a pair, even half typed: "btc/eu", "BTC GBP", "btceur". */

@@ -14,7 +14,7 @@ import {
   Stack,
   Text,
 } from '../../components';
-import {LiveMarker} from '../../components/LiveMarker';
+import {Freshness} from '../../components/Freshness';
 import {MarketRow} from '../../components/MarketRow';
 import {selectIsOffline, selectIsSandbox} from '../../store/connection';
 import {selectSignOutReason, trySandbox} from '../../store/session';
@@ -113,7 +113,7 @@ export default function Welcome() {
           <Text variant="section" heading>
             Markets
           </Text>
-          <LiveMarker />
+          <Freshness heading pairs={PAIRS} />
           <Text variant="small" color="muted" style={styles.legend}>
             Last price · 24h
           </Text>

@@ -2,6 +2,7 @@ import {TRADABLE_ASSETS, pairOf} from '@exchange/core/assets';
 import {formatPrice} from '@exchange/core/format';
 import {Decimal} from '@exchange/core/money';
 import {memo, useState} from 'react';
+import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {
   AssetIcon,
@@ -12,6 +13,7 @@ import {
   Touchable,
   assetOptions,
 } from '../../../components';
+import {Freshness} from '../../../components/Freshness';
 import {usePrint} from '../../../hooks/usePrint';
 import {selectTicker} from '../../../store/market';
 import {selectAvailable} from '../../../store/portfolio';
@@ -20,10 +22,16 @@ import {makeStyles, radius, size, space} from '../../../styles';
 const ASSET_OPTIONS = assetOptions(TRADABLE_ASSETS.map(({symbol}) => symbol));
 
 function Price({asset, currency}) {
-  const price = useSelector(
-    state => selectTicker(state, pairOf(asset, currency))?.last,
+  const pair = pairOf(asset, currency);
+  const price = useSelector(state => selectTicker(state, pair)?.last);
+  return (
+    <View>
+      <Text weight="semibold" align="right">
+        {price && formatPrice(price, currency)}
+      </Text>
+      <Freshness pairs={[pair]} />
+    </View>
   );
-  return <Text weight="semibold">{price && formatPrice(price, currency)}</Text>;
 }
 
 function Held({asset}) {

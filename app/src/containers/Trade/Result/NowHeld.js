@@ -1,22 +1,21 @@
 import {pairOf} from '@exchange/core/assets';
-import {Decimal} from '@exchange/core/money';
 import {amountHeld} from '@exchange/core/portfolio';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {AssetCard, AssetIcon, Row, Text} from '../../../components';
+import {Freshness} from '../../../components/Freshness';
+import {useFreshBalance} from '../../../hooks/useFreshBalance';
 import {usePrint} from '../../../hooks/usePrint';
 import {selectTicker} from '../../../store/market';
-import {selectBalance} from '../../../store/portfolio';
 import {space} from '../../../styles';
 
 /** The holding after the order, at the live price. */
 export function NowHeld({asset, currency}) {
   const print = usePrint();
-  const balance = useSelector(state => selectBalance(state, asset));
-  const price = useSelector(
-    state => selectTicker(state, pairOf(asset, currency))?.last,
-  );
-  const held = balance ? amountHeld(balance) : Decimal(0);
+  const balance = useFreshBalance(asset);
+  const pair = pairOf(asset, currency);
+  const price = useSelector(state => selectTicker(state, pair)?.last);
+  const held = balance && amountHeld(balance);
   return (
     <AssetCard asset={asset} watermark={false}>
       <Row gap={space.m}>
@@ -27,12 +26,17 @@ export function NowHeld({asset, currency}) {
               You now hold
             </Text>
             <Text weight="semibold" color="white">
-              {print.amount(held, asset)}
+              {held ? print.amount(held, asset) : 'Checking…'}
             </Text>
           </View>
-          <Text variant="section" color="white">
-            {price && print.amount(held.times(price), currency)}
-          </Text>
+          {held && price && (
+            <View>
+              <Text variant="section" color="white" align="right">
+                {print.amount(held.times(price), currency)}
+              </Text>
+              <Freshness pairs={[pair]} color="white" />
+            </View>
+          )}
         </Row>
       </Row>
     </AssetCard>
