@@ -73,7 +73,7 @@ test('a reset whose reply is lost says that the password has changed', async ({
   await page.goto(await link());
   await field(page, 'New password').fill('another horse battery');
   await field(page, 'New password').press('Enter');
-  await shows(page, /password (has been|is) changed/i);
+  await shows(page, 'Your password has changed');
 });
 
 test('a deletion whose reply is lost says that the account is deleted', async ({
