@@ -1,15 +1,9 @@
 import {useMemo} from 'react';
 import {useAlertsInfiniteQuery} from '../store/alerts';
 
-/** The user's alerts as far as they are loaded, the active ones first. */
+/** The user's alerts as far as they are loaded. The first page starts with all the active ones. */
 export function useAlerts() {
   const {data, ...query} = useAlertsInfiniteQuery();
-  const alerts = useMemo(
-    () =>
-      data?.pages
-        .flatMap(({items}) => items)
-        .sort((a, b) => b.active - a.active),
-    [data],
-  );
+  const alerts = useMemo(() => data?.pages.flatMap(({items}) => items), [data]);
   return {alerts, ...query};
 }

@@ -10,8 +10,10 @@ async function deliver(config) {
       baseURL: SERVER_URL,
       timeout: REQUEST_TIMEOUT_MS,
       ...config,
-      // axios labels a POST with no body as a form, and the server takes only JSON.
-      data: config.data ?? (config.method === 'POST' ? {} : undefined),
+      // axios labels a POST or a PUT with no body as a form, and the server takes only JSON.
+      data:
+        config.data ??
+        (['POST', 'PUT'].includes(config.method) ? {} : undefined),
     });
     return response.data;
   } catch (error) {
