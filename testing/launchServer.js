@@ -11,7 +11,7 @@ const SERVER_COMMAND = [
   path.resolve(import.meta.dirname, '../server/src/cli.js'),
 ];
 const OPS_TOKEN = 'operations-token-for-tests-0123456789abcdef';
-const PASSWORD = 'correct horse battery';
+export const PASSWORD = 'correct horse battery';
 
 export const TEST_SETTINGS = {
   EXCHANGE_MODE: 'sandbox',

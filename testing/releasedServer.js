@@ -2,6 +2,7 @@ import {execFileSync, spawnSync} from 'node:child_process';
 import {existsSync} from 'node:fs';
 import {mkdir, mkdtemp, rename, rm, symlink} from 'node:fs/promises';
 import path from 'node:path';
+import {pathToFileURL} from 'node:url';
 import {launchServer} from './launchServer.js';
 
 export const RELEASE = '8d6f863';
@@ -35,11 +36,18 @@ async function unpack() {
   });
 }
 
-/** As `launchServer`, but runs the released server, with its own `core`. */
-export async function launchReleasedServer(settings) {
+async function releasedFile(name) {
   if (!existsSync(FOLDER)) await unpack();
-  return launchServer({...settings, TEST_DATA_TEMPLATE: undefined}, [
-    process.execPath,
-    path.join(FOLDER, 'server/src/cli.js'),
-  ]);
+  return path.join(FOLDER, 'server/src', name);
 }
+
+/** As `launchServer`, but runs the released server, with its own `core`. */
+export const launchReleasedServer = async settings =>
+  launchServer({...settings, TEST_DATA_TEMPLATE: undefined}, [
+    process.execPath,
+    await releasedFile('cli.js'),
+  ]);
+
+/** A module of the released server, by its path in server/src. */
+export const importReleased = async name =>
+  import(pathToFileURL(await releasedFile(name)));

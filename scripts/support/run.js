@@ -50,9 +50,8 @@ export const filesIn = (folder, ending = '') =>
     .map(entry => path.relative(ROOT, path.join(entry.parentPath, entry.name)))
     .sort();
 
-/** The names given on the command line, or all of them when none is. */
-export function chosenNames(names) {
-  const asked = process.argv.slice(2);
+/** The names asked for, on the command line unless given, or all of them when none is. */
+export function chosenNames(names, asked = process.argv.slice(2)) {
   const unknown = asked.find(name => !names.includes(name));
   if (unknown)
     fail(`There is no "${unknown}". Choose from: ${names.join(', ')}.`);

@@ -1,8 +1,7 @@
-import {TEST_SETTINGS} from '../launchServer.js';
+import {PASSWORD, TEST_SETTINGS} from '../launchServer.js';
 import {createActions} from './actions.js';
 import {createClient} from './client.js';
 
-const PASSWORD = 'correct horse battery';
 const OPENING_BALANCES = {
   EUR: '2000.00',
   GBP: '500.00',
