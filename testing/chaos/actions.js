@@ -8,6 +8,7 @@ const METHODS = ['card', 'card', 'skrill'];
 // The example address of BIP 173.
 const BITCOIN_ADDRESS = 'bc1qw508d6qejxtdg4y5r3zarvary0c5xw7kv8f3t4';
 const TRADES_TO_EACH_OTHER_ACTION = 16;
+const PRICE_MOVE_CHANCE = 0.2;
 
 const newTxHash = () => randomBytes(32).toString('hex');
 
@@ -32,11 +33,12 @@ export function createActions({random, tally, client, staff, password, diary}) {
     const quote = await client.post(
       '/quotes',
       {pair: random.pick(PAIRS), ...terms},
-      ['insufficient_balance', 'card_limit'],
+      ['insufficient_balance', 'card_limit', 'house_limit'],
     );
     if (!quote) return undefined;
     const placed = await client.post('/orders', {quoteToken: quote.token}, [
       'quote_expired',
+      'house_limit',
       'card_limit',
       'too_many_pending',
     ]);
@@ -84,6 +86,20 @@ export function createActions({random, tally, client, staff, password, diary}) {
       payMethod: 'balance',
       fiatAmount: cash(20, 200),
     });
+
+  /** Far enough, often, to undo the quotes and the checkouts that are open. */
+  async function movePrice() {
+    if (!random.chance(PRICE_MOVE_CHANCE)) return;
+    const {rates} = await client.get('/rates');
+    const euros = random.between(3000, 3150);
+    await client.post('/sandbox/market', {
+      prices: {
+        'ETH-EUR': `${euros}`,
+        'ETH-GBP': (euros * rates.GBP).toFixed(2),
+      },
+    });
+    tally.add('market', 'jumps in price');
+  }
 
   async function buyThroughProvider() {
     const placed = await order('orders by card or e-wallet', {
@@ -149,6 +165,7 @@ export function createActions({random, tally, client, staff, password, diary}) {
     depositCash,
     depositCoins,
     withdraw,
+    movePrice,
   ];
   return {usual, chargeBack};
 }

@@ -8,14 +8,18 @@ import {createTally} from './tally.js';
 
 const CUSTOMERS_AT_ONCE = 16;
 const SETTLE_WITHIN_MS = 120_000;
+// Low enough for orders, paid ones too, to run into it.
+const ETHER_LIMIT = {maxPosition: '500'};
 
-/** Makes a repeated order post again. The books still balance, so the audit alone misses it. */
+/** Makes a repeated confirmation post again, under the new id that it came with. */
 async function breakRepeatGuard(cluster) {
   const [{source}] = await cluster.query(
-    `SELECT pg_get_functiondef('place_balance_order'::regproc) AS source`,
+    `SELECT pg_get_functiondef('write_fills'::regproc) AS source`,
   );
-  const guard = 'IF outcome IS NOT NULL THEN';
-  const breach = `IF outcome = 'repeat' THEN PERFORM post_entries(posting); END IF;`;
+  const guard = `IF outcome = 'filled' THEN`;
+  const breach = `
+    IF EXISTS (SELECT FROM orders WHERE user_id = filled.user_id AND quote_id = filled.quote_id AND id <> filled.id)
+    THEN PERFORM write_posting(request->'posting'); END IF;`;
   await cluster.query(source.replace(guard, `${breach} ${guard}`));
 }
 
@@ -68,6 +72,7 @@ export async function runBankTest({
   }
 
   try {
+    await cluster.servers[0].ops.post('/ops/assets/ETH', ETHER_LIMIT);
     if (isGuardBroken) await breakRepeatGuard(cluster);
     await Promise.all(
       [

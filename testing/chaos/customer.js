@@ -22,11 +22,12 @@ export async function createCustomer(actor) {
     password: PASSWORD,
     balances: OPENING_BALANCES,
   });
+  const playMoney = (await client.get('/deposits')).items;
   const diary = {
     userId: session.user.id,
     opening: OPENING_BALANCES,
     orders: new Map(),
-    deposits: new Map(),
+    deposits: new Map(playMoney.map(deposit => [deposit.id, deposit])),
     withdrawals: new Map(),
     /** The orders and deposits whose money has really been sent. */
     paid: new Set(),

@@ -102,6 +102,43 @@ async function disputeAndUnderpay(server) {
   return customer;
 }
 
+/** Money whose story has several postings under one reference, or no owner. */
+async function strayAndReturn(server) {
+  const customer = await openCustomer(server);
+  const held = async ({id}) => {
+    await settle(server, {id}, 'paid', {amount: '21'});
+    return (await server.ops.get('/ops/suspense')).items[0];
+  };
+  const resolve = ({id}, body) =>
+    server.ops.post(`/ops/suspense/${id}/resolve`, body);
+  const credited = {outcome: 'credited', userId: customer.user.id};
+  const deposit = () => customer.deposit('EUR', '30', 'card');
+  await resolve(await held(await deposit()), {outcome: 'returned'});
+
+  const {report} = await sendCoins(server, customer, 'XRP', '12', 'pending');
+  await server.ops.post('/ops/transfers', {...report, status: 'dropped'});
+  const withoutMemo = async () => {
+    const stray = {...report, memo: null, txHash: newTxHash()};
+    await server.ops.post('/ops/transfers', {...stray, status: 'confirmed'});
+    return (await server.ops.get('/ops/suspense')).items[0];
+  };
+  await resolve(await withoutMemo(), credited);
+  await withoutMemo();
+
+  const [stillHeld, givenOut] = [await deposit(), await deposit()];
+  await held(stillHeld);
+  await resolve(await held(givenOut), credited);
+  for (const payment of [stillHeld, givenOut])
+    await settle(server, payment, 'chargeback', {amount: '21'});
+  return customer;
+}
+
+async function tradeAndLeave(server) {
+  const customer = await openCustomer(server, {balances: {DOGE: '0.0001'}});
+  await customer.create('/sweeps', {assets: ['DOGE'], currency: 'EUR'});
+  await customer.api.delete('/me', {password: customer.password});
+}
+
 /** Resolves with the customers, and with what is left `pending`. */
 export async function writeReleasedData(server) {
   await holdMarket(server, '0.86', {BTC: '60000', ETH: '3000', LTC: '80'});
@@ -115,8 +152,10 @@ export async function writeReleasedData(server) {
   const customers = {
     anna,
     verified: await verify(server),
+    straying: await strayAndReturn(server),
     disputing: await disputeAndUnderpay(server),
   };
+  await tradeAndLeave(server);
   const pending = {
     ...(await withdraw(server, anna)),
     alert: await setAlerts(server, anna),
