@@ -1,3 +1,5 @@
+import encodeQR from 'qr';
+import {withdrawalCode} from '../testing/withdrawalCode.js';
 import {
   button,
   bypassServiceWorker,
@@ -57,12 +59,18 @@ test('a withdrawal survives a lost reply and a reload, and its rejection shows l
   );
   await page.reload();
   await press(page, 'Retry');
-  await shows(page, 'Withdrawal processing');
+  await shows(page, 'Check your e-mail');
   await page.reload();
-  await shows(page, 'Withdrawal processing');
+  await shows(page, 'Check your e-mail');
+  await expectAccessible(page);
 
   const [first, ...others] = await withdrawalsOf(account);
   expect(others).toEqual([]);
+  await field(page, 'Code').fill(
+    await withdrawalCode(account.api, account.user.email, first),
+  );
+  await page.keyboard.press('Enter');
+  await shows(page, 'Withdrawal processing');
   await server.ops.post(`/ops/withdrawals/${first.id}/reject`, {
     reason: 'Please confirm the address with us',
   });
@@ -94,7 +102,44 @@ test('a trial account is told its password, and can withdraw cash to the wallet 
     .innerText();
   await field(page, 'Password').fill(hint.split(' ').at(-1));
   await press(page, 'Withdraw £2,520.00');
+  await press(page, 'Open the sandbox outbox');
+  const letter = await page.getByText(/Your code is/).innerText();
+  await press(page, 'Back');
+  await field(page, 'Code').fill(letter.match(/\d{6}/)[0]);
+  await press(page, 'Confirm withdrawal');
   await shows(page, 'Withdrawal processing');
+});
+
+test('the camera reads a payment link, and is turned off again', async ({
+  page,
+  signIn,
+}) => {
+  const picture = encodeQR(`bitcoincash:${CASH}?amount=0.5`, 'data-url', {
+    scale: 8,
+    border: 8,
+  });
+  await page.addInitScript(source => {
+    navigator.mediaDevices.getUserMedia = async () => {
+      const image = Object.assign(new Image(), {src: source});
+      await image.decode();
+      const {width, height} = image;
+      const canvas = Object.assign(document.createElement('canvas'), {
+        width,
+        height,
+      });
+      setInterval(() => canvas.getContext('2d').drawImage(image, 0, 0), 50);
+      window.camera = canvas.captureStream();
+      return window.camera;
+    };
+  }, picture);
+  await signIn({balances: {BCH: '2'}});
+  await page.goto('/app/withdraw?asset=BCH');
+  await press(page, 'Scan a QR code');
+  await expect(field(page, 'Address')).toHaveValue(`bitcoincash:${CASH}`);
+  await shows(page, '0.5 BCH');
+  await expect
+    .poll(() => page.evaluate(() => window.camera.active))
+    .toBe(false);
 });
 
 test('a simulated transfer is pending, then credited', async ({

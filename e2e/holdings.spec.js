@@ -1,4 +1,5 @@
 import {readFile} from 'node:fs/promises';
+import {confirmed} from '../testing/withdrawalCode.js';
 import {expect, expectAccessible, test} from './support/index.js';
 import {trickleThenStall} from './support/slowLink.js';
 
@@ -96,13 +97,14 @@ test.describe('a statement', () => {
     signIn,
   }) => {
     const account = await signIn({balances: {EUR: '1234.50', EOS: '10.5'}});
-    const {id} = await account.api.post('/withdrawals', {
+    const made = await account.api.post('/withdrawals', {
       asset: 'EOS',
       amount: '2.5',
       address: 'someaccount1',
       memo: 'a,"ä"',
       password: account.password,
     });
+    const {id} = await confirmed(account, made);
     await server.ops.post(`/ops/withdrawals/${id}/release`, {
       txHash: 'ab'.repeat(32),
     });

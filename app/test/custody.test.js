@@ -1,3 +1,4 @@
+import {parseAddress} from '@exchange/core/addresses';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {openSignedIn, phone, reopenApp, server} from './support';
 import {fill, tap, visit} from './support/screen';
@@ -5,6 +6,7 @@ import {balanceOf} from './support/trading';
 import {connectionLost, mendWire, tapWire} from './support/wire';
 
 const BITCOIN = 'bc1qw508d6qejxtdg4y5r3zarvary0c5xw7kv8f3t4';
+const OTHER_BITCOIN = '1BvBMSEYstWetqTFn5Au4m4GFg7xJaNVN2';
 const RIPPLE = 'rHb9CJAWyB4rj91VRWn96DkukG4bwdtyTh';
 const OTHER_RIPPLE = 'rPT1Sjq2YGrBMTttX4GZHjKu9dyfzbpAYe';
 
@@ -27,6 +29,28 @@ async function reviewBitcoin(amount = '0.01') {
 async function confirmWith(password) {
   await fill('Password', password);
   await tap(/^Withdraw [\d.]+ BTC/);
+}
+
+async function enterCode(account) {
+  await screen.findByText('Check your e-mail');
+  const mail = await server.api.get(`/sandbox/mail?to=${account.user.email}`);
+  await fill('Code', mail.items[0].text.match(/\d{6}/)[0]);
+  await tap('Confirm withdrawal');
+  await screen.findByText('Withdrawal processing');
+}
+
+async function payIn({api}, method, amount, payerEmail) {
+  const {id} = await api.post('/deposits', {asset: 'EUR', amount, method});
+  await server.api.post('/sandbox/payments', {
+    reference: id,
+    outcome: 'paid',
+    payerEmail,
+  });
+}
+
+async function showCamera(text) {
+  const camera = await waitFor(() => screen.UNSAFE_getByType('Camera'));
+  fireEvent(camera, 'readCode', {nativeEvent: {codeStringValue: text}});
 }
 
 describe('withdrawing', () => {
@@ -66,6 +90,93 @@ describe('withdrawing', () => {
     expect(await field('Address')).toHaveDisplayValue(link);
   });
 
+  test('a link’s amount does not outlive the link, and a typed one stays', async () => {
+    await openWithdraw('BTC', '1');
+    const amount = await field('Amount');
+    await fill('Address', `bitcoin:${BITCOIN}?amount=0.01`);
+    await fill('Address', `bitcoin:${OTHER_BITCOIN}?amount=0.5`);
+    expect(amount).toHaveDisplayValue('0.5002');
+    await fill('Address', `bitcoin:${BITCOIN}`);
+    expect(amount).toHaveDisplayValue('');
+    await fill('Amount', '0.3');
+    await fill('Address', `bitcoin:${OTHER_BITCOIN}`);
+    expect(amount).toHaveDisplayValue('0.3');
+  });
+
+  test('the camera reads only a code of this asset, and says when it is not allowed', async () => {
+    await openWithdraw('XRP', '100');
+    phone.permissions.camera = 'blocked';
+    await tap('Scan a QR code');
+    await tap('Open settings');
+    expect(phone.settingsOpened).toBe(true);
+    await tap('Close');
+
+    phone.permissions.camera = 'granted';
+    await tap('Scan a QR code');
+    await showCamera(BITCOIN);
+    expect(
+      screen.getByText(parseAddress(BITCOIN, 'XRP').error),
+    ).toBeOnTheScreen();
+    await showCamera(`ripple:${RIPPLE}?dt=123`);
+    expect(await field('Address')).toHaveDisplayValue(RIPPLE);
+    expect(await field('Memo / tag')).toHaveDisplayValue('123');
+    expect(screen.UNSAFE_queryByType('Camera')).toBeNull();
+  });
+
+  test('an address is saved with its memo, used and removed', async () => {
+    const {api} = await openWithdraw('XRP', '100');
+    await fill('Address', `${RIPPLE}?dt=7`);
+    await tap('Save this address');
+    await fill('Name', 'Savings');
+    await tap('Save');
+    await screen.findByText('Saved as Savings');
+
+    await fill('Address', OTHER_RIPPLE);
+    await tap('Use a saved address');
+    await tap(/^Savings/);
+    expect(await field('Address')).toHaveDisplayValue(RIPPLE);
+    expect(await field('Memo / tag')).toHaveDisplayValue('7');
+    await tap('Use a saved address');
+    await tap('Remove Savings');
+    await screen.findByText('None is left.');
+    expect((await api.get('/saved-addresses')).items).toEqual([]);
+  });
+
+  test('an unconfirmed e-mail address is asked for before anything is typed', async () => {
+    await openSignedIn({balances: {BTC: '1'}, emailConfirmed: false});
+    await visit('Withdraw', {asset: 'BTC'});
+    await screen.findByText(/^Confirm your e-mail address before you withdraw/);
+    expect(
+      screen.getByRole('button', {name: 'Review withdrawal'}),
+    ).toBeDisabled();
+  });
+
+  test('card money is held, but can go back to the card, and that can be cancelled', async () => {
+    const account = await openWithdraw('EUR', '30.00');
+    await payIn(account, 'skrill', '10.00', 'old@example.com');
+    await payIn(account, 'skrill', '10.00', 'new@example.com');
+    await payIn(account, 'card', '100.00');
+    await screen.findByText(/^€50.00 can leave now.*free in 72 hours/);
+    await tap('Max');
+    expect(await field('Amount')).toHaveDisplayValue('50.00');
+
+    await tap(/^Skrill wallet/);
+    await screen.findByText('new@example.com');
+    await tap(/^Back to your card/, 'radio');
+    await fill('Amount', '100.01');
+    await tap('Review withdrawal');
+    await screen.findByText(/^€100.00 can go back to your card/);
+    await tap('Max');
+    await tap('Review withdrawal');
+    await fill('Password', account.password);
+    await tap('Withdraw €100.00');
+    await screen.findByText('Withdrawal processing');
+
+    await tap('Cancel withdrawal');
+    await screen.findByText('Withdrawal cancelled');
+    expect(await balanceOf(account, 'EUR')).toBe('150.00');
+  });
+
   test('a memo does not outlive the address that it was for', async () => {
     await openWithdraw('XRP', '100');
     const memo = await field('Memo / tag');
@@ -99,13 +210,16 @@ describe('withdrawing', () => {
     await screen.findByText('1,999.123456 ADA');
   });
 
-  test('a wrong password is refused, and a release shows live', async () => {
+  test('a wrong password or code is refused, and a release shows live', async () => {
     const account = await openWithdraw('BTC', '1');
     await reviewBitcoin();
     await confirmWith('not my password');
     await screen.findByText(/password is not right/);
     await confirmWith(account.password);
-    await screen.findByText('Withdrawal processing');
+    await fill('Code', '000 000');
+    await tap('Confirm withdrawal');
+    await screen.findByText('That code is not right. You have 4 more tries.');
+    await enterCode(account);
 
     const [{id}] = await withdrawalsOf(account);
     const txHash = 'ab'.repeat(32);
@@ -120,15 +234,7 @@ describe('withdrawing', () => {
       screen.getByRole('button', {name: 'Review withdrawal'}),
     ).toBeDisabled();
 
-    const {id} = await account.api.post('/deposits', {
-      asset: 'EUR',
-      amount: '20.00',
-      method: 'neteller',
-    });
-    await server.api.post('/sandbox/payments', {
-      reference: id,
-      outcome: 'paid',
-    });
+    await payIn(account, 'neteller', '20.00');
     await screen.findByText('Neteller wallet');
     await screen.findByText('€120.00');
     await fill('Amount', '120,01');
@@ -139,7 +245,7 @@ describe('withdrawing', () => {
     await tap('Review withdrawal');
     await fill('Password', account.password);
     await tap('Withdraw €45.50');
-    await screen.findByText('Withdrawal processing');
+    await enterCode(account);
     expect(await withdrawalsOf(account)).toMatchObject([
       {asset: 'EUR', amount: '45.50', fee: '0.00', method: 'neteller'},
     ]);
@@ -158,7 +264,7 @@ describe('withdrawing', () => {
     await reopenApp();
     await visit('Withdraw');
     await tap('Retry');
-    await screen.findByText('Withdrawal processing');
+    await screen.findByText('Check your e-mail');
     expect(await withdrawalsOf(account)).toHaveLength(1);
     expect(await balanceOf(account, 'BTC')).toBe('0.99');
   });
@@ -188,6 +294,7 @@ describe('withdrawing', () => {
     await reviewBitcoin();
     fireEvent(await field(/^Use .* next time/), 'valueChange', true);
     await confirmWith(account.password);
+    await enterCode(account);
     await tap('Back to Home');
 
     await visit('Withdraw', {asset: 'BTC'});

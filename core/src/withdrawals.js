@@ -1,15 +1,23 @@
 import {parseAddress, parseMemo} from './addresses.js';
 import {assetOf, isFiat} from './assets.js';
+import {DAY_MS} from './durations.js';
 import {formatAmount} from './format.js';
 import {Decimal, roundAmount} from './money.js';
 import {visibleText} from './text.js';
 
-export const PAYOUT_METHODS = ['skrill', 'neteller'];
+export const CODE_DIGITS = 6;
+export const CODE_LIFETIME_MS = DAY_MS;
+
+export const EMAIL_UNCONFIRMED = {
+  code: 'email_unconfirmed',
+  message:
+    'Confirm your e-mail address before you withdraw. We write there about every withdrawal.',
+};
 
 export const NO_PAYOUT_WALLET = {
   code: 'no_payout_wallet',
   message:
-    'Cash goes back to a Skrill or Neteller wallet that you have paid from. Deposit from yours once to link it.',
+    'Cash goes back to a card, or a Skrill or Neteller wallet, that you have paid from. Deposit from a wallet once to link it.',
 };
 
 export const withdrawalFee = asset =>
@@ -87,10 +95,18 @@ export function readMemo({asset, typed, embedded}) {
 
 const refused = (code, field, message) => ({problem: {code, message, field}});
 
+/** Reads the mailed code, however it is spaced, into `{code}` or `{error}`. */
+export function readCode(text) {
+  const code = visibleText(text.normalize('NFKC')).replace(/[\s.-]/g, '');
+  return /^\d+$/.test(code) && code.length === CODE_DIGITS
+    ? {code}
+    : {error: `Enter the ${CODE_DIGITS} digits from the e-mail`};
+}
+
 /** The text that a device's biometric key signs, to approve one withdrawal once. */
 export const approvalText = (
   challenge,
-  {asset, amount, address, memo, method},
+  {asset, amount, address, memo, method, wallet},
 ) =>
   JSON.stringify([
     'withdrawal',
@@ -99,4 +115,5 @@ export const approvalText = (
     roundAmount(amount, asset),
     address ?? method,
     memo ?? null,
+    ...(wallet ? [wallet] : []),
   ]);

@@ -43,7 +43,14 @@ export async function buildApp(platform) {
   setUp(setUpSupport, {ledger, notifications});
 
   setUp(addAuditRoute, {ledger});
-  setUp(addSuspenseRoutes, {payments, funding, custody});
+  setUp(addSuspenseRoutes, {
+    ledger,
+    market,
+    payments,
+    funding,
+    custody,
+    trading,
+  });
   setUp(setUpMetrics, {ledger, market, payments, custody, trading, identity});
 
   const features = {live, payments, funding, trading, custody, portfolio};

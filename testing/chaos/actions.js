@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {randomBytes} from 'node:crypto';
 import {DELIVERIES} from '../../server/src/sandbox/skrill/reports.js';
 import {eventually} from '../eventually.js';
+import {withdrawalCode} from '../withdrawalCode.js';
 
 const PAIRS = ['BTC-EUR', 'ETH-EUR', 'BTC-GBP'];
 const METHODS = ['card', 'card', 'skrill'];
@@ -13,7 +14,15 @@ const PRICE_MOVE_CHANCE = 0.2;
 const newTxHash = () => randomBytes(32).toString('hex');
 
 /** What a customer may do: the `usual` actions, each listed as often as it is likely, and `chargeBack`. */
-export function createActions({random, tally, client, staff, password, diary}) {
+export function createActions({
+  random,
+  tally,
+  client,
+  staff,
+  email,
+  password,
+  diary,
+}) {
   const credited = [];
 
   function note(kind, operation, record) {
@@ -135,12 +144,27 @@ export function createActions({random, tally, client, staff, password, diary}) {
     const request = random.pick([
       {asset: 'BTC', amount: someBitcoin(), address: BITCOIN_ADDRESS},
       {asset: 'EUR', amount: cash(10, 40), method: 'skrill'},
+      {asset: 'EUR', amount: cash(10, 40), method: 'card'},
     ]);
     const made = await client.post('/withdrawals', {...request, password}, [
       'insufficient_balance',
       'no_payout_wallet',
+      'above_maximum',
+      'funds_on_hold',
     ]);
     if (!note('withdrawals', 'withdrawals', made)) return;
+    if (made.status === 'requested') {
+      const code = await withdrawalCode(client, email, made);
+      await client.post(`/withdrawals/${made.id}/confirm`, {code});
+    }
+    const cancel = async () =>
+      note(
+        'withdrawals',
+        'cancellations',
+        await client.post(`/withdrawals/${made.id}/cancel`, {}, [
+          'not_cancellable',
+        ]),
+      );
     const decide = (decision, body) => async () =>
       note(
         'withdrawals',
@@ -148,6 +172,7 @@ export function createActions({random, tally, client, staff, password, diary}) {
         await staff.post(`/ops/withdrawals/${made.id}/${decision}`, body, [
           'already_decided',
           'payout_started',
+          'funds_on_hold',
         ]),
       );
     const release = decide(
@@ -155,7 +180,7 @@ export function createActions({random, tally, client, staff, password, diary}) {
       made.asset === 'BTC' ? {txHash: newTxHash()} : {},
     );
     const reject = decide('reject', {reason: 'Refused by the bank test'});
-    await race([[release], [reject], [release, reject], []]);
+    await race([[release], [reject], [release, reject], [release, cancel], []]);
   }
 
   const usual = [

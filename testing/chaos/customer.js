@@ -37,6 +37,7 @@ export async function createCustomer(actor) {
     ...actor,
     client,
     staff: createClient(actor, () => TEST_SETTINGS.OPS_TOKEN),
+    email: session.user.email,
     password: PASSWORD,
     diary,
   });

@@ -2,7 +2,7 @@ import {splitPair} from '@exchange/core/assets';
 import {Decimal} from '@exchange/core/money';
 
 const KINDS = ['orders', 'deposits', 'withdrawals'];
-const UNFINISHED = ['awaiting_payment', 'pending', 'processing'];
+const UNFINISHED = ['awaiting_payment', 'pending', 'requested', 'processing'];
 
 function recordProblems(diary, stored, kind) {
   const problems = [];
@@ -90,12 +90,24 @@ async function payoutProblems(cluster) {
   const rows = await cluster.query(
     `SELECT withdrawals.id, status FROM withdrawals
      LEFT JOIN sandbox_skrill_transactions ON reference = withdrawals.id::text
-     WHERE method <> 'crypto' AND (status = 'sent') <> (reference IS NOT NULL)`,
+     WHERE method IN ('skrill', 'neteller') AND (status = 'sent') <> (reference IS NOT NULL)`,
   );
-  return rows.map(
-    ({id, status}) =>
-      `withdrawals/${id} is ${status}, but the provider ${status === 'sent' ? 'never paid' : 'has paid'} it`,
+  const refunded = await cluster.query(
+    `SELECT user_id, sum(amount) AS excess FROM (
+       SELECT user_id, made.amount FROM sandbox_skrill_refunds AS made JOIN payments ON provider_ref = payment_id
+       UNION ALL SELECT user_id, -amount FROM withdrawals WHERE method = 'card' AND status = 'sent'
+     ) AS both_sides GROUP BY user_id HAVING sum(amount) <> 0`,
   );
+  return [
+    ...rows.map(
+      ({id, status}) =>
+        `withdrawals/${id} is ${status}, but the provider ${status === 'sent' ? 'never paid' : 'has paid'} it`,
+    ),
+    ...refunded.map(
+      row =>
+        `The cards of ${row.user_id} got ${row.excess} more than was withdrawn to them`,
+    ),
+  ];
 }
 
 /** The payment that was taken back must be the customer's only loss, and have frozen them. */

@@ -13,7 +13,7 @@ export function AssetChoice({symbols, detailOf, value, onChange}) {
       <ChoiceCard
         left={<AssetIcon asset={value} />}
         title={name === value ? name : `${name} (${value})`}
-        detail={isFiat(value) ? 'To your e-wallet' : `Network: ${network}`}
+        detail={isFiat(value) ? 'Cash' : `Network: ${network}`}
         onPress={() => setIsPicking(true)}
       />
       <Picker

@@ -8,7 +8,19 @@ const telling =
     body: `${formatAmount(amount, asset)} ${outcome}`,
   });
 
+const refunded = telling(
+  'Payment refunded',
+  'would have passed your daily card limit, so it is going back to your card.',
+);
+
 export const DEPOSIT_WORDS = {
+  'deposit.refunded': refunded,
+  // A payment that bought nothing would otherwise have become a deposit.
+  'order.refunded': refunded,
+  'deposit.recovered': telling(
+    'Payment charged back',
+    'was taken from your balance, for a payment that your bank or wallet took back.',
+  ),
   'deposit.pending': telling(
     'Deposit on its way',
     'is waiting to be confirmed.',

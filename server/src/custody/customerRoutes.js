@@ -1,40 +1,18 @@
 import {MAX_PASSWORD_LENGTH} from '@exchange/core/accounts';
-import {MAX_ADDRESS_TEXT_LENGTH} from '@exchange/core/addresses';
-import {ALL_SYMBOLS, CRYPTO_SYMBOLS} from '@exchange/core/assets';
-import {PAYOUT_METHODS} from '@exchange/core/withdrawals';
-import {walletsOf} from '../payments/wallets.js';
-import {IDEMPOTENCY_HEADERS, idempotent} from '../platform/idempotency.js';
-import {notFound, wrongPassword} from '../platform/errors.js';
-import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
-import {DECIMAL, nullable, object, text} from '../platform/schemas.js';
-import {withdrawalOf} from './withdrawalRows.js';
+import {CRYPTO_SYMBOLS} from '@exchange/core/assets';
+import {wrongPassword} from '../platform/errors.js';
+import {
+  BOOLEAN,
+  STRING,
+  UUID,
+  nullable,
+  object,
+  replies,
+  text,
+} from '../platform/schemas.js';
 
 const PASSWORD = text(MAX_PASSWORD_LENGTH);
-
-const NEW_WITHDRAWAL = {
-  summary:
-    'Request a withdrawal, confirmed by password or by biometric signature',
-  headers: IDEMPOTENCY_HEADERS,
-  body: {
-    ...object(
-      {asset: {enum: ALL_SYMBOLS}, amount: DECIMAL},
-      {
-        address: text(MAX_ADDRESS_TEXT_LENGTH),
-        memo: nullable(text(1000)),
-        method: {enum: [...PAYOUT_METHODS, 'crypto']},
-        password: PASSWORD,
-        challenge: text(100),
-        signature: text(1400),
-        checkOnly: {
-          type: 'boolean',
-          description:
-            'Return the withdrawal made with this key or, if there is none, void the key',
-        },
-      },
-    ),
-    dependencies: {signature: ['challenge']},
-  },
-};
+const ENROLMENT = replies(object({enrolled: BOOLEAN}));
 
 export function addDepositRoutes(app, {pool}) {
   app.get(
@@ -44,66 +22,29 @@ export function addDepositRoutes(app, {pool}) {
       schema: {
         summary: 'Where to send this coin',
         params: object({asset: {enum: CRYPTO_SYMBOLS}}),
+        response: replies(
+          object({
+            userId: UUID,
+            asset: STRING,
+            address: STRING,
+            memo: nullable(STRING),
+          }),
+        ),
       },
     },
     ({user, params}) => pool.addressFor(user.id, params.asset),
   );
 }
 
-export function addWithdrawalRoutes(app, {db, requests}) {
-  // Not for traders only: a user frozen since must still learn of the first result.
-  app.post(
-    '/withdrawals',
-    {schema: NEW_WITHDRAWAL},
-    idempotent(requests.submit),
-  );
-
-  app.get(
-    '/withdrawals',
-    {
-      schema: {
-        summary: 'List withdrawals',
-        querystring: object({}, {...PAGE_QUERY, asset: {enum: ALL_SYMBOLS}}),
-      },
-    },
-    async ({user, query: {asset = null, cursor = null, limit}}) => {
-      const rows = await db.query(
-        `SELECT * FROM withdrawals
-         WHERE user_id = $1 AND ($2::text IS NULL OR asset = $2) AND ($3::uuid IS NULL OR id < $3)
-         ORDER BY id DESC LIMIT $4`,
-        [user.id, asset, cursor, limit + 1],
-      );
-      return pageOf(rows.map(withdrawalOf), limit);
-    },
-  );
-
-  app.get(
-    '/withdrawals/:id',
-    {schema: {summary: 'One withdrawal', params: ID_PARAMS}},
-    async ({user, params}) => {
-      const row = await db.one(
-        'SELECT * FROM withdrawals WHERE user_id = $1 AND id = $2',
-        [user.id, params.id],
-      );
-      if (!row) throw notFound('withdrawal');
-      return withdrawalOf(row);
-    },
-  );
-
-  app.get(
-    '/payout-wallets',
-    {schema: {summary: 'The e-wallets that cash can be withdrawn to'}},
-    async ({user}) => {
-      const wallets = await walletsOf(db, user.id);
-      return {items: wallets.map(({method, email}) => ({method, email}))};
-    },
-  );
-}
-
 export function addBiometricRoutes(app, {accounts, biometricKeys}) {
   app.get(
     '/biometric-key',
-    {schema: {summary: 'Whether this sign-in has a biometric key'}},
+    {
+      schema: {
+        summary: 'Whether this sign-in has a biometric key',
+        response: ENROLMENT,
+      },
+    },
     async ({sessionId}) => ({
       enrolled: await biometricKeys.isEnrolled(sessionId),
     }),
@@ -115,6 +56,7 @@ export function addBiometricRoutes(app, {accounts, biometricKeys}) {
       schema: {
         summary: 'Let this device’s biometric key confirm withdrawals',
         body: object({publicKey: text(1400), password: PASSWORD}),
+        response: ENROLMENT,
       },
     },
     async ({user, sessionId, body}) => {
@@ -128,7 +70,12 @@ export function addBiometricRoutes(app, {accounts, biometricKeys}) {
 
   app.post(
     '/biometric-key/challenge',
-    {schema: {summary: 'A one-time challenge to sign with a withdrawal'}},
+    {
+      schema: {
+        summary: 'A one-time challenge to sign with a withdrawal',
+        response: replies(object({challenge: STRING})),
+      },
+    },
     ({sessionId}) => biometricKeys.newChallenge(sessionId),
   );
 }

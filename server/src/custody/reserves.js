@@ -26,11 +26,9 @@ function lineOf(asset, owed, {cold = '0', hot = '0', countedAt = null} = {}) {
 }
 
 /** Sets what customers are owed against the coins that staff have counted. */
-export function createReserves({db, clock}) {
+export function createReserves({db, clock, ledger}) {
   async function report() {
-    const debts = await db.query(
-      'SELECT asset, sum(available + locked) AS owed FROM balances GROUP BY asset',
-    );
+    const debts = await ledger.totalsOwed(db);
     const counts = await db.query(
       'SELECT DISTINCT ON (asset) asset, cold, hot, counted_at FROM reserve_counts ORDER BY asset, id DESC',
     );

@@ -1,6 +1,8 @@
 import {decodeBase58} from '@exchange/core/addresses/encodings';
 import {invalid} from '../platform/errors.js';
 
+export const TX_HASH = {type: 'string', pattern: '^[A-Za-z0-9_-]{1,128}$'};
+
 const HASH_BYTES = 32;
 
 const HEX = {

@@ -1,9 +1,10 @@
 import {isFiat} from '@exchange/core/assets';
 import {MINUTE_MS} from '@exchange/core/durations';
 import {depositProblem} from '@exchange/core/limits';
-import {Decimal, fitsDecimals, negate, roundFiat} from '@exchange/core/money';
+import {Decimal, fitsDecimals, roundFiat} from '@exchange/core/money';
 import {v7 as newId} from 'uuid';
 import {lockUser} from '../accounts/users.js';
+import {transfer} from '../ledger/postings.js';
 import {
   ApiError,
   conflict,
@@ -121,10 +122,7 @@ export function createFiatDeposits({
       userId,
       type: 'deposit',
       reference: id,
-      legs: [
-        {account: from, asset, amount: negate(amount)},
-        {account: 'available', asset, amount},
-      ],
+      legs: transfer({from, to: 'available', asset, amount}),
     });
     await tx.query(
       `UPDATE deposits SET status = 'completed', fail_reason = NULL, note = $3, completed_at = $4

@@ -4,6 +4,7 @@ import {stillUnderWay} from '../accounts/deletion.js';
 import {IDEMPOTENCY_HEADERS, idempotent} from '../platform/idempotency.js';
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
 import {DECIMAL, created, object, page, replies} from '../platform/schemas.js';
+import {createArrivals} from './arrivals.js';
 import {
   DEPOSIT,
   DEPOSIT_COLUMNS,
@@ -11,7 +12,6 @@ import {
   depositOf,
 } from './depositRows.js';
 import {createFiatDeposits} from './fiatDeposits.js';
-import {createGifts} from './gifts.js';
 
 const NEW_DEPOSIT = {
   summary: 'Start a deposit by card or e-wallet',
@@ -101,6 +101,6 @@ export function setUpFunding(
   return {
     takeOver: deposits.takeOver,
     giveTo: deposits.giveTo,
-    give: createGifts({clock, ledger, market}),
+    ...createArrivals({clock, tellUser, ledger, market, notifications}),
   };
 }

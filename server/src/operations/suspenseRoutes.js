@@ -13,6 +13,7 @@ import {
   replies,
 } from '../platform/schemas.js';
 import {forStaff} from '../platform/staffRoute.js';
+import {createRecovery} from './recovery.js';
 
 const SUSPENSE_ITEM = object({
   id: UUID,
@@ -36,6 +37,7 @@ const CHARGEBACK = object({
   amount: STRING,
   currency: STRING,
   isLoss: BOOLEAN,
+  recovered: STRING,
   createdAt: INSTANT,
 });
 
@@ -62,7 +64,11 @@ function viewOf(row) {
 }
 
 /** Money that staff must look into: what credits nobody yet, and what was taken back. */
-export function addSuspenseRoutes(app, {payments, funding, custody}) {
+export function addSuspenseRoutes(
+  app,
+  {db, ledger, market, payments, funding, custody, trading},
+) {
+  const recover = createRecovery({db, ledger, market, payments, trading});
   const creditors = {provider: funding.giveTo, chain: custody.giveTo};
   const credit = (tx, item, user) => creditors[item.source](tx, item, user);
 
@@ -75,6 +81,15 @@ export function addSuspenseRoutes(app, {payments, funding, custody}) {
     '/ops/chargebacks',
     forStaff('List chargebacks', pagesOf(CHARGEBACK)),
     pageFrom(payments.chargebacks.list),
+  );
+
+  app.post(
+    '/ops/chargebacks/:id/recover',
+    forStaff('Take what a chargeback lost from its frozen account', {
+      params: ID_PARAMS,
+      response: replies(CHARGEBACK),
+    }),
+    async ({params}) => viewOf(await recover(params.id)),
   );
 
   app.get(

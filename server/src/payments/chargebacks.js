@@ -1,10 +1,34 @@
-import {negate} from '@exchange/core/money';
 import {v7 as newId} from 'uuid';
+import {transfer} from '../ledger/postings.js';
+import {notFound} from '../platform/errors.js';
 import {transactionOf} from './skrill/report.js';
 import {NOBODY} from './suspense.js';
 
-/** A chargeback never takes from a balance: the exchange bears the loss, and staff follow it up. */
-export function createChargebacks({db, clock, ledger, accounts, suspense}) {
+const CHARGEBACKS = `
+  SELECT id, reference, payment_id, user_id, amount, currency, is_loss, created_at,
+    (SELECT round(coalesce(sum(worth), 0), 2) FROM recoveries WHERE chargeback_id = chargebacks.id) AS recovered
+  FROM chargebacks`;
+
+const POSTINGS = {
+  subject: 'chargeback',
+  types: ['chargeback'],
+  expected: `
+    SELECT coalesce(user_id, '${NOBODY}'), 'chargeback', id, '' FROM chargebacks WHERE is_loss
+    UNION ALL SELECT user_id, 'chargeback', recoveries.id, 'recovery'
+    FROM recoveries JOIN chargebacks ON chargebacks.id = chargeback_id`,
+};
+
+/** A chargeback takes from no balance by itself: the exchange bears the loss until staff recover it. */
+export function createChargebacks({
+  db,
+  clock,
+  ledger,
+  accounts,
+  notifications,
+  suspense,
+}) {
+  ledger.expectPostings(POSTINGS);
+
   /**
    * Records it once for each of Skrill's transactions. `payment` is as it stood
    * before, and is missing if the reference is not ours.
@@ -39,10 +63,7 @@ export function createChargebacks({db, clock, ledger, accounts, suspense}) {
       userId: payment?.userId ?? NOBODY,
       type: 'chargeback',
       reference: id,
-      legs: [
-        {account: 'loss', asset: currency, amount: negate(amount)},
-        {account: 'provider', asset: currency, amount},
-      ],
+      legs: transfer({from: 'loss', to: 'provider', asset: currency, amount}),
     });
   }
 
@@ -56,10 +77,36 @@ export function createChargebacks({db, clock, ledger, accounts, suspense}) {
   /** Newest first, with one more than `limit` if there is a next page. */
   const list = ({cursor = null, limit}) =>
     db.query(
-      `SELECT id, reference, payment_id, user_id, amount, currency, is_loss, created_at
-       FROM chargebacks WHERE $1::uuid IS NULL OR id < $1 ORDER BY id DESC LIMIT $2`,
+      `${CHARGEBACKS} WHERE $1::uuid IS NULL OR id < $1 ORDER BY id DESC LIMIT $2`,
       [cursor, limit + 1],
     );
 
-  return {record, covers, list};
+  async function find(source, id) {
+    const chargeback = await source.one(`${CHARGEBACKS} WHERE id = $1`, [id]);
+    if (!chargeback) throw notFound('chargeback');
+    return chargeback;
+  }
+
+  /** Takes cash, which counts for its `worth`, from the customer. Resolves with the chargeback as it then is. */
+  async function recover(tx, {id, userId}, {asset, amount, worth}) {
+    const reference = newId();
+    await tx.query(
+      'INSERT INTO recoveries (id, chargeback_id, worth) VALUES ($1, $2, $3)',
+      [reference, id, worth],
+    );
+    await ledger.post(tx, {
+      userId,
+      type: 'chargeback',
+      reference,
+      step: 'recovery',
+      legs: transfer({from: 'available', to: 'loss', asset, amount}),
+    });
+    await notifications.notify(tx, userId, {
+      kind: 'deposit.recovered',
+      facts: {asset, amount},
+    });
+    return find(tx, id);
+  }
+
+  return {record, covers, list, find, recover};
 }

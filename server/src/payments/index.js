@@ -17,7 +17,7 @@ import {createSuspense} from './suspense.js';
 /** Money in and out through Skrill. */
 export function setUpPayments(
   app,
-  {settings, log, db, clock, queue, accounts, market, ledger},
+  {settings, log, db, clock, queue, accounts, market, ledger, notifications},
 ) {
   const purposes = {};
   const skrill = createSkrillClient(settings);
@@ -36,6 +36,7 @@ export function setUpPayments(
     clock,
     ledger,
     accounts,
+    notifications,
     suspense,
   });
   const settlement = createSettlement({
@@ -46,7 +47,13 @@ export function setUpPayments(
     suspense,
     chargebacks,
     purposes,
-    refundExcess: createExcessRefunds({clock, queue, refunds, suspense}),
+    refundExcess: createExcessRefunds({
+      clock,
+      queue,
+      notifications,
+      refunds,
+      suspense,
+    }),
   });
 
   followUpPayments({clock, log, queue, skrill, settlement});

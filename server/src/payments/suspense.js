@@ -1,6 +1,6 @@
-import {negate} from '@exchange/core/money';
 import {v7 as newId} from 'uuid';
 import {lockUser} from '../accounts/users.js';
+import {transfer} from '../ledger/postings.js';
 import {conflict, notFound} from '../platform/errors.js';
 import {isRefunding} from './refunds/plans.js';
 import {RETURNED} from './verdict.js';
@@ -11,17 +11,25 @@ export const NOBODY = '00000000-0000-0000-0000-000000000000';
 const COLUMNS = `id, reference, reason, user_id, asset, amount, source, method,
   created_at, resolved_at, resolution`;
 
+const POSTINGS = {
+  subject: 'suspense item',
+  types: ['suspense', 'suspense_return'],
+  expected: `
+    SELECT coalesce(user_id, '${NOBODY}'), 'suspense', id, '' FROM suspense_items
+    UNION ALL SELECT coalesce(user_id, '${NOBODY}'), 'suspense_return', id, ''
+    FROM suspense_items WHERE resolution = '${RETURNED}'`,
+};
+
 /** Real money that belongs on no balance, held until operations decide where it goes. */
 export function createSuspense({db, clock, ledger}) {
+  ledger.expectPostings(POSTINGS);
+
   const post = (tx, item, {type, from, to}) =>
     ledger.post(tx, {
       userId: item.userId ?? NOBODY,
       type,
       reference: item.id,
-      legs: [
-        {account: from, asset: item.asset, amount: negate(item.amount)},
-        {account: to, asset: item.asset, amount: item.amount},
-      ],
+      legs: transfer({from, to, asset: item.asset, amount: item.amount}),
     });
 
   /** Holds money that came `from` an outside account, once for each `reference`. */

@@ -1,5 +1,6 @@
 // Figures come from the rules themselves, so the page cannot fall out of date.
 import {ASSETS} from '@exchange/core/assets';
+import {CARD_HOLD_NOTE} from '@exchange/core/cardHold';
 import {MINUTE_MS} from '@exchange/core/durations';
 import {formatAmount, formatFiat, formatRate} from '@exchange/core/format';
 import {MAX_SUBMISSIONS_PER_DAY, MIN_AGE} from '@exchange/core/identity';
@@ -34,10 +35,13 @@ export const HELP_TOPICS = {
   },
   Withdrawals: {
     'Why is my withdrawal still processing?':
-      'Most customer funds are held offline, so our team releases each withdrawal. Until then the amount is locked. If we reject it, all of it returns to your balance.',
+      'Most customer funds are held offline, so our team releases each withdrawal. Until then the amount is locked, and you can cancel it. If we reject it, all of it returns to your balance.',
     'What does a withdrawal cost?': `Cash is free. For coins, the fee comes out of the amount: ${withdrawalFees}.`,
     'Where does my cash go?':
-      'Back to the first Skrill or Neteller wallet that you paid from. We cannot pay out to a card. If you have only used cards, deposit from your e-wallet once to link it.',
+      'Back to any Skrill or Neteller wallet that you have paid from, or to your card, up to what it paid. For more than that, deposit from an e-wallet once to link it.',
+    'Why is some of my money on hold?': `${CARD_HOLD_NOTE} Until then your account must keep that much value, but cash can go back to the card.`,
+    'Why am I asked for a code?':
+      'The first time that you send money to an address or a wallet, we e-mail you a code. That way your password alone takes nothing out.',
   },
   'Your account': {
     'How do I verify my identity?': `Open Account, then Verification. You need to be ${MIN_AGE} or older, with a passport or ID card. The check usually takes under a minute; if the photos are unclear, our team looks at them. You can try ${MAX_SUBMISSIONS_PER_DAY} times in 24 hours.`,

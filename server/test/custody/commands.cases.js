@@ -6,6 +6,7 @@ import {after, before, mock, test} from 'node:test';
 import {openTimeOf} from '@exchange/core/candles';
 import {DAY_MS} from '@exchange/core/durations';
 import {eventually} from '../../../testing/eventually.js';
+import {confirmed} from '../../../testing/withdrawalCode.js';
 import {opsCommand} from '../../src/operations/cli/commands.js';
 import {submit} from '../identity/forms.js';
 import {
@@ -61,11 +62,12 @@ export function commandCases(server) {
     );
     assert.equal((await balanceOf(account, 'BTC')).available, '0.5');
 
-    await postWithdrawal(server, account, {
+    const {withdrawal} = await postWithdrawal(server, account, {
       asset: 'BTC',
       amount: '0.5',
       address: BITCOIN,
     });
+    await confirmed(account, withdrawal);
     const {id, net} = (await ops('withdrawals list')).find(ownedBy(account));
     assert.equal(net, '0.4998');
     const released = await ops(`withdrawals release ${id} --tx-hash f2`);

@@ -1,5 +1,6 @@
 import {after, before, describe} from 'node:test';
 import {startServer} from '../support/server.js';
+import {codeCases} from './codes.cases.js';
 import {commandCases} from './commands.cases.js';
 import {depositCases} from './deposits.cases.js';
 import {payoutCases} from './payouts.cases.js';
@@ -13,6 +14,7 @@ after(() => server.stop());
 
 describe('coin deposits', () => depositCases(server));
 describe('withdrawals', () => withdrawalCases(server));
+describe('new destinations', () => codeCases(server));
 describe('cash withdrawals', () => payoutCases(server));
 describe('tickets', () => ticketCases(server));
 describe('the command line', () => commandCases(server));

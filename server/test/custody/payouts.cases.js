@@ -1,27 +1,44 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {confirmed} from '../../../testing/withdrawalCode.js';
 import {balanceOf, postWithdrawal, refuses} from './support.js';
+
+const CASH = {asset: 'EUR', amount: '100.00', method: 'skrill'};
 
 export function payoutCases(server) {
   const release = id => server.ops.post(`/ops/withdrawals/${id}/release`, {});
   const reject = id =>
     server.ops.post(`/ops/withdrawals/${id}/reject`, {reason: 'No'});
 
-  /** Deposits €100 from a Skrill wallet, and asks for €40 of it back. */
-  async function withdrawTo(payerEmail) {
-    const account = await server.createUser();
-    const cash = {asset: 'EUR', amount: '100.00', method: 'skrill'};
+  async function payIn(account, payerEmail, cash = CASH) {
     const {id: reference} = await account.api.post('/deposits', cash);
     await server.api.post('/sandbox/payments', {
       reference,
       outcome: 'paid',
       payerEmail,
     });
-    const {withdrawal} = await postWithdrawal(server, account, {
-      ...cash,
-      amount: '40',
-    });
-    return {account, ...withdrawal};
+  }
+
+  const withdraw = async (account, body) =>
+    confirmed(
+      account,
+      (await postWithdrawal(server, account, body)).withdrawal,
+    );
+
+  /** Deposits €100 from a Skrill wallet, and asks for €40 of it back. */
+  async function withdrawTo(payerEmail) {
+    const account = await server.createUser();
+    await payIn(account, payerEmail);
+    return {account, ...(await withdraw(account, {...CASH, amount: '40'}))};
+  }
+
+  async function paidAtSkrill({id}) {
+    const {report} = await server.parts.db.one(
+      'SELECT report FROM sandbox_skrill_transactions WHERE reference = $1',
+      [id],
+    );
+    const fields = new URLSearchParams(report);
+    return ['pay_to_email', 'amount', 'currency'].map(name => fields.get(name));
   }
 
   const assertCash = async (account, available) =>
@@ -36,6 +53,42 @@ export function payoutCases(server) {
     await Promise.all([release(id), release(id)]);
     assert.equal((await release(id)).status, 'sent');
     await assertCash(account, '60.00');
+  });
+
+  test('pounds go back to Neteller, and to whichever wallet is named', async () => {
+    const account = await server.createUser();
+    const pounds = {asset: 'GBP', amount: '25.50', method: 'neteller'};
+    await payIn(account, 'closed@example.com', pounds);
+    await payIn(account, 'new@example.com', pounds);
+    const stranger = {...pounds, wallet: 'thief@example.com'};
+    assert.equal(
+      (await postWithdrawal(server, account, stranger)).code,
+      'no_payout_wallet',
+    );
+
+    const made = await withdraw(account, {
+      ...pounds,
+      wallet: 'New@example.com',
+    });
+    assert.equal((await release(made.id)).status, 'sent');
+    assert.deepEqual(await paidAtSkrill(made), [
+      'new@example.com',
+      '25.5',
+      'GBP',
+    ]);
+    assert.equal((await balanceOf(account, 'GBP')).available, '25.50');
+  });
+
+  test('one withdrawal is no more than Skrill sends at once', async () => {
+    const account = await server.createUser({balances: {EUR: '20000'}});
+    await payIn(account, 'mine@example.com');
+    const over = await postWithdrawal(server, account, {
+      ...CASH,
+      amount: '10000.01',
+    });
+    assert.equal(over.code, 'above_maximum');
+    const {id} = await withdraw(account, {...CASH, amount: '10000'});
+    assert.equal((await release(id)).status, 'sent');
   });
 
   test('a payout whose reply is lost cannot be rejected, and finishes by itself', async context => {

@@ -3,6 +3,7 @@ import {generateKeyPairSync, sign} from 'node:crypto';
 import {test} from 'node:test';
 import {approvalText} from '@exchange/core/withdrawals';
 import {apiClient} from '../../../testing/apiClient.js';
+import {confirmed} from '../../../testing/withdrawalCode.js';
 import {
   BITCOIN,
   RIPPLE,
@@ -46,7 +47,7 @@ export function withdrawalCases(server) {
       ...SOME_BITCOIN,
       address: ` ${BITCOIN.toUpperCase()}\n`,
     });
-    const {id, address, fee, net} = withdrawal;
+    const {id, address, fee, net} = await confirmed(account, withdrawal);
     assert.deepEqual(
       [status, address, fee, net],
       [201, BITCOIN, '0.0002', '0.0098'],
@@ -231,10 +232,6 @@ export function withdrawalCases(server) {
     assert.equal((await withdraw(phone.session, phone.signed)).status, 401);
     assert.equal((await withdraw(tablet.session, phone.signed)).status, 403);
 
-    await server.parts.db.query(
-      'UPDATE users SET email_confirmed = true WHERE id = $1',
-      [user.id],
-    );
     await server.api.post('/auth/forgot-password', {email});
     const [letter] = (await server.api.get(`/sandbox/mail?to=${email}`)).items;
     const [, token] = letter.text.match(/token=(\S+)/);

@@ -8,10 +8,13 @@ import {
   account,
   agePayments,
   assertOutcome,
+  balances,
   buy,
   deposit,
   heldFor,
+  holdPrice,
   mine,
+  newAccount,
   orderOf,
   postReport,
   refusedWith,
@@ -32,6 +35,34 @@ export const describeChargebacks = () =>
       await assertOutcome(order, 'filled', COINS);
       assert.equal((await orderOf(order)).paymentStatus, 'charged_back');
       await refusedWith(deposit('10'), 'account_frozen');
+    });
+
+    const recover = async () => {
+      const [{id}] = await mine('/ops/chargebacks');
+      return server.ops.post(`/ops/chargebacks/${id}/recover`, {});
+    };
+
+    test('is recovered from cash, then coins, once, and no further than the loss', async () => {
+      await server.api.post('/sandbox/rates', {GBP: '0.8'});
+      await newAccount({balances: {EUR: '100', GBP: '80'}});
+      const order = await buy('5000');
+      await settle(order);
+      await settle(order, 'chargeback');
+      await holdPrice('66000');
+      for (const {recovered} of await Promise.all([recover(), recover()]))
+        assert.equal(recovered, '5000.00');
+      // €4,800.01 of the 0.08090614 BTC was sold, at 66,000 less 0.5%.
+      assert.deepEqual(await balances(), {BTC: '0.00781326', EUR: '0.01'});
+    });
+
+    test('is recovered in part from an account that holds less, and the rest later', async () => {
+      const [order, late] = [await buy('50'), await deposit('20')];
+      await settle(order);
+      await settle(order, 'chargeback');
+      assert.equal((await recover()).recovered, '48.30');
+      await settle(late);
+      assert.equal((await recover()).recovered, '50.00');
+      assert.deepEqual(await balances(), {EUR: '18.30'});
     });
 
     test('whose report is lost is found by asking Skrill, months later', async () => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
 import {eventually} from '../../../testing/eventually.js';
+import {describeCardMoney} from './cardMoney.cases.js';
 import {describeChargebacks} from './chargebacks.cases.js';
 import {describeDeposits} from './deposits.cases.js';
 import {describeLimits} from './limits.cases.js';
@@ -158,3 +159,4 @@ describeSuspense();
 describeChargebacks();
 describeDeposits();
 describePayouts();
+describeCardMoney();

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
 import {
   MINUTE_MS,
+  account,
   balances,
   buy,
   cancel,
@@ -42,6 +43,8 @@ export const describeRefunds = () =>
     test('goes back to the card', async () => {
       await assertRefundedOnce(await payTwice());
       assert.equal((await cardLeft()).EUR, '0.00');
+      const [{title}] = (await account.api.get('/notifications')).items;
+      assert.equal(title, 'Payment refunded');
     });
 
     test('goes back once when the request is lost, and staff cannot also credit it', async t => {

@@ -11,8 +11,8 @@ export const CASH = {EUR: '50.00'};
 export let server;
 export let account;
 
-export async function newAccount() {
-  account = await server.createUser();
+export async function newAccount(options) {
+  account = await server.createUser(options);
 }
 
 /** One server for all the cases. Each gets a new account, and must leave the books balanced. */

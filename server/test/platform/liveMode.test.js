@@ -201,12 +201,28 @@ describe('two live servers, against local stand-ins', {skip}, () => {
     });
     assert.equal((await api.get(`/orders/${order.id}`)).status, 'filled');
 
-    const {id} = await api.post('/withdrawals', {
-      asset: 'BTC',
-      amount: '0.00080906',
-      address: BITCOIN,
-      password: LOGIN.password,
-    });
+    async function lastLetter() {
+      await allMailIsSent();
+      const {source} = standIns.mailTo(LOGIN.email).at(-1);
+      return source.replaceAll('=\r\n', '').replaceAll('=3D', '=');
+    }
+    const withdraw = () =>
+      api.post('/withdrawals', {
+        asset: 'BTC',
+        amount: '0.00080906',
+        address: BITCOIN,
+        password: LOGIN.password,
+      });
+    await refuses(withdraw(), 403, 'email_unconfirmed');
+    const [, token] = (await lastLetter()).match(/token=(\S+)/);
+    await api.post('/auth/confirm-email', {token});
+    await refuses(withdraw(), 422, 'funds_on_hold');
+    await back.parts.db.query(
+      `UPDATE payments SET paid_at = paid_at - interval '72 hours'`,
+    );
+    const {id} = await withdraw();
+    const [, code] = (await lastLetter()).match(/Your code is (\d+)/);
+    await api.post(`/withdrawals/${id}/confirm`, {code});
     await back.ops.post(`/ops/withdrawals/${id}/release`, {
       txHash: 'ab'.repeat(32),
     });
@@ -217,7 +233,7 @@ describe('two live servers, against local stand-ins', {skip}, () => {
     });
 
     await allMailIsSent();
-    // The confirmation link, and the withdrawal's two notices.
-    assert.equal(standIns.mailTo(LOGIN.email).length, 3);
+    // The confirmation link, and the withdrawal's code and two notices.
+    assert.equal(standIns.mailTo(LOGIN.email).length, 4);
   });
 });

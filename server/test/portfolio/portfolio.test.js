@@ -8,6 +8,7 @@ import {valuePortfolio} from '@exchange/core/portfolio';
 import {parse} from 'csv-parse/sync';
 import fc from 'fast-check';
 import {apiClient} from '../../../testing/apiClient.js';
+import {confirmed} from '../../../testing/withdrawalCode.js';
 import {postWithKey} from '../support/postWithKey.js';
 import {startServer} from '../support/server.js';
 
@@ -26,13 +27,16 @@ async function trade({api}, request) {
   return api.post('/orders', {quoteToken: token});
 }
 
-const withdraw = ({api, password}, amount) =>
-  api.post('/withdrawals', {
-    asset: 'BTC',
-    amount,
-    address: 'bc1qw508d6qejxtdg4y5r3zarvary0c5xw7kv8f3t4',
-    password,
-  });
+const withdraw = async (account, amount) =>
+  confirmed(
+    account,
+    await account.api.post('/withdrawals', {
+      asset: 'BTC',
+      amount,
+      address: 'bc1qw508d6qejxtdg4y5r3zarvary0c5xw7kv8f3t4',
+      password: account.password,
+    }),
+  );
 
 before(async () => {
   server = await startServer();

@@ -1,4 +1,5 @@
 import {FIAT} from '@exchange/core/assets';
+import {CARD_HOLD_NOTE} from '@exchange/core/cardHold';
 import {METHOD_NAMES} from '@exchange/core/pricing';
 import {
   AmountField,
@@ -71,6 +72,7 @@ export function FiatForm({form, onShow}) {
       <Text variant="small" color="muted">
         Deposits have no fee. Your balance updates once the payment is
         confirmed.
+        {form.method === 'card' && ` ${CARD_HOLD_NOTE}`}
       </Text>
     </>
   );

@@ -1,9 +1,12 @@
 import {hasChecksum, parseAddress} from '@exchange/core/addresses';
 import {assetOf} from '@exchange/core/assets';
+import {readDestination} from '@exchange/core/withdrawals';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {FormField, IconButton} from '../../components';
 import {pasteText} from '../../utils/device/clipboard';
+import {ChooseSaved, SaveAddress} from './SavedAddresses';
+import {ScanSheet} from './ScanSheet';
 
 const VERBATIM = {
   autoCapitalize: 'none',
@@ -19,7 +22,12 @@ export function AddressFields({form}) {
   const [hint, setHint] = useState(
     hasChecksum(asset) ? undefined : NO_CHECKSUM,
   );
-  const shown = useWatch({control: form.control, name: 'address'});
+  const [isScanning, setScanning] = useState(false);
+  const [shown, memo] = useWatch({
+    control: form.control,
+    name: ['address', 'memo'],
+  });
+  const destination = readDestination({asset, address: shown, memo});
 
   // Half of a typed link is a link too, so only a paste is taken apart at once.
   function onChange({target: {value}}) {
@@ -37,6 +45,7 @@ export function AddressFields({form}) {
 
   return (
     <>
+      <ChooseSaved asset={asset} onChoose={form.takeSaved} />
       <FormField
         {...VERBATIM}
         {...form.field('address', {next: needsMemo ? 'memo' : 'amount'})}
@@ -45,12 +54,20 @@ export function AddressFields({form}) {
         problem={text => parseAddress(text, asset).error}
         rules={{onChange, onBlur: ({target}) => takeIfValid(target.value)}}
         right={
-          <IconButton
-            icon="content-paste"
-            label="Paste"
-            color="link"
-            onPress={paste}
-          />
+          <>
+            <IconButton
+              icon="content-paste"
+              label="Paste"
+              color="link"
+              onPress={paste}
+            />
+            <IconButton
+              icon="qrcode-scan"
+              label="Scan a QR code"
+              color="link"
+              onPress={() => setScanning(true)}
+            />
+          </>
         }
       />
       {needsMemo && (
@@ -61,6 +78,14 @@ export function AddressFields({form}) {
           hint="Use the one that the recipient gave you. If they need none, enter 0."
           inputMode={asset === 'XRP' ? 'numeric' : 'text'}
           problem={form.memoProblem}
+        />
+      )}
+      {!destination.problem && <SaveAddress of={{asset, ...destination}} />}
+      {isScanning && (
+        <ScanSheet
+          asset={asset}
+          onRead={form.takeAddress}
+          onClose={() => setScanning(false)}
         />
       )}
     </>

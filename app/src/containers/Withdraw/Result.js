@@ -1,26 +1,15 @@
 import {formatReference} from '@exchange/core/format';
-import {Button, Outcome, Row, Screen, ValueRow} from '../../components';
+import {Button, Row, Screen, ValueRow} from '../../components';
+import {EntryOutcome} from '../../components/EntryOutcome';
 import {Unloaded} from '../../components/Unloaded';
 import {useWithdrawalStatusQuery} from '../../store/withdrawals';
 import {goTo} from '../../utils/navigation';
+import {CancelButton} from './CancelButton';
+import {CodeStep} from './CodeStep';
+import {SaveAddress} from './SavedAddresses';
 import {Summary} from './Summary';
 
-const OUTCOMES = {
-  processing: {
-    mood: 'waiting',
-    title: 'Withdrawal processing',
-    detail:
-      'Most funds are held offline, so our team releases each withdrawal. We will tell you when it is sent.',
-  },
-  sent: {mood: 'good', title: 'Withdrawal sent'},
-  rejected: {
-    mood: 'bad',
-    title: 'Withdrawal rejected',
-    detail: 'The whole amount is back in your balance.',
-  },
-};
-
-/** One withdrawal, as staff decide it. */
+/** One withdrawal, from its code to staff's decision. */
 export function Result({id}) {
   const {
     currentData: withdrawal,
@@ -31,7 +20,8 @@ export function Result({id}) {
     return <Unloaded title="Withdraw" error={error} onRetry={refetch} />;
   }
 
-  const {status, rejectReason, txHash} = withdrawal;
+  const {status, method, txHash} = withdrawal;
+  if (status === 'requested') return <CodeStep withdrawal={withdrawal} />;
   const footer = (
     <Row wrap>
       <Button
@@ -45,11 +35,15 @@ export function Result({id}) {
   );
   return (
     <Screen title="Withdraw" footer={footer}>
-      <Outcome {...OUTCOMES[status]} reason={rejectReason} />
+      <EntryOutcome kind="withdrawals" item={withdrawal} />
       <Summary of={withdrawal}>
         <ValueRow label="Reference" value={formatReference(id)} />
         {txHash && <ValueRow copy label="Transaction" value={txHash} />}
       </Summary>
+      {method === 'crypto' && status !== 'rejected' && (
+        <SaveAddress of={withdrawal} />
+      )}
+      {status === 'processing' && <CancelButton id={id} />}
     </Screen>
   );
 }

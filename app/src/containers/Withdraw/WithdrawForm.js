@@ -1,18 +1,23 @@
-import {ALL_SYMBOLS, isFiat} from '@exchange/core/assets';
-import {withdrawalAmountProblem} from '@exchange/core/withdrawals';
+import {ALL_SYMBOLS, CURRENCIES, isFiat} from '@exchange/core/assets';
+import {describeHold} from '@exchange/core/withdrawalLimits';
+import {
+  EMAIL_UNCONFIRMED,
+  withdrawalAmountProblem,
+} from '@exchange/core/withdrawals';
 import {useSelector} from 'react-redux';
-import {AmountField, Card, ValueRow} from '../../components';
+import {AmountField, Card, Notice, Text} from '../../components';
 import {AssetChoice} from '../../components/AssetChoice';
+import {UnconfirmedEmail} from '../../components/UnconfirmedEmail';
 import {usePrint} from '../../hooks/usePrint';
 import {selectBalances} from '../../store/portfolio';
 import {AddressFields} from './AddressFields';
-import {Net} from './Summary';
-import {WalletChoice} from './WalletChoice';
+import {CashDestination} from './CashDestination';
+import {Net, SumRow} from './Summary';
 
 export function WithdrawForm({form}) {
   const print = usePrint();
   const balances = useSelector(selectBalances);
-  const {asset, amount, available, held} = form;
+  const {asset, amount, available, held, limits} = form;
   const hasNet = amount && !withdrawalAmountProblem(amount, asset);
   const detailOf = symbol =>
     held.includes(symbol)
@@ -20,30 +25,40 @@ export function WithdrawForm({form}) {
       : symbol;
   return (
     <>
+      {form.needsEmail && (
+        <>
+          <Text>{EMAIL_UNCONFIRMED.message}</Text>
+          <UnconfirmedEmail />
+        </>
+      )}
       <AssetChoice
-        symbols={[...new Set([...held, ...ALL_SYMBOLS])]}
+        symbols={[...new Set([...CURRENCIES, ...held, ...ALL_SYMBOLS])]}
         detailOf={detailOf}
         value={asset}
         onChange={form.chooseAsset}
       />
       {isFiat(asset) ? (
-        <WalletChoice form={form} />
+        <CashDestination asset={asset} cash={form.cash} />
       ) : (
         <AddressFields key={asset} form={form} />
+      )}
+      {form.isOnHold && (
+        <Notice icon="clock-outline" title="Card money is on hold">
+          {print.sentence(describeHold(limits))}
+        </Notice>
       )}
       <AmountField
         {...form.field('amount')}
         label="Amount"
         asset={asset}
-        problem={form.amountProblem}
+        problem={value => {
+          const problem = form.problemWith(value);
+          return problem && print.sentence(problem.message);
+        }}
         onMax={available && form.takeAll}
       />
       <Card>
-        <ValueRow
-          label="Available"
-          value={available ?? '—'}
-          asset={available && asset}
-        />
+        <SumRow label="Available" value={available} asset={asset} />
         <Net asset={asset} amount={hasNet ? amount : undefined} />
       </Card>
     </>

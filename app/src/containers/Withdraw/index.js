@@ -3,7 +3,7 @@ import {useDispatch} from 'react-redux';
 import {Screen} from '../../components';
 import {SubmitButton} from '../../components/SubmitButton';
 import {useSavedRequest} from '../../hooks/useSavedRequest';
-import {withdrawalMade} from '../../store/withdrawals';
+import {withdrawalLearned} from '../../store/withdrawals';
 import {ConfirmSheet} from './ConfirmSheet';
 import {Result} from './Result';
 import {Unanswered} from './Unanswered';
@@ -16,7 +16,7 @@ export default function Withdraw({navigation, route}) {
   const {id, asset} = route.params ?? {};
 
   function show(withdrawal) {
-    dispatch(withdrawalMade(withdrawal));
+    dispatch(withdrawalLearned(withdrawal));
     navigation.setParams({id: withdrawal.id});
   }
 
@@ -75,7 +75,7 @@ function NewWithdrawal({asset, onMade}) {
         <SubmitButton
           form={form}
           label="Review withdrawal"
-          disabled={form.lacksWallet}
+          disabled={!form.isReady}
         />
       }>
       <WithdrawForm form={form} />

@@ -1,8 +1,11 @@
 import {parseAddress} from '@exchange/core/addresses';
 import {ALL_SYMBOLS, isFiat} from '@exchange/core/assets';
-import {INSUFFICIENT_BALANCE} from '@exchange/core/limits';
 import {Decimal, roundAmount} from '@exchange/core/money';
 import {parseAmount} from '@exchange/core/parseAmount';
+import {
+  largestWithdrawal,
+  withdrawalLimitProblem,
+} from '@exchange/core/withdrawalLimits';
 import {
   grossWithdrawal,
   readDestination,
@@ -15,10 +18,15 @@ import {shallowEqual, useSelector} from 'react-redux';
 import {useAccountGate} from '../../hooks/useAccountGate';
 import {useServerForm} from '../../hooks/useServerForm';
 import {selectAvailable} from '../../store/portfolio';
-import {usePayoutWalletsQuery} from '../../store/withdrawals';
+import {selectUser} from '../../store/session';
+import {useWithdrawalLimitsQuery} from '../../store/withdrawals';
+import {useCashDestination} from './useCashDestination';
 
-/** `recipient` is the last whole address that was entered: the one that the memo is for. */
-const BLANK = {address: '', recipient: '', memo: '', amount: ''};
+/**
+ * `recipient` is the last whole address that was entered: the one that the memo is for.
+ * `asked` is the amount that its payment link put in the field.
+ */
+const BLANK = {address: '', recipient: '', memo: '', amount: '', asked: ''};
 
 const selectHeld = state =>
   ALL_SYMBOLS.filter(asset =>
@@ -36,11 +44,14 @@ export function useWithdrawForm(wanted, onDraft) {
   const [chosen, setChosen] = useState(ALL_SYMBOLS.find(one => one === wanted));
   const asset = chosen ?? held[0] ?? ALL_SYMBOLS[0];
   const available = useSelector(state => selectAvailable(state, asset));
-  const wallets = usePayoutWalletsQuery(undefined, {skip: !isFiat(asset)});
-  const [method, setMethod] = useState();
-  const wallet =
-    wallets.data?.find(one => one.method === method) ?? wallets.data?.[0];
-  const lacksWallet = isFiat(asset) && !wallet;
+  const limitsQuery = useWithdrawalLimitsQuery(asset);
+  const limits = limitsQuery.currentData;
+  const cash = useCashDestination(asset, limitsQuery);
+  const {method, wallet} = cash.place ?? {};
+  const needsEmail = useSelector(
+    state => selectUser(state)?.emailConfirmed === false,
+  );
+  const isReady = !needsEmail && (!isFiat(asset) || Boolean(method));
 
   const {guard} = useAccountGate();
   const form = useServerForm(BLANK, guard(review));
@@ -51,12 +62,9 @@ export function useWithdrawForm(wanted, onDraft) {
   );
   const fill = (name, text) => setValue(name, text, {shouldValidate: true});
 
-  function amountProblem(value) {
-    if (available && Decimal(value).gt(available)) {
-      return INSUFFICIENT_BALANCE.message;
-    }
-    return withdrawalAmountProblem(value, asset)?.message;
-  }
+  const problemWith = value =>
+    withdrawalLimitProblem({amount: value, method, available}, limits) ??
+    withdrawalAmountProblem(value, asset);
 
   function memoProblem(typed) {
     const {memo: embedded} = parseAddress(getValues('address'), asset);
@@ -72,13 +80,22 @@ export function useWithdrawForm(wanted, onDraft) {
     setValue('recipient', address);
     if (memo) fill('memo', memo);
     else if (earlier && earlier !== address) setValue('memo', '');
-    if (net) fill('amount', grossWithdrawal(net, asset));
+    if (text === earlier) return;
+    const asked = net ? grossWithdrawal(net, asset) : '';
+    if (asked) fill('amount', asked);
+    else if (getValues('amount') === getValues('asked')) setValue('amount', '');
+    setValue('asked', asked);
+  }
+
+  function takeSaved({address, memo}) {
+    takeAddress(address);
+    if (memo) fill('memo', memo);
   }
 
   function review(values) {
-    if (lacksWallet) return;
+    if (!isReady) return;
     const destination = isFiat(asset)
-      ? {method: wallet.method}
+      ? {method, wallet}
       : coinDestination(asset, values);
     setChosen(asset);
     onDraft({asset, amount: roundAmount(amount, asset), ...destination});
@@ -90,22 +107,27 @@ export function useWithdrawForm(wanted, onDraft) {
     asset,
     amount,
     available,
-    wallets,
-    wallet,
-    lacksWallet,
-    amountProblem,
+    limits,
+    cash,
+    needsEmail,
+    isReady,
+    isOnHold:
+      method !== 'card' &&
+      Decimal(limits?.hold?.free ?? Infinity).lt(available ?? 0),
+    problemWith,
     memoProblem,
     takeAddress,
-    chooseMethod: setMethod,
-    takeAll: () => fill('amount', roundAmount(available ?? 0, asset)),
+    takeSaved,
+    takeAll: () =>
+      fill('amount', largestWithdrawal({asset, method, available}, limits)),
     chooseAsset(symbol) {
       if (symbol === asset) return;
       setChosen(symbol);
       reset(BLANK);
     },
-    restore({asset: symbol, method: kind, ...fields}) {
+    restore({asset: symbol, method: kind, wallet: email, ...fields}) {
       setChosen(symbol);
-      setMethod(kind);
+      cash.choose({method: kind, wallet: email});
       reset({...BLANK, ...fields, recipient: fields.address});
     },
   };

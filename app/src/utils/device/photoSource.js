@@ -1,11 +1,6 @@
-import {Platform} from 'react-native';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
-import {PERMISSIONS, request, RESULTS} from 'react-native-permissions';
+import {askForCamera} from './cameraPermission';
 
-const CAMERA = Platform.select({
-  ios: PERMISSIONS.IOS.CAMERA,
-  android: PERMISSIONS.ANDROID.CAMERA,
-});
 const NO_CAMERA =
   'This device has no camera. Choose a photo from the gallery instead.';
 
@@ -32,9 +27,9 @@ export async function pickPhoto({source, facing = 'back'}) {
   // The system's own picker needs no permission.
   if (source === 'gallery') return outcomeOf(await launchImageLibrary(OPTIONS));
 
-  const permission = await request(CAMERA);
-  if (permission === RESULTS.UNAVAILABLE) throw new Error(NO_CAMERA);
-  if (permission !== RESULTS.GRANTED) return {status: 'denied'};
+  const permission = await askForCamera();
+  if (permission === 'unavailable') throw new Error(NO_CAMERA);
+  if (permission === 'denied') return {status: 'denied'};
   return outcomeOf(await launchCamera({...OPTIONS, cameraType: facing}));
 }
 

@@ -23,6 +23,12 @@ export function addCashCommands(ops) {
     .command('chargebacks')
     .description('list payments that were taken back')
     .action(() => list('/ops/chargebacks'));
+  ops
+    .command('recover-chargeback <id>')
+    .description(
+      'take the loss from the frozen account, selling coins if needed',
+    )
+    .action(id => send('POST', path`/ops/chargebacks/${id}/recover`, {}));
 
   const record = (id, outcome) =>
     send('POST', path`/ops/refunds/${id}/outcome`, outcome);

@@ -88,12 +88,16 @@ function addTransferCommand(ops) {
 function addWithdrawalCommands(withdrawals) {
   withdrawals
     .command('list')
-    .description('list withdrawals; the recipient is owed `net`')
-    .addOption(statusOption(['processing', 'sent', 'rejected']))
+    .description(
+      'list withdrawals with their warnings; the recipient is owed `net`',
+    )
+    .addOption(statusOption(['processing', 'requested', 'sent', 'rejected']))
     .action(filters => list('/ops/withdrawals', filters));
   withdrawals
     .command('release <id>')
-    .description('record coins as sent, or pay cash out to the e-wallet')
+    .description(
+      'record coins as sent, or pay cash out to the e-wallet or card',
+    )
     .option('--tx-hash <hash>', 'the transaction that sends the coins')
     .action((id, body) =>
       send('POST', path`/ops/withdrawals/${id}/release`, body),

@@ -1,5 +1,6 @@
 import {generateKeyPairSync, randomUUID, sign} from 'node:crypto';
 import {approvalText} from '@exchange/core/withdrawals';
+import {withdrawalCode} from '../../../../testing/withdrawalCode.js';
 import {PASSWORD, call, latestToken, server} from '../../accounts/support.js';
 import {BITCOIN} from '../../custody/support.js';
 
@@ -47,6 +48,11 @@ export async function customerWithEverything() {
 
   await api.post('/auth/resend-confirmation');
   keys.emailLink = await latestToken(account);
+  // A withdrawal needs a confirmed address, and the link must stay unused.
+  await server.parts.db.query(
+    'UPDATE users SET email_confirmed = true WHERE id = $1',
+    [user.id],
+  );
   await api.post('/device-tokens', {token: keys.device, platform: 'ios'});
   const quote = await api.post('/quotes', {...BUY, payMethod: 'card'});
   Object.assign(keys, {quote: quote.token, quoteId: quote.id});
@@ -57,6 +63,10 @@ export async function customerWithEverything() {
     withdrawal: await create('/withdrawals', {
       ...WITHDRAWAL,
       password: PASSWORD,
+    }),
+    savedAddress: await create('/saved-addresses', {
+      ...WITHDRAWAL,
+      label: 'Mine',
     }),
     sweep: await create('/sweeps', SWEEP),
     remainder: await create('/remainders', REMAINDER),
@@ -74,6 +84,7 @@ export async function customerWithEverything() {
     body: 'Under History.',
   });
   [things.notification] = (await api.get('/notifications')).items;
+  keys.code = await withdrawalCode(api, user.email, things.withdrawal);
   keys.approval = await approvalBy(account);
 
   const ids = Object.fromEntries(

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
 import {symbols} from 'pino';
 import {eventually} from '../../../../testing/eventually.js';
+import {confirmed} from '../../../../testing/withdrawalCode.js';
 import {sendingThrough} from '../../accounts/smtp.js';
 import {
   NEW_PASSWORD,
@@ -90,7 +91,8 @@ export const describeLogs = () =>
       });
       await remove(as, NEW_PASSWORD);
 
-      const {ids, keys, api} = await customerWithEverything();
+      const customer = await customerWithEverything();
+      const {ids, keys, api} = customer;
       const {id: walletDeposit} = await api.post('/deposits', {
         ...DEPOSIT,
         method: 'skrill',
@@ -105,6 +107,7 @@ export const describeLogs = () =>
         method: 'skrill',
         password: PASSWORD,
       });
+      await confirmed(customer, payout);
       await server.ops.post(`/ops/withdrawals/${payout.id}/release`, {});
 
       await eventually(() =>

@@ -1,5 +1,6 @@
 import {UK_RISK_WARNING} from '@exchange/core/accounts';
 import {splitPair} from '@exchange/core/assets';
+import {CARD_HOLD_NOTE} from '@exchange/core/cardHold';
 import {formatRate} from '@exchange/core/format';
 import {
   PAYMENT_PRICE_TOLERANCE,
@@ -134,6 +135,7 @@ export function Quote({trade: sheet, isPlacing, docked}) {
       {payMethod !== 'balance' && (
         <Text variant="small" color="muted">
           {PAYMENT_TERMS}
+          {payMethod === 'card' && ` ${CARD_HOLD_NOTE}`}
         </Text>
       )}
       <Text variant="small" color="muted" align="center" style={styles.last}>
