@@ -16,8 +16,11 @@ export default {
         'testing/phones/*.cjs',
         '{server/test,testing}/**/*.test.js',
       ],
-      // face-api loads it without declaring it.
-      ignoreDependencies: ['@tensorflow/tfjs-backend-wasm'],
+      // face-api loads the first without declaring it, and a test runs the second's program.
+      ignoreDependencies: [
+        '@tensorflow/tfjs-backend-wasm',
+        'hermes-engine-cli',
+      ],
     },
     core: {entry: ['test/*.test.js'], includeEntryExports: true},
     app: {
