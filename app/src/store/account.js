@@ -4,7 +4,6 @@ import {
   requestDeletion,
   whileEndingSession,
 } from '../utils/api';
-import {randomId} from '../utils/device/randomId';
 import {api, tagsOf} from './api';
 import {forgetSession, selectIsSignedIn, signOut, userUpdated} from './session';
 
@@ -32,10 +31,7 @@ export const {
       query: token => post('/auth/check-reset-link', {token}),
     }),
     giveUpRemainders: build.mutation({
-      query: assets => ({
-        ...post('/remainders', {assets}),
-        headers: {'Idempotency-Key': randomId()},
-      }),
+      query: assets => post('/remainders', {assets}),
       invalidatesTags: tagsOf('balances'),
     }),
     outbox: build.query({
