@@ -86,15 +86,18 @@ function Figures({pair, currency}) {
       </Text>
     );
   }
+  const isRoomy = room >= NARROWEST_WITH_SPARKLINE;
+  const age = isStale && <Freshness pairs={[pair]} />;
   return (
     <>
-      {isStale && <Freshness pairs={[pair]} />}
-      {!isStale && room >= NARROWEST_WITH_SPARKLINE && (
+      {isRoomy && age}
+      {isRoomy && !isStale && (
         <Trend pair={pair} currency={currency} isDown={change < 0} />
       )}
       <View style={styles.figures}>
         <FlashingPrice price={last} currency={currency} isMuted={isStale} />
         <ChangePill percent={change} kind="plain" />
+        {!isRoomy && age}
       </View>
     </>
   );

@@ -76,9 +76,12 @@ function Total({text}) {
 function Movement({valuation: {day, coins, pairs, incomplete, showChange}}) {
   if (incomplete) {
     return (
-      <Text variant="label" color="barWarning">
-        Incomplete: some prices are missing
-      </Text>
+      <Row wrap>
+        <Text variant="label" color="barWarning">
+          Incomplete: some prices are missing
+        </Text>
+        <Freshness pairs={pairs} color="barWarning" />
+      </Row>
     );
   }
   if (coins.length === 0) return null;
