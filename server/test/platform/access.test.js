@@ -5,6 +5,7 @@ import {LIMITS, describeLimits} from './access/limits.cases.js';
 import {describeLogs} from './access/logs.cases.js';
 import {describeMetrics} from './access/metrics.cases.js';
 import {describeOwnership} from './access/ownership.cases.js';
+import {describeRepeats} from './access/repeats.cases.js';
 import {describeRevocation} from './access/revocation.cases.js';
 import {describeSignIn} from './access/signIn.cases.js';
 
@@ -14,6 +15,7 @@ shareServer({TRUST_PROXY: '127.0.0.1', ...LIMITS});
 describeMetrics();
 describeSignIn();
 describeOwnership();
+describeRepeats();
 describeRevocation();
 describeHeaders();
 describeLogs();

@@ -2,12 +2,20 @@ import assert from 'node:assert/strict';
 import {randomInt, randomUUID} from 'node:crypto';
 import {call, server} from '../../accounts/support.js';
 
-function routeOf(path, method, {security, parameters = [], requestBody}) {
+function routeOf(
+  path,
+  method,
+  {security, parameters = [], requestBody, responses},
+) {
   const body = requestBody?.content['application/json']?.schema.properties;
   return {
     name: `${method.toUpperCase()} ${path}`,
     isPublic: security.length === 0,
     isForStaff: path.startsWith('/ops/'),
+    creates:
+      '201' in responses ||
+      '202' in responses ||
+      parameters.some(({name}) => name === 'idempotency-key'),
     inputs: [
       ...parameters.map(({name, schema}) => [name, schema]),
       ...Object.entries(body ?? {}),
