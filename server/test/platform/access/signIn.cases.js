@@ -37,6 +37,19 @@ export const describeSignIn = () =>
       assert.deepEqual(routes.open.map(({name}) => name).sort(), PUBLIC_ROUTES);
     });
 
+    test('has a response schema, the sandbox’s too', async () => {
+      const {paths} = await server.api.get('/openapi.json');
+      const without = Object.entries(paths).flatMap(([path, methods]) =>
+        Object.entries(methods)
+          .filter(
+            ([, {responses}]) =>
+              !Object.keys(responses).some(status => /^[23]/.test(status)),
+          )
+          .map(([method]) => `${method} ${path}`),
+      );
+      assert.deepEqual(without, []);
+    });
+
     test('refuses a visitor', () => assertAllUnauthenticated(routes.guarded));
 
     test('refuses a token that is unsigned', async () => {
