@@ -21,13 +21,14 @@ export default {
         '@tensorflow/tfjs-backend-wasm',
         'hermes-engine-cli',
       ],
+      ignoreBinaries: ['prlimit'],
     },
     core: {entry: ['test/*.test.js'], includeEntryExports: true},
     app: {
       entry: ['**/*.web.js', 'web/{main,serviceWorker}.js'],
       // Reached through an alias, and by file name.
       ignoreDependencies: ['react-native-web', 'source-sans'],
-      ignoreBinaries: ['prlimit', 'adb'],
+      ignoreBinaries: ['adb'],
     },
   },
 };

@@ -3,6 +3,8 @@ import {MINUTE_MS} from '@exchange/core/durations';
 import pLimit from 'p-limit';
 import {ApiError, overloaded} from './errors.js';
 
+// Well within the time that a request has to arrive, which an unread upload uses up.
+const LONGEST_WAIT_MS = 20_000;
 const LONGEST_SILENCE_MS = MINUTE_MS;
 
 const tooManyAtOnce = () =>
@@ -29,15 +31,17 @@ export function limitWork({atOnce, waiting, perUser = Infinity}) {
     else placesByUser.delete(userId);
   }
 
-  /** Resolves as `work` does. It is never started if the request's client has left by then. */
+  /** Resolves as `work` does. It is never started if its turn comes too late, or after the client has left. */
   async function run(request, work) {
     const userId = request?.user?.id;
     if (placesByUser.get(userId) >= perUser) throw tooManyAtOnce();
     if (places >= atOnce + waiting) throw overloaded();
+    const giveUpAt = performance.now() + LONGEST_WAIT_MS;
     count(userId, 1);
     try {
       return await inTurn(() => {
-        if (request?.socket.destroyed) throw overloaded();
+        if (request?.socket.destroyed || performance.now() > giveUpAt)
+          throw overloaded();
         return work();
       });
     } finally {
