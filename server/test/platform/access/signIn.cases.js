@@ -13,6 +13,7 @@ const PUBLIC_ROUTES = [
   'GET /rates',
   'GET /ready',
   'GET /sparklines',
+  'GET /statistics',
   'GET /support',
   'GET /tickers',
   'POST /auth/check-reset-link',
