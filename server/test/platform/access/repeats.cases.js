@@ -53,6 +53,7 @@ const REQUESTS = {
   },
   'POST /deposits': byTrader(DEPOSIT),
   'POST /withdrawals': byTrader({...WITHDRAWAL, password: PASSWORD}),
+  'POST /saved-addresses': byTrader({...WITHDRAWAL, label: 'Mine'}),
   'POST /sweeps': byTrader(SWEEP),
   'POST /remainders': async () => ({
     as: await trader({EUR: '3.07'}),
