@@ -113,7 +113,10 @@ test('a trial account is told its password, and can withdraw cash to the wallet 
 test('the camera reads a payment link, and is turned off again', async ({
   page,
   signIn,
+  allowConsole,
 }) => {
+  // Chromium's hint about the canvas that the reader makes for itself.
+  allowConsole(/willReadFrequently/);
   const picture = encodeQR(`bitcoincash:${CASH}?amount=0.5`, 'data-url', {
     scale: 8,
     border: 8,

@@ -8,13 +8,20 @@ import {Decimal, roundAmount} from './money.js';
 const LINK_A_WALLET =
   'For more, make a small deposit from a Skrill or Neteller wallet, and withdraw to that.';
 
+const waitOf = ({hold, asOf}) =>
+  formatWait(Date.parse(hold.endsAt) - Date.parse(asOf));
+
+/** For an asset that the hold does not keep back. */
+export const describeKept = limits =>
+  `Your account must keep a value of ${formatAmount(limits.hold.heldEur, 'EUR')} for another ${waitOf(limits)}. Your ${limits.asset} can leave now.`;
+
 /** "€50.00 can leave now…": how much, and when the rest is free. */
-export function describeHold({asset, hold, asOf}, free = hold.free) {
-  const wait = formatWait(Date.parse(hold.endsAt) - Date.parse(asOf));
+export function describeHold(limits, free = limits.hold.free) {
+  const {asset} = limits;
   const now = Decimal(free).isZero()
     ? `No ${asset} can leave yet`
     : `${formatAmount(free, asset)} can leave now`;
-  return `${now}, because you paid by card recently. All of it is free in ${wait}.`;
+  return `${now}, because you paid by card recently. All of it is free in ${waitOf(limits)}.`;
 }
 
 /** Each bound on a withdrawal, as `{most, code, message}`. */

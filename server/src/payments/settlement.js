@@ -62,7 +62,7 @@ export function createSettlement({
     changing(source, id, (tx, {payment}) => closeIfOpen(tx, payment, why));
 
   const announce = (tx, payment) =>
-    purposes[payment.purpose].changed?.(tx, payment);
+    purposes[payment.purpose].changed(tx, payment);
 
   async function markArrived(tx, {id}, status, {providerRef}) {
     await tx.query(

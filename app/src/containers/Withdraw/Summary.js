@@ -11,6 +11,8 @@ import {selectDisplayCurrency} from '../../store/session';
 import {space} from '../../styles';
 import {formatUnhidden} from '../../utils/amounts';
 
+const UNDER_ITS_ROW = {marginTop: -space.xs, marginBottom: space.xs};
+
 /** Nothing for cash, nor without a fresh price. */
 function Worth({value, asset, unhidden}) {
   const print = usePrint();
@@ -22,7 +24,7 @@ function Worth({value, asset, unhidden}) {
   if (!price) return null;
   const format = unhidden ? formatUnhidden : print.amount;
   return (
-    <Text variant="small" color="muted" align="right">
+    <Text variant="small" color="muted" align="right" style={UNDER_ITS_ROW}>
       {`About ${format(Decimal(value).times(price), currency)}`}
     </Text>
   );

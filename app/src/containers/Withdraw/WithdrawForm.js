@@ -1,5 +1,6 @@
 import {ALL_SYMBOLS, CURRENCIES, isFiat} from '@exchange/core/assets';
-import {describeHold} from '@exchange/core/withdrawalLimits';
+import {Decimal} from '@exchange/core/money';
+import {describeHold, describeKept} from '@exchange/core/withdrawalLimits';
 import {
   EMAIL_UNCONFIRMED,
   withdrawalAmountProblem,
@@ -13,6 +14,16 @@ import {selectBalances} from '../../store/portfolio';
 import {AddressFields} from './AddressFields';
 import {CashDestination} from './CashDestination';
 import {Net, SumRow} from './Summary';
+
+function HoldNotice({limits, available}) {
+  const print = usePrint();
+  const isInTheWay = Decimal(limits.hold.free).lt(available ?? 0);
+  return (
+    <Notice icon="clock-outline" title="Card money is on hold">
+      {print.sentence((isInTheWay ? describeHold : describeKept)(limits))}
+    </Notice>
+  );
+}
 
 export function WithdrawForm({form}) {
   const print = usePrint();
@@ -42,11 +53,7 @@ export function WithdrawForm({form}) {
       ) : (
         <AddressFields key={asset} form={form} />
       )}
-      {form.isOnHold && (
-        <Notice icon="clock-outline" title="Card money is on hold">
-          {print.sentence(describeHold(limits))}
-        </Notice>
-      )}
+      {limits?.hold && <HoldNotice {...{limits, available}} />}
       <AmountField
         {...form.field('amount')}
         label="Amount"

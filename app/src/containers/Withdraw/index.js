@@ -44,6 +44,7 @@ function NewWithdrawal({asset, onMade}) {
         throw error;
       }
       edit();
+      form.refreshLimits();
       form.showRefusal(error);
     }
   }

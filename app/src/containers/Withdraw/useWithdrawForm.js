@@ -111,9 +111,8 @@ export function useWithdrawForm(wanted, onDraft) {
     cash,
     needsEmail,
     isReady,
-    isOnHold:
-      method !== 'card' &&
-      Decimal(limits?.hold?.free ?? Infinity).lt(available ?? 0),
+    // What can leave moves with the prices.
+    refreshLimits: limitsQuery.refetch,
     problemWith,
     memoProblem,
     takeAddress,
