@@ -5,7 +5,7 @@ import {eventually} from '../../../testing/eventually.js';
 import {submit} from '../identity/forms.js';
 import {holdMarket, openCustomer, settle} from './customer.js';
 
-const BITCOIN = {address: 'bc1qw508d6qejxtdg4y5r3zarvary0c5xw7kv8f3t4'};
+export const BITCOIN = {address: 'bc1qw508d6qejxtdg4y5r3zarvary0c5xw7kv8f3t4'};
 const SKRILL = {method: 'skrill'};
 
 export const newTxHash = () => randomBytes(32).toString('hex');

@@ -13,6 +13,7 @@ import {
 import {holdMarket, settle} from './customer.js';
 import {readingsOf, withFieldsOf} from './readings.js';
 import {
+  BITCOIN,
   leaveWorkUnderWay,
   newTxHash,
   writeReleasedData,
@@ -120,6 +121,14 @@ describe(`data written by release ${RELEASE}`, {skip: whyNoRelease()}, () => {
         assert.equal(await gainIn(asset, reject), Decimal(amount).toFixed());
         assert.equal(Number((await balanceOf(asset)).locked), 0);
       }
+    });
+
+    test('an address that was paid before needs no code, and a new one does', async () => {
+      const statusFor = async destination =>
+        (await anna.withdraw('BTC', '0.001', destination)).status;
+      assert.equal(await statusFor(BITCOIN), 'processing');
+      const address = '1BpEi6DfDAUFd7GtittLSdBeYJvcoaVggu';
+      assert.equal(await statusFor({address}), 'requested');
     });
 
     test('money in suspense is credited', async () => {
