@@ -121,3 +121,18 @@ test('the withdrawal sheet gives the reason for every refusal, a lock-out too', 
     await expect(field(page, 'Password')).toHaveValue('not the password');
   } while (reply.status() !== 429);
 });
+
+test('an export is reported only beside the dates that it covered', async ({
+  page,
+  signIn,
+}) => {
+  await signIn({balances: {EUR: '10.00'}});
+  await page.goto('/app/statement');
+  await page.getByRole('radio', {name: 'Choose dates'}).click();
+  await field(page, 'First day').fill('1/1/2020');
+  await field(page, 'Last day').fill('1/1/2099');
+  await press(page, 'Export CSV');
+  await shows(page, /^Exported/);
+  await field(page, 'First day').fill('1/1/2021');
+  await expect(page.getByText(/^Exported/)).toHaveCount(0);
+});
