@@ -68,7 +68,8 @@ test('Verification and Delete account say what is really in the way', async ({
     password: account.password,
   });
   await page.goto('/app/delete-account');
-  await shows(page, 'Your withdrawal has not been sent yet');
+  await shows(page, 'Your money is still in use');
+  await shows(page, 'withdrawal');
   await expect(button(page, 'Withdraw')).toHaveCount(0);
 
   await server.ops.post(`/ops/users/${account.user.id}/freeze`, {frozen: true});

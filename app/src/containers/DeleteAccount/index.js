@@ -24,10 +24,10 @@ const Frozen = () => (
   </Screen>
 );
 
-const StillLeaving = () => (
+const StillLocked = () => (
   <Screen title="Delete account">
-    <Notice tone="warning" title="Your withdrawal has not been sent yet">
-      You can delete your account as soon as it has.
+    <Notice tone="warning" title="Your money is still in use">
+      You can delete your account as soon as nothing is locked.
     </Notice>
     <LockedFunds />
   </Screen>
@@ -41,7 +41,7 @@ export default function DeleteAccount() {
   if (frozen) return <Frozen />;
   if (spendable.length > 0) return <WithdrawFirst spendable={spendable} />;
   if (balances.some(({locked}) => Decimal(locked).gt(0))) {
-    return <StillLeaving />;
+    return <StillLocked />;
   }
   return <Confirm />;
 }
