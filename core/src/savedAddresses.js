@@ -1,4 +1,4 @@
-export const MAX_LABEL_LENGTH = 40;
+const MAX_LABEL_LENGTH = 40;
 export const MAX_SAVED_ADDRESSES = 100;
 
 /** Why a text cannot name a saved address; undefined if it can. */
