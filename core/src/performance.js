@@ -3,6 +3,19 @@ import {Decimal, roundFiat, sum} from './money.js';
 import {amountHeld} from './portfolio.js';
 import {percentChange} from './tickers.js';
 
+/** A valued coin balance's figures in `currency`. Without a cost or a price, the profit is null. */
+export function performanceOf(balance, currency) {
+  const {averageCost, realised, fees} = balance.costs[currency];
+  const held = amountHeld(balance);
+  const isKnown = averageCost !== null || held.isZero();
+  const cost = isKnown ? roundFiat(held.times(averageCost ?? 0)) : null;
+  const unrealised =
+    isKnown && balance.value !== null
+      ? roundFiat(Decimal(balance.value).minus(cost))
+      : null;
+  return {currency, cost, averageCost, unrealised, realised, fees};
+}
+
 const movement = (from, to) => ({
   from: roundFiat(from),
   amount: roundFiat(Decimal(to).minus(from)),

@@ -37,7 +37,7 @@ export async function buildApp(platform) {
   const funding = setUp(setUpFunding, {...basics, payments});
   const trading = await setUp(setUpTrading, {...basics, payments, funding});
   const custody = setUp(setUpCustody, {...basics, payments, funding});
-  const portfolio = setUp(setUpPortfolio, {...basics, live});
+  const portfolio = setUp(setUpPortfolio, {...basics, funding, live});
   const identity = setUp(setUpIdentity, {accounts, ledger, notifications});
   setUp(setUpAlerts, {accounts, market, notifications});
   setUp(setUpSupport, {ledger, notifications});

@@ -12,7 +12,7 @@ import {
 export const DEPOSIT_STATUSES = ['pending', 'completed', 'failed'];
 
 export const DEPOSIT_COLUMNS = `id, user_id, asset, amount, method, provider_ref, status,
-  fail_reason, note, created_at, completed_at`;
+  fail_reason, note, created_at, completed_at, cost_currency, cost_eur, cost_gbp, acquired_at`;
 
 export const DEPOSIT = object(
   {
@@ -28,7 +28,7 @@ export const DEPOSIT = object(
     createdAt: INSTANT,
     completedAt: nullable(INSTANT),
   },
-  PAYMENT_FIELDS,
+  {...PAYMENT_FIELDS, cost: STRING, currency: STRING, acquiredAt: INSTANT},
 );
 
 /** A row of `deposits`, of cash or of coins, as the API gives it. */
@@ -44,4 +44,9 @@ export const depositOf = row => ({
   note: row.note,
   createdAt: row.createdAt,
   completedAt: row.completedAt,
+  ...(row.costCurrency && {
+    cost: row.costCurrency === 'EUR' ? row.costEur : row.costGbp,
+    currency: row.costCurrency,
+    acquiredAt: row.acquiredAt,
+  }),
 });

@@ -5,6 +5,7 @@ import {IDEMPOTENCY_HEADERS, idempotent} from '../platform/idempotency.js';
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
 import {DECIMAL, created, object, page, replies} from '../platform/schemas.js';
 import {createArrivals} from './arrivals.js';
+import {ENTER_COST, createDepositCosts} from './depositCosts.js';
 import {
   DEPOSIT,
   DEPOSIT_COLUMNS,
@@ -53,6 +54,7 @@ export function setUpFunding(
     tellUser,
     payments,
   });
+  const {enterCost, ...costs} = createDepositCosts({db, market, tellUser});
 
   ledger.expectPostings({
     subject: 'completed deposit',
@@ -92,6 +94,10 @@ export function setUpFunding(
     deposits.find(db, user.id, params.id),
   );
 
+  app.patch('/deposits/:id', {schema: ENTER_COST}, ({user, params, body}) =>
+    enterCost(user.id, params.id, body),
+  );
+
   app.post(
     '/deposits/:id/cancel',
     oneDeposit('Cancel a deposit that is not yet paid'),
@@ -101,6 +107,7 @@ export function setUpFunding(
   return {
     takeOver: deposits.takeOver,
     giveTo: deposits.giveTo,
+    ...costs,
     ...createArrivals({clock, tellUser, ledger, market, notifications}),
   };
 }

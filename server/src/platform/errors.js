@@ -36,3 +36,10 @@ export const overloaded = () =>
     'overloaded',
     'The exchange is very busy. Try again in a moment.',
   );
+
+export const noRateYet = () =>
+  new ApiError(
+    503,
+    'prices_unavailable',
+    'The exchange rate is not available yet. Try again soon.',
+  );

@@ -1,24 +1,31 @@
-import {pairOf} from '@exchange/core/assets';
-import {NOTHING_HELD} from '@exchange/core/cost';
-import {roundFiat} from '@exchange/core/money';
+import {isFiat, pairOf} from '@exchange/core/assets';
+import {NOTHING_HELD, costFields} from '@exchange/core/cost';
+import {performanceOf} from '@exchange/core/performance';
 import {valuePortfolio} from '@exchange/core/portfolio';
-import {createCosts} from './costs.js';
 
-const withCost = (balance, {EUR} = NOTHING_HELD) => ({
-  ...balance,
-  averageCost: EUR.averageCost,
-  realisedProfit: roundFiat(EUR.realised),
-  feesPaid: roundFiat(EUR.fees),
-});
+function withCosts(balance, holding = NOTHING_HELD) {
+  const fields = costFields(holding);
+  const {averageCost, realised, fees} = fields.costs.EUR;
+  return {
+    ...balance,
+    averageCost,
+    realisedProfit: realised,
+    feesPaid: fees,
+    ...(!isFiat(balance.asset) && fields),
+  };
+}
 
-export function createCurrent({db, ledger, market}) {
-  const costsOf = createCosts({db, ledger});
+const withPerformance = (balance, currency) =>
+  balance.costs
+    ? {...balance, performance: performanceOf(balance, currency)}
+    : balance;
 
+export function createCurrent({db, ledger, market, costsOf}) {
   /** Costs are read last, so they are never older than the version that they go out under. */
   async function readBalances(userId) {
     const balances = await ledger.balancesOf(db, userId);
     const costs = await costsOf(userId);
-    return balances.map(balance => withCost(balance, costs[balance.asset]));
+    return balances.map(balance => withCosts(balance, costs[balance.asset]));
   }
 
   /** The user's balances at the latest prices, in their display currency. */
@@ -29,7 +36,12 @@ export function createCurrent({db, ledger, market}) {
       gbpRate: market.rate()?.GBP,
       currency,
     });
-    return {currency, ...valued, holds: await ledger.holdsOf(db, id)};
+    return {
+      currency,
+      ...valued,
+      balances: valued.balances.map(each => withPerformance(each, currency)),
+      holds: await ledger.holdsOf(db, id),
+    };
   }
 
   return {readBalances, readPortfolio};

@@ -3,7 +3,9 @@ import {amountHeld} from '@exchange/core/portfolio';
 import {conflict} from '../platform/errors.js';
 import {idempotent} from '../platform/idempotency.js';
 import {limitWork} from '../platform/workLimit.js';
+import {createCosts} from './costs.js';
 import {createCurrent} from './current.js';
+import {createMovements} from './movements.js';
 import {giveUpRemainders} from './remainders.js';
 import {
   GIVE_UP_REMAINDERS,
@@ -17,9 +19,16 @@ import {createValueHistory} from './valueHistory.js';
 /** What a user holds, what it was worth, and how it came to be. */
 export function setUpPortfolio(
   app,
-  {db, clock, accounts, ledger, market, notifications, live},
+  {db, clock, accounts, ledger, market, notifications, funding, live},
 ) {
-  const {readBalances, readPortfolio} = createCurrent({db, ledger, market});
+  const {movementsOf, coinMovementsOf} = createMovements({ledger, funding});
+  const costsOf = createCosts({db, funding, movementsOf});
+  const {readBalances, readPortfolio} = createCurrent({
+    db,
+    ledger,
+    market,
+    costsOf,
+  });
   const readValueHistory = createValueHistory({
     db,
     clock,
@@ -71,4 +80,6 @@ export function setUpPortfolio(
     {schema: GIVE_UP_REMAINDERS},
     idempotent(giveUpRemainders({db, ledger, notifications})),
   );
+
+  return {coinMovementsOf};
 }

@@ -13,6 +13,7 @@ import {
   created,
   file,
   listOf,
+  mapOf,
   nullable,
   object,
   replies,
@@ -20,19 +21,33 @@ import {
 
 const currency = choice(CURRENCIES);
 
-const BALANCE = object({
-  userId: UUID,
-  asset: STRING,
-  available: DECIMAL,
-  locked: DECIMAL,
-  version: INTEGER,
-  updatedAt: INSTANT,
-  averageCost: nullable(DECIMAL),
-  realisedProfit: STRING,
-  feesPaid: DECIMAL,
-  value: nullable(DECIMAL),
-  valueEur: nullable(DECIMAL),
-});
+const COSTS = {averageCost: nullable(DECIMAL), realised: STRING, fees: DECIMAL};
+
+const BALANCE = object(
+  {
+    userId: UUID,
+    asset: STRING,
+    available: DECIMAL,
+    locked: DECIMAL,
+    version: INTEGER,
+    updatedAt: INSTANT,
+    averageCost: nullable(DECIMAL),
+    realisedProfit: STRING,
+    feesPaid: DECIMAL,
+    value: nullable(DECIMAL),
+    valueEur: nullable(DECIMAL),
+  },
+  {
+    costs: mapOf(object(COSTS)),
+    costIsEstimate: BOOLEAN,
+    performance: object({
+      currency,
+      cost: nullable(DECIMAL),
+      unrealised: nullable(STRING),
+      ...COSTS,
+    }),
+  },
+);
 
 const HOLD = object({
   reason: STRING,

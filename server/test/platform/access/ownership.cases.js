@@ -69,6 +69,11 @@ const ATTEMPTS = {
   'POST /deposits': withKey(DEPOSIT),
   'GET /deposits': asCursor,
   'GET /deposits/{id}': inPath('deposit'),
+  'PATCH /deposits/{id}': inPath('deposit', {
+    cost: '1',
+    currency: 'EUR',
+    acquiredAt: '2020-01-01',
+  }),
   'POST /deposits/{id}/cancel': inPath('deposit'),
   'GET /deposit-addresses/{asset}': {},
   'POST /withdrawals': {

@@ -1,0 +1,5 @@
+import {describeCosts} from './costs.cases.js';
+import {shareServer} from './support.js';
+
+shareServer();
+describeCosts();
