@@ -96,7 +96,13 @@ BEGIN
       );
     END IF;
     IF FOUND THEN
+      IF request ? 'release' THEN
+        PERFORM write_posting(request->'release');
+      END IF;
       posted_at := write_posting(request->'posting');
+      IF posted_at IS NULL AND request ? 'release' THEN
+        RAISE EXCEPTION 'Order % costs more than it set aside', filled.id;
+      END IF;
       outcome := CASE WHEN posted_at IS NULL THEN 'short' ELSE 'filled' END;
     END IF;
 
@@ -110,7 +116,7 @@ BEGIN
       SET (status, filled_at, amount, avg_price, total, fee, total_eur, fee_eur, total_gbp, fee_gbp) = (
         filled.status, filled.filled_at, filled.amount, filled.avg_price, filled.total, filled.fee,
         filled.total_eur, filled.fee_eur, filled.total_gbp, filled.fee_gbp)
-      WHERE orders.status NOT IN ('filled', 'failed', 'cancelled', 'expired');
+      WHERE orders.status IN ('open', 'awaiting_payment');
       IF NOT FOUND THEN
         RAISE EXCEPTION 'Order % has already ended', filled.id;
       END IF;

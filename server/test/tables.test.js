@@ -22,7 +22,7 @@ const TABLES_BY_OWNER = {
   sandbox: ['sandbox_market', 'sandbox_skrill_sessions', 'sandbox_skrill_transactions',
     'sandbox_skrill_refunds'],
   support: ['tickets', 'ticket_replies'],
-  trading: ['orders', 'expired_quotes', 'fills', 'positions', 'hedges'],
+  trading: ['orders', 'plans', 'expired_quotes', 'fills', 'positions', 'hedges'],
 };
 
 const OWNERS = new Map(

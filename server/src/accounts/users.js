@@ -59,6 +59,13 @@ export async function lockUser(tx, id) {
   );
 }
 
+/** For work on many users at once. They are locked in order, so two such cannot deadlock. */
+export const lockUsers = (tx, ids) =>
+  tx.query(
+    `SELECT ${USER_COLUMNS} FROM users WHERE id = ANY($1::uuid[]) ORDER BY id FOR NO KEY UPDATE`,
+    [ids],
+  );
+
 /** Ask again under the user's lock: a freeze or a deletion may land after a request is admitted. */
 export function assertActive(user) {
   if (user.deletedAt) throw unauthenticated('This account has been deleted.');

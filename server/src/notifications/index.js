@@ -17,14 +17,18 @@ export function setUpNotifications(app, {db, clock, mail, tellUser, accounts}) {
     createdAt: new Date(clock.now()),
   });
 
-  /** Sends an event that `source` has stored. */
-  async function deliver(source, event, user) {
-    const words = describeEvent(event);
-    const notification = notificationOf(event, user, words);
-    tellUser(source, user.id, {type: 'notification', notification});
-    // An address that is not confirmed may be a stranger's.
-    if (words.letter && user.emailConfirmed)
-      await mail.queue(source, {to: user.email, ...words.letter});
+  /** Sends each `{event, user}` that `source` has stored. */
+  async function deliver(source, news) {
+    const letters = news.flatMap(({event, user}) => {
+      const words = describeEvent(event);
+      const notification = notificationOf(event, user, words);
+      tellUser(source, user.id, {type: 'notification', notification});
+      // An address that is not confirmed may be a stranger's.
+      return words.letter && user.emailConfirmed
+        ? {to: user.email, ...words.letter}
+        : [];
+    });
+    await mail.queue(source, letters);
   }
 
   async function notify(tx, userId, details) {
@@ -34,7 +38,7 @@ export function setUpNotifications(app, {db, clock, mail, tellUser, accounts}) {
     await tx.query('SELECT store_event($1::text::jsonb)', [
       JSON.stringify(event),
     ]);
-    await deliver(tx, event, user);
+    await deliver(tx, [{event, user}]);
   }
 
   accounts.onDeletion((tx, userId) =>

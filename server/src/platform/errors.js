@@ -43,3 +43,13 @@ export const noRateYet = () =>
     'prices_unavailable',
     'The exchange rate is not available yet. Try again soon.',
   );
+
+/** Resolves with the `{result}` of `work`, or with its `{refusal}`. A fault is still thrown. */
+export async function attempt(work) {
+  try {
+    return {result: await work()};
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    return {refusal: error};
+  }
+}

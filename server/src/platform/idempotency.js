@@ -13,6 +13,9 @@ export const IDEMPOTENCY_HEADERS = object(KEY);
 /** The headers of any other request that creates something. */
 export const OPTIONAL_IDEMPOTENCY_HEADERS = object({}, KEY);
 
+/** The query of a list that can be asked for what one key made. */
+export const KEY_QUERY = {key: KEY['idempotency-key']};
+
 const digestOf = body =>
   createHash('sha256')
     .update(JSON.stringify(Object.entries(body ?? {}).sort()))
@@ -73,7 +76,16 @@ export function idempotencyKeys({
     return {result, isNew: true};
   }
 
-  return {find, spend, once};
+  /** The id of what a key made, so that a client can ask about a lost reply without sending again. */
+  async function idMadeWith(source, userId, key) {
+    const spent = await source.one(
+      'SELECT result FROM idempotency_keys WHERE user_id = $1 AND subject = $2 AND key = $3',
+      [userId, subject, key],
+    );
+    return spent?.result;
+  }
+
+  return {find, spend, once, idMadeWith};
 }
 
 /** A handler for `make(attempt, request)`, which resolves with `{result, isNew}`. */

@@ -1,24 +1,15 @@
+import {isConversion} from '@exchange/core/conversions';
 import {DAY_MS} from '@exchange/core/durations';
 import {INSUFFICIENT_BALANCE, isQuoteHonoured} from '@exchange/core/limits';
 import {v7 as newId} from 'uuid';
 import {assertMayTrade, lockUser} from '../accounts/users.js';
 import {prune} from '../platform/database/prune.js';
-import {ApiError, conflict} from '../platform/errors.js';
+import {attempt, conflict} from '../platform/errors.js';
 import {newOrder} from './orderRows.js';
 import {inBothCurrencies} from './valuation.js';
 
 const expired = (message = 'This price has expired. Get a new quote.') =>
   conflict('quote_expired', message);
-
-/** Resolves with `{result}` or with the `{refusal}`, which has written nothing. */
-async function attempt(work) {
-  try {
-    return {result: await work()};
-  } catch (error) {
-    if (!(error instanceof ApiError)) throw error;
-    return {refusal: error};
-  }
-}
 
 /** Turns a quote into its one order. Each resolves with `{order, isNew}`. */
 export function createConfirmations({
@@ -27,12 +18,14 @@ export function createConfirmations({
   market,
   orders,
   paidOrders,
+  quotes,
   admit,
   fill,
+  tryAtOnce,
 }) {
   function assertHonoured(quote) {
     if (clock.now() >= Date.parse(quote.expiresAt)) throw expired();
-    if (!isQuoteHonoured(quote.price, market.freshPrice(quote.pair)))
+    if (!isQuoteHonoured(quote.price, quotes.marketPrice(quote.pair)))
       throw expired('The price has moved. Get a new quote.');
   }
 
@@ -72,16 +65,14 @@ export function createConfirmations({
 
   async function fromBalance(quote, order, user) {
     // Nearly every order needs only this one round trip.
-    const {result: filled} = await attempt(() => {
-      assertHonoured(quote);
-      return fill(db, order, user);
-    });
+    const {refusal} = await attempt(() => assertHonoured(quote));
+    const {result: filled} = refusal ? {} : await tryAtOnce({order, user});
     if (filled) return {order: filled, isNew: true};
     return underLock(quote, (tx, locked) =>
-      fill(tx, order, locked).catch(error => {
+      fill(tx, {order, user: locked}).catch(error => {
         if (error.code !== INSUFFICIENT_BALANCE.code) throw error;
         const values = inBothCurrencies(order, market.rate());
-        return orders.fail(tx, {...order, ...values}, error.message);
+        return orders.end(tx, {...order, ...values}, 'failed', error.message);
       }),
     );
   }
@@ -97,14 +88,17 @@ export function createConfirmations({
     });
     return underLock(quote, async (tx, locked) => {
       if (refusal) throw refusal;
-      const {values} = await admit(tx, order, locked);
+      const values = await admit(tx, order, locked);
       return paidOrders.open(tx, locked, {...order, ...values}, payment);
     });
   }
 
   return {
     confirm(quote, user) {
-      const order = newOrder({...quote, quoteId: quote.id}, clock.now());
+      const order = newOrder(quote, clock.now(), {
+        type: isConversion(quote.pair) ? 'convert' : 'market',
+        quoteId: quote.id,
+      });
       const place = quote.payMethod === 'balance' ? fromBalance : byProvider;
       return place(quote, order, user);
     },

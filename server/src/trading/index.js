@@ -6,10 +6,13 @@ import {createPosition} from './house/position.js';
 import {addHouseRoutes} from './house/routes.js';
 import {createOrders} from './orders.js';
 import {createPaidOrders} from './paidOrders.js';
+import {createPlans} from './plans/index.js';
+import {addPlanRoutes} from './plans/routes.js';
 import {createQuotes} from './quotes.js';
 import {addOrderRoutes, addSmallBalanceRoutes} from './routes.js';
 import {createSmallBalances} from './smallBalances.js';
 import {createStaffSale} from './staffSale.js';
+import {createTargets} from './targets/index.js';
 import {TRADE_POSTINGS} from './tradePosting.js';
 
 // A fill waits this long to be counted and as long again to be read, so no server lags by a second.
@@ -22,6 +25,7 @@ export async function setUpTrading(
     db,
     clock,
     jobs,
+    queue,
     secrets,
     tellUser,
     accounts,
@@ -33,8 +37,8 @@ export async function setUpTrading(
   },
 ) {
   const position = createPosition({db, market});
-  const orders = createOrders({db, notifications, payments, tellUser});
-  const {admit, fill} = createFill({
+  const orders = createOrders({db, clock, notifications, payments, tellUser});
+  const filling = createFill({
     db,
     clock,
     market,
@@ -50,17 +54,26 @@ export async function setUpTrading(
     market,
     ledger,
     payments,
-    admit,
+    admit: filling.admit,
   });
 
-  const caller = {db, clock, market, orders, fill};
+  const caller = {db, clock, market, ledger, orders, ...filling};
   const paidOrders = createPaidOrders({...caller, payments, funding});
-  const confirmations = createConfirmations({...caller, paidOrders, admit});
-  const smallBalances = createSmallBalances({...caller, ledger});
+  const confirmations = createConfirmations({...caller, quotes, paidOrders});
+  const smallBalances = createSmallBalances(caller);
+  const targets = createTargets({...caller, queue, accounts});
+  const plans = createPlans({
+    ...caller,
+    queue,
+    accounts,
+    notifications,
+    tellUser,
+  });
 
   ledger.expectPostings(TRADE_POSTINGS);
   accounts.onDeletion(async (tx, userId) => {
-    if ((await orders.countWaiting(tx, userId)) === 0) return;
+    const unpaid = await orders.withStatus(tx, userId, 'awaiting_payment');
+    if (unpaid.length === 0) return;
     throw stillUnderWay(
       'An order is still awaiting payment. Cancel it in History or wait for it to finish.',
     );
@@ -70,9 +83,18 @@ export async function setUpTrading(
   jobs.every('count fills', REFRESH_POSITION_EVERY_MS, position.refresh);
   jobs.every('forget expired quotes', HOUR_MS, confirmations.forgetExpired);
 
-  addOrderRoutes(app, {db, quotes, confirmations, orders, paidOrders});
+  addOrderRoutes(app, {db, quotes, confirmations, orders, paidOrders, targets});
+  addPlanRoutes(app, {plans});
   addSmallBalanceRoutes(app, {smallBalances});
   addHouseRoutes(app, {db, clock, position});
 
-  return {quotes, confirmations, position, sellNow: createStaffSale(caller)};
+  return {
+    quotes,
+    confirmations,
+    targets,
+    plans,
+    fillAll: filling.fillAll,
+    position,
+    sellNow: createStaffSale(caller),
+  };
 }

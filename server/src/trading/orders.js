@@ -1,22 +1,36 @@
 import {PAIRS} from '@exchange/core/assets';
+import {CONVERSION_PAIRS} from '@exchange/core/conversions';
 import {MAX as MAX_ID} from 'uuid';
+import {conflict} from '../platform/errors.js';
 import {ORDER_COLUMNS, eventOf, rowOf} from './orderRows.js';
 
 const pairsWith = asset =>
-  PAIRS.filter(pair => pair.split('-').includes(asset));
+  [...PAIRS, ...CONVERSION_PAIRS].filter(pair =>
+    pair.split('-').includes(asset),
+  );
+
+export const notCancellable = ({status}) =>
+  conflict(
+    'not_cancellable',
+    `This order has already ${['filled', 'cancelled'].includes(status) ? 'been ' : ''}${status}.`,
+  );
 
 const page = condition => `
   SELECT ${ORDER_COLUMNS} FROM orders WHERE user_id = $1 AND id < $2 AND ${condition}
   ORDER BY id DESC LIMIT $3`;
 
 /** Each filter has an index, so a page costs the same however many orders it skips. */
-function listQuery({asset, status, quoteId}) {
+function listQuery({asset, status, quoteId, planId}) {
   const hasStatus = '($5::text IS NULL OR status = $5)';
   if (quoteId) return [page('quote_id = $4'), [quoteId]];
+  if (planId)
+    return [page(`plan_id = $4 AND ${hasStatus}`), [planId, status ?? null]];
   if (status && status !== 'filled') {
     return [
-      page(`status <> 'filled' AND status = $4 AND pair = ANY($5)`),
-      [status, asset ? pairsWith(asset) : PAIRS],
+      page(
+        `status <> 'filled' AND status = $4 AND coalesce(pair = ANY($5), true)`,
+      ),
+      [status, asset ? pairsWith(asset) : null],
     ];
   }
   if (!asset) return [page(status ? `status = 'filled'` : 'true'), []];
@@ -29,7 +43,7 @@ function listQuery({asset, status, quoteId}) {
 }
 
 /** Stored orders, and every change to one but its fill. Each change also tells the user. */
-export function createOrders({db, notifications, payments, tellUser}) {
+export function createOrders({db, clock, notifications, payments, tellUser}) {
   const findBy = column => async (source, userId, id) => {
     const rows = await source.query(
       `SELECT ${ORDER_COLUMNS} FROM orders WHERE user_id = $1 AND ${column} = $2`,
@@ -52,14 +66,14 @@ export function createOrders({db, notifications, payments, tellUser}) {
     return order;
   }
 
-  /** Stores a new order, or the end of a waiting one. */
+  /** Stores a new order, or a change to a waiting one. */
   async function save(tx, order) {
     const saved = await tx.one(
       `INSERT INTO orders (${ORDER_COLUMNS})
        SELECT ${ORDER_COLUMNS} FROM jsonb_populate_record(NULL::orders, $1::text::jsonb)
        ON CONFLICT (user_id, id) DO UPDATE
-         SET status = excluded.status, fail_reason = excluded.fail_reason
-         WHERE orders.status = 'awaiting_payment'
+         SET status = excluded.status, fail_reason = excluded.fail_reason, held_up_at = excluded.held_up_at
+         WHERE orders.status IN ('open', 'awaiting_payment')
        RETURNING id`,
       [JSON.stringify(rowOf(order))],
     );
@@ -72,22 +86,36 @@ export function createOrders({db, notifications, payments, tellUser}) {
     findByQuote: findBy('quote_id'),
     list,
     announce,
-    awaitPayment: (tx, order) =>
-      save(tx, {...order, status: 'awaiting_payment'}),
-    cancel: (tx, order) => save(tx, {...order, status: 'cancelled'}),
+    add: save,
 
-    async fail(tx, order, failReason) {
-      const failed = await save(tx, {...order, status: 'failed', failReason});
-      await notifications.notify(tx, order.userId, eventOf(failed));
-      return failed;
+    /** The order of each `{userId, id}`. */
+    findEach: (source, wanted) =>
+      source.query(
+        `SELECT ${ORDER_COLUMNS}
+         FROM unnest($1::uuid[], $2::uuid[]) WITH ORDINALITY AS wanted (owner, wanted_id, place),
+           LATERAL (SELECT ${ORDER_COLUMNS} FROM orders WHERE user_id = owner AND id = wanted_id LIMIT 1) AS found
+         ORDER BY place`,
+        [wanted.map(({userId}) => userId), wanted.map(({id}) => id)],
+      ),
+
+    /** All that are `open`, or all that are `awaiting_payment`. Each is a bounded number. */
+    withStatus: (source, userId, status) =>
+      source.query(
+        `SELECT ${ORDER_COLUMNS} FROM orders WHERE user_id = $1 AND status <> 'filled' AND status = $2`,
+        [userId, status],
+      ),
+
+    /** Ends it unfilled. A cancellation is no news. */
+    async end(tx, order, status, failReason = null) {
+      const ended = await save(tx, {...order, status, failReason});
+      if (status !== 'cancelled')
+        await notifications.notify(tx, order.userId, eventOf(ended));
+      return ended;
     },
 
-    async countWaiting(source, userId) {
-      const {count} = await source.one(
-        `SELECT count(*) FROM orders WHERE user_id = $1 AND status <> 'filled' AND status = 'awaiting_payment'`,
-        [userId],
-      );
-      return count;
+    async markHeldUp(tx, order) {
+      await save(tx, {...order, heldUpAt: new Date(clock.now())});
+      await notifications.notify(tx, order.userId, eventOf(order, 'held_up'));
     },
   };
 }

@@ -6,7 +6,7 @@ import {
   PAYMENT_WINDOW_MS,
 } from '@exchange/core/limits';
 import {Decimal} from '@exchange/core/money';
-import {ApiError, conflict, notFound} from '../platform/errors.js';
+import {ApiError} from '../platform/errors.js';
 
 const TOO_MANY_UNPAID = `You have ${MAX_ORDERS_AWAITING_PAYMENT} orders awaiting payment. Pay or cancel one of them first.`;
 const KEPT_AS_CASH = 'Your money was added to your cash balance.';
@@ -25,7 +25,6 @@ const REASONS = {
 /** Buys by card or e-wallet, which wait for their payment and then fill. */
 export function createPaidOrders({
   clock,
-  db,
   market,
   payments,
   funding,
@@ -48,23 +47,14 @@ export function createPaidOrders({
   }
 
   async function open(tx, user, order, payment) {
-    const unpaid = await orders.countWaiting(tx, user.id);
-    if (unpaid >= MAX_ORDERS_AWAITING_PAYMENT)
+    const unpaid = await orders.withStatus(tx, user.id, 'awaiting_payment');
+    if (unpaid.length >= MAX_ORDERS_AWAITING_PAYMENT)
       throw new ApiError(422, 'too_many_pending', TOO_MANY_UNPAID);
     await payments.open(tx, user, payment, PAYMENT_WINDOW_MS);
-    return orders.awaitPayment(tx, order);
+    return orders.add(tx, {...order, status: 'awaiting_payment'});
   }
 
-  async function cancel(userId, id) {
-    if (!(await orders.find(db, userId, id))) throw notFound('order');
-    await payments.close(id, {isCancelled: true});
-    const order = await orders.find(db, userId, id);
-    if (order.status === 'cancelled') return order;
-    throw conflict(
-      'not_cancellable',
-      `This order has already ${order.status === 'filled' ? 'been filled' : 'failed'}.`,
-    );
-  }
+  const cancel = ({id}) => payments.close(id, {isCancelled: true});
 
   function priceProblem(order, payment) {
     if (clock.now() >= payment.expiresAt) return 'too_late';
@@ -81,7 +71,7 @@ export function createPaidOrders({
     const problem = priceProblem(order, payment);
     if (problem) return problem;
     try {
-      await fill(tx, order, user);
+      await fill(tx, {order, user});
     } catch (error) {
       if (!REASONS[error.code]) throw error;
       return error.code;
@@ -94,7 +84,12 @@ export function createPaidOrders({
         const order = await orders.find(tx, user.id, payment.id);
         const problem = await tryToFill(tx, order, payment, user);
         if (!problem) return;
-        await orders.fail(tx, order, `${REASONS[problem]} ${KEPT_AS_CASH}`);
+        await orders.end(
+          tx,
+          order,
+          'failed',
+          `${REASONS[problem]} ${KEPT_AS_CASH}`,
+        );
       }
       await funding.takeOver(tx, payment);
       await orders.announce(tx, payment);
@@ -102,8 +97,8 @@ export function createPaidOrders({
     async unpaid(tx, {userId, id}, {reason, isCancelled}) {
       const order = await orders.find(tx, userId, id);
       await (isCancelled
-        ? orders.cancel(tx, order)
-        : orders.fail(tx, order, reason));
+        ? orders.end(tx, order, 'cancelled')
+        : orders.end(tx, order, 'failed', reason));
     },
     changed: orders.announce,
   });

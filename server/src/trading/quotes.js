@@ -1,4 +1,10 @@
-import {splitPair} from '@exchange/core/assets';
+import {pairOf, splitPair} from '@exchange/core/assets';
+import {
+  conversionProblem,
+  conversionRate,
+  isConversion,
+  priceConversion,
+} from '@exchange/core/conversions';
 import {
   INSUFFICIENT_BALANCE,
   QUOTE_LIFETIME_MS,
@@ -11,9 +17,19 @@ import {v7 as newId} from 'uuid';
 import {invalid, notFound, unprocessable} from '../platform/errors.js';
 import {assertAmount} from '../platform/schemas.js';
 import {createQuoteTokens} from './quoteTokens.js';
+import {limitsFor} from './valuation.js';
 
 const amountFieldOf = ({amount}) =>
   amount === undefined ? 'fiatAmount' : 'amount';
+
+/** A conversion is asked for by its coins, and is a sale from there on. */
+function withPair({from, to, ...request}) {
+  if (!from && !to) return request;
+  if (request.pair) throw invalid('Give a pair, or from and to.', 'pair');
+  if (from === to) throw invalid('Choose two different coins.', 'to');
+  if (!request.amount) throw invalid('Give the amount to convert.', 'amount');
+  return {...request, pair: pairOf(from, to), side: 'sell'};
+}
 
 function assertWellFormed(request) {
   const {pair, side, payMethod, amount, fiatAmount} = request;
@@ -25,7 +41,7 @@ function assertWellFormed(request) {
   const unit = field === 'amount' ? asset : currency;
   assertAmount({asset: unit, amount: request[field]}, field);
   if (side === 'sell' && payMethod !== 'balance') {
-    throw invalid('A sale is paid into your cash balance.', 'payMethod');
+    throw invalid('A sale is paid into your balance.', 'payMethod');
   }
 }
 
@@ -40,10 +56,36 @@ export function createQuotes({
 }) {
   const tokens = createQuoteTokens(secrets.key('quotes'));
 
+  const euroPricesOf = pair =>
+    pair.split('-').map(coin => market.freshPrice(pairOf(coin, 'EUR')));
+
+  /** What a quote for this pair would carry as its price now. */
+  const marketPrice = pair =>
+    isConversion(pair)
+      ? conversionRate(...euroPricesOf(pair))
+      : market.freshPrice(pair);
+
+  function priceCoins({pair, amount}) {
+    const [from, to] = pair.split('-');
+    const [fromPrice, toPrice] = euroPricesOf(pair);
+    const trade = priceConversion({from, to, amount, fromPrice, toPrice});
+    const maxOrderEurOf = coin => market.limitsOf(coin).maxOrder;
+    return {trade, problem: conversionProblem(trade, maxOrderEurOf)};
+  }
+
+  function priceCash(request, available) {
+    const {pair, payMethod} = request;
+    const price = market.freshPrice(pair);
+    const trade = priceTrade({...request, price, available});
+    const limits = limitsFor(market, pair);
+    return {trade, problem: orderProblem({pair, payMethod, ...trade}, limits)};
+  }
+
   /** Reserves nothing: funds and limits are checked again by the order. */
-  async function create(user, request) {
+  async function create(user, body) {
+    const request = withPair(body);
     assertWellFormed(request);
-    const {pair, side, payMethod, amount, fiatAmount} = request;
+    const {pair, side, payMethod, fiatAmount} = request;
     const {asset, currency} = splitPair(pair);
     const userId = user.id;
     const available =
@@ -55,26 +97,20 @@ export function createQuotes({
         : undefined;
 
     market.assertTradable(asset);
-    const price = market.freshPrice(pair);
-    const terms = {pair, side, payMethod, fiatAmount};
-    const quote = {
-      id: newId(),
-      userId,
-      expiresAt: new Date(clock.now() + QUOTE_LIFETIME_MS).toISOString(),
-      ...terms,
-      ...priceTrade({...terms, price, amount, available}),
-    };
+    const price = isConversion(pair) ? priceCoins : priceCash;
+    const {trade, problem} = price(request, available);
+    const expiresAt = new Date(clock.now() + QUOTE_LIFETIME_MS).toISOString();
+    const terms = {userId, pair, side, payMethod, fiatAmount, expiresAt};
+    const quote = {id: newId(), ...terms, ...trade};
 
-    const problem =
-      orderProblem(quote, {
-        maxOrderEur: market.limitsOf(asset).maxOrder,
-        gbpRate: market.rate()?.GBP,
-      }) ??
-      (available && Decimal(available).lt(fundsNeeded(quote).amount)
-        ? INSUFFICIENT_BALANCE
-        : undefined);
-    if (problem) throw unprocessable(problem, amountFieldOf(request));
-    const {values} = await admit(db, quote, user);
+    const isShort =
+      available && Decimal(available).lt(fundsNeeded(quote).amount);
+    if (problem || isShort)
+      throw unprocessable(
+        problem ?? INSUFFICIENT_BALANCE,
+        amountFieldOf(request),
+      );
+    const values = await admit(db, quote, user);
     if (payMethod === 'card') {
       await payments.cardCap.check(db, {userId, amount: quote.total, currency});
     }
@@ -90,5 +126,5 @@ export function createQuotes({
     return quote;
   }
 
-  return {create, read};
+  return {create, read, marketPrice};
 }

@@ -1,11 +1,13 @@
 import {notFound} from '../platform/errors.js';
 import {idempotent} from '../platform/idempotency.js';
 import {pageOf} from '../platform/paging.js';
+import {notCancellable} from './orders.js';
 import {
   CANCEL_ORDER,
   NEW_ORDER,
   NEW_QUOTE,
   NEW_SWEEP,
+  NEW_TARGET_ORDER,
   ONE_ORDER,
   ORDER_LIST,
   SWEEP_PREVIEW,
@@ -13,7 +15,7 @@ import {
 
 export function addOrderRoutes(
   app,
-  {db, quotes, confirmations, orders, paidOrders},
+  {db, quotes, confirmations, orders, paidOrders, targets},
 ) {
   app.post(
     '/quotes',
@@ -33,19 +35,37 @@ export function addOrderRoutes(
     },
   );
 
-  app.get('/orders', {schema: ORDER_LIST}, async ({user, query}) =>
-    pageOf(await orders.list(user.id, query), query.limit),
+  app.post(
+    '/target-orders',
+    {schema: NEW_TARGET_ORDER},
+    idempotent(targets.place),
   );
 
-  app.get('/orders/:id', {schema: ONE_ORDER}, async ({user, params}) => {
+  app.get('/orders', {schema: ORDER_LIST}, async ({user, query}) =>
+    pageOf(
+      await (query.key
+        ? targets.madeWith(user.id, query.key)
+        : orders.list(user.id, query)),
+      query.limit,
+    ),
+  );
+
+  async function find({user, params}) {
     const order = await orders.find(db, user.id, params.id);
     if (!order) throw notFound('order');
     return order;
-  });
+  }
 
-  app.post('/orders/:id/cancel', {schema: CANCEL_ORDER}, ({user, params}) =>
-    paidOrders.cancel(user.id, params.id),
-  );
+  app.get('/orders/:id', {schema: ONE_ORDER}, find);
+
+  app.post('/orders/:id/cancel', {schema: CANCEL_ORDER}, async request => {
+    const before = await find(request);
+    if (before.status === 'open') await targets.cancel(before);
+    if (before.status === 'awaiting_payment') await paidOrders.cancel(before);
+    const order = await find(request);
+    if (order.status !== 'cancelled') throw notCancellable(order);
+    return order;
+  });
 }
 
 export function addSmallBalanceRoutes(app, {smallBalances}) {

@@ -5,14 +5,16 @@ import {
   PAIRS,
 } from '@exchange/core/assets';
 import {PAY_METHODS, SIDES} from '@exchange/core/pricing';
+import {POSITIVE_PRICE} from '../market/schemas.js';
 import {PAYMENT_FIELDS} from '../payments/schemas.js';
-import {IDEMPOTENCY_HEADERS} from '../platform/idempotency.js';
+import {IDEMPOTENCY_HEADERS, KEY_QUERY} from '../platform/idempotency.js';
 import {ID_PARAMS, PAGE_QUERY} from '../platform/paging.js';
 import {
   DECIMAL,
   INSTANT,
   INTEGER,
   STRING,
+  TIME,
   UUID,
   choice,
   created,
@@ -24,7 +26,15 @@ import {
   text,
 } from '../platform/schemas.js';
 
-const STATUSES = ['awaiting_payment', 'filled', 'failed', 'cancelled'];
+const ID = ID_PARAMS.properties.id;
+const STATUSES = [
+  'open',
+  'awaiting_payment',
+  'filled',
+  'failed',
+  'cancelled',
+  'expired',
+];
 
 const TRADE = {
   id: UUID,
@@ -49,43 +59,80 @@ const QUOTE = object(
     expiresInMs: INTEGER,
     price: DECIMAL,
     value: DECIMAL,
+  },
+  {
+    fiatAmount: DECIMAL,
     tradingFee: DECIMAL,
     paymentFee: DECIMAL,
+    valueEur: DECIMAL,
   },
-  {fiatAmount: DECIMAL},
 );
 
 export const ORDER_FIELDS = {
   ...TRADE,
-  type: choice(['market']),
+  type: choice(['market', 'target', 'plan', 'convert']),
   quoteId: nullable(UUID),
   sweepId: nullable(UUID),
+  planId: nullable(UUID),
   fiatAmount: nullable(DECIMAL),
+  below: nullable(DECIMAL),
+  above: nullable(DECIMAL),
   avgPrice: DECIMAL,
   status: choice(STATUSES),
   failReason: nullable(STRING),
   createdAt: INSTANT,
+  expiresAt: nullable(INSTANT),
+  heldUpAt: nullable(INSTANT),
   filledAt: nullable(INSTANT),
 };
 
 const ORDER = object(ORDER_FIELDS, PAYMENT_FIELDS);
 
 export const NEW_QUOTE = {
-  summary: 'Get a firm price for an amount of a coin, or of cash',
-  body: object(
-    {pair: {enum: PAIRS}, side: {enum: SIDES}},
-    {
-      amount: DECIMAL,
-      fiatAmount: DECIMAL,
-      payMethod: {enum: PAY_METHODS, default: 'balance'},
-    },
-  ),
+  summary: 'Get a firm price for a pair, or for turning one coin into another',
+  body: {
+    ...object(
+      {},
+      {
+        pair: {enum: PAIRS},
+        side: {enum: SIDES},
+        from: {enum: CRYPTO_SYMBOLS},
+        to: {enum: CRYPTO_SYMBOLS},
+        amount: DECIMAL,
+        fiatAmount: DECIMAL,
+        payMethod: {enum: PAY_METHODS, default: 'balance'},
+      },
+    ),
+    if: {anyOf: [{required: ['from']}, {required: ['to']}]},
+    then: {required: ['from', 'to']},
+    else: {required: ['pair', 'side']},
+  },
   response: replies(QUOTE),
 };
 
 export const NEW_ORDER = {
   summary: 'Confirm a quote. Sending it again returns the same order',
   body: object({quoteToken: text(2000)}),
+  response: created(ORDER),
+};
+
+export const NEW_TARGET_ORDER = {
+  summary: 'Buy or sell once the market reaches a price',
+  headers: IDEMPOTENCY_HEADERS,
+  body: object(
+    {pair: {enum: PAIRS}, side: {enum: SIDES}},
+    {
+      fiatAmount: DECIMAL,
+      amount: DECIMAL,
+      below: nullable(POSITIVE_PRICE),
+      above: nullable(POSITIVE_PRICE),
+      expiresAt: nullable(TIME),
+      replaces: {
+        ...ID,
+        description: 'An open order, to cancel in the same step',
+      },
+    },
+  ),
   response: created(ORDER),
 };
 
@@ -97,7 +144,9 @@ export const ORDER_LIST = {
       ...PAGE_QUERY,
       asset: {enum: ALL_SYMBOLS},
       status: {enum: STATUSES},
-      quoteId: ID_PARAMS.properties.id,
+      ...KEY_QUERY,
+      quoteId: ID,
+      planId: ID,
     },
   ),
   response: replies(page(ORDER)),
@@ -111,7 +160,7 @@ export const ONE_ORDER = {
 
 export const CANCEL_ORDER = {
   ...ONE_ORDER,
-  summary: 'Cancel an order that awaits payment',
+  summary: 'Cancel an order that is open or awaits payment',
 };
 
 const SWEEP_FIELDS = {

@@ -75,7 +75,10 @@ export function createSmallBalances({db, clock, market, ledger, fill}) {
       const sales = assets.map(asset => checkedSale(coins, asset, currency));
       const sweepId = newId();
       for (const sale of sales)
-        await fill(tx, newOrder({...sale, userId, sweepId}, clock.now()), user);
+        await fill(tx, {
+          order: newOrder(sale, clock.now(), {userId, sweepId}),
+          user,
+        });
       const result = {id: sweepId, ...resultOf(sales, currency)};
       await keys.spend(tx, attempt, result);
       return {result, isNew: true};

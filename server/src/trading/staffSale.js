@@ -8,5 +8,5 @@ export const createStaffSale =
     const terms = {userId: user.id, pair, side: 'sell'};
     const sale = priceTrade({...terms, amount, price: market.freshPrice(pair)});
     const order = newOrder({...terms, ...sale}, clock.now());
-    return fill(tx, {...order, isByStaff: true}, user);
+    return fill(tx, {order, user, isByStaff: true});
   };

@@ -1,7 +1,7 @@
 import {splitPair} from '@exchange/core/assets';
 import {Decimal, negate} from '@exchange/core/money';
 
-/** What a filled order moves. The house is the other side, and its fee is in cash. */
+/** What a filled order moves. The house is the other side, and its fee is in the pair's second asset. */
 export function tradePosting(order) {
   const {id, sweepId, userId, pair, side, payMethod, amount, total, fee} =
     order;
@@ -9,17 +9,23 @@ export function tradePosting(order) {
   const coins = side === 'buy' ? amount : negate(amount);
   const cash = side === 'buy' ? negate(total) : total;
   const cashAccount = payMethod === 'balance' ? 'available' : 'provider';
+  const isConvert = order.type === 'convert';
   const value = {EUR: order.totalEur, GBP: order.totalGbp};
   const feeValue = {EUR: order.feeEur, GBP: order.feeGbp};
   return {
     userId,
-    type: sweepId ? 'sweep' : side,
+    type: sweepId ? 'sweep' : isConvert ? 'convert' : side,
     reference: sweepId ?? id,
     step: sweepId ? asset : '',
     legs: [
       {account: 'available', asset, amount: coins, value, feeValue},
       {account: 'house', asset, amount: negate(coins)},
-      {account: cashAccount, asset: currency, amount: cash},
+      {
+        account: cashAccount,
+        asset: currency,
+        amount: cash,
+        value: isConvert ? value : undefined,
+      },
       {account: 'fees', asset: currency, amount: fee},
       {
         account: 'house',
@@ -33,9 +39,10 @@ export function tradePosting(order) {
 /** For the audit: every filled order has that posting, and no other order has one. */
 export const TRADE_POSTINGS = {
   subject: 'filled order',
-  types: ['buy', 'sell', 'sweep'],
+  types: ['buy', 'sell', 'convert', 'sweep'],
   expected: `
-    SELECT user_id, side, id, '' FROM orders WHERE status = 'filled' AND sweep_id IS NULL
+    SELECT user_id, CASE type WHEN 'convert' THEN type ELSE side END, id, ''
+    FROM orders WHERE status = 'filled' AND sweep_id IS NULL
     UNION ALL
     SELECT user_id, 'sweep', sweep_id, split_part(pair, '-', 1) FROM orders WHERE sweep_id IS NOT NULL`,
 };

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {apiClient} from '../../../testing/apiClient.js';
 
 const BUY = {pair: 'BTC-EUR', side: 'buy', amount: '0.001'};
 
@@ -29,3 +30,24 @@ export const refused = (call, status, code) =>
 
 export const times = (count, call) =>
   Promise.all(Array.from({length: count}, call));
+
+/** `[title, body]` of each notification, oldest first. */
+export const newsOf = async ({api}) =>
+  (await api.get('/notifications?limit=100')).items
+    .map(({title, body}) => [title, body])
+    .reverse();
+
+export const subjectsMailedTo = async ({api, user}) =>
+  (await api.get(`/sandbox/mail?to=${user.email}`)).items
+    .map(({subject}) => subject)
+    .reverse();
+
+/** Moves the sandbox's clock, and signs the account in again. */
+export async function jump(server, account, when) {
+  await server.api.post('/sandbox/clock', when);
+  const {accessToken} = await server.api.post('/auth/login', {
+    email: account.user.email,
+    password: account.password,
+  });
+  account.api = apiClient(server.url, accessToken);
+}

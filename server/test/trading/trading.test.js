@@ -5,8 +5,10 @@ import {QUOTE_LIFETIME_MS} from '@exchange/core/limits';
 import {Decimal} from '@exchange/core/money';
 import {startServer} from '../support/server.js';
 import {describeBatches} from './batches.cases.js';
+import {describeConversions} from './conversions.cases.js';
 import {describeHouse} from './house.cases.js';
 import {describeLedger} from './ledger.cases.js';
+import {describePlans} from './plans.cases.js';
 import {
   balanceIn,
   confirm,
@@ -16,6 +18,7 @@ import {
   times,
   trade,
 } from './support.js';
+import {describeTargets} from './targets.cases.js';
 
 const CASH = {EUR: '100.00'};
 const AFTER_ONE_BUY = {EUR: '39.70', BTC: '0.001'};
@@ -276,3 +279,7 @@ describe('a quote', () => {
 describeLedger(() => server, holdPrices);
 describeBatches(() => server);
 describeHouse(() => server, holdPrices);
+describeConversions(() => server, holdPrices);
+describeTargets(() => server);
+// Last, since they move the clock by months.
+describePlans(() => server);

@@ -2,6 +2,7 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import {MINUTE_MS} from '@exchange/core/durations';
 import pg from 'pg';
 import {COLUMN_PARSERS} from './columnParsers.js';
+import {SESSION_SETTINGS} from './sessionSettings.js';
 
 const POOL_SIZE = 20;
 const BACKGROUND_POOL_SIZE = 5;
@@ -69,7 +70,7 @@ export function openEngine({settings, log}) {
   const options = {
     connectionString: settings.databaseUrl,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    options: '-c timezone=UTC',
+    options: SESSION_SETTINGS.map(setting => `-c ${setting}`).join(' '),
     idle_in_transaction_session_timeout: STALLED_TRANSACTION_MS,
     lock_timeout: LOCK_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,

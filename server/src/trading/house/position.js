@@ -2,7 +2,6 @@ import {CRYPTO_SYMBOLS, assetOf, pairOf} from '@exchange/core/assets';
 import {Decimal, roundAmount, roundFiat, toEur} from '@exchange/core/money';
 import {unprocessable} from '../../platform/errors.js';
 import {countFills, readPositions} from './books.js';
-import {changesBy} from './changes.js';
 
 export const POSITION_ASSETS = [...CRYPTO_SYMBOLS, 'GBP'];
 
@@ -40,22 +39,32 @@ export function createPosition({db, market}) {
   }
 
   /** A change that brings a position nearer to zero always passes. */
-  const passingLimit = (held, changes) =>
-    changes.find(({asset, amount}) => {
-      const before = held.get(asset) ?? Decimal(0);
-      const size = before.plus(amount).abs();
-      return (
-        size.gt(before.abs()) &&
-        valueEurOf(asset, size)?.gt(market.limitsOf(asset).maxPosition)
-      );
-    });
+  function passesLimit(held, taken, {asset, amount}) {
+    const before = Decimal(held.get(asset) ?? 0).plus(taken.get(asset) ?? 0);
+    const size = before.plus(amount).abs();
+    return (
+      size.gt(before.abs()) &&
+      valueEurOf(asset, size)?.gt(market.limitsOf(asset).maxPosition)
+    );
+  }
 
-  /** The copy lets an order through, but only the database refuses one. */
-  async function assertRoom(source, changes) {
-    if (!passingLimit(amounts, changes)) return;
-    const exact = addTo(new Map(), await readPositions(source));
-    const excess = passingLimit(exact, changes);
-    if (excess) throw houseLimit(excess);
+  /**
+   * A function that takes room for each of several trades, or refuses it. The copy
+   * lets a trade through, but only the database refuses one.
+   */
+  function roomIn(source) {
+    const taken = new Map();
+    let exact;
+    const passing = (held, changes) =>
+      changes.find(change => passesLimit(held, taken, change));
+    return async changes => {
+      if (exact || passing(amounts, changes)) {
+        exact ??= addTo(new Map(), await readPositions(source));
+        const excess = passing(exact, changes);
+        if (excess) throw houseLimit(excess);
+      }
+      addTo(taken, changes);
+    };
   }
 
   /** Takes a fill that has been committed. */
@@ -98,5 +107,5 @@ export function createPosition({db, market}) {
     );
   }
 
-  return {changesBy, assertRoom, note, refresh, report};
+  return {roomIn, note, refresh, report};
 }

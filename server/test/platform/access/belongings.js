@@ -9,6 +9,14 @@ export const WITHDRAWAL = {asset: 'BTC', amount: '0.01', address: BITCOIN};
 export const SWEEP = {assets: ['DOGE'], currency: 'EUR'};
 export const REMAINDER = {assets: ['GBP']};
 export const BUY = {pair: 'BTC-EUR', side: 'buy', fiatAmount: '50'};
+export const TARGET = {...BUY, below: '1000'};
+export const PLAN = {
+  pair: 'BTC-EUR',
+  fiatAmount: '20',
+  every: 'week',
+  startAt: '2099-01-01T09:00',
+  timeZone: 'Europe/Berlin',
+};
 export const FUNDS = {EUR: '500.00', GBP: '1.00', BTC: '1', DOGE: '1'};
 
 /** Enrols a biometric key, and gives its approval of a withdrawal. */
@@ -69,6 +77,8 @@ export async function customerWithEverything() {
       label: 'Mine',
     }),
     sweep: await create('/sweeps', SWEEP),
+    target: await create('/target-orders', TARGET),
+    plan: await create('/plans', PLAN),
     remainder: await create('/remainders', REMAINDER),
     alert: await create('/alerts', {
       pair: 'BTC-EUR',

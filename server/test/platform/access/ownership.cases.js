@@ -4,8 +4,10 @@ import {PASSWORD, call, server, trader} from '../../accounts/support.js';
 import {
   DEPOSIT,
   FUNDS,
+  PLAN,
   REMAINDER,
   SWEEP,
+  TARGET,
   WITHDRAWAL,
   customerWithEverything,
 } from './belongings.js';
@@ -17,6 +19,7 @@ const inPath = (kind, body) => ({
 const asCursor = {
   cursor: [200, ({ids}) => ({query: `?cursor=${ids.notification}`})],
 };
+const byKey = {key: [200, ({keys}) => ({query: `?key=${keys.idempotency}`})]};
 /** A key is its user's own, so a stranger who sends it makes something new. */
 const withKey = body => ({
   'idempotency-key': [
@@ -61,10 +64,27 @@ const ATTEMPTS = {
   },
   'GET /orders': {
     ...asCursor,
+    ...byKey,
+    planId: [200, ({ids}) => ({query: `?planId=${ids.plan}`})],
     quoteId: [200, ({keys}) => ({query: `?quoteId=${keys.quoteId}`})],
   },
   'GET /orders/{id}': inPath('order'),
   'POST /orders/{id}/cancel': inPath('order'),
+  'POST /target-orders': {
+    ...withKey(TARGET),
+    replaces: [
+      404,
+      ({ids}) => ({
+        body: {...TARGET, replaces: ids.target},
+        headers: {'idempotency-key': 'another'},
+      }),
+    ],
+  },
+  'POST /plans': withKey(PLAN),
+  'GET /plans': byKey,
+  'GET /plans/{id}': inPath('plan'),
+  'PATCH /plans/{id}': inPath('plan', {status: 'paused'}),
+  'DELETE /plans/{id}': inPath('plan'),
   'GET /card-allowance': {},
   'POST /deposits': withKey(DEPOSIT),
   'GET /deposits': asCursor,
@@ -104,7 +124,7 @@ const ATTEMPTS = {
   'POST /tickets/{id}/replies': inPath('ticket', {body: 'Any news?'}),
 };
 
-const NAMES_A_THING = /(^id|Id|[tT]oken)s?$|^(challenge|reference)$/;
+const NAMES_A_THING = /(^id|Id|[tT]oken)s?$|^(challenge|reference|key)$/;
 const UUID_SCHEMA = /uuid|\{12\}/;
 const takesAnId = ([name, schema]) =>
   NAMES_A_THING.test(name) || UUID_SCHEMA.test(JSON.stringify(schema));

@@ -10,7 +10,15 @@ import {
   trader,
 } from '../../accounts/support.js';
 import {blankPhoto, formOf} from '../../identity/forms.js';
-import {BUY, DEPOSIT, FUNDS, SWEEP, WITHDRAWAL} from './belongings.js';
+import {
+  BUY,
+  DEPOSIT,
+  FUNDS,
+  PLAN,
+  SWEEP,
+  TARGET,
+  WITHDRAWAL,
+} from './belongings.js';
 import {newNetwork, readRoutes} from './routes.js';
 
 const TICKET = {subject: 'A question', body: 'Where is my statement?'};
@@ -51,6 +59,8 @@ const REQUESTS = {
     const as = await trader(FUNDS);
     return {as, body: {quoteToken: (await as.api.post('/quotes', BUY)).token}};
   },
+  'POST /target-orders': byTrader(TARGET),
+  'POST /plans': byTrader(PLAN),
   'POST /deposits': byTrader(DEPOSIT),
   'POST /withdrawals': byTrader({...WITHDRAWAL, password: PASSWORD}),
   'POST /saved-addresses': byTrader({...WITHDRAWAL, label: 'Mine'}),
