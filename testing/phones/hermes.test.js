@@ -9,7 +9,7 @@ import {build} from 'vite';
 import {APP_FOLDER, CAN_COMPILE, inTemporaryFolder} from './bundle.js';
 import {sampleLines} from './coreSamples.js';
 
-const require = createRequire(path.join(APP_FOLDER, 'package.json'));
+const appRequire = createRequire(path.join(APP_FOLDER, 'package.json'));
 const HERMES = {
   linux: 'linux64-bin/hermes',
   darwin: 'osx-bin/hermes',
@@ -35,12 +35,12 @@ async function samplesScript() {
     },
   });
   const source = `${TEXT_ENCODER}\n${output[0].code}\nprint(samples.sampleLines().join('\\n'));`;
-  return require('@babel/core').transformSync(source, {
+  return appRequire('@babel/core').transformSync(source, {
     filename: entry,
     configFile: false,
     presets: [
       [
-        require('@react-native/babel-preset'),
+        appRequire('@react-native/babel-preset'),
         {enableBabelRuntime: false, unstable_transformProfile: 'default'},
       ],
     ],
@@ -55,7 +55,7 @@ test(
       const file = path.join(folder, 'samples.js');
       await writeFile(file, await samplesScript());
       const printed = execFileSync(
-        require.resolve(`hermes-engine-cli/${HERMES[process.platform]}`),
+        appRequire.resolve(`hermes-engine-cli/${HERMES[process.platform]}`),
         ['-w', file],
         {encoding: 'utf8'},
       );
