@@ -1,7 +1,7 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {openSignedIn, phone, reopenApp, server} from './support';
 import {fill, tap, visit} from './support/screen';
-import {balanceOf} from './support/trading';
+import {balanceOf, holdPrices, typeAmount} from './support/trading';
 import {connectionLost, mendWire, tapWire} from './support/wire';
 import {addressCases} from './withdraw/addressCases';
 import {
@@ -41,6 +41,18 @@ describe('withdrawing', () => {
     expect(
       screen.getByRole('button', {name: 'Review withdrawal'}),
     ).toBeDisabled();
+  });
+
+  test('the hold is said before a card is charged', async () => {
+    await holdPrices();
+    await openSignedIn();
+    await tap('Buy');
+    await typeAmount('50');
+    await tap('Confirm amount');
+    await screen.findByText(/withdrawn after 72 hours/);
+    await tap('Close');
+    await visit('Deposit', {asset: 'EUR'});
+    await screen.findByText(/^Deposits have no fee.*withdrawn after 72 hours/);
   });
 
   test('card money is held, but can go back to the card, and that can be cancelled', async () => {

@@ -3,15 +3,14 @@ import {useSelector} from 'react-redux';
 import {Button, Card, Notice, Row, Stack, Text} from '..';
 import {useResendConfirmationMutation} from '../../store/account';
 import {selectIsOffline} from '../../store/connection';
-import {selectIsTrial, selectUser} from '../../store/session';
+import {selectUser} from '../../store/session';
 import {space} from '../../styles';
 import {CorrectionSheet} from './CorrectionSheet';
 
 /** Asks for the confirmation until it is made, and lets a mistyped address be corrected. */
 export function UnconfirmedEmail() {
   const {email, emailConfirmed} = useSelector(selectUser);
-  const isTrial = useSelector(selectIsTrial);
-  if (emailConfirmed || isTrial) return null;
+  if (emailConfirmed) return null;
   return <Request key={email} email={email} />;
 }
 
