@@ -3,6 +3,7 @@ import {randomBytes} from 'node:crypto';
 import {DELIVERIES} from '../../server/src/sandbox/skrill/reports.js';
 import {eventually} from '../eventually.js';
 import {withdrawalCode} from '../withdrawalCode.js';
+import {createWaitingActions} from './waitingOrders.js';
 
 const PAIRS = ['BTC-EUR', 'ETH-EUR', 'BTC-GBP'];
 const METHODS = ['card', 'card', 'skrill'];
@@ -41,7 +42,7 @@ export function createActions({
   async function order(operation, terms) {
     const quote = await client.post(
       '/quotes',
-      {pair: random.pick(PAIRS), ...terms},
+      terms.from ? terms : {pair: random.pick(PAIRS), ...terms},
       ['insufficient_balance', 'card_limit', 'house_limit'],
     );
     if (!quote) return undefined;
@@ -95,6 +96,15 @@ export function createActions({
       payMethod: 'balance',
       fiatAmount: cash(20, 200),
     });
+
+  const convert = () =>
+    order(
+      'conversions',
+      random.pick([
+        {from: 'BTC', to: 'ETH', amount: someBitcoin()},
+        {from: 'ETH', to: 'BTC', amount: `0.0${random.between(10, 40)}`},
+      ]),
+    );
 
   /** Far enough, often, to undo the quotes and the checkouts that are open. */
   async function movePrice() {
@@ -185,6 +195,8 @@ export function createActions({
 
   const usual = [
     ...Array(TRADES_TO_EACH_OTHER_ACTION).fill(trade),
+    convert,
+    ...createWaitingActions({random, client, note, race, movePrice}),
     buyThroughProvider,
     buyThroughProvider,
     depositCash,

@@ -5,6 +5,7 @@ import {causeFaults} from './faults.js';
 import {createRandom} from './random.js';
 import {reconcile} from './reconcile.js';
 import {createTally} from './tally.js';
+import {awaitWaitingOrders} from './waitingOrders.js';
 
 const CUSTOMERS_AT_ONCE = 16;
 const SETTLE_WITHIN_MS = 120_000;
@@ -83,6 +84,7 @@ export async function runBankTest({
       ].map(work => work.catch(error => errors.push(error.message))),
     );
     await awaitProvider(cluster);
+    await awaitWaitingOrders(cluster);
     return [...errors, ...(await reconcile(cluster, diaries))];
   } finally {
     await cluster.stop();

@@ -27,6 +27,7 @@ export async function createCustomer(actor) {
     userId: session.user.id,
     opening: OPENING_BALANCES,
     orders: new Map(),
+    plans: new Map(),
     deposits: new Map(playMoney.map(deposit => [deposit.id, deposit])),
     withdrawals: new Map(),
     /** The orders and deposits whose money has really been sent. */

@@ -1,8 +1,16 @@
 import {splitPair} from '@exchange/core/assets';
 import {Decimal} from '@exchange/core/money';
+import {fundsSetAside} from '@exchange/core/targets';
+import {unattendedFills, waitingProblems} from './waitingOrders.js';
 
 const KINDS = ['orders', 'deposits', 'withdrawals'];
-const UNFINISHED = ['awaiting_payment', 'pending', 'requested', 'processing'];
+const UNFINISHED = [
+  'open',
+  'awaiting_payment',
+  'pending',
+  'requested',
+  'processing',
+];
 
 function recordProblems(diary, stored, kind) {
   const problems = [];
@@ -17,9 +25,9 @@ function recordProblems(diary, stored, kind) {
         `${kind}/${id} was acknowledged as ${status}, and is ${now ?? 'lost'}`,
       );
   }
-  for (const id of stored[kind].keys()) {
+  for (const [id, {plan_id: planId}] of stored[kind]) {
     const isOrderKeptAsCash = kind === 'deposits' && diary.paid.has(id);
-    if (!diary[kind].has(id) && !isOrderKeptAsCash)
+    if (!diary[kind].has(id) && !isOrderKeptAsCash && !diary.plans.has(planId))
       problems.push(`${kind}/${id} exists, but was never acknowledged`);
   }
   return problems;
@@ -36,24 +44,30 @@ function expectedBalances(diary, stored) {
 
   for (const [asset, amount] of Object.entries(diary.opening))
     add(asset, amount);
-  for (const {
-    id,
-    pair,
-    side,
-    payMethod,
-    status,
-    amount,
-    total,
-  } of diary.orders.values()) {
+  function trade({pair, side, amount, total}) {
     const {asset, currency} = splitPair(pair);
-    if (diary.paid.has(id)) {
-      if (stored.orders.get(id)?.status === 'filled') add(asset, amount);
-      else add(currency, total);
-    } else if (payMethod === 'balance' && status === 'filled') {
-      (side === 'buy' ? add : take)(asset, amount);
-      (side === 'buy' ? take : add)(currency, total);
-    }
+    (side === 'buy' ? add : take)(asset, amount);
+    (side === 'buy' ? take : add)(currency, total);
   }
+  for (const order of diary.orders.values()) {
+    const {id, type, pair, payMethod, status, amount, total} = order;
+    const {asset, currency} = splitPair(pair);
+    const statusNow = stored.orders.get(id)?.status;
+    if (diary.paid.has(id)) {
+      if (statusNow === 'filled') add(asset, amount);
+      else add(currency, total);
+    } else if (statusNow === 'open') {
+      const held = fundsSetAside(order);
+      take(held.asset, held.amount);
+      add(held.asset, held.amount, 'locked');
+    } else if (
+      type !== 'target' &&
+      payMethod === 'balance' &&
+      status === 'filled'
+    )
+      trade(order);
+  }
+  unattendedFills(diary, stored).forEach(trade);
   for (const {id, asset, amount} of diary.deposits.values())
     if (diary.paid.has(id)) add(asset, amount);
   for (const {id, asset, amount} of diary.withdrawals.values()) {
@@ -144,6 +158,7 @@ export async function reconcile(cluster, diaries) {
       problems.push(...recordProblems(diary, stored, kind));
     }
     problems.push(...balanceProblems(diary, stored, await rowsOf('balances')));
+    problems.push(...(await waitingProblems(cluster, diary, stored)));
     problems.push(...(await chargebackProblems(cluster, diary)));
   }
   return problems;
