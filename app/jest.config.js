@@ -9,7 +9,9 @@ const UNCOMPILED = [
   '@scure',
   '@noble',
   'cryptocurrency-icons',
+  'd3-',
   'immer',
+  'internmap',
   'react-redux',
   'uuid',
 ];

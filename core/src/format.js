@@ -48,6 +48,12 @@ export function formatPrice(value, currency, {exact = false} = {}) {
   return FIAT[currency].sign + digitsOf(shown, places);
 }
 
+/** Cash to exactly `places` decimals, for a chart's scale: "€61,241". */
+export const formatRounded = (value, currency, places) =>
+  signOf(Decimal(value)) +
+  FIAT[currency].sign +
+  digitsOf(Decimal(value), places);
+
 /** A price's move, to as many decimals as the price shows: "+£3.01", "−€0.0120". */
 export function formatPriceChange(from, to, currency) {
   const places = formatPrice(to, currency).split('.')[1].length;

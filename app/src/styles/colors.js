@@ -9,6 +9,8 @@ const inBothSchemes = {
   barWarning: '#FFDFA3',
   badge: '#FFC857',
   cash: '#8590A6',
+  paidIn: '#BFD3FF',
+  barGrid: 'rgba(255, 255, 255, 0.14)',
   // For the white pills and buttons that sit on the bar and on asset cards.
   brand: '#2A5AC4',
   gainOnWhite: '#19743A',
@@ -44,6 +46,8 @@ export const lightColors = {
   disabled: '#5F6674',
   disabledFill: '#E6E9EF',
   star: '#B87400',
+  grid: '#EEF0F5',
+  volume: '#CDD3DF',
 };
 
 export const darkColors = {
@@ -73,6 +77,8 @@ export const darkColors = {
   disabled: '#98A2B8',
   disabledFill: '#232C40',
   star: '#F7B83E',
+  grid: '#1E273B',
+  volume: '#3A4663',
 };
 
 const ASSET_COLORS = {

@@ -11,6 +11,14 @@ export const formatDateTime = moment =>
   format(new Date(moment), 'd MMM yyyy, HH:mm');
 
 export const formatTime = moment => format(moment, 'HH:mm');
+export const formatDay = moment => format(moment, 'd MMM');
+export const formatMonth = moment => format(moment, 'MMM');
+
+/** "Wed 6 Jan, 08:00", for a point on a chart. */
+export const formatMoment = moment => format(moment, 'EEE d MMM, HH:mm');
+
+/** "Wed 6 Jan 2027", for a point that stands for a day or more. */
+export const formatWholeDay = moment => format(moment, 'EEE d MMM yyyy');
 
 /** "Today", "Yesterday" or "Monday 4 January". `today` comes from useToday. */
 export const dayName = (moment, today) =>

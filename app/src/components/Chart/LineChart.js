@@ -1,0 +1,167 @@
+import {HOUR_MS} from '@exchange/core/durations';
+import {bisector, extent} from 'd3-array';
+import {curveStepAfter, line} from 'd3-shape';
+import {useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Line, Path} from 'react-native-svg';
+import {space, useTextScale, useTheme} from '../../styles';
+import {formatMoment} from '../../utils/dates';
+import {AreaLine} from './AreaLine';
+import {Grid, TimeAxis, ValueAxis} from './Axes';
+import {LevelGrip, Levels} from './Levels';
+import {Slider} from './Slider';
+import {Surface} from './gestures';
+import {AtHeight, ChartText, Dot, Drawing, Layer, TAG_HEIGHT} from './parts';
+import {placeLevels} from './placeLevels';
+import {boundsAround, plotOf} from './plot';
+
+const HEADROOM = 0.1;
+const byTime = bisector(({time}) => time);
+
+/**
+ * - `points`: `{time, value}` in milliseconds and decimal strings, oldest first.
+ * - `steps`: `{label, points}`, a second line that is dashed and stepped.
+ * - `levels`: `{id, kind, price, label, onMove}`, as Levels.js draws them.
+ * - `label` and `formatValue` word the chart and a point for screen readers.
+ * - `onSelect(point)` gives the chart a crosshair, and gets null when it goes.
+ * - `onBar` draws in white, with no time axis. `hidesValues` blanks the scale.
+ */
+export default function LineChart({
+  points: given,
+  steps,
+  levels = [],
+  currency,
+  label,
+  formatValue,
+  width,
+  height,
+  onBar,
+  hidesValues,
+  isLive = true,
+  onSelect,
+}) {
+  const {colors} = useTheme();
+  const color = onBar ? colors.onBar : colors.link;
+  const last = given.at(-1);
+  // A single point becomes a flat line.
+  const points =
+    given.length > 1 ? given : [{...last, time: last.time - HOUR_MS}, last];
+  const values = [...points, ...(steps?.points ?? [])]
+    .map(({value}) => value)
+    .concat(levels.map(({price}) => price));
+  // The scale stands still under a line that is being dragged.
+  const [heldBounds, holdBounds] = useState(null);
+  const bounds = heldBounds ?? boundsAround(extent(values, Number), HEADROOM);
+  const plot = plotOf({
+    width,
+    height,
+    times: [points[0].time, last.time],
+    bounds,
+    currency,
+    textScale: useTextScale(),
+    hasTimeAxis: !onBar,
+    hasValueAxis: !hidesValues,
+    hasTags: levels.length > 0,
+  });
+  const placed = placeLevels(levels, plot);
+
+  // A time rather than an index, so that new points do not move the crosshair.
+  const [time, pointAt] = useState(null);
+  const index = byTime.center(given, time ?? last.time);
+  const marked = given[index];
+  const selected = time === null ? null : marked;
+  useEffect(() => {
+    onSelect?.(selected);
+  }, [onSelect, selected]);
+  const markedX = plot.x(marked.time);
+
+  return (
+    <>
+      <View role="img" aria-label={label} accessible style={styles.picture}>
+        <Layer>
+          <Grid plot={plot} onBar={onBar} />
+          <ValueAxis
+            plot={plot}
+            taken={placed.map(({tagY}) => tagY)}
+            onBar={onBar}
+          />
+          {!onBar && <TimeAxis plot={plot} />}
+          {steps?.points.length > 0 && <Steps plot={plot} {...steps} />}
+          <AreaLine plot={plot} points={points} color={color} />
+          <Levels plot={plot} levels={placed} />
+          {selected && (
+            <Drawing plot={plot}>
+              <Line x1={markedX} x2={markedX} y2={plot.height} stroke={color} />
+            </Drawing>
+          )}
+          <Dot
+            x={markedX}
+            y={plot.y(marked.value)}
+            color={color}
+            hasHalo={isLive || selected !== null}
+          />
+        </Layer>
+      </View>
+      {onSelect && (
+        <Surface onPoint={x => pointAt(x === null ? null : plot.x.invert(x))}>
+          <Slider
+            label="Crosshair"
+            value={index}
+            bounds={[0, given.length - 1]}
+            text={`${formatMoment(marked.time)}: ${formatValue(marked.value)}`}
+            onStep={count => pointAt((given[index + count] ?? marked).time)}
+            onBlur={() => pointAt(null)}
+            style={styles.picture}
+          />
+        </Surface>
+      )}
+      {placed
+        .filter(({onMove}) => onMove)
+        .map(level => (
+          <LevelGrip
+            key={level.id}
+            {...{plot, level, currency}}
+            onHold={isHeld => holdBounds(isHeld ? bounds : null)}
+          />
+        ))}
+    </>
+  );
+}
+
+function Steps({plot, points, label}) {
+  const {colors} = useTheme();
+  const last = points.at(-1);
+  const path = line(
+    ({time}) => plot.x(time),
+    ({value}) => plot.y(value),
+  ).curve(curveStepAfter);
+  const [start, end] = plot.x.domain();
+  const endY = plot.y(last.value);
+  const side = endY + TAG_HEIGHT > plot.height ? -1 : 1;
+  return (
+    <>
+      <Drawing plot={plot}>
+        <Path
+          d={path([
+            {...points[0], time: start},
+            ...points,
+            {...last, time: end},
+          ])}
+          fill="none"
+          stroke={colors.paidIn}
+          strokeWidth={1.25}
+          strokeDasharray="4 3"
+        />
+      </Drawing>
+      <AtHeight
+        y={endY + (side * TAG_HEIGHT) / 2}
+        style={{right: plot.axisWidth + space.m}}>
+        <ChartText weight="semibold" color="onBar">
+          {label}
+        </ChartText>
+      </AtHeight>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({picture: {position: 'absolute', inset: 0}});
