@@ -1,9 +1,10 @@
 import {ALL_SYMBOLS, FIAT, decimalsOf} from './assets.js';
+import {fieldText, formatAmount, formatPrice} from './format.js';
 import {Decimal, MAX_WHOLE_DIGITS, PRICE_DECIMALS} from './money.js';
+import {numberStyle} from './numberStyle.js';
 import {visibleText} from './text.js';
 
 const LONGEST_TEXT = 80;
-const NOT_A_NUMBER = 'Enter a number, such as 12.50';
 
 const UNIT = `[€£]|${ALL_SYMBOLS.join('|')}`;
 const UNIT_AT_EITHER_END = new RegExp(`^(?:${UNIT})|(?:${UNIT})$`, 'gi');
@@ -31,10 +32,14 @@ const NOTATIONS = [
  * Reads a number as people type or paste it, into `{value}` (a plain decimal
  * string) or `{error}`. `unit` is the symbol that may stand beside it.
  * `decimalMark` settles "1.234" where the source is known, as on our own keypad.
+ * So does `print`, if the text is just what it gives for one of the two readings.
  */
-export function parseDecimal(text, {unit, decimals, decimalMark, allowZero}) {
+export function parseDecimal(
+  text,
+  {unit, decimals, decimalMark, print, allowZero},
+) {
   if (text.length > LONGEST_TEXT) return {error: 'That number is too long'};
-  const tidy = visibleText(text).replace(/\s+/g, ' ').replace(/’/g, "'");
+  const tidy = tidied(text);
   const otherUnit = tidy
     .match(UNIT_AT_EITHER_END)
     ?.find(
@@ -48,13 +53,16 @@ export function parseDecimal(text, {unit, decimals, decimalMark, allowZero}) {
     .replace(NO_CENTS, '$1');
   if (bare === '') return {error: 'Enter an amount'};
   const readings = readingsOf(bare);
-  if (readings.length === 0) return {error: NOT_A_NUMBER};
+  if (readings.length === 0)
+    return {error: `Enter a number, such as ${fieldText('12.50')}`};
   if (readings.length === 1) return checked(readings[0], decimals, allowZero);
 
   const [fractional, whole] = readings.sort((a, b) => a.comparedTo(b));
+  const asPrinted = print && readings.find(one => tidied(print(one)) === tidy);
+  if (asPrinted) return checked(asPrinted, decimals, allowZero);
   if (!decimalMark) {
     return {
-      error: `${bare} could mean ${whole} or ${fractional}. ${howToSay(bare, whole, fractional, decimals)}`,
+      error: `${bare} could mean ${whole} or ${fieldText(fractional.toFixed())}. ${howToSay(bare, whole, fractional, decimals)}`,
     };
   }
   return checked(
@@ -65,25 +73,34 @@ export function parseDecimal(text, {unit, decimals, decimalMark, allowZero}) {
 }
 
 /**
- * An amount of `asset`. The app prints decimal points, so in a coin, where three
- * decimals are ordinary, "1.234" reads as printed. In cash it is ambiguous.
+ * An amount of `asset`. In a coin, where three decimals are ordinary, the style's
+ * own decimal mark reads as one. In cash "1.234" is ambiguous.
  */
 export function parseAmount(text, asset, {decimalMark} = {}) {
-  const printedByUs = !FIAT[asset] && text.includes('.') ? '.' : undefined;
+  const {point} = numberStyle();
+  const printedByUs = !FIAT[asset] && text.includes(point) ? point : undefined;
   return parseDecimal(text, {
     unit: asset,
     decimals: decimalsOf(asset),
     decimalMark: decimalMark ?? printedByUs,
+    print: value => formatAmount(value, asset),
   });
 }
 
 /** A price in `currency`. */
 export const parsePrice = (text, currency) =>
-  parseDecimal(text, {unit: currency, decimals: PRICE_DECIMALS});
+  parseDecimal(text, {
+    unit: currency,
+    decimals: PRICE_DECIMALS,
+    print: value => formatPrice(value, currency, {exact: true}),
+  });
 
-/** A decimal string, spelled so that a field reads it back: "1.942" as "1.9420". */
+/** A price, spelled so that a field reads it back: "1.942" as "1.9420". */
 export const unambiguous = value =>
-  readingsOf(value).length > 1 ? `${value}0` : value;
+  fieldText(readingsOf(value).length > 1 ? `${value}0` : value);
+
+const tidied = text =>
+  visibleText(text).replace(/\s+/g, ' ').replace(/’/g, "'");
 
 const digitsOf = text => text.replace(/\D/g, '');
 
@@ -102,8 +119,8 @@ function howToSay(bare, whole, fractional, decimals) {
     return `Type ${whole}, or use at most ${decimals} decimals.`;
   }
   const spelling = bare.endsWith('0')
-    ? fractional.toFixed(2)
-    : unambiguous(bare);
+    ? fieldText(fractional.toFixed(2))
+    : unambiguous(fractional.toFixed());
   return `Type ${whole} or ${spelling}.`;
 }
 

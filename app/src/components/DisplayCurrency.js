@@ -1,3 +1,4 @@
+import {formatRounded} from '@exchange/core/format';
 import {useDispatch, useSelector} from 'react-redux';
 import {selectRate} from '../store/market';
 import {changeUser, selectChangedUser} from '../store/userChanges';
@@ -28,7 +29,7 @@ export function DisplayCurrency() {
         />
         <Text variant="small" color="muted">
           {rate
-            ? `€1 = £${rate.GBP}, the European Central Bank’s rate of ${formatCalendarDay(rate.date)}`
+            ? `${formatRounded(1, 'EUR')} = ${formatRounded(rate.GBP, 'GBP')}, the European Central Bank’s rate of ${formatCalendarDay(rate.date)}`
             : 'The European Central Bank’s rate is not available yet.'}
         </Text>
         <UnsavedChange field="displayCurrency" />

@@ -1,8 +1,8 @@
-import {format} from 'date-fns';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AssetIcon, StatusLabel, Text, Touchable} from '.';
 import {useEntrySummary} from '../hooks/useEntrySummary';
+import {formatDayTime, formatTime} from '../utils/dates';
 import {size, space} from '../styles';
 import {goTo} from '../utils/navigation';
 
@@ -12,7 +12,7 @@ import {goTo} from '../utils/navigation';
  */
 export const HistoryRow = memo(function HistoryRow({kind, item, isUnderDay}) {
   const {title, figure, asset, notes, outcome} = useEntrySummary(kind, item);
-  const when = format(item.createdAt, isUnderDay ? 'HH:mm' : 'd MMM, HH:mm');
+  const when = (isUnderDay ? formatTime : formatDayTime)(item.createdAt);
   const detail = [when, ...notes].join(' · ');
   return (
     <Touchable

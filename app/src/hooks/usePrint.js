@@ -1,3 +1,4 @@
+import {restyle} from '@exchange/core/figuresInText';
 import {useSelector} from 'react-redux';
 import {selectHidesBalances} from '../store/preferences';
 import {conceal, formatHidden, formatUnhidden, shorten} from '../utils/amounts';
@@ -6,7 +7,8 @@ const printer = (amount, sentence) => ({
   amount,
   sentence,
   // An alert names prices, which are nobody's balance.
-  notification: ({type, body}) => (type === 'alert' ? body : sentence(body)),
+  notification: ({type, body}) =>
+    type === 'alert' ? restyle(body) : sentence(restyle(body)),
 });
 
 const SHOWING = printer(formatUnhidden, shorten);

@@ -9,6 +9,7 @@ import {appLockSaga} from './appLock';
 import {cacheSaga} from './cache';
 import {connectionSaga} from './connection';
 import {keepRunning} from './effects';
+import {formatsSaga} from './formats';
 import {notificationsSaga} from './notifications';
 import {refreshSaga} from './refresh';
 import {sessionSaga} from './session';
@@ -16,6 +17,7 @@ import {socketSaga} from './socket';
 import {tradeSaga} from './trade';
 
 const SAGAS = [
+  formatsSaga,
   cacheSaga,
   sessionSaga,
   connectionSaga,

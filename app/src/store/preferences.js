@@ -2,6 +2,9 @@ import {defineSlice} from './defineSlice';
 
 const initialState = {
   scheme: 'system',
+  // Null follows the device.
+  numberStyle: null,
+  dateStyle: null,
   hideBalances: false,
   payMethod: null,
   depositMethod: null,
@@ -12,7 +15,7 @@ export const preferencesSlice = defineSlice({
   name: 'preferences',
   initialState,
   cached: Object.keys(initialState),
-  shared: ['scheme'],
+  shared: ['scheme', 'numberStyle', 'dateStyle'],
   reducers: {
     preferencesChanged: (state, {payload}) => ({...state, ...payload}),
   },
@@ -22,3 +25,5 @@ export const {preferencesChanged} = preferencesSlice.actions;
 
 export const selectPreferences = state => state.preferences;
 export const selectHidesBalances = state => state.preferences.hideBalances;
+export const selectFormatsKey = ({preferences}) =>
+  `${preferences.numberStyle} ${preferences.dateStyle}`;

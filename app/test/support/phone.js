@@ -5,6 +5,7 @@ const freshPhone = () => ({
   isOnline: true,
   appState: 'active',
   clockAheadMs: 0,
+  locale: 'en-GB',
   keychain: new Map(),
   clipboard: '',
   /** What the sensor does when asked: 'accept', 'cancel', 'fail' or 'absent'. */

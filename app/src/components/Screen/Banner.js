@@ -1,3 +1,4 @@
+import {restyle} from '@exchange/core/figuresInText';
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {View} from 'react-native';
@@ -43,7 +44,8 @@ function Push({newest, earlierCount}) {
   const dispatch = useDispatch();
   const openNotification = useOpenNotification();
   const print = usePrint();
-  useAnnouncement(newest.title);
+  const newestTitle = restyle(newest.title);
+  useAnnouncement(newestTitle);
 
   useEffect(() => {
     const timer = setTimeout(() => dispatch(bannersDismissed()), SHOWN_FOR_MS);
@@ -59,7 +61,7 @@ function Push({newest, earlierCount}) {
   }
 
   const title =
-    earlierCount > 0 ? `${newest.title} · ${earlierCount} more` : newest.title;
+    earlierCount > 0 ? `${newestTitle} · ${earlierCount} more` : newestTitle;
   return (
     <View style={styles.margin}>
       <View style={styles.banner}>

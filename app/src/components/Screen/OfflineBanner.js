@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import {format, isToday} from 'date-fns';
+import {isToday} from 'date-fns';
 import {useDispatch, useSelector} from 'react-redux';
 import {selectIsOffline} from '../../store/connection';
 import {
@@ -7,10 +7,11 @@ import {
   selectIsCutOff,
   selectPricesTime,
 } from '../../store/market';
+import {formatDay, formatTime} from '../../utils/dates';
 import {Notice} from '../Notice';
 
 const timeOf = moment =>
-  format(moment, isToday(moment) ? 'HH:mm' : "HH:mm 'on' d MMM");
+  formatTime(moment) + (isToday(moment) ? '' : ` on ${formatDay(moment)}`);
 
 /** Says why nothing on screen is moving, and since when. */
 export function OfflineBanner({style}) {

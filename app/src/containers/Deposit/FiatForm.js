@@ -1,4 +1,4 @@
-import {FIAT} from '@exchange/core/assets';
+import {formatRounded} from '@exchange/core/format';
 import {CARD_HOLD_NOTE} from '@exchange/core/cardHold';
 import {METHOD_NAMES} from '@exchange/core/pricing';
 import {
@@ -57,7 +57,7 @@ export function FiatForm({form, onShow}) {
         label="Quick amounts"
         options={QUICK_AMOUNTS.map(value => ({
           value,
-          label: FIAT[currency].sign + value,
+          label: formatRounded(value, currency),
         }))}
         value={form.amount}
         onChange={form.chooseAmount}

@@ -1,4 +1,5 @@
 import {cardLimitProblem} from '@exchange/core/cardLimit';
+import {fieldText} from '@exchange/core/format';
 import {depositProblem} from '@exchange/core/limits';
 import {roundFiat} from '@exchange/core/money';
 import {parseAmount} from '@exchange/core/parseAmount';
@@ -30,7 +31,10 @@ export function useFiatForm({given, onOpened}) {
   );
   const {guard} = useAccountGate();
   const request = useSavedRequest('deposit');
-  const form = useServerForm({amount: given.amount ?? ''}, guard(send));
+  const form = useServerForm(
+    {amount: fieldText(given.amount ?? '')},
+    guard(send),
+  );
   const amount = parseAmount(
     useWatch({control: form.control, name: 'amount'}),
     currency,

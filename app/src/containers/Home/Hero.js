@@ -1,3 +1,4 @@
+import {numberStyle} from '@exchange/core/numberStyle';
 import {assetOf} from '@exchange/core/assets';
 import {tradingProblem} from '@exchange/core/accounts';
 import {memo, useState} from 'react';
@@ -60,13 +61,14 @@ export function Hero() {
 }
 
 function Total({text}) {
-  const [whole, cents] = text.split('.');
+  const {point} = numberStyle();
+  const [whole, cents] = text.split(point);
   return (
     <Figure
       variant="total"
       color="onBar"
       text={whole}
-      tail={cents && `.${cents}`}
+      tail={cents && point + cents}
       tailColor="onBarMuted"
       testID="total"
     />

@@ -1,3 +1,4 @@
+import {restyle} from '@exchange/core/figuresInText';
 import {View} from 'react-native';
 import {IconDisc, ListRow, Text} from '../../components';
 import {useOpenNotification} from '../../hooks/useOpenNotification';
@@ -10,7 +11,8 @@ export function Entry({notification}) {
   const styles = useStyles();
   const open = useOpenNotification();
   const body = usePrint().notification(notification);
-  const {title, read, createdAt} = notification;
+  const {read, createdAt} = notification;
+  const title = restyle(notification.title);
   const time = formatDateTime(createdAt);
   return (
     <ListRow

@@ -5,6 +5,7 @@ import {Screen} from '../../components';
 import {Boundary} from '../../components/Boundary';
 import {selectIsSignedIn} from '../../store/session';
 import {useIsWide} from '../../styles';
+import {InFormats} from './InFormats';
 import {PUBLIC, SIGNED_IN, SIGNED_OUT, TABS} from './routes';
 import {DETACHES_COVERED_SCREENS, Scene} from './Scene';
 import {Tab} from './Tab';
@@ -16,11 +17,12 @@ const Root = createStackNavigator();
 const SLIDING = {headerShown: false, cardStyle: {flex: 1}};
 const STILL = {...SLIDING, animation: 'none'};
 
-const screenLayout = ({options, children}) => (
+const screenLayout = ({route, options, children}) => (
   <Scene>
     <Boundary
       frame={content => <Screen title={options.title}>{content}</Screen>}>
-      {children}
+      {/* Settings follows by itself, and must keep its place meanwhile. */}
+      {route.name === 'Settings' ? children : <InFormats>{children}</InFormats>}
     </Boundary>
   </Scene>
 );

@@ -7,6 +7,7 @@ import {makeStyles, size, space, useIsWide, useTheme} from '../../styles';
 import {deleteTemporaryFiles} from '../../utils/device/temporaryFiles';
 import {navigationRef} from '../../utils/navigation';
 import AppLock from '../AppLock';
+import {InFormats} from './InFormats';
 import {linkingFor} from './linking';
 import {Navigators} from './Navigators';
 import {Overlays} from './Overlays';
@@ -61,7 +62,11 @@ export function RootStack() {
                   <View style={styles.main}>
                     <Navigators isSignedIn={isSignedIn} />
                   </View>
-                  {isWide && isSignedIn && <SideColumn />}
+                  {isWide && isSignedIn && (
+                    <InFormats>
+                      <SideColumn />
+                    </InFormats>
+                  )}
                 </View>
               </View>
             </View>

@@ -5,6 +5,7 @@ import {preferencesChanged, selectPreferences} from '../../store/preferences';
 import {signOut} from '../../store/session';
 import {goTo} from '../../utils/navigation';
 import {BiometricLock} from './BiometricLock';
+import {Formats} from './Formats';
 import {NotificationToggles} from './NotificationToggles';
 
 const SCHEMES = [
@@ -28,6 +29,7 @@ export default function Settings() {
           onChange={value => dispatch(preferencesChanged({scheme: value}))}
         />
       </Section>
+      <Formats />
       <NotificationToggles />
       <Section title="Security">
         <Stack>

@@ -1,5 +1,6 @@
 import {parseAddress} from '@exchange/core/addresses';
 import {ALL_SYMBOLS, isFiat} from '@exchange/core/assets';
+import {fieldText} from '@exchange/core/format';
 import {Decimal, roundAmount} from '@exchange/core/money';
 import {parseAmount} from '@exchange/core/parseAmount';
 import {
@@ -81,7 +82,7 @@ export function useWithdrawForm(wanted, onDraft) {
     if (memo) fill('memo', memo);
     else if (earlier && earlier !== address) setValue('memo', '');
     if (text === earlier) return;
-    const asked = net ? grossWithdrawal(net, asset) : '';
+    const asked = net ? fieldText(grossWithdrawal(net, asset)) : '';
     if (asked) fill('amount', asked);
     else if (getValues('amount') === getValues('asked')) setValue('amount', '');
     setValue('asked', asked);
@@ -118,7 +119,10 @@ export function useWithdrawForm(wanted, onDraft) {
     takeAddress,
     takeSaved,
     takeAll: () =>
-      fill('amount', largestWithdrawal({asset, method, available}, limits)),
+      fill(
+        'amount',
+        fieldText(largestWithdrawal({asset, method, available}, limits)),
+      ),
     chooseAsset(symbol) {
       if (symbol === asset) return;
       setChosen(symbol);

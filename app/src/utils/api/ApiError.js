@@ -1,3 +1,5 @@
+import {restyle} from '@exchange/core/figuresInText';
+
 const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
 
 /** A failed call. `message` is fit to show; `status` is absent if no reply came. */
@@ -10,10 +12,14 @@ export class ApiError extends Error {
 
   static fromAxios({response, code}) {
     if (response) {
+      const {
+        message = 'Something went wrong on our side. Try again.',
+        ...told
+      } = {...response.data?.error};
       return new ApiError({
         code: 'server_error',
-        message: 'Something went wrong on our side. Try again.',
-        ...response.data?.error,
+        ...told,
+        message: restyle(message),
         status: response.status,
       });
     }

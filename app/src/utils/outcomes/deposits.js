@@ -1,3 +1,4 @@
+import {restyle} from '@exchange/core/figuresInText';
 import {UNCHARGED} from './figures';
 
 export const DEPOSITS = {
@@ -21,7 +22,7 @@ export const DEPOSITS = {
     mood: 'bad',
     label: 'Failed',
     title: 'Deposit failed',
-    reason: failReason,
+    reason: failReason && restyle(failReason),
     ...(method === 'crypto'
       ? {instead: {label: 'Nothing was added'}}
       : UNCHARGED),

@@ -1,3 +1,4 @@
+import {restyle} from '@exchange/core/figuresInText';
 import {UNCHARGED} from './figures';
 
 export const ORDERS = {
@@ -18,7 +19,7 @@ export const ORDERS = {
     mood: 'bad',
     label: 'Failed',
     title: 'Order failed',
-    reason: failReason,
+    reason: failReason && restyle(failReason),
     ...UNCHARGED,
   }),
   cancelled: ({payMethod}) => ({

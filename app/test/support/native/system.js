@@ -25,3 +25,10 @@ Linking.openSettings = async () => {
 
 const realNow = Date.now;
 Date.now = () => realNow() + phone.clockAheadMs;
+
+for (const name of ['NumberFormat', 'DateTimeFormat']) {
+  Intl[name] = new Proxy(Intl[name], {
+    construct: (Real, [locale = phone.locale, options]) =>
+      new Real(locale, options),
+  });
+}
