@@ -18,7 +18,7 @@ const TABLES_BY_OWNER = {
   payments: ['payments', 'payout_wallets', 'payouts', 'refunds', 'chargebacks', 'recoveries',
     'suspense_items'],
   platform: ['installation', 'tasks', 'mail', 'idempotency_keys'],
-  portfolio: ['cost_checkpoints'],
+  portfolio: ['cost_checkpoints', 'running_totals'],
   sandbox: ['sandbox_market', 'sandbox_skrill_sessions', 'sandbox_skrill_transactions',
     'sandbox_skrill_refunds'],
   support: ['tickets', 'ticket_replies'],

@@ -5,6 +5,7 @@ import {Decimal, fitsDecimals, roundFiat} from '@exchange/core/money';
 import {v7 as newId} from 'uuid';
 import {lockUser} from '../accounts/users.js';
 import {transfer} from '../ledger/postings.js';
+import {worthNow} from '../market/worth.js';
 import {
   ApiError,
   conflict,
@@ -31,6 +32,7 @@ export function createFiatDeposits({
   db,
   clock,
   ledger,
+  market,
   notifications,
   tellUser,
   payments,
@@ -118,11 +120,12 @@ export function createFiatDeposits({
 
   async function complete(tx, payment, {note = null, from = 'provider'} = {}) {
     const {userId, id, amount, currency: asset} = payment;
+    const value = worthNow(market, {asset, amount});
     await ledger.post(tx, {
       userId,
       type: 'deposit',
       reference: id,
-      legs: transfer({from, to: 'available', asset, amount}),
+      legs: transfer({from, to: 'available', asset, amount, value}),
     });
     await tx.query(
       `UPDATE deposits SET status = 'completed', fail_reason = NULL, note = $3, completed_at = $4

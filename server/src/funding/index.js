@@ -50,6 +50,7 @@ export function setUpFunding(
     db,
     clock,
     ledger,
+    market,
     notifications,
     tellUser,
     payments,

@@ -1,5 +1,8 @@
 const BATCH_SIZE = 1000;
 
+const MOVEMENT_COLUMNS = `id, type, reference, asset, amount, balance, fee, fee_asset,
+  value_eur, value_gbp, fee_eur, fee_gbp, created_at`;
+
 /**
  * The entries that changed what a user holds, oldest first, a batch at a time. Setting
  * funds aside changes nothing held. `from` is included and `to` is not.
@@ -11,8 +14,7 @@ export async function* movementsOf(
 ) {
   for (let lastId = afterId; ;) {
     const batch = await source.query(
-      `SELECT id, type, reference, asset, amount, balance, fee, fee_asset,
-         value_eur, value_gbp, fee_eur, fee_gbp, created_at
+      `SELECT ${MOVEMENT_COLUMNS}
        FROM movements_after($1, $2, $3::text::timestamptz, $4::text::timestamptz, ${BATCH_SIZE})`,
       [userId, lastId, from, to],
     );
@@ -21,6 +23,13 @@ export async function* movementsOf(
     lastId = batch.at(-1).id;
   }
 }
+
+/** Up to `limit` of those entries in one asset, newest first, from the one before `beforeId`. */
+export const latestMovementsOf = (source, userId, {asset, beforeId, limit}) =>
+  source.query(
+    `SELECT ${MOVEMENT_COLUMNS} FROM movements_before($1, $2, $3, $4)`,
+    [userId, asset, beforeId ?? null, limit],
+  );
 
 /**
  * For each time, the `{asset, amount}` of all that the user held just before it. Each

@@ -3,7 +3,7 @@ import {batched} from '../platform/database/batched.js';
 import {unprocessable} from '../platform/errors.js';
 import {createAudit} from './audit.js';
 import {availableOfEach, balancesOf, holdsOf, totalsOwed} from './balances.js';
-import {heldAt, movementsOf} from './history.js';
+import {heldAt, latestMovementsOf, movementsOf} from './history.js';
 import {customerAssetsOf, holding, releasing, sqlPosting} from './postings.js';
 
 /** The double-entry books. Nothing else changes a balance. */
@@ -37,6 +37,7 @@ export function createLedger({db, clock, tellUser}) {
     holdsOf,
     totalsOwed,
     movementsOf,
+    latestMovementsOf,
     heldAt,
     ...createAudit(),
   };

@@ -18,6 +18,16 @@ export const createPast = ({db}) => ({
     return rows.map(({gbp}) => gbp);
   },
 
+  /** The price at which the first candle from `time` on opened; undefined without one. */
+  async openFrom({pair, interval, time}, source = db) {
+    const candle = await source.one(
+      `SELECT trim_scale(open) AS open FROM candles
+       WHERE pair = $1 AND interval = $2 AND open_time >= $3 ORDER BY open_time LIMIT 1`,
+      [pair, interval, new Date(time)],
+    );
+    return candle?.open;
+  },
+
   /** By pair, the close of the last candle that opened before each time, or null. */
   async closesAt({pairs, interval, times}, source = db) {
     const rows = await source.query(

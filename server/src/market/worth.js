@@ -1,11 +1,10 @@
 import {pairOf} from '@exchange/core/assets';
-import {Decimal} from '@exchange/core/money';
+import {worthOf} from '@exchange/core/portfolio';
 
-/** What coins are worth now as `{EUR, GBP}`, unrounded; undefined for cash, or without a price. */
-export function worthNow(market, {asset, amount}) {
-  const price = market.lastPrice(pairOf(asset, 'EUR'));
-  if (!price) return undefined;
-  const euros = Decimal(amount).times(price);
-  const rate = market.rate();
-  return {EUR: euros.toFixed(), GBP: rate && euros.times(rate.GBP).toFixed()};
-}
+/** What `{asset, amount}` of coins or cash is worth now, as core's `worthOf` gives it. */
+export const worthNow = (market, holding) =>
+  worthOf(
+    holding,
+    asset => market.lastPrice(pairOf(asset, 'EUR')),
+    market.rate()?.GBP,
+  );

@@ -1,5 +1,6 @@
 import {v7 as newId} from 'uuid';
 import {transfer} from '../ledger/postings.js';
+import {worthNow} from '../market/worth.js';
 import {notFound} from '../platform/errors.js';
 import {transactionOf} from './skrill/report.js';
 import {NOBODY} from './suspense.js';
@@ -23,6 +24,7 @@ export function createChargebacks({
   db,
   clock,
   ledger,
+  market,
   accounts,
   notifications,
   suspense,
@@ -99,7 +101,13 @@ export function createChargebacks({
       type: 'chargeback',
       reference,
       step: 'recovery',
-      legs: transfer({from: 'available', to: 'loss', asset, amount}),
+      legs: transfer({
+        from: 'available',
+        to: 'loss',
+        asset,
+        amount,
+        value: worthNow(market, {asset, amount}),
+      }),
     });
     await notifications.notify(tx, userId, {
       kind: 'deposit.recovered',

@@ -35,6 +35,7 @@ export function setUpPayments(
     db,
     clock,
     ledger,
+    market,
     accounts,
     notifications,
     suspense,

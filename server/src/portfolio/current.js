@@ -20,12 +20,12 @@ const withPerformance = (balance, currency) =>
     ? {...balance, performance: performanceOf(balance, currency)}
     : balance;
 
-export function createCurrent({db, ledger, market, costsOf}) {
+export function createCurrent({db, ledger, market, figuresOf}) {
   /** Costs are read last, so they are never older than the version that they go out under. */
   async function readBalances(userId) {
     const balances = await ledger.balancesOf(db, userId);
-    const costs = await costsOf(userId);
-    return balances.map(balance => withCosts(balance, costs[balance.asset]));
+    const {holdings} = await figuresOf(userId);
+    return balances.map(balance => withCosts(balance, holdings[balance.asset]));
   }
 
   /** The user's balances at the latest prices, in their display currency. */

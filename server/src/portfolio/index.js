@@ -3,38 +3,43 @@ import {amountHeld} from '@exchange/core/portfolio';
 import {conflict} from '../platform/errors.js';
 import {idempotent} from '../platform/idempotency.js';
 import {limitWork} from '../platform/workLimit.js';
-import {createCosts} from './costs.js';
 import {createCurrent} from './current.js';
+import {createFigures} from './figures.js';
+import {createMoments} from './moments.js';
 import {createMovements} from './movements.js';
+import {createPerformance} from './performance.js';
 import {giveUpRemainders} from './remainders.js';
 import {
   GIVE_UP_REMAINDERS,
+  MOVEMENTS,
+  PERFORMANCE,
   PORTFOLIO,
   STATEMENT,
   VALUE_HISTORY,
 } from './schemas.js';
 import {statementCsv} from './statement.js';
-import {createValueHistory} from './valueHistory.js';
 
 /** What a user holds, what it was worth, and how it came to be. */
 export function setUpPortfolio(
   app,
   {db, clock, accounts, ledger, market, notifications, funding, live},
 ) {
-  const {movementsOf, coinMovementsOf} = createMovements({ledger, funding});
-  const costsOf = createCosts({db, funding, movementsOf});
+  const {movementsOf, coinMovementsOf, readPage} = createMovements({
+    ledger,
+    funding,
+  });
+  const {figuresOf, totalsAt} = createFigures({db, funding, movementsOf});
   const {readBalances, readPortfolio} = createCurrent({
     db,
     ledger,
     market,
-    costsOf,
+    figuresOf,
   });
-  const readValueHistory = createValueHistory({
-    db,
+  const momentsOf = createMoments({db, clock, ledger, market, totalsAt});
+  const {readGain, readHistory} = createPerformance({
     clock,
-    ledger,
-    market,
-    readPortfolio,
+    figuresOf,
+    momentsOf,
   });
 
   const downloads = limitWork({atOnce: 2, waiting: 50, perUser: 2});
@@ -59,7 +64,18 @@ export function setUpPortfolio(
   app.get('/portfolio', {schema: PORTFOLIO}, ({user}) => readPortfolio(user));
 
   app.get('/portfolio/history', {schema: VALUE_HISTORY}, ({user, query}) =>
-    readValueHistory(user, query.range),
+    readHistory(user, query.range),
+  );
+
+  app.get('/portfolio/performance', {schema: PERFORMANCE}, ({user, query}) =>
+    readGain(user, query.range),
+  );
+
+  app.get(
+    '/portfolio/movements/:asset',
+    {schema: MOVEMENTS},
+    ({user, params, query}) =>
+      readPage(db, user, {...query, asset: params.asset}),
   );
 
   app.get(
@@ -78,7 +94,7 @@ export function setUpPortfolio(
   app.post(
     '/remainders',
     {schema: GIVE_UP_REMAINDERS},
-    idempotent(giveUpRemainders({db, ledger, notifications})),
+    idempotent(giveUpRemainders({db, ledger, market, notifications})),
   );
 
   return {coinMovementsOf};

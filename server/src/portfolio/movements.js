@@ -1,4 +1,6 @@
 import {isFiat} from '@exchange/core/assets';
+import {roundAmount, roundFiat} from '@exchange/core/money';
+import {pageOf} from '../platform/paging.js';
 
 const PAYMENTS_OUT = ['withdrawal', 'chargeback', 'remainder'];
 
@@ -31,6 +33,19 @@ function movementOf(entry) {
 
 export const isOfCoins = ({asset}) => !isFiat(asset);
 
+function shownIn(currency, {value, fee, cost, costCurrency, ...movement}) {
+  const rounded = sums => (sums[currency] ? roundFiat(sums[currency]) : null);
+  return {
+    ...movement,
+    id: String(movement.id),
+    amount: roundAmount(movement.amount, movement.asset),
+    balance: roundAmount(movement.balance, movement.asset),
+    value: rounded(value),
+    fee: rounded(fee),
+    ...(cost && {cost: cost[costCurrency], costCurrency}),
+  };
+}
+
 export function createMovements({ledger, funding}) {
   /** A deposit whose cost was entered gains `cost`, `costCurrency` and `acquiredAt`. */
   async function withCosts(source, userId, entries) {
@@ -56,5 +71,23 @@ export function createMovements({ledger, funding}) {
       yield movements.filter(isOfCoins);
   }
 
-  return {movementsOf, coinMovementsOf};
+  /** A page of one asset's movements, newest first, in the user's display currency. */
+  async function readPage(source, user, {asset, cursor, limit}) {
+    const {id: userId, displayCurrency: currency} = user;
+    const entries = await ledger.latestMovementsOf(source, userId, {
+      asset,
+      beforeId: cursor,
+      limit: limit + 1,
+    });
+    const movements = await withCosts(source, userId, entries);
+    return {
+      currency,
+      ...pageOf(
+        movements.map(each => shownIn(currency, each)),
+        limit,
+      ),
+    };
+  }
+
+  return {movementsOf, coinMovementsOf, readPage};
 }

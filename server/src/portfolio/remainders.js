@@ -3,6 +3,7 @@ import {MIN_ORDER_TOTAL, isRemainder} from '@exchange/core/limits';
 import {v7 as newId} from 'uuid';
 import {assertActive, lockUser} from '../accounts/users.js';
 import {transfer} from '../ledger/postings.js';
+import {worthNow} from '../market/worth.js';
 import {unprocessable} from '../platform/errors.js';
 import {idempotencyKeys} from '../platform/idempotency.js';
 
@@ -21,7 +22,7 @@ function remainderIn(balances, asset) {
 
 /** Gives up cash that is too little to spend, and would keep its account from being deleted. */
 export const giveUpRemainders =
-  ({db, ledger, notifications}) =>
+  ({db, ledger, market, notifications}) =>
   attempt =>
     db.transaction(async tx => {
       const {userId, body} = attempt;
@@ -38,7 +39,12 @@ export const giveUpRemainders =
         type: 'remainder',
         reference: result.id,
         legs: items.flatMap(item =>
-          transfer({from: 'available', to: 'house', ...item}),
+          transfer({
+            from: 'available',
+            to: 'house',
+            ...item,
+            value: worthNow(market, item),
+          }),
         ),
       });
       await notifications.notify(tx, userId, {

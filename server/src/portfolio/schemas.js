@@ -1,6 +1,7 @@
-import {CURRENCIES} from '@exchange/core/assets';
-import {CHART_RANGES} from '@exchange/core/candles';
+import {ALL_SYMBOLS, CURRENCIES} from '@exchange/core/assets';
+import {GAIN_RANGES} from '@exchange/core/gain';
 import {IDEMPOTENCY_HEADERS} from '../platform/idempotency.js';
+import {PAGE_QUERY} from '../platform/paging.js';
 import {
   BOOLEAN,
   DECIMAL,
@@ -16,6 +17,7 @@ import {
   mapOf,
   nullable,
   object,
+  page,
   replies,
 } from '../platform/schemas.js';
 
@@ -71,15 +73,65 @@ export const PORTFOLIO = {
   ),
 };
 
+const RANGE = object({}, {range: {enum: GAIN_RANGES, default: '1D'}});
+
 export const VALUE_HISTORY = {
-  summary: 'What the account was worth over time',
+  summary: 'What the account was worth over time, and the net sum paid in',
+  querystring: RANGE,
+  response: replies(
+    object({
+      currency,
+      items: listOf(object({time: INSTANT, value: DECIMAL, paidIn: STRING})),
+    }),
+  ),
+};
+
+const FLOWS = {startValue: STRING, paidIn: STRING, paidOut: STRING};
+
+export const PERFORMANCE = {
+  summary: 'The user’s own gain over a range',
+  querystring: RANGE,
+  response: replies(
+    object({
+      currency,
+      from: INSTANT,
+      gain: STRING,
+      gainPct: {type: 'number'},
+      ...FLOWS,
+      fees: DECIMAL,
+      incomplete: BOOLEAN,
+      basis: object({
+        ...FLOWS,
+        held: listOf(object({asset: STRING, amount: STRING})),
+      }),
+    }),
+  ),
+};
+
+const MOVEMENT = object(
+  {
+    id: STRING,
+    time: INSTANT,
+    type: STRING,
+    kind: choice(['buy', 'sell', 'deposit', 'withdrawal', 'return']),
+    reference: UUID,
+    asset: STRING,
+    amount: DECIMAL,
+    balance: DECIMAL,
+    value: nullable(DECIMAL),
+    fee: nullable(DECIMAL),
+  },
+  {cost: DECIMAL, costCurrency: currency, acquiredAt: INSTANT},
+);
+
+export const MOVEMENTS = {
+  summary: 'What has changed the amount held of one asset, newest first',
+  params: object({asset: {enum: ALL_SYMBOLS}}),
   querystring: object(
     {},
-    {range: {enum: Object.keys(CHART_RANGES), default: '1D'}},
+    {...PAGE_QUERY, cursor: {type: 'string', pattern: '^[0-9]{1,18}$'}},
   ),
-  response: replies(
-    object({currency, items: listOf(object({time: INSTANT, value: DECIMAL}))}),
-  ),
+  response: replies(page(MOVEMENT, {currency})),
 };
 
 export const STATEMENT = {

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {beforeEach, describe, test} from 'node:test';
+import {describe, test} from 'node:test';
 import {
   balanceIn,
   depositBitcoin,
@@ -13,11 +13,6 @@ const BOUGHT = {cost: '10000', currency: 'EUR', acquiredAt: '2021-03-01'};
 
 export const describeCosts = () =>
   describe('cost and profit', () => {
-    beforeEach(async () => {
-      await holdRate('0.85');
-      await holdPrices({'BTC-EUR': '60000'});
-    });
-
     test('in pounds come from the trades in pounds, whatever the rate does', async () => {
       const account = await server.createUser({balances: {GBP: '20000'}});
       await account.api.patch('/me', {displayCurrency: 'GBP'});

@@ -1,5 +1,6 @@
 import {randomBytes} from 'node:crypto';
 import {after, before} from 'node:test';
+import {apiClient} from '../../../testing/apiClient.js';
 import {confirmed} from '../../../testing/withdrawalCode.js';
 import {startServer} from '../support/server.js';
 
@@ -47,8 +48,8 @@ export async function depositBitcoin({api}, amount) {
   return (await api.get('/deposits?asset=BTC')).items[0];
 }
 
-export async function withdrawBitcoin(account, amount) {
-  const {id} = await confirmed(
+export const askForBitcoin = async (account, amount) =>
+  confirmed(
     account,
     await account.api.post('/withdrawals', {
       asset: 'BTC',
@@ -57,12 +58,24 @@ export async function withdrawBitcoin(account, amount) {
       password: account.password,
     }),
   );
-  await server.ops.post(`/ops/withdrawals/${id}/release`, {
-    txHash: newTxHash(),
-  });
-}
+
+export const release = ({id}) =>
+  server.ops.post(`/ops/withdrawals/${id}/release`, {txHash: newTxHash()});
 
 export async function balanceIn({api}, asset) {
   const {balances} = await api.get('/portfolio');
   return balances.find(balance => balance.asset === asset);
+}
+
+export const performanceOf = ({api}, range = 'ALL') =>
+  api.get(`/portfolio/performance?range=${range}`);
+
+/** Moves the clock, which ends the account's sign-in, and signs it in again. */
+export async function jump(account, request) {
+  await server.api.post('/sandbox/clock', request);
+  const {accessToken} = await server.api.post('/auth/login', {
+    email: account.user.email,
+    password: account.password,
+  });
+  account.api = apiClient(server.url, accessToken);
 }

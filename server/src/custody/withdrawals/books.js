@@ -65,17 +65,22 @@ export function createBooks({clock, tellUser, ledger, market, notifications}) {
       [txHash, amount, now()],
     );
     const {id, userId, asset, fee, net} = withdrawalOf(row);
-    const value = worthNow(market, row);
+    const worth = part => worthNow(market, {asset, amount: part});
     const unsent = Decimal(held.amount).minus(amount).toFixed();
     await ledger.post(tx, {
       userId,
       type: 'withdrawal',
       reference: id,
       legs: [
-        {account: 'locked', asset, amount: negate(held.amount), value},
+        {
+          account: 'locked',
+          asset,
+          amount: negate(held.amount),
+          value: worth(held.amount),
+        },
         {account: isFiat(asset) ? 'provider' : 'chain', asset, amount: net},
         {account: 'fees', asset, amount: fee},
-        {account: 'available', asset, amount: unsent},
+        {account: 'available', asset, amount: unsent, value: worth(unsent)},
       ],
     });
     return announce(tx, row);

@@ -54,6 +54,8 @@ const ATTEMPTS = {
   },
   'GET /portfolio': {},
   'GET /portfolio/history': {},
+  'GET /portfolio/performance': {},
+  'GET /portfolio/movements/{asset}': {},
   'GET /statement.csv': {},
   'GET /sweeps/preview': {},
   'POST /sweeps': withKey(SWEEP),

@@ -1,5 +1,0 @@
-import {describeCosts} from './costs.cases.js';
-import {shareServer} from './support.js';
-
-shareServer();
-describeCosts();
