@@ -1,7 +1,7 @@
 import {ASSETS, CURRENCIES} from '@exchange/core/assets';
 import {MAX_CANDLES} from '@exchange/core/candles';
 import {LRUCache} from 'lru-cache';
-import {ApiError} from '../platform/errors.js';
+import {noRateYet} from '../platform/errors.js';
 import {
   INTEGER,
   TIME,
@@ -108,13 +108,7 @@ export function addPublicRoutes(app, {db, clock, market}) {
     '/rates',
     publicRoute('The ECB’s latest reference rate', RATES),
     () => {
-      if (!market.rate()) {
-        throw new ApiError(
-          503,
-          'prices_unavailable',
-          'The exchange rate is not available yet.',
-        );
-      }
+      if (!market.rate()) throw noRateYet();
       const {date, ...rates} = market.rate();
       return {date, rates};
     },
