@@ -6,7 +6,6 @@ const LISTS = ['orders', 'deposits', 'withdrawals', 'alerts'];
 const ASSETS = ['BTC', 'ETH', 'EUR', 'GBP'];
 const CUSTOMER_PATHS = [
   '/me',
-  '/portfolio',
   '/notifications?limit=100',
   '/tickets',
   '/card-allowance',
@@ -54,6 +53,11 @@ function customerReadings(server, {api, user, requests}) {
         [`/${list}/:id`, () => oneByOne(`/${list}`)],
       ]),
     ]),
+    // A value in pounds may have moved by a penny, so that the values add up to the total.
+    '/portfolio': async () => {
+      const {balances, ...totals} = await api.get('/portfolio');
+      return {...totals, balances: balances.map(({value, ...rest}) => rest)};
+    },
     '/portfolio/history': async () =>
       (await api.get('/portfolio/history')).items.at(-1).value,
     '/statement.csv': async () =>

@@ -73,6 +73,18 @@ describe(`data written by release ${RELEASE}`, {skip: whyNoRelease()}, () => {
     }
   });
 
+  test('knows what was paid in and out, and the gain since', async () => {
+    const {total} = await anna.api.get('/portfolio');
+    const {gain, startValue, paidIn, paidOut, fees} = await anna.api.get(
+      '/portfolio/performance?range=ALL',
+    );
+    assert.equal(startValue, '0.00');
+    for (const figure of [paidIn, paidOut, fees])
+      assert.ok(Decimal(figure).gt(0));
+    const gap = Decimal(total).minus(paidIn).plus(paidOut).minus(gain);
+    assert.ok(gap.abs().lt('0.05'), `The gain is out by ${gap}`);
+  });
+
   describe('can be carried on', () => {
     afterEach(assertAudit);
 
