@@ -68,6 +68,7 @@ export async function customerWithEverything() {
     user,
     order: await create('/orders', {quoteToken: keys.quote}),
     deposit: await create('/deposits', DEPOSIT),
+    coinDeposit: (await api.get('/deposits?asset=BTC')).items[0],
     withdrawal: await create('/withdrawals', {
       ...WITHDRAWAL,
       password: PASSWORD,

@@ -91,7 +91,7 @@ const ATTEMPTS = {
   'POST /deposits': withKey(DEPOSIT),
   'GET /deposits': asCursor,
   'GET /deposits/{id}': inPath('deposit'),
-  'PATCH /deposits/{id}': inPath('deposit', {
+  'PATCH /deposits/{id}': inPath('coinDeposit', {
     cost: '1',
     currency: 'EUR',
     acquiredAt: '2020-01-01',
