@@ -20,7 +20,7 @@ export const CANDLE_SPANS_MS = {
 
 export const MAX_CANDLES = 400;
 
-/** The candles that each chart is drawn from, the unfinished one included. */
+/** The candles that each range of any chart is drawn from, the unfinished one included. */
 export const CHART_RANGES = {
   '1D': {interval: '5m', count: 289},
   '1W': {interval: '1h', count: 168},
@@ -28,15 +28,29 @@ export const CHART_RANGES = {
   '1Y': {interval: '1d', count: 365},
 };
 
+/** A price also has its last hour, and as many weeks as are kept. */
+export const PRICE_RANGES = {
+  '1H': {interval: '1m', count: 61},
+  ...CHART_RANGES,
+  All: {
+    interval: '1w',
+    count: Math.ceil(CANDLE_INTERVALS['1d'].keptMs / CANDLE_SPANS_MS['1w']) + 1,
+  },
+};
+
 const A_MONDAY_MS = Date.UTC(1969, 11, 29);
 
-/** When the candle that holds `timeMs` opened. Days start at midnight UTC, and weeks on Monday. */
+/** When the span that holds `timeMs` began. Days start at midnight UTC, and weeks on Monday. */
+export const spanStartOf = (timeMs, spanMs) =>
+  timeMs - ((timeMs - A_MONDAY_MS) % spanMs);
+
+/** When the candle that holds `timeMs` opened. */
 export const openTimeOf = (timeMs, interval) =>
-  timeMs - ((timeMs - A_MONDAY_MS) % CANDLE_SPANS_MS[interval]);
+  spanStartOf(timeMs, CANDLE_SPANS_MS[interval]);
 
 /** Where a range that ends at `timeMs` starts, for its chart and its figures alike. */
 export function rangeStartOf(range, timeMs) {
-  const {interval, count} = CHART_RANGES[range];
+  const {interval, count} = PRICE_RANGES[range];
   return openTimeOf(timeMs, interval) - (count - 1) * CANDLE_SPANS_MS[interval];
 }
 

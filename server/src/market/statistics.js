@@ -1,5 +1,5 @@
 import {CRYPTO_SYMBOLS, pairOf} from '@exchange/core/assets';
-import {CHART_RANGES, openTimeOf, rangeStartOf} from '@exchange/core/candles';
+import {PRICE_RANGES, rangeStartOf} from '@exchange/core/candles';
 import {HOUR_MS} from '@exchange/core/durations';
 import {percentChange} from '@exchange/core/tickers';
 
@@ -9,9 +9,8 @@ const pairsIn = currency =>
   CRYPTO_SYMBOLS.map(asset => pairOf(asset, currency));
 const startOf = (range, nowMs) => new Date(rangeStartOf(range, nowMs));
 
-const candlesOf = interval =>
-  `candles WHERE pair = wanted.pair COLLATE "C" AND interval = '${interval}'`;
-const chartOf = range => candlesOf(CHART_RANGES[range].interval);
+const chartOf = range =>
+  `candles WHERE pair = wanted.pair COLLATE "C" AND interval = '${PRICE_RANGES[range].interval}'`;
 
 // Where a chart from `start` begins. Three days of prices have no 7-day change.
 const openAt = (candles, start) => `(
@@ -20,7 +19,7 @@ const openAt = (candles, start) => `(
   ORDER BY open_time LIMIT 1)`;
 
 const STATISTICS = `
-  SELECT wanted.pair, ${openAt(candlesOf('1m'), '$2')} AS "open1h",
+  SELECT wanted.pair, ${openAt(chartOf('1H'), '$2')} AS "open1h",
          ${openAt(chartOf('1W'), '$4')} AS "open7d", ${openAt(chartOf('1Y'), '$5')} AS "open1y",
          year.high AS "high1y", year.low AS "low1y",
          (SELECT round(coalesce(sum(volume * close), 0), 2) FROM ${chartOf('1D')}
@@ -33,8 +32,7 @@ const STATISTICS = `
 export const readStatistics = (db, currency, nowMs) =>
   db.query(STATISTICS, [
     pairsIn(currency),
-    new Date(openTimeOf(nowMs, '1m') - HOUR_MS),
-    ...['1D', '1W', '1Y'].map(range => startOf(range, nowMs)),
+    ...['1H', '1D', '1W', '1Y'].map(range => startOf(range, nowMs)),
   ]);
 
 export function withChanges(statistics, last) {

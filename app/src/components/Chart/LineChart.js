@@ -2,7 +2,7 @@ import {HOUR_MS} from '@exchange/core/durations';
 import {bisector, extent} from 'd3-array';
 import {curveStepAfter, line} from 'd3-shape';
 import {useEffect, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Line, Path} from 'react-native-svg';
 import {space, useTextScale, useTheme} from '../../styles';
 import {formatMoment} from '../../utils/dates';
@@ -22,7 +22,7 @@ const byTime = bisector(({time}) => time);
  * - `points`: `{time, value}` in milliseconds and decimal strings, oldest first.
  * - `steps`: `{label, points}`, a second line that is dashed and stepped.
  * - `levels`: `{id, kind, price, label, onMove}`, as Levels.js draws them.
- * - `label` and `formatValue` word the chart and a point for screen readers.
+ * - `formatValue` words a point for screen readers.
  * - `onSelect(point)` gives the chart a crosshair, and gets null when it goes.
  * - `onBar` draws in white, with no time axis. `hidesValues` blanks the scale.
  */
@@ -31,7 +31,6 @@ export default function LineChart({
   steps,
   levels = [],
   currency,
-  label,
   formatValue,
   width,
   height,
@@ -77,31 +76,29 @@ export default function LineChart({
 
   return (
     <>
-      <View role="img" aria-label={label} accessible style={styles.picture}>
-        <Layer>
-          <Grid plot={plot} onBar={onBar} />
-          <ValueAxis
-            plot={plot}
-            taken={placed.map(({tagY}) => tagY)}
-            onBar={onBar}
-          />
-          {!onBar && <TimeAxis plot={plot} />}
-          {steps?.points.length > 0 && <Steps plot={plot} {...steps} />}
-          <AreaLine plot={plot} points={points} color={color} />
-          <Levels plot={plot} levels={placed} />
-          {selected && (
-            <Drawing plot={plot}>
-              <Line x1={markedX} x2={markedX} y2={plot.height} stroke={color} />
-            </Drawing>
-          )}
-          <Dot
-            x={markedX}
-            y={plot.y(marked.value)}
-            color={color}
-            hasHalo={isLive || selected !== null}
-          />
-        </Layer>
-      </View>
+      <Layer>
+        <Grid plot={plot} onBar={onBar} />
+        <ValueAxis
+          plot={plot}
+          taken={placed.map(({tagY}) => tagY)}
+          onBar={onBar}
+        />
+        {!onBar && <TimeAxis plot={plot} />}
+        {steps?.points.length > 0 && <Steps plot={plot} {...steps} />}
+        <AreaLine plot={plot} points={points} color={color} />
+        <Levels plot={plot} levels={placed} />
+        {selected && (
+          <Drawing plot={plot}>
+            <Line x1={markedX} x2={markedX} y2={plot.height} stroke={color} />
+          </Drawing>
+        )}
+        <Dot
+          x={markedX}
+          y={plot.y(marked.value)}
+          color={color}
+          hasHalo={isLive || selected !== null}
+        />
+      </Layer>
       {onSelect && (
         <Surface onPoint={x => pointAt(x === null ? null : plot.x.invert(x))}>
           <Slider
@@ -111,7 +108,7 @@ export default function LineChart({
             text={`${formatMoment(marked.time)}: ${formatValue(marked.value)}`}
             onStep={count => pointAt((given[index + count] ?? marked).time)}
             onBlur={() => pointAt(null)}
-            style={styles.picture}
+            style={StyleSheet.absoluteFill}
           />
         </Surface>
       )}
@@ -163,5 +160,3 @@ function Steps({plot, points, label}) {
     </>
   );
 }
-
-const styles = StyleSheet.create({picture: {position: 'absolute', inset: 0}});

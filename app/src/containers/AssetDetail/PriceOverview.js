@@ -1,8 +1,9 @@
 import {assetOf, splitPair} from '@exchange/core/assets';
 import {CHART_RANGES} from '@exchange/core/candles';
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Segmented, Stack} from '../../components';
+import {usePriceLine} from '../../hooks/usePriceLine';
 import {useVisibleSelector} from '../../hooks/useVisibleSelector';
 import {useCandlesQuery} from '../../store/charts';
 import {selectIsLive, selectTicker} from '../../store/market';
@@ -10,22 +11,16 @@ import {space} from '../../styles';
 import {DayStats} from './DayStats';
 import {PriceChart} from './PriceChart';
 import {PriceHeader} from './PriceHeader';
-import {chartPoints} from './chartPoints';
 
 const RANGES = Object.keys(CHART_RANGES).map(value => ({value, label: value}));
-const REFRESH = {pollingInterval: 2 * 60_000, refetchOnMountOrArgChange: 60};
 
 /** All that follows the price: the figure, the chart and the day's statistics. */
 export function PriceOverview({pair}) {
   const [range, setRange] = useState('1D');
   const ticker = useVisibleSelector(state => selectTicker(state, pair));
   const isLive = useVisibleSelector(state => selectIsLive(state, pair));
-  const query = useCandlesQuery({pair, range}, REFRESH);
-  const candles = query.currentData;
-  const points = useMemo(
-    () => candles && chartPoints(candles, range, ticker),
-    [candles, range, ticker],
-  );
+  const query = useCandlesQuery({pair, range});
+  const points = usePriceLine(pair, range);
   return (
     <Stack gap={space.s}>
       <PriceHeader
