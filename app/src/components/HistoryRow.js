@@ -5,6 +5,7 @@ import {useEntrySummary} from '../hooks/useEntrySummary';
 import {formatDayTime, formatTime} from '../utils/dates';
 import {size, space} from '../styles';
 import {goTo} from '../utils/navigation';
+import {PlanIcon} from './PlanIcon';
 
 /**
  * Under a day's heading the time is enough; elsewhere the row names its day. Each
@@ -19,7 +20,7 @@ export const HistoryRow = memo(function HistoryRow({kind, item, isUnderDay}) {
       label={[title, figure, outcome.label, detail].join(', ')}
       onPress={() => goTo('HistoryDetail', {kind, id: item.id})}
       style={styles.row}>
-      <AssetIcon asset={asset} />
+      {item.planId ? <PlanIcon asset={asset} /> : <AssetIcon asset={asset} />}
       <View style={styles.lines}>
         <View style={styles.line}>
           <Text weight="semibold" style={styles.start}>

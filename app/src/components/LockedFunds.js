@@ -1,27 +1,28 @@
-import {Decimal} from '@exchange/core/money';
 import {useSelector} from 'react-redux';
 import {usePrint} from '../hooks/usePrint';
 import {selectBalances} from '../store/portfolio';
+import {describePurposes, screenOfHolds} from '../utils/holds';
 import {goTo} from '../utils/navigation';
 import {Notice} from '.';
 
 /** Says why part of a balance cannot be spent: of one asset, or of any. */
 export function LockedFunds({asset}) {
   const print = usePrint();
-  const amounts = Object.values(useSelector(selectBalances))
-    .filter(each => !asset || each.asset === asset)
-    .filter(({locked}) => Decimal(locked).gt(0))
-    .map(each => print.amount(each.locked, each.asset));
-  if (amounts.length === 0) return null;
+  const balances = Object.values(useSelector(selectBalances)).filter(
+    each => (!asset || each.asset === asset) && each.holds?.length,
+  );
+  if (balances.length === 0) return null;
+  const holds = balances.flatMap(each => each.holds);
+  const amounts = balances.map(each => print.amount(each.locked, each.asset));
   return (
     <Notice
       icon="lock-outline"
-      title={`${amounts.join(', ')} locked`}
+      title={`${amounts.join(', ')} set aside`}
       action={{
         label: 'View',
-        onPress: () => goTo('History', {tab: 'withdrawals', asset}),
+        onPress: () => goTo(...screenOfHolds(holds, asset)),
       }}>
-      Set aside for a withdrawal. It counts in your total until it is sent.
+      {`For ${describePurposes(holds)}. It still counts in your total.`}
     </Notice>
   );
 }

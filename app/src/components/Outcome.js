@@ -10,6 +10,8 @@ const MOODS = {
   good: {icon: 'check-bold', fill: 'gain', halo: 'gainTint', buzz: 'success'},
   bad: {icon: 'close-thick', fill: 'loss', halo: 'lossTint', buzz: 'error'},
   waiting: {icon: 'clock-outline', fill: 'warning', halo: 'warningTint'},
+  set: {icon: 'crosshairs-gps', fill: 'link', halo: 'tint', buzz: 'success'},
+  skipped: {icon: 'debug-step-over', fill: 'warning', halo: 'warningTint'},
   over: {icon: 'cancel', fill: 'muted', halo: 'well'},
 };
 

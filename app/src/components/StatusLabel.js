@@ -7,6 +7,9 @@ const MOODS = {
   good: {icon: 'check-circle', color: 'gain'},
   waiting: {icon: 'clock-outline', color: 'warning'},
   bad: {icon: 'alert-circle', color: 'loss'},
+  set: {icon: 'crosshairs-gps', color: 'link'},
+  paused: {icon: 'pause-circle', color: 'warning'},
+  skipped: {icon: 'debug-step-over', color: 'warning'},
   over: {icon: 'cancel', color: 'muted'},
 };
 

@@ -4,11 +4,11 @@ import {openTrade} from '../store/trade';
 import {askToSignUp} from '../utils/navigation';
 import {useAccountGate} from './useAccountGate';
 
-/** `open({side, asset?, currency?})` shows the Buy/Sell sheet to those who may trade. */
+/** `open({mode?, side?, asset?, currency?, price?})` shows the trade sheet to those who may trade. */
 export function useOpenTrade() {
   const dispatch = useDispatch();
   const {guard} = useAccountGate();
   return useSelector(selectIsSignedIn)
     ? guard(choices => dispatch(openTrade(choices)))
-    : ({side, asset}) => askToSignUp(side, asset);
+    : ({side = 'buy', asset}) => askToSignUp(side, asset);
 }

@@ -18,11 +18,10 @@ const historyApi = api.injectEndpoints({
   endpoints: build => ({
     history: build.infiniteQuery({
       infiniteQueryOptions: BY_CURSOR,
-      query: ({queryArg: {kind, asset, status}, pageParam: cursor}) => ({
+      query: ({queryArg: {kind, ...filters}, pageParam: cursor}) => ({
         url: `/${kind}`,
         params: {
-          asset,
-          status,
+          ...filters,
           cursor,
           limit: cursor ? PAGE_SIZE : FIRST_PAGE_SIZE,
         },

@@ -20,7 +20,13 @@ const {portfolio} = api.injectEndpoints({
   endpoints: build => ({
     portfolio: build.query({
       query: () => '/portfolio',
-      transformResponse: ({balances}) => byAsset(balances),
+      transformResponse: ({balances, holds}) =>
+        byAsset(
+          balances.map(balance => ({
+            ...balance,
+            holds: holds.filter(({asset}) => asset === balance.asset),
+          })),
+        ),
       // Its figures depend on the user's display currency.
       providesTags: follows('balances', 'user'),
     }),

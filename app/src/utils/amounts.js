@@ -1,14 +1,16 @@
 // The app's only use of core's formatAmount. Screens print through usePrint or
 // <Amount>, which obey "Hide balances".
+import {isFiat} from '@exchange/core/assets';
 import {figurePatterns} from '@exchange/core/figuresInText';
 // eslint-disable-next-line no-restricted-imports
-import {formatAmount} from '@exchange/core/format';
-import {sum} from '@exchange/core/money';
+import {formatAmount, formatNumber, formatPrice} from '@exchange/core/format';
+import {Decimal, sum} from '@exchange/core/money';
 import {numberStyle} from '@exchange/core/numberStyle';
 
 const MOST_DECIMALS = 8;
 const FEWEST_DECIMALS = 2;
 const MOST_DIGITS = 10;
+const RATE_DIGITS = 7;
 const DOTS = '••••';
 
 function shortenNumber(number, whole, fraction = '') {
@@ -36,6 +38,12 @@ export function formatUnhidden(value, asset, {signed, exact} = {}) {
   const text = formatAmount(value, asset, {signed});
   return exact ? text : shorten(text);
 }
+
+/** What one coin costs, in cash or in another coin: "0.04693299 BTC". */
+export const formatUnitPrice = (price, unit, options) =>
+  isFiat(unit)
+    ? formatPrice(price, unit, options)
+    : `${formatNumber(Decimal(price).precision(RATE_DIGITS))} ${unit}`;
 
 export const formatHidden = () => DOTS;
 

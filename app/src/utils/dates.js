@@ -2,6 +2,7 @@ import {
   differenceInCalendarDays,
   format,
   isSameYear,
+  isThisYear,
   isToday,
   parseISO,
 } from 'date-fns';
@@ -89,3 +90,18 @@ export const formatCalendarDay = day => format(parseISO(day), style.fullDate);
 /** "14:32" for today, and otherwise "3 Jan". */
 export const formatTimeOrDay = moment =>
   isToday(moment) ? formatTime(moment) : formatDay(moment);
+
+/** "12 Feb", with its year if that is not this one. */
+export const formatShortDay = moment =>
+  isThisYear(moment) ? formatDay(moment) : formatDate(moment);
+
+/** "12 February", likewise. */
+export const formatLongDay = moment =>
+  format(moment, isThisYear(moment) ? style.fullDay : style.fullDate);
+
+/** "Monday 18 January" */
+export const formatWeekday = moment =>
+  `${format(moment, 'EEEE')} ${formatLongDay(moment)}`;
+
+export const deviceTimeZone = () =>
+  Intl.DateTimeFormat().resolvedOptions().timeZone;

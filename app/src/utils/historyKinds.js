@@ -1,22 +1,36 @@
 import {splitPair} from '@exchange/core/assets';
+import {isConversion} from '@exchange/core/conversions';
 import {formatPrice} from '@exchange/core/format';
 import {negate} from '@exchange/core/money';
 import {METHOD_NAMES} from '@exchange/core/pricing';
 
-const SIDE_NAMES = {buy: 'Buy', sell: 'Sell'};
+export const SIDE_NAMES = {buy: 'Buy', sell: 'Sell'};
+const TYPE_NAMES = {target: 'At a price', plan: 'Repeating'};
 
 function summariseOrder({pair, side, amount, avgPrice, total, ...order}) {
   const {asset, currency} = splitPair(pair);
-  const method = order.sweepId
-    ? 'Small balance'
-    : METHOD_NAMES[order.payMethod];
-  return {
-    action: order.sweepId ? 'Convert' : SIDE_NAMES[side],
+  const figures = {
     asset,
     quantity: amount,
-    notes: avgPrice ? [method, formatPrice(avgPrice, currency)] : [method],
     change: side === 'buy' ? negate(total) : total,
     unit: currency,
+  };
+  if (isConversion(pair))
+    return {...figures, action: 'Convert', notes: [`To ${currency}`]};
+  const method = order.sweepId
+    ? 'Small balance'
+    : (TYPE_NAMES[order.type] ?? METHOD_NAMES[order.payMethod]);
+  // Until such an order fills, its price and what it comes to are only estimates.
+  const isEstimate = order.type in TYPE_NAMES && order.status !== 'filled';
+  return {
+    ...figures,
+    action: order.sweepId ? 'Convert' : SIDE_NAMES[side],
+    ...(isEstimate &&
+      side === 'buy' && {quantity: undefined, change: order.fiatAmount}),
+    notes:
+      avgPrice && !isEstimate
+        ? [method, formatPrice(avgPrice, currency)]
+        : [method],
   };
 }
 

@@ -15,7 +15,12 @@ const SUBJECTS = {
   },
 };
 
-export const iconOf = ({type}) => SUBJECTS[type].icon;
+const PLAN = {icon: 'repeat', open: id => goTo('Plan', {id})};
 
-export const goToSubject = ({type, subjectId}) =>
-  SUBJECTS[type].open(subjectId);
+const subjectOf = ({type, kind}) =>
+  kind?.startsWith('order.plan_') ? PLAN : SUBJECTS[type];
+
+export const iconOf = notification => subjectOf(notification).icon;
+
+export const goToSubject = notification =>
+  subjectOf(notification).open(notification.subjectId);

@@ -10,7 +10,7 @@ import {useAccountGate} from '../../hooks/useAccountGate';
 import {useFreshBalance} from '../../hooks/useFreshBalance';
 import {useOpenTrade} from '../../hooks/useOpenTrade';
 import {useRepeat} from '../../hooks/useRepeat';
-import {useHistoryEntryQuery} from '../../store/history';
+import {useEntry} from '../../hooks/useEntry';
 import {goTo} from '../../utils/navigation';
 import {outcomeOf} from '../../utils/outcomes';
 
@@ -18,11 +18,7 @@ const HOME = {label: 'Back to Home', onPress: () => goTo('Home')};
 
 /** One deposit by card or e-wallet, as the server sees it. */
 export function DepositStatus({id, isPaying, onPayingChange}) {
-  const {
-    currentData: deposit,
-    error,
-    refetch,
-  } = useHistoryEntryQuery({kind: 'deposits', id});
+  const {currentData: deposit, error, refetch} = useEntry('deposits', id);
 
   if (!deposit) {
     return <Unloaded title="Deposit" error={error} onRetry={refetch} />;

@@ -11,6 +11,7 @@ import {
 } from '../../components';
 import {HistoryRow} from '../../components/HistoryRow';
 import {List} from '../../components/List';
+import {Upcoming} from '../../components/Upcoming';
 import {useToday} from '../../hooks/useToday';
 import {selectIsOffline} from '../../store/connection';
 import {useHistoryInfiniteQuery} from '../../store/history';
@@ -69,8 +70,6 @@ export function HistoryList({kind, asset, onShowAll}) {
   if (!currentData) {
     return error ? <ErrorState error={error} onRetry={refetch} /> : <Loading />;
   }
-  if (rows.length === 0 && !error)
-    return <NoEntries {...{kind, asset, onShowAll}} />;
 
   async function refresh() {
     setPulled(true);
@@ -87,6 +86,20 @@ export function HistoryList({kind, asset, onShowAll}) {
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderRow}
+        ListHeaderComponent={
+          kind === 'orders' ? (
+            <Upcoming asset={asset} style={styles.upcoming}>
+              <Text variant="section" heading style={styles.past}>
+                Past
+              </Text>
+            </Upcoming>
+          ) : null
+        }
+        ListEmptyComponent={
+          error || history.hasNextPage ? null : (
+            <NoEntries {...{kind, asset, onShowAll}} />
+          )
+        }
         ListFooterComponent={
           history.hasNextPage && !error ? (
             <Loading label={`Loading older ${kind}`} />
@@ -109,6 +122,8 @@ export function HistoryList({kind, asset, onShowAll}) {
 
 const styles = StyleSheet.create({
   list: {paddingHorizontal: space.l, paddingBottom: space.l},
+  upcoming: {marginTop: space.m, gap: 0},
+  past: {paddingTop: space.l},
   day: {
     paddingTop: space.m,
     paddingBottom: space.xs,

@@ -1,13 +1,15 @@
 import {Empty} from '../../components';
 import {useAccountGate} from '../../hooks/useAccountGate';
 import {useOpenTrade} from '../../hooks/useOpenTrade';
+import {useOpenOrders} from '../../store/upcoming';
 import {goTo} from '../../utils/navigation';
 
 export function NoEntries({kind, asset, onShowAll}) {
   const {offline, guard} = useAccountGate();
   const openTrade = useOpenTrade();
+  const hasOpenOrders = useOpenOrders(asset).length > 0 && kind === 'orders';
 
-  if (asset) {
+  if (asset && !hasOpenOrders) {
     return (
       <Empty
         icon="magnify"
@@ -20,6 +22,7 @@ export function NoEntries({kind, asset, onShowAll}) {
   const {action, ...words} = {
     orders: {
       icon: 'swap-horizontal',
+      ...(hasOpenOrders && {title: 'Nothing here yet'}),
       detail: 'Everything you buy and sell will be listed here.',
       action: {label: 'Buy crypto', onPress: () => openTrade({side: 'buy'})},
     },

@@ -1,7 +1,11 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {isSameDay} from 'date-fns';
 
-// Kept for each page, so that a new page costs the same however many precede it.
+// Both are kept for each page, so that a new page costs the same however many precede it.
+const pastOf = weakMapMemoize(items =>
+  items.filter(({status}) => status !== 'open'),
+);
+
 const rowsOf = weakMapMemoize((items, itemBefore) =>
   items.flatMap((item, index) => {
     const before = items[index - 1] ?? itemBefore;
@@ -12,6 +16,9 @@ const rowsOf = weakMapMemoize((items, itemBefore) =>
   }),
 );
 
-/** List rows: the entries, with a heading before each day of the device's time zone. */
+/** List rows: all but the open orders, with a heading before each day of the device's time zone. */
 export const groupByDay = pages =>
-  pages.flatMap(({items}, at) => rowsOf(items, pages[at - 1]?.items.at(-1)));
+  pages
+    .map(({items}) => pastOf(items))
+    .filter(items => items.length > 0)
+    .flatMap((items, at, past) => rowsOf(items, past[at - 1]?.at(-1)));

@@ -2,7 +2,11 @@ import {useState} from 'react';
 import {Button, Row} from '../../components';
 import {PaymentActions} from '../../components/PaymentActions';
 import {PaymentSheet} from '../../components/PaymentSheet';
+import {CancelOrder} from '../../components/Upcoming/CancelOrder';
+import {useAccountGate} from '../../hooks/useAccountGate';
+import {useOpenTrade} from '../../hooks/useOpenTrade';
 import {useRepeat} from '../../hooks/useRepeat';
+import {draftChanging} from '../../store/trade';
 
 function Unpaid({kind, item, onPaymentClosed}) {
   const [isPaying, setPaying] = useState(false);
@@ -26,14 +30,41 @@ function Unpaid({kind, item, onPaymentClosed}) {
   );
 }
 
-export const hasActions = ({isPayable, isRepeatable, related}) =>
-  Boolean(isPayable || isRepeatable || related);
+function Open({order}) {
+  const {offline} = useAccountGate();
+  const openTrade = useOpenTrade();
+  const [isCancelling, setCancelling] = useState(false);
+  return (
+    <Row wrap>
+      <Button
+        grow
+        kind="tinted"
+        label="Cancel order"
+        disabled={offline}
+        onPress={() => setCancelling(true)}
+      />
+      <Button
+        grow
+        label="Change order"
+        disabled={offline}
+        onPress={() => openTrade(draftChanging(order))}
+      />
+      {isCancelling && (
+        <CancelOrder order={order} onClose={() => setCancelling(false)} />
+      )}
+    </Row>
+  );
+}
+
+export const hasActions = ({isPayable, isOpen, isRepeatable, related}) =>
+  Boolean(isPayable || isOpen || isRepeatable || related);
 
 /** What can be done next with an entry. */
 export function Actions({kind, item, outcome, onOpen, onPaymentClosed}) {
   const repeat = useRepeat(kind, item);
   const {isPayable, isRepeatable, related} = outcome;
   if (isPayable) return <Unpaid {...{kind, item, onPaymentClosed}} />;
+  if (outcome.isOpen) return <Open order={item} />;
   return (
     <Row wrap>
       {related && (

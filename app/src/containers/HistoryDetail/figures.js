@@ -1,15 +1,24 @@
 // The lines of each kind of entry, as ValueRow props. A line without a value is left out.
 import {isFiat, splitPair} from '@exchange/core/assets';
-import {formatPrice} from '@exchange/core/format';
+import {formatRate} from '@exchange/core/format';
 import {Decimal} from '@exchange/core/money';
-import {METHOD_NAMES} from '@exchange/core/pricing';
+import {METHOD_NAMES, TRADING_FEE_RATE} from '@exchange/core/pricing';
+import {fundsSetAside} from '@exchange/core/targets';
+import {formatUnitPrice} from '../../utils/amounts';
 import {formatDateTime} from '../../utils/dates';
+import {TARGET_LABELS, formatTarget, targetsOf} from '../../utils/targets';
 
 const moment = (label, time) => ({label, value: time && formatDateTime(time)});
 const copyable = (label, value) => ({label, value, copy: true});
 const sum = (label, value, asset) => ({label, value, asset});
 
-function orderFigures(order) {
+const targetLines = order =>
+  targetsOf(order).map(({name, price}) => ({
+    label: TARGET_LABELS[order.side][name],
+    value: formatTarget(price, splitPair(order.pair).currency),
+  }));
+
+function tradeFigures(order) {
   const {amount, avgPrice, fee, total} = order;
   const {asset, currency} = splitPair(order.pair);
   const isBuy = order.side === 'buy';
@@ -19,7 +28,7 @@ function orderFigures(order) {
       sum('Amount', amount, asset),
       {
         label: `Price per ${asset}`,
-        value: avgPrice && formatPrice(avgPrice, currency, {exact: true}),
+        value: avgPrice && formatUnitPrice(avgPrice, currency, {exact: true}),
       },
     ],
     charges: [
@@ -27,12 +36,37 @@ function orderFigures(order) {
       sum('Fee', fee, currency),
     ],
     total: sum(isBuy ? 'Total' : 'Proceeds', total, currency),
+  };
+}
+
+/** Until an order at a price or a plan's run fills, only what it asked for is certain. */
+function requestFigures(order) {
+  const {amount, asset} = fundsSetAside(order);
+  return {
+    terms: [
+      sum(order.side === 'buy' ? 'Spend' : 'Sell', amount, asset),
+      ...targetLines(order),
+    ],
+    charges: [
+      {label: 'Fee when it fills', value: formatRate(TRADING_FEE_RATE)},
+    ],
+    total: sum('Set aside', amount, asset),
+  };
+}
+
+function orderFigures(order) {
+  const isFilled = order.status === 'filled';
+  const isRequest = !isFilled && ['target', 'plan'].includes(order.type);
+  return {
+    ...(isRequest ? requestFigures(order) : tradeFigures(order)),
     facts: [
+      ...(isFilled ? targetLines(order) : []),
       {
-        label: isBuy ? 'Payment method' : 'Paid into',
+        label: order.side === 'buy' ? 'Payment method' : 'Paid into',
         value: METHOD_NAMES[order.payMethod],
       },
       moment('Placed', order.createdAt),
+      moment('End date', !isFilled && order.expiresAt),
       moment('Filled', order.filledAt),
     ],
   };

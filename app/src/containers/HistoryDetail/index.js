@@ -5,7 +5,7 @@ import {
   Loading,
   Screen,
 } from '../../components';
-import {useHistoryEntryQuery} from '../../store/history';
+import {useEntry} from '../../hooks/useEntry';
 import {KINDS, isKind} from '../../utils/historyKinds';
 import {goTo} from '../../utils/navigation';
 import {outcomeOf} from '../../utils/outcomes';
@@ -20,10 +20,10 @@ export default function HistoryDetail({navigation, route}) {
     currentData: item,
     error,
     refetch,
-  } = useHistoryEntryQuery(
-    {kind, id},
-    {skip: !isKind(kind), refetchOnMountOrArgChange: true},
-  );
+  } = useEntry(kind, id, {
+    skip: !isKind(kind),
+    refetchOnMountOrArgChange: true,
+  });
 
   if (!isKind(kind) || NO_SUCH_ENTRY.includes(error?.status)) {
     return (

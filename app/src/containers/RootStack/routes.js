@@ -35,6 +35,7 @@ export const SIGNED_OUT = {
 export const SIGNED_IN = {
   Holding: route('holdings/:asset', 'Holding', () => import('../Holding')),
   HistoryDetail: route('history/:kind/:id', 'Details', () => import('../HistoryDetail')),
+  Plan: route('plans/:id', 'Repeating buy', () => import('../Plan')),
   Statement: route('statement', 'Statement', () => import('../Statement')),
   SmallBalances: route('small-balances', 'Small balances', () => import('../SmallBalances')),
   Deposit: route('deposit', 'Deposit', () => import('../Deposit')),

@@ -3,6 +3,7 @@ import {METHOD_NAMES, PAY_METHODS, feeRate} from '@exchange/core/pricing';
 import {useState} from 'react';
 import {AssetIcon, ChoiceCard, IconDisc, Picker} from '../../components';
 import {usePrint} from '../../hooks/usePrint';
+import {useSetAside} from '../../hooks/useSetAside';
 import {formatUnhidden} from '../../utils/amounts';
 
 const CASH_NAMES = {EUR: 'euro', GBP: 'pound'};
@@ -29,6 +30,7 @@ export function PayMethod({form, value, detail, dense, onChange}) {
   const {currency, available, cardAllowance} = form;
   const cardLeft = cardAllowance?.remaining[currency];
   const print = usePrint();
+  const setAside = useSetAside(currency);
   const [isChoosing, setChoosing] = useState(false);
 
   function termsOf(method) {
@@ -43,7 +45,10 @@ export function PayMethod({form, value, detail, dense, onChange}) {
   const options = PAY_METHODS.map(method => ({
     value: method,
     label: METHOD_NAMES[method],
-    detail: termsOf(method),
+    detail:
+      method === 'balance' && setAside
+        ? `${termsOf(method)} · ${setAside}`
+        : termsOf(method),
     left: iconOf(method, currency),
   }));
 

@@ -1,24 +1,43 @@
+import {useEffect, useRef, useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {makeStyles, space} from '../../styles';
 
-/** A step's content, which scrolls on a short screen, over its fixed buttons. */
-export function StepLayout({footer, children}) {
+/**
+ * A step's content, which scrolls on a short screen, over its fixed buttons.
+ * `keepInView` is the `{y, height}` of a child that the footer must not cover.
+ */
+export function StepLayout({footer, isRuled, keepInView, children}) {
   const styles = useStyles();
+  const scroller = useRef(null);
+  const [room, setRoom] = useState(0);
+  const {y, height} = keepInView ?? {};
+  useEffect(() => {
+    if (y === undefined || room === 0) return;
+    const least = y + height + space.s - room;
+    scroller.current.scrollTo({y: Math.max(0, Math.min(y, least))});
+  }, [y, height, room]);
+
   return (
     <>
       <ScrollView
+        ref={scroller}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
+        onLayout={
+          keepInView !== undefined
+            ? ({nativeEvent}) => setRoom(nativeEvent.layout.height)
+            : undefined
+        }
         style={styles.scroller}
         contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
-      <View style={styles.footer}>{footer}</View>
+      <View style={[styles.footer, isRuled && styles.ruled]}>{footer}</View>
     </>
   );
 }
 
-const useStyles = makeStyles(() => ({
+const useStyles = makeStyles(({colors}) => ({
   scroller: {flexGrow: 1, flexShrink: 1},
   content: {
     flexGrow: 1,
@@ -32,4 +51,5 @@ const useStyles = makeStyles(() => ({
     paddingTop: space.s,
     paddingBottom: space.m,
   },
+  ruled: {borderTopWidth: 1, borderColor: colors.hairline},
 }));

@@ -1,20 +1,28 @@
 import {View} from 'react-native';
+import {useSelector} from 'react-redux';
 import {Text} from '../../components';
 import {makeStyles, radius, space} from '../../styles';
+import {selectIsReviewed} from './subject';
 
-const NAMES = {amount: 'Amount', quote: 'Quote', result: 'Result'};
-const STEPS = Object.keys(NAMES);
+const NAMES = {
+  amount: 'Amount',
+  quote: 'Quote',
+  review: 'Review',
+  result: 'Result',
+};
 
 export function Steps({step}) {
   const styles = useStyles();
-  const reached = STEPS.indexOf(step);
+  const second = useSelector(selectIsReviewed) ? 'review' : 'quote';
+  const steps = ['amount', second, 'result'];
+  const reached = steps.indexOf(step);
   return (
     <View
       accessible
       role="img"
-      aria-label={`Step ${reached + 1} of ${STEPS.length}: ${NAMES[step]}`}
+      aria-label={`Step ${reached + 1} of ${steps.length}: ${NAMES[step]}`}
       style={styles.steps}>
-      {STEPS.map((name, at) => (
+      {steps.map((name, at) => (
         <View key={name} style={styles.step}>
           <View style={[styles.track, at <= reached && styles.done]} />
           <Text

@@ -27,8 +27,8 @@ function mostOf(terms, {price, available = '0', limits}) {
 }
 
 /** What the user asked for, as `{wanted: {amount} | {fiatAmount}}` or `{error}`. */
-function readDraft(draft, terms, facts) {
-  if (draft.pinned?.isMax) return {wanted: mostOf(terms, facts)};
+export function readDraft(draft, most) {
+  if (draft.pinned?.isMax) return {wanted: most()};
   if (draft.pinned) return {wanted: draft.pinned};
   // On the way to "0.05" there is nothing to correct yet.
   if (/^[0.,\s]*$/.test(draft.text)) return {};
@@ -40,7 +40,7 @@ function readDraft(draft, terms, facts) {
 }
 
 /** No part of such a holding can be sold, so its refusal leads elsewhere. */
-function smallBalanceProblem(saleOfAll) {
+export function smallBalanceProblem(saleOfAll) {
   if (!isSmallBalance(saleOfAll)) return undefined;
   const problem = orderProblem({...saleOfAll, ...priceTrade(saleOfAll)});
   return {...problem, code: 'small_balance'};
@@ -69,7 +69,7 @@ export function estimate(draft, facts) {
   const {side, asset, currency} = draft;
   const {payMethod, price, available, limits} = facts;
   const terms = {pair: pairOf(asset, currency), side, payMethod};
-  const {wanted, error} = readDraft(draft, terms, facts);
+  const {wanted, error} = readDraft(draft, () => mostOf(terms, facts));
   if (error) return {problem: {code: 'unreadable', message: error}};
   if (!price) return {wanted};
   const holding =

@@ -1,9 +1,8 @@
-import {assetOf, splitPair} from '@exchange/core/assets';
 import {View, useWindowDimensions} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {Sheet} from '../../components';
+import {Loading, Sheet} from '../../components';
+import {onDemand} from '../../components/onDemand';
 import {SheetHeader} from '../../components/Sheet/SheetHeader';
-import {selectEntry} from '../../store/history';
 import {
   amountReopened,
   selectSavedOrder,
@@ -11,31 +10,26 @@ import {
   tradeClosed,
 } from '../../store/trade';
 import {makeStyles, space} from '../../styles';
-import {Amount} from './Amount';
-import {methodPhrase} from './PayMethod';
+import {Form} from './Form';
 import {Quote} from './Quote';
 import {Result} from './Result';
 import {Steps} from './Steps';
+import {selectTitle} from './subject';
 
 const ROOM_FOR_STEPS = 660;
-const VIEWS = {amount: Amount, quote: Quote, result: Result};
+const VIEWS = {
+  amount: Form,
+  quote: Quote,
+  review: onDemand(() => import('./Review'), Loading),
+  result: Result,
+};
 
-/** The docked quote has no room for the payment card, so its title names the method. */
-function selectTitle(state, docked) {
-  const {draft, quote, orderId} = selectTrade(state);
-  const order = orderId && selectEntry(state, 'orders', orderId);
-  const subject = order ? {...splitPair(order.pair), side: order.side} : draft;
-  if (!subject) return 'Your order';
-  const title = `${subject.side === 'buy' ? 'Buy' : 'Sell'} ${assetOf(subject.asset).name}`;
-  const method = quote?.body.payMethod ?? 'balance';
-  return docked && method !== 'balance'
-    ? `${title} ${methodPhrase(method)}`
-    : title;
-}
+const selectIsConfirming = state =>
+  ['quote', 'review'].includes(selectTrade(state).step);
 
 const selectIsPlacing = state =>
-  selectTrade(state).step === 'quote' &&
-  Boolean(selectSavedOrder(state)?.isSending);
+  selectIsConfirming(state) &&
+  Boolean(selectSavedOrder(state)?.isSending || selectTrade(state).isSaving);
 
 /** It reads the store itself, so that typing does not draw the whole sheet again. */
 function CurrentStep({docked}) {
@@ -52,12 +46,12 @@ function CurrentStep({docked}) {
   );
 }
 
-/** Buying and selling: a sheet, or `docked` in the side column of a wide screen. */
+/** Every way to trade: a sheet, or `docked` in the side column of a wide screen. */
 export default function Trade({docked = false}) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const title = useSelector(state => selectTitle(state, docked));
-  const canGoBack = useSelector(state => selectTrade(state).step === 'quote');
+  const canGoBack = useSelector(selectIsConfirming);
   const frame = {
     title,
     locked: useSelector(selectIsPlacing),

@@ -40,44 +40,47 @@ function selectObstacle(state, {asset, currency}) {
     return {code: 'prices_unavailable', message: 'Prices unavailable'};
 }
 
-/** The draft with all that follows from it at this moment's price and balances. */
+/** What the market and the account say about a draft at this moment, and how to change it. */
+export function useFacts({side, asset, currency}) {
+  const dispatch = useDispatch();
+  return {
+    obstacle: useSelector(
+      state => selectObstacle(state, {asset, currency}),
+      shallowEqual,
+    ),
+    price: useSelector(
+      state => selectTicker(state, pairOf(asset, currency))?.last,
+    ),
+    available: useSelector(state =>
+      selectAvailable(state, side === 'buy' ? currency : asset),
+    ),
+    limits: {
+      maxOrderEur: useSelector(state => selectMaxOrder(state, asset)),
+      gbpRate: useSelector(selectRate)?.GBP,
+    },
+    change: changes => dispatch(draftChanged(changes)),
+  };
+}
+
+/** The draft of an order for now, with all that follows from it. */
 export function useDraft(draft) {
   const dispatch = useDispatch();
-  const {side, asset, currency} = draft;
   const payMethod = useSelector(state => selectPayMethod(state, draft));
-  const obstacle = useSelector(
-    state => selectObstacle(state, draft),
-    shallowEqual,
-  );
-  const price = useSelector(
-    state => selectTicker(state, pairOf(asset, currency))?.last,
-  );
-  const available = useSelector(state =>
-    selectAvailable(state, side === 'buy' ? currency : asset),
-  );
   const {data: cardAllowance} = useCardAllowanceQuery(undefined, {
-    skip: side === 'sell',
+    skip: draft.side === 'sell',
   });
-  const limits = {
-    maxOrderEur: useSelector(state => selectMaxOrder(state, asset)),
-    gbpRate: useSelector(selectRate)?.GBP,
-  };
-
-  const facts = {payMethod, price, available, cardAllowance, limits};
+  const facts = {...useFacts(draft), payMethod, cardAllowance};
   const outcome = estimate(draft, facts);
-  const change = changes => dispatch(draftChanged(changes));
 
   return {
     ...draft,
     ...facts,
     ...outcome,
-    obstacle,
     text: shownText(draft, outcome),
-    change,
     chooseMethod(method) {
       // Max is the most of a balance, so another method keeps only its figure.
       const pinned = draft.pinned && (outcome.wanted ?? null);
-      change({payMethod: method, pinned});
+      facts.change({payMethod: method, pinned});
       dispatch(preferencesChanged({payMethod: method}));
     },
   };

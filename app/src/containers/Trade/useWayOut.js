@@ -1,6 +1,8 @@
-import {useDispatch} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
+import {selectBalance} from '../../store/portfolio';
 import {amountReopened, renewQuote, tradeClosed} from '../../store/trade';
 import {KINDS} from '../../utils/historyKinds';
+import {screenOfHolds} from '../../utils/holds';
 import {goTo} from '../../utils/navigation';
 
 /** `leave(route, params)` gives a handler that closes the sheet for a screen. */
@@ -13,12 +15,19 @@ export function useLeave() {
 }
 
 /** Where a refusal leads, as `{label, onPress}`; undefined if the step's own controls do. */
-export function useWayOut(refusal, {step, draft: {currency}}, cardAllowance) {
+export function useWayOut(refusal, {step, draft}, cardAllowance) {
+  const {side, asset, currency, original} = draft;
+  const paidIn = side === 'buy' ? currency : asset;
+  const holds = useSelector(state => selectBalance(state, paidIn)?.holds);
   const dispatch = useDispatch();
   const leave = useLeave();
   if (!refusal) return undefined;
 
   const unpaid = cardAllowance?.heldBy.find(({isPaid}) => !isPaid);
+  const viewOrders = {
+    label: 'View orders',
+    onPress: leave('History', {tab: 'orders'}),
+  };
   const elsewhere = {
     card_limit: unpaid && {
       label: `View unpaid ${KINDS[unpaid.kind].name.toLowerCase()}`,
@@ -28,19 +37,26 @@ export function useWayOut(refusal, {step, draft: {currency}}, cardAllowance) {
       label: 'Convert this small balance',
       onPress: leave('SmallBalances', {currency}),
     },
-    too_many_pending: {
-      label: 'View orders',
-      onPress: leave('History', {tab: 'orders'}),
-    },
+    insufficient_balance: holds?.length > 0 &&
+      !original && {
+        label: 'See what is set aside',
+        kind: 'tinted',
+        onPress: leave(...screenOfHolds(holds, paidIn)),
+      },
+    too_many_pending: viewOrders,
+    order_limit: viewOrders,
+    plan_limit: viewOrders,
+    not_cancellable: viewOrders,
     account_frozen: {
       label: 'Contact support',
       onPress: leave('Support', {tab: 'messages'}),
     },
     not_verified: {label: 'Verify identity', onPress: leave('Verification')},
   }[refusal.code];
-  if (elsewhere || step === 'amount') return elsewhere;
+  if (elsewhere || step === 'amount') return elsewhere || undefined;
 
-  return refusal.status === 422
-    ? {label: 'Change order', onPress: () => dispatch(amountReopened())}
-    : {label: 'Try again', onPress: () => dispatch(renewQuote())};
+  if ([400, 422].includes(refusal.status))
+    return {label: 'Change order', onPress: () => dispatch(amountReopened())};
+  if (step === 'quote')
+    return {label: 'Try again', onPress: () => dispatch(renewQuote())};
 }

@@ -1,7 +1,9 @@
+export {draftChanging, draftChangingPlan, draftLike} from './drafts';
 export {openTrade} from './opening';
 export {
   checkOrder,
   confirmQuote,
+  confirmReview,
   resendOrder,
   selectSavedOrder,
 } from './placing';
@@ -13,8 +15,10 @@ export {
   draftChanged,
   orderShown,
   payingChanged,
+  reviewOpened,
   selectIsTradeOpen,
   selectTrade,
   tradeClosed,
   tradeSlice,
 } from './slice';
+export {LONE_TARGET, selectDraftTargets, targetMoved} from './targets';

@@ -6,6 +6,7 @@ import {discardSaved} from '../savedRequests';
 import {selectDisplayCurrency} from '../session';
 import {checkOrder, selectSavedOrder} from './placing';
 import {answerMissed, selectTrade, tradeOpened} from './slice';
+import {selectLoneTarget} from './targets';
 
 function largestHolding(state) {
   const worth = symbol =>
@@ -30,17 +31,24 @@ const clearUnanswered = side => async (dispatch, getState) => {
   return true;
 };
 
-/** Opens the sheet on a draft, of which only the `side` must be given. */
+/** Fills in whatever was not chosen. */
+function draftOf(state, {price, ...choices}) {
+  const isConversion = choices.mode === 'convert';
+  const side = choices.side ?? (isConversion ? 'sell' : 'buy');
+  const asset =
+    choices.asset ?? (side === 'sell' ? largestHolding(state) : 'BTC');
+  const currency = choices.currency ?? selectDisplayCurrency(state);
+  const draft = {...choices, side, asset, currency};
+  if (isConversion) draft.to ??= asset === 'BTC' ? 'ETH' : 'BTC';
+  if (price) draft.targets = selectLoneTarget(state, draft, price);
+  return draft;
+}
+
+/** Opens the sheet on any part of a draft. A `price` becomes its target. */
 export const openTrade = choices => async (dispatch, getState) => {
-  const state = getState();
-  const {side} = choices;
-  if (selectSavedOrder(state) && !(await dispatch(clearUnanswered(side))))
-    return;
-  dispatch(
-    tradeOpened({
-      ...choices,
-      asset: choices.asset ?? (side === 'sell' ? largestHolding(state) : 'BTC'),
-      currency: choices.currency ?? selectDisplayCurrency(state),
-    }),
-  );
+  const draft = draftOf(getState(), choices);
+  const isFree =
+    !selectSavedOrder(getState()) ||
+    (await dispatch(clearUnanswered(draft.side)));
+  if (isFree) dispatch(tradeOpened(draft));
 };

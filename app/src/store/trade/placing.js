@@ -2,6 +2,7 @@ import {plainError, request} from '../../utils/api';
 import {changed} from '../api';
 import {entryArrived} from '../history';
 import {discardSaved, selectSavedRequest, sendSaved} from '../savedRequests';
+import {changePlan, planArrived} from '../upcoming';
 import {msLeft, renewQuote} from './quoting';
 import {
   answerMissed,
@@ -9,19 +10,35 @@ import {
   orderMissed,
   orderShown,
   payingChanged,
+  planShown,
+  savingStarted,
   selectIsChecking,
   selectTrade,
 } from './slice';
 
 export const selectSavedOrder = state => selectSavedRequest(state, 'order');
 
-const show = order => dispatch => {
+const showOrder = order => dispatch => {
   dispatch(entryArrived('orders', order));
   dispatch(orderShown(order.id));
 };
 
+const showPlan = plan => dispatch => {
+  dispatch(planArrived(plan));
+  dispatch(planShown(plan.id));
+  dispatch(changed('plan'));
+};
+
+/** For each address that places something: where that is listed, and how it is shown. */
+const PLACED = {
+  '/orders': {list: '/orders', show: showOrder},
+  '/target-orders': {list: '/orders', show: showOrder},
+  '/plans': {list: '/plans', show: showPlan},
+};
+
 const send = request => async (dispatch, getState) => {
   try {
+    const {show} = PLACED[request.url];
     dispatch(show(await dispatch(sendSaved('order', request))));
     dispatch(payingChanged(true));
   } catch (error) {
@@ -50,24 +67,52 @@ export const confirmQuote = () => (dispatch, getState) => {
   );
 };
 
+/** A change of plan can be sent twice with no harm, so it is not stored. */
+const savePlan = changes => async dispatch => {
+  const {data, error} = await dispatch(changePlan(changes));
+  dispatch(error ? failed(error) : showPlan(data));
+};
+
+/** Places or changes the order at a price, or the plan, that is under review. */
+export const confirmReview = () => (dispatch, getState) => {
+  const {draft, terms, isSaving} = selectTrade(getState());
+  if (!terms || isSaving || selectSavedOrder(getState())) return undefined;
+  const {mode, side, original, schedule} = draft;
+  dispatch(savingStarted());
+  if (mode === 'plan' && original) {
+    const {fiatAmount, every, startAt} = terms;
+    return dispatch(
+      savePlan({
+        id: original.id,
+        fiatAmount,
+        ...(schedule && {every, startAt}),
+      }),
+    );
+  }
+  const url = mode === 'plan' ? '/plans' : '/target-orders';
+  return dispatch(send({url, body: terms, about: {side}}));
+};
+
 /** Only for a tap that says so: it places the order if the first try did not. */
 export const resendOrder = () => (dispatch, getState) =>
   dispatch(send(selectSavedOrder(getState()).saved));
 
 /**
- * Asks what became of the unanswered quote, and places nothing. With `isLast`
- * the quote has run out, so an order that is missing now will never come.
+ * Asks what became of the unanswered request, and places nothing. With `isLast`
+ * its time has run out, so an order that is missing now will never come.
  */
 export const checkOrder =
   ({isLast = false} = {}) =>
   async (dispatch, getState) => {
     const unanswered = selectSavedOrder(getState());
-    const quoteId = unanswered?.saved.about?.quoteId;
-    if (!quoteId || unanswered.isSending) return;
+    if (!unanswered?.saved.about || unanswered.isSending) return;
+    const {url, key, about} = unanswered.saved;
+    const {list, show} = PLACED[url];
+    const params = about.quoteId ? {quoteId: about.quoteId} : {key};
     const isStillOpen = () => selectSavedOrder(getState()) === unanswered;
     const tell = news => selectIsChecking(getState()) && dispatch(news);
     try {
-      const {items} = await request({url: '/orders', params: {quoteId}});
+      const {items} = await request({url: list, params});
       if (!isStillOpen()) return;
       const [order] = items;
       if (order) {

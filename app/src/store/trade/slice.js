@@ -14,17 +14,34 @@ const emptyAmount = side => ({
   pinned: null,
 });
 
+const NEW_DRAFT = {
+  /** 'now', 'target' (at a price), 'plan' (repeating) or 'convert' (into the coin `to`). */
+  mode: 'now',
+  payMethod: null,
+  /** The text of `below`, `above` or both; null until the form suggests one. */
+  targets: null,
+  expiresAt: null,
+  /** Null until the user changes the one that the form suggests. */
+  schedule: null,
+  /** The open order or the plan that is being changed. */
+  original: null,
+};
+
 const initialState = {
-  /** null while the sheet is closed, then 'amount', 'quote' or 'result'. */
+  /** null while the sheet is closed, then 'amount', 'quote' or 'review', and 'result'. */
   step: null,
   draft: null,
   /** The body of the quote request that is under way. */
   asking: null,
   /** After the first, it has a count of `renewals` and the `previousPrice`. */
   quote: null,
-  /** Of the result on show; null while a confirmed quote has had no answer. */
+  /** The order at a price, or the plan, that is under review. */
+  terms: null,
+  isSaving: false,
+  /** The result on show. Both are null while what was confirmed has had no answer. */
   orderId: null,
-  /** The server, asked about that quote, knew of no order. */
+  planId: null,
+  /** The server, asked about it, knew of nothing. */
   isMissing: false,
   isPaying: false,
   error: null,
@@ -35,6 +52,17 @@ function holdsCoins({pinned, side, unit}) {
   return pinned.isMax ? side === 'sell' : 'amount' in pinned;
 }
 
+/** Only an order for now can be given in either unit, and a plan has no Max. */
+function suitsMode({mode, side, unit, pinned}) {
+  if (mode === 'now') return true;
+  const inCoins = side === 'sell';
+  return (
+    unit === emptyAmount(side).unit &&
+    holdsCoins({pinned, side, unit}) === inCoins &&
+    !(mode === 'plan' && pinned?.isMax)
+  );
+}
+
 export const tradeSlice = defineSlice({
   name: 'trade',
   initialState,
@@ -42,7 +70,7 @@ export const tradeSlice = defineSlice({
     tradeOpened: (state, {payload: choices}) => ({
       ...initialState,
       step: 'amount',
-      draft: {payMethod: null, ...emptyAmount(choices.side), ...choices},
+      draft: {...NEW_DRAFT, ...emptyAmount(choices.side), ...choices},
     }),
     tradeClosed: () => initialState,
     draftChanged(state, {payload: changes}) {
@@ -51,7 +79,17 @@ export const tradeSlice = defineSlice({
       // A number of coins means nothing for another coin, nor a purchase for a sale.
       const startsOver =
         side !== draft.side || (asset !== draft.asset && holdsCoins(draft));
-      Object.assign(draft, startsOver && emptyAmount(side), changes);
+      const movesMarket = ['side', 'asset', 'currency'].some(
+        field => field in changes && changes[field] !== draft[field],
+      );
+      Object.assign(
+        draft,
+        startsOver && emptyAmount(side),
+        movesMarket && {targets: null},
+        changes,
+      );
+      if (draft.mode === 'plan' && side === 'sell') draft.mode = 'now';
+      if (!suitsMode(draft)) Object.assign(draft, emptyAmount(side));
       Object.assign(state, {asking: null, error: null});
     },
     amountReopened: ({draft}) => ({...initialState, step: 'amount', draft}),
@@ -61,10 +99,17 @@ export const tradeSlice = defineSlice({
     quoteArrived(state, {payload: quote}) {
       Object.assign(state, {step: 'quote', asking: null, quote});
     },
-    failed(state, {payload: error}) {
-      if (state.step) Object.assign(state, {asking: null, error});
+    reviewOpened(state, {payload: terms}) {
+      Object.assign(state, {step: 'review', terms, error: null});
     },
-    /** A confirmed quote may or may not have become an order. */
+    savingStarted(state) {
+      Object.assign(state, {isSaving: true, error: null});
+    },
+    failed(state, {payload: error}) {
+      if (state.step)
+        Object.assign(state, {asking: null, isSaving: false, error});
+    },
+    /** What was confirmed may or may not have been placed. */
     answerMissed: ({draft}) => ({...initialState, step: 'result', draft}),
     orderMissed(state) {
       Object.assign(state, {isMissing: true, error: null});
@@ -73,6 +118,11 @@ export const tradeSlice = defineSlice({
       ...initialState,
       step: 'result',
       orderId,
+    }),
+    planShown: (state, {payload: planId}) => ({
+      ...initialState,
+      step: 'result',
+      planId,
     }),
     payingChanged(state, {payload: isPaying}) {
       state.isPaying = isPaying;
@@ -88,8 +138,11 @@ export const {
   orderMissed,
   orderShown,
   payingChanged,
+  planShown,
   quoteArrived,
   quoteAsked,
+  reviewOpened,
+  savingStarted,
   tradeClosed,
   tradeOpened,
 } = tradeSlice.actions;
@@ -97,6 +150,6 @@ export const {
 export const selectTrade = state => state.trade;
 export const selectIsTradeOpen = state => state.trade.step !== null;
 
-/** Whether the sheet shows a confirmed quote that has had no answer. */
+/** Whether the sheet shows something confirmed that has had no answer. */
 export const selectIsChecking = ({trade}) =>
-  trade.step === 'result' && trade.orderId === null;
+  trade.step === 'result' && !trade.orderId && !trade.planId;

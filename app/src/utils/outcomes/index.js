@@ -24,10 +24,10 @@ const UNKNOWN = {
 };
 
 /**
- * - `mood` is 'good' once the money has moved, or 'waiting', 'bad' or 'over'.
+ * - `mood` is 'good' once the money has moved, or 'waiting', 'set', 'skipped', 'bad' or 'over'.
  * - `label` is a word for a row; `title` and `reason` are for a whole screen.
  * - `instead` says where the money is, in place of a fee and a total.
  * - `related` is the `{label, route, params}` of a screen that tells the rest.
- * - `isPayable` and `isRepeatable` say which buttons to offer.
+ * - `isPayable`, `isOpen` and `isRepeatable` say which buttons to offer.
  */
 export const outcomeOf = (kind, item) => WORDS[kind](item)?.(item) ?? UNKNOWN;

@@ -1,11 +1,32 @@
 import {restyle} from '@exchange/core/figuresInText';
+import {describeWait} from '../targets';
 import {UNCHARGED} from './figures';
 
+const planOf = ({planId}) =>
+  planId
+    ? {label: 'View repeating buy', route: 'Plan', params: {id: planId}}
+    : undefined;
+
+function filledWords({sweepId, type}) {
+  if (sweepId) return {label: 'Converted', title: 'Small balance converted'};
+  if (type === 'convert') return {label: 'Converted', title: 'Coins converted'};
+  return {label: 'Filled', title: 'Order filled'};
+}
+
+const RELEASED = 'What it had set aside is available again.';
+
 export const ORDERS = {
-  filled: ({sweepId}) => ({
+  filled: order => ({
     mood: 'good',
-    label: sweepId ? 'Converted' : 'Filled',
-    title: sweepId ? 'Small balance converted' : 'Order filled',
+    ...filledWords(order),
+    related: planOf(order),
+  }),
+  open: order => ({
+    mood: 'set',
+    label: 'Open',
+    title: 'Order placed',
+    reason: describeWait(order),
+    isOpen: true,
   }),
   awaiting_payment: () => ({
     mood: 'waiting',
@@ -15,20 +36,21 @@ export const ORDERS = {
       'If you have paid, the order fills as soon as we get the confirmation. You can close this and we will tell you.',
     isPayable: true,
   }),
-  failed: ({failReason}) => ({
-    mood: 'bad',
-    label: 'Failed',
-    title: 'Order failed',
-    reason: failReason && restyle(failReason),
+  failed: order => ({
+    ...(order.planId
+      ? {mood: 'skipped', label: 'Skipped', title: 'Buy skipped'}
+      : {mood: 'bad', label: 'Failed', title: 'Order failed'}),
+    reason: order.failReason && restyle(order.failReason),
+    related: planOf(order),
     ...UNCHARGED,
   }),
-  cancelled: ({payMethod}) => ({
+  cancelled: ({type}) => ({
     mood: 'over',
     label: 'Cancelled',
     title: 'Order cancelled',
     reason:
-      payMethod === 'balance'
-        ? undefined
+      type === 'target'
+        ? RELEASED
         : 'Should a payment still arrive, you get it back in full.',
     ...UNCHARGED,
   }),
@@ -36,6 +58,7 @@ export const ORDERS = {
     mood: 'over',
     label: 'Expired',
     title: 'Order expired',
+    reason: `The price did not get there in time. ${RELEASED}`,
     ...UNCHARGED,
   }),
 };

@@ -8,16 +8,16 @@ import {
   priceTrade,
 } from '@exchange/core/pricing';
 import {Receipt, Text, ValueRow} from '../../../components';
-import {formatUnhidden} from '../../../utils/amounts';
+import {formatUnhidden, formatUnitPrice} from '../../../utils/amounts';
 
 /** Every line of the quote. */
-export function Breakdown({quote, trade}) {
-  const {asset, currency} = splitPair(trade.pair);
-  const {value, tradingFee, paymentFee} = priceTrade(trade);
+export function Breakdown({quote}) {
+  const {asset, currency} = splitPair(quote.pair);
+  const {side, payMethod, value, tradingFee, paymentFee} = quote;
   const cash = sum => formatUnhidden(sum, currency);
   return (
     <Receipt
-      label={trade.side === 'buy' ? 'Total' : 'You receive'}
+      label={side === 'buy' ? 'Total' : 'You receive'}
       total={cash(quote.total)}>
       <ValueRow
         label={`Price per ${asset}`}
@@ -28,9 +28,9 @@ export function Breakdown({quote, trade}) {
         label={`Trading fee (${formatRate(TRADING_FEE_RATE)})`}
         value={cash(tradingFee)}
       />
-      {trade.payMethod !== 'balance' && (
+      {payMethod !== 'balance' && (
         <ValueRow
-          label={`${METHOD_NAMES[trade.payMethod]} fee (${formatRate(PAYMENT_FEE_RATE)})`}
+          label={`${METHOD_NAMES[payMethod]} fee (${formatRate(PAYMENT_FEE_RATE)})`}
           value={cash(paymentFee)}
         />
       )}
@@ -38,11 +38,37 @@ export function Breakdown({quote, trade}) {
   );
 }
 
+/** Its fee is taken in the second coin, and is also given in the currency `cash`. */
+export function ConversionBreakdown({quote, cash}) {
+  const {asset: from, currency: to} = splitPair(quote.pair);
+  const feeInCash = {EUR: quote.feeEur, GBP: quote.feeGbp}[cash];
+  const fee = formatUnhidden(quote.fee, to);
+  return (
+    <Receipt unhidden label="You receive" total={quote.total} asset={to}>
+      <ValueRow
+        unhidden
+        label="You convert"
+        value={quote.amount}
+        asset={from}
+      />
+      <ValueRow
+        label={`Price per ${from}`}
+        value={formatUnitPrice(quote.price, to)}
+      />
+      <ValueRow
+        label={`One fee (${formatRate(TRADING_FEE_RATE)})`}
+        value={feeInCash ? `${fee} (${formatUnhidden(feeInCash, cash)})` : fee}
+      />
+    </Receipt>
+  );
+}
+
 /** What a purchase costs beside the alternatives: paying from cash, and selling back. */
-export function Comparison({quote, trade}) {
-  const {currency} = splitPair(trade.pair);
+export function Comparison({quote}) {
+  const {pair, amount, price} = quote;
+  const {currency} = splitPair(pair);
   const inCash = side =>
-    priceTrade({...trade, side, payMethod: 'balance'}).total;
+    priceTrade({pair, amount, price, side, payMethod: 'balance'}).total;
   const saving = Decimal(quote.total).minus(inCash('buy'));
   return (
     <Text variant="small" color="muted">

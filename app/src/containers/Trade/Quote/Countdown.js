@@ -1,4 +1,4 @@
-import {formatPercent, formatPrice} from '@exchange/core/format';
+import {formatPercent} from '@exchange/core/format';
 import {QUOTE_LIFETIME_MS} from '@exchange/core/limits';
 import {Decimal} from '@exchange/core/money';
 import {StyleSheet, View} from 'react-native';
@@ -6,6 +6,7 @@ import Svg, {Circle} from 'react-native-svg';
 import {ListRow, Notice, Text} from '../../../components';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {makeStyles, radius, space, useTheme} from '../../../styles';
+import {formatUnitPrice} from '../../../utils/amounts';
 
 const RING = 40;
 const STROKE = 4;
@@ -46,7 +47,7 @@ function Ring({seconds, color}) {
 function describeMove({previousPrice: from, price: to}, currency) {
   const percent = Decimal(to).minus(from).div(from).times(100);
   if (percent.isZero()) return 'The price has not changed.';
-  return `The price ${percent.isNegative() ? 'fell' : 'rose'} from ${formatPrice(from, currency)} to ${formatPrice(to, currency)} (${formatPercent(percent)}).`;
+  return `The price ${percent.isNegative() ? 'fell' : 'rose'} from ${formatUnitPrice(from, currency)} to ${formatUnitPrice(to, currency)} (${formatPercent(percent)}).`;
 }
 
 /** How a new quote differs from the one that ran out. It is read out; the seconds are not. */

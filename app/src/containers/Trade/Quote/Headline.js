@@ -1,19 +1,21 @@
+import {isFiat} from '@exchange/core/assets';
 import {Amount, AssetCard, Figure, Text} from '../../../components';
 import {makeStyles, space} from '../../../styles';
 
-export function Headline({side, asset, amount}) {
+/** An amount of `unit`, on a card in the asset's colour. */
+export function Headline({label, asset, amount, unit = asset}) {
   return (
     <AssetCard asset={asset} style={useStyles().card}>
       <Text variant="label" color="white">
-        {side === 'buy' ? 'You get' : 'You sell'}
+        {label}
       </Text>
-      <Amount unhidden value={amount} asset={asset}>
+      <Amount unhidden value={amount} asset={unit}>
         {text => (
           <Figure
             variant="total"
             color="white"
             text={text.split(' ')[0]}
-            tail={` ${asset}`}
+            tail={isFiat(unit) ? '' : ` ${unit}`}
           />
         )}
       </Amount>

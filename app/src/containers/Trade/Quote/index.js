@@ -1,147 +1,76 @@
-import {UK_RISK_WARNING} from '@exchange/core/accounts';
 import {splitPair} from '@exchange/core/assets';
-import {CARD_HOLD_NOTE} from '@exchange/core/cardHold';
-import {formatRate} from '@exchange/core/format';
-import {
-  PAYMENT_PRICE_TOLERANCE,
-  PAYMENT_WINDOW_MS,
-} from '@exchange/core/limits';
-import {METHOD_NAMES} from '@exchange/core/pricing';
+import {isConversion} from '@exchange/core/conversions';
 import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {Button, Notice, Row, Text} from '../../../components';
+import {Notice, Text} from '../../../components';
 import {selectIsInBackground, selectIsOffline} from '../../../store/connection';
-import {selectUser} from '../../../store/session';
-import {amountReopened, confirmQuote, requestQuote} from '../../../store/trade';
+import {confirmQuote} from '../../../store/trade';
 import {formatUnhidden} from '../../../utils/amounts';
-import {PayMethod} from '../PayMethod';
-import {StepLayout} from '../StepLayout';
-import {useDraft} from '../useDraft';
-import {useIsSettled} from '../useIsSettled';
-import {useWayOut} from '../useWayOut';
-import {Breakdown, Comparison} from './Breakdown';
+import {ConfirmLayout, RiskWarning} from '../ConfirmLayout';
+import {Breakdown, ConversionBreakdown} from './Breakdown';
 import {Countdown} from './Countdown';
 import {Headline} from './Headline';
+import {Payment} from './Payment';
 import {useQuoteClock} from './useQuoteClock';
 
 const MARKET_ORDER = 'This is a market order. Once filled it cannot be undone.';
-const PAYMENT_TERMS = `You keep this price for ${PAYMENT_WINDOW_MS / 60_000} minutes while you pay, unless the market rises by more than ${formatRate(PAYMENT_PRICE_TOLERANCE)}. If it does, or you pay late, your money goes to your cash balance instead.`;
 
-function whatComesNext(payMethod) {
-  if (payMethod === 'balance') return undefined;
-  return payMethod === 'card'
-    ? 'Card details come next'
-    : `${METHOD_NAMES[payMethod]} opens next`;
-}
-
-export function Quote({trade: sheet, isPlacing, docked}) {
-  const {draft, quote, asking, error} = sheet;
+export function Quote({trade, isPlacing, docked}) {
+  const {draft, quote, asking, error} = trade;
   const dispatch = useDispatch();
-  const form = useDraft(draft);
   const isOffline = useSelector(selectIsOffline);
-  const {country} = useSelector(selectUser);
   const isInBackground = useSelector(selectIsInBackground);
   const mayRenew = !(isPlacing || isOffline || isInBackground || error);
   const {seconds, isRenewing} = useQuoteClock({quote, asking}, mayRenew);
-  const wayOut = useWayOut(error, sheet, form.cardAllowance);
-  const isSettled = useIsSettled(quote.body.payMethod);
-
-  const {pair, side, payMethod} = quote.body;
-  const {asset, currency} = splitPair(pair);
-  const trade = {
-    pair,
-    side,
-    payMethod,
-    amount: quote.amount,
-    price: quote.price,
-  };
-
-  function changeMethod(method) {
-    if (isPlacing) return;
-    form.chooseMethod(method);
-    dispatch(requestQuote({...quote.body, payMethod: method}));
-  }
+  const {side, amount, total} = quote;
+  const {asset, currency} = splitPair(quote.pair);
+  const converts = isConversion(quote.pair);
 
   function confirmLabel() {
     if (isRenewing) return 'Updating the quote';
     if (seconds === 0 && !isPlacing) return 'Get a new quote to confirm';
-    return `Confirm ${side} · ${formatUnhidden(quote.total, currency)}`;
+    if (converts) return 'Confirm conversion';
+    return `Confirm ${side} · ${formatUnhidden(total, currency)}`;
   }
 
-  const footer = (
-    <>
-      {isOffline && <Notice tone="error">You are offline</Notice>}
-      {!isOffline && error && (
-        <Notice tone="error" action={wayOut}>
-          {error.message}
-        </Notice>
-      )}
-      {quote.wasRefused && !isOffline && !error && (
-        <Notice
-          tone="warning"
-          title={
-            quote.price === quote.previousPrice
-              ? 'That quote had run out'
-              : 'The price moved'
-          }>
-          Nothing was placed. Confirm again if this quote suits you.
-        </Notice>
-      )}
-      <Row>
-        {docked && (
-          <Button
-            kind="tinted"
-            label="Back"
-            disabled={isPlacing}
-            onPress={() => dispatch(amountReopened())}
-          />
-        )}
-        <Button
-          grow
-          label={confirmLabel()}
-          onPress={() => dispatch(confirmQuote())}
-          loading={isPlacing || isRenewing}
-          disabled={isOffline}
-          paused={!isSettled}
-          takesFocus
-        />
-      </Row>
-    </>
+  const notice = quote.wasRefused && (
+    <Notice
+      tone="warning"
+      title={
+        quote.price === quote.previousPrice
+          ? 'That quote had run out'
+          : 'The price moved'
+      }>
+      Nothing was placed. Confirm again if this quote suits you.
+    </Notice>
   );
 
   return (
-    <StepLayout footer={footer}>
-      <Headline side={side} asset={asset} amount={quote.amount} />
+    <ConfirmLayout
+      {...{trade, isPlacing, docked, notice}}
+      label={confirmLabel()}
+      loading={isRenewing}
+      onConfirm={() => dispatch(confirmQuote())}>
+      {converts ? (
+        <Headline label="You get" asset={currency} amount={total} />
+      ) : (
+        <Headline
+          label={side === 'buy' ? 'You get' : 'You sell'}
+          {...{asset, amount}}
+        />
+      )}
       <Countdown {...{quote, currency, seconds, isRenewing}} />
-      <Breakdown {...{quote, trade}} />
-      {country === 'GB' && (
-        <Text variant="small" weight="semibold">
-          {UK_RISK_WARNING}
-        </Text>
+      {converts ? (
+        <ConversionBreakdown quote={quote} cash={draft.currency} />
+      ) : (
+        <Breakdown quote={quote} />
       )}
-      {side === 'buy' && (
-        <>
-          {!docked && (
-            <PayMethod
-              form={form}
-              value={payMethod}
-              detail={whatComesNext(payMethod)}
-              onChange={changeMethod}
-            />
-          )}
-          <Comparison {...{quote, trade}} />
-        </>
-      )}
-      {payMethod !== 'balance' && (
-        <Text variant="small" color="muted">
-          {PAYMENT_TERMS}
-          {payMethod === 'card' && ` ${CARD_HOLD_NOTE}`}
-        </Text>
-      )}
+      <RiskWarning />
+      {side === 'buy' && <Payment {...{draft, quote, isPlacing, docked}} />}
       <Text variant="small" color="muted" align="center" style={styles.last}>
         {MARKET_ORDER}
       </Text>
-    </StepLayout>
+    </ConfirmLayout>
   );
 }
 

@@ -1,4 +1,5 @@
-import {pairOf} from '@exchange/core/assets';
+import {pairOf, splitPair} from '@exchange/core/assets';
+import {isConversion} from '@exchange/core/conversions';
 import {amountHeld} from '@exchange/core/portfolio';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -7,10 +8,16 @@ import {Freshness} from '../../../components/Freshness';
 import {useFreshBalance} from '../../../hooks/useFreshBalance';
 import {usePrint} from '../../../hooks/usePrint';
 import {selectTicker} from '../../../store/market';
+import {selectDisplayCurrency} from '../../../store/session';
 import {space} from '../../../styles';
 
 /** The holding after the order, at the live price. */
-export function NowHeld({asset, currency}) {
+export function NowHeld({order}) {
+  const {asset: first, currency: second} = splitPair(order.pair);
+  const displayCurrency = useSelector(selectDisplayCurrency);
+  const [asset, currency] = isConversion(order.pair)
+    ? [second, displayCurrency]
+    : [first, second];
   const print = usePrint();
   const balance = useFreshBalance(asset);
   const pair = pairOf(asset, currency);

@@ -13,7 +13,7 @@ const NOT_HEARD = 'We have not heard whether it went through.';
 const NOT_ARRIVED =
   'It has not reached us so far. If it does not within a few seconds, nothing is charged.';
 
-/** The result step of a confirmed quote that has had no answer. */
+/** The result step of something confirmed that has had no answer. */
 export function Unknown({trade: {draft, isMissing, error}}) {
   const dispatch = useDispatch();
   const unanswered = useSelector(selectSavedOrder);
@@ -66,11 +66,7 @@ export function Unknown({trade: {draft, isMissing, error}}) {
       <Outcome
         mood="over"
         title="Order not placed"
-        reason={
-          isRefused
-            ? error.message
-            : 'It did not reach us while its price still held.'
-        }
+        reason={isRefused ? error.message : 'It did not reach us in time.'}
         detail="Nothing was charged."
       />
     </StepLayout>

@@ -1,12 +1,11 @@
-import {splitPair} from '@exchange/core/assets';
 import {formatReference} from '@exchange/core/format';
 import {useCallback} from 'react';
 import {useDispatch} from 'react-redux';
 import {ErrorState, Loading, Notice} from '../../../components';
 import {EntryOutcome} from '../../../components/EntryOutcome';
 import {PaymentSheet} from '../../../components/PaymentSheet';
+import {useEntry} from '../../../hooks/useEntry';
 import {useToday} from '../../../hooks/useToday';
-import {useHistoryEntryQuery} from '../../../store/history';
 import {payingChanged} from '../../../store/trade';
 import {dayName, formatTime} from '../../../utils/dates';
 import {outcomeOf} from '../../../utils/outcomes';
@@ -14,6 +13,7 @@ import {StepLayout} from '../StepLayout';
 import {NowHeld} from './NowHeld';
 import {OrderActions} from './OrderActions';
 import {OrderReceipt} from './OrderReceipt';
+import {PlanSaved} from './PlanSaved';
 import {Unknown} from './Unknown';
 
 function stamp({id, filledAt, createdAt}, today) {
@@ -24,11 +24,7 @@ function stamp({id, filledAt, createdAt}, today) {
 function Placed({trade: {orderId, isPaying}, docked}) {
   const dispatch = useDispatch();
   const today = useToday();
-  const {
-    currentData: order,
-    error,
-    refetch,
-  } = useHistoryEntryQuery({kind: 'orders', id: orderId});
+  const {currentData: order, error, refetch} = useEntry('orders', orderId);
   const endPayment = useCallback(() => {
     dispatch(payingChanged(false));
     refetch();
@@ -54,9 +50,7 @@ function Placed({trade: {orderId, isPaying}, docked}) {
         <Notice tone="error">{error.message}</Notice>
       )}
       <OrderReceipt order={order} />
-      {order.status === 'filled' && !docked && (
-        <NowHeld {...splitPair(order.pair)} />
-      )}
+      {order.status === 'filled' && !docked && <NowHeld order={order} />}
       {isPaying && outcome.isPayable && (
         <PaymentSheet
           payment={order.payment}
@@ -68,5 +62,8 @@ function Placed({trade: {orderId, isPaying}, docked}) {
   );
 }
 
-export const Result = props =>
-  props.trade.orderId ? <Placed {...props} /> : <Unknown {...props} />;
+export function Result(props) {
+  const {orderId, planId} = props.trade;
+  if (planId) return <PlanSaved {...props} />;
+  return orderId ? <Placed {...props} /> : <Unknown {...props} />;
+}

@@ -3,7 +3,7 @@ import {View, useWindowDimensions} from 'react-native';
 import {Icon, Text, Touchable} from '../../../components';
 import {makeStyles, radius, size} from '../../../styles';
 import {haptic} from '../../../utils/device/haptics';
-import {DELETE_KEY} from '../amountText';
+import {DELETE_KEY} from './amountText';
 
 const ROWS = [
   ['1', '2', '3'],

@@ -1,12 +1,9 @@
-import {decimalsOf} from '@exchange/core/assets';
-import {parseAmount} from '@exchange/core/parseAmount';
-
 const MOST_WHOLE_DIGITS = 13;
 
 export const DELETE_KEY = 'delete';
 
 /** The text after a key of the pad. A key that would spoil the number does nothing. */
-export function afterKey(text, key, symbol) {
+export function afterKey(text, key, decimals) {
   if (key === DELETE_KEY) return text.slice(0, -1);
   const [whole, fraction] = text.split(/[.,]/);
   if (key === '.') return fraction === undefined ? `${whole || 0}.` : text;
@@ -14,7 +11,7 @@ export function afterKey(text, key, symbol) {
   const isFull =
     fraction === undefined
       ? whole.length >= MOST_WHOLE_DIGITS
-      : fraction.length >= decimalsOf(symbol);
+      : fraction.length >= decimals;
   return isFull ? text : text + key;
 }
 
@@ -22,7 +19,7 @@ export function afterKey(text, key, symbol) {
  * The text after an edit in the field. Typing is left as it is; a pasted amount
  * is rewritten plainly, so that the user sees how it was read.
  */
-export function afterEdit(text, edited, symbol) {
+export function afterEdit(text, edited, parse) {
   const isPaste = edited.length - text.length > 1 || /[€£a-z]/i.test(edited);
-  return (isPaste && parseAmount(edited, symbol).value) || edited;
+  return (isPaste && parse(edited).value) || edited;
 }

@@ -8,10 +8,15 @@ import {MAX} from '../../../store/trade';
 const SUMS = ['50', '100', '250', '500'];
 const SHARES = ['0.25', '0.5', '0.75'];
 
-function choicesOf({side, asset, currency, payMethod, available = '0'}) {
+function choicesOf({mode, side, asset, currency, payMethod, available = '0'}) {
   const disabled = Decimal(available).isZero();
   // Naming the method keeps an empty balance in another currency from passing Max to the card.
-  const max = {label: 'Max', pinned: MAX, payMethod: 'balance', disabled};
+  const max = {
+    label: 'Max',
+    pinned: MAX,
+    ...(mode === 'now' && {payMethod: 'balance'}),
+    disabled,
+  };
   if (side === 'sell') {
     const shares = SHARES.map(share => ({
       label: formatRate(share),
@@ -24,7 +29,8 @@ function choicesOf({side, asset, currency, payMethod, available = '0'}) {
     label: FIAT[currency].sign + sum,
     pinned: {fiatAmount: sum},
   }));
-  return payMethod === 'balance' ? [...sums.slice(0, -1), max] : sums;
+  const hasMax = payMethod === 'balance' && mode !== 'plan';
+  return hasMax ? [...sums.slice(0, -1), max] : sums;
 }
 
 /** Round sums for a purchase, shares of the holding for a sale, and Max. */

@@ -46,7 +46,9 @@ function Held({asset}) {
   );
 }
 
+/** The coin and the currency. With a `name`, such as "From", it chooses only the coin. */
 export const PairChoice = memo(function PairChoice({
+  name,
   asset,
   currency,
   onChange,
@@ -58,14 +60,15 @@ export const PairChoice = memo(function PairChoice({
     detail: <Held asset={option.value} />,
     right: <Price asset={option.value} currency={currency} />,
   }));
+  const shown = name ? asset : `${asset} / ${currency}`;
   return (
     <>
       <Touchable
-        label={`${asset} / ${currency}, change`}
+        label={`${name ? `${name} ` : ''}${shown}, change`}
         onPress={() => setOpen(true)}
-        style={styles.pill}>
+        style={[styles.pill, name === 'To' && styles.onWell]}>
         <AssetIcon asset={asset} size={30} />
-        <Text weight="semibold">{`${asset} / ${currency}`}</Text>
+        <Text weight="semibold">{shown}</Text>
         <Icon name="chevron-down" size={20} />
       </Touchable>
       <Picker
@@ -76,10 +79,12 @@ export const PairChoice = memo(function PairChoice({
         value={asset}
         onSelect={symbol => onChange({asset: symbol})}
         onClose={() => setOpen(false)}>
-        <CurrencyChoice
-          value={currency}
-          onChange={symbol => onChange({currency: symbol})}
-        />
+        {!name && (
+          <CurrencyChoice
+            value={currency}
+            onChange={symbol => onChange({currency: symbol})}
+          />
+        )}
       </Picker>
     </>
   );
@@ -95,4 +100,5 @@ const useStyles = makeStyles(({colors}) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.well,
   },
+  onWell: {backgroundColor: colors.card},
 }));

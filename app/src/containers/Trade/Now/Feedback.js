@@ -1,11 +1,12 @@
 import {formatPrice} from '@exchange/core/format';
-import {MIN_ORDER_TOTAL} from '@exchange/core/limits';
-import {View} from 'react-native';
-import {Icon, Row, Text} from '../../../components';
-import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {INSUFFICIENT_BALANCE, MIN_ORDER_TOTAL} from '@exchange/core/limits';
+import {StyleSheet, View} from 'react-native';
+import {Text} from '../../../components';
 import {usePrint} from '../../../hooks/usePrint';
-import {makeStyles, size, space} from '../../../styles';
+import {space} from '../../../styles';
 import {formatUnhidden} from '../../../utils/amounts';
+import {Complaint} from '../Form/Complaint';
+import {SetAsideNote} from '../Form/SetAsideNote';
 
 export const unitPrice = ({asset, currency, price}) =>
   price
@@ -33,10 +34,7 @@ function estimateLine({side, unit, asset, currency, priced}) {
 
 /** Under the figure: what it comes to, or else why it cannot be confirmed. */
 export function Feedback({form, refusal, isBrief}) {
-  const styles = useStyles();
   const print = usePrint();
-  const complaint = refusal?.message;
-  useAnnouncement(complaint);
   const {side, asset, currency, available} = form;
   const context =
     side === 'sell' && available !== undefined
@@ -45,17 +43,8 @@ export function Feedback({form, refusal, isBrief}) {
   const note = ADVICE[refusal?.code] ?? (!isBrief && context);
   return (
     <View style={styles.feedback}>
-      {complaint ? (
-        <Row role="alert" gap={space.xs} justify="center">
-          <Icon name="alert-circle" size={size.smallIcon} color="loss" />
-          <Text
-            weight="semibold"
-            color="loss"
-            align="center"
-            style={styles.complaint}>
-            {complaint}
-          </Text>
-        </Row>
+      {refusal ? (
+        <Complaint message={refusal.message} />
       ) : (
         <Text color="muted" align="center">
           {estimateLine(form)}
@@ -66,11 +55,14 @@ export function Feedback({form, refusal, isBrief}) {
           {note}
         </Text>
       )}
+      {(side === 'sell' || refusal?.code === INSUFFICIENT_BALANCE.code) && (
+        <SetAsideNote
+          asset={side === 'buy' ? currency : asset}
+          align="center"
+        />
+      )}
     </View>
   );
 }
 
-const useStyles = makeStyles(() => ({
-  feedback: {gap: space.xs},
-  complaint: {flexShrink: 1},
-}));
+const styles = StyleSheet.create({feedback: {gap: space.xs}});

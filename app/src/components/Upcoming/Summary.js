@@ -1,0 +1,41 @@
+import {Icon, ListRow} from '..';
+import {useOpenOrders, usePlans} from '../../store/upcoming';
+import {makeStyles, size, space} from '../../styles';
+import {goTo} from '../../utils/navigation';
+
+const counted = (count, noun) =>
+  count > 0 && `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+/** One row that leads to all that is upcoming, if anything is. */
+export function UpcomingSummary() {
+  const styles = useStyles();
+  const orders = useOpenOrders();
+  const plans = usePlans().filter(({status}) => status === 'active');
+  const title = [
+    counted(orders.length, 'open order'),
+    counted(plans.length, 'repeating buy'),
+  ]
+    .filter(Boolean)
+    .join(', ');
+  if (!title) return null;
+  return (
+    <ListRow
+      chevron
+      left={<Icon name="calendar-clock-outline" color="link" />}
+      title={title}
+      label={title}
+      onPress={() => goTo('History', {tab: 'orders', asset: undefined})}
+      style={styles.row}
+    />
+  );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+  row: {
+    minHeight: size.target,
+    marginTop: -space.s,
+    paddingVertical: space.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
+}));

@@ -1,0 +1,73 @@
+import {ALL_SYMBOLS} from '@exchange/core/assets';
+import {fundsSetAside} from '@exchange/core/targets';
+import {useState} from 'react';
+import {Button, Divided, Section, Text} from '..';
+import {usePrint} from '../../hooks/usePrint';
+import {useOpenOrders, usePlans} from '../../store/upcoming';
+import {totalOf} from '../../utils/amounts';
+import {CancelOrder} from './CancelOrder';
+import {OpenOrderRow} from './OpenOrderRow';
+import {PlanRow} from './PlanRow';
+
+const SHOWN_AT_FIRST = 5;
+
+function SetAside({orders}) {
+  const print = usePrint();
+  const funds = orders.map(fundsSetAside);
+  const sums = [...ALL_SYMBOLS].reverse().flatMap(symbol => {
+    const own = funds.filter(({asset}) => asset === symbol);
+    return own.length > 0 ? print.amount(totalOf(own, 'amount'), symbol) : [];
+  });
+  return (
+    <Text variant="small" color="muted" style={{flexShrink: 1}}>
+      {`${sums.join(sums.length === 2 ? ' and ' : ', ')} set aside`}
+    </Text>
+  );
+}
+
+/**
+ * The open orders and repeating buys of one asset, or all; nothing if there are
+ * none. `children` follow the list, and are left out with it.
+ */
+export function Upcoming({asset, style, children}) {
+  const orders = useOpenOrders(asset);
+  const plans = usePlans(asset);
+  const [showsAll, setShowsAll] = useState(false);
+  // Kept here, since an order that fills meanwhile takes its row away.
+  const [cancelling, setCancelling] = useState(null);
+  const rows = [
+    ...orders.map(order => (
+      <OpenOrderRow
+        key={order.id}
+        order={order}
+        onCancel={() => setCancelling(order)}
+      />
+    )),
+    ...plans.map(plan => <PlanRow key={plan.id} plan={plan} />),
+  ];
+  const isCut = !showsAll && rows.length > SHOWN_AT_FIRST + 1;
+
+  return (
+    <>
+      {rows.length > 0 && (
+        <Section
+          title="Upcoming"
+          aside={orders.length > 0 && <SetAside orders={orders} />}
+          style={style}>
+          <Divided>{isCut ? rows.slice(0, SHOWN_AT_FIRST) : rows}</Divided>
+          {isCut && (
+            <Button
+              kind="text"
+              label={`Show all ${rows.length}`}
+              onPress={() => setShowsAll(true)}
+            />
+          )}
+        </Section>
+      )}
+      {rows.length > 0 && children}
+      {cancelling && (
+        <CancelOrder order={cancelling} onClose={() => setCancelling(null)} />
+      )}
+    </>
+  );
+}
