@@ -182,3 +182,30 @@ test.describe('in a German browser', () => {
     expect((await asked).postDataJSON()).toMatchObject({amount: '1234.5'});
   });
 });
+
+test('a paid order shows its result while the socket is silently dead', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  // Prices still come, so the app has no reason to doubt this socket.
+  await page.routeWebSocket('**/live', socket =>
+    socket
+      .connectToServer()
+      .onMessage(
+        frame =>
+          ['tickers', 'market', 'authenticated'].includes(
+            JSON.parse(frame).type,
+          ) && socket.send(frame),
+      ),
+  );
+  const account = await signIn();
+  await enter(page, 'Buy', '50');
+  await confirmBoth(page);
+  await button(page, 'Pay €50.00').waitFor();
+  await page.goBack();
+  await expectOutcome(page, 'Awaiting payment');
+  const [{id}] = await ordersOf(account);
+  await server.api.post('/sandbox/payments', {reference: id, outcome: 'paid'});
+  await expectOutcome(page, 'Order filled');
+});

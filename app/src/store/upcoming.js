@@ -42,9 +42,7 @@ export const {
   useCancelOrderMutation,
   useChangePlanMutation,
   useEndPlanMutation,
-  useOpenOrdersQuery,
   usePlanQuery,
-  usePlansQuery,
 } = upcomingApi;
 
 export const changePlan = upcomingApi.endpoints.changePlan.initiate;
@@ -69,7 +67,7 @@ function useInvolving(items, symbol) {
 }
 
 /** Those in one coin or currency, or all. Empty until they are known. */
-export const useOpenOrders = (symbol, options) =>
-  useInvolving(useOpenOrdersQuery(undefined, options).data, symbol);
+export const useOpenOrders = symbol =>
+  useInvolving(upcomingApi.useOpenOrdersQuery().data, symbol);
 
-export const usePlans = symbol => useInvolving(usePlansQuery().data, symbol);
+export const usePlans = symbol => useInvolving(upcomingApi.usePlansQuery().data, symbol);

@@ -4,6 +4,7 @@ import {useSelector} from 'react-redux';
 import {Empty, HeaderButton, Screen, Stack} from '../../components';
 import {FavouritesError} from '../../components/FavouritesError';
 import {HoldingSummary} from '../../components/HoldingCard';
+import {Upcoming} from '../../components/Upcoming';
 import {useFavourite} from '../../hooks/useFavourite';
 import {selectIsSignedIn} from '../../store/session';
 import {space} from '../../styles';
@@ -38,6 +39,7 @@ export default function AssetDetail({route}) {
           <Stack gap={space.l} style={styles.inset}>
             <FavouritesError />
             <HoldingSummary asset={asset} />
+            <Upcoming asset={asset} />
             <PairAlerts pair={pair} />
           </Stack>
         )}

@@ -5,6 +5,7 @@ import {useSelector} from 'react-redux';
 import {Row} from '../../components';
 import {LockedFunds} from '../../components/LockedFunds';
 import {Performance} from '../../components/Performance';
+import {UpcomingSummary} from '../../components/Upcoming/Summary';
 import {useIsFirstFrame} from '../../hooks/useIsFirstFrame';
 import {selectBalances} from '../../store/portfolio';
 import {space, useIsWide} from '../../styles';
@@ -24,6 +25,7 @@ export function Overview() {
 
   return (
     <>
+      <UpcomingSummary />
       <PendingOrders />
       <LockedFunds />
       {held.length === 0 && <NoAssets />}
