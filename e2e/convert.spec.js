@@ -15,7 +15,7 @@ const says = (page, text) => expect(sheetOf(page).getByText(text)).toBeVisible()
 
 async function openConvert(page) {
   await page.goto('/app/holdings/ETH');
-  await button(page, 'Convert').click();
+  await button(page, /^Convert ETH/).click();
 }
 
 test('ETH becomes BTC with nothing left over', async ({page, signIn}) => {

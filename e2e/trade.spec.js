@@ -12,6 +12,7 @@ import {
   expectOutcome,
   holdPrices,
   ordersOf,
+  placeOrder,
   sheetOf,
 } from './support/trading.js';
 
@@ -200,12 +201,9 @@ test('a paid order shows its result while the socket is silently dead', async ({
       ),
   );
   const account = await signIn();
-  await enter(page, 'Buy', '50');
-  await confirmBoth(page);
-  await button(page, 'Pay €50.00').waitFor();
-  await page.goBack();
+  const {id} = await placeOrder(account, {fiatAmount: '50', payMethod: 'card'});
+  await page.goto(`/app/payment/orders/${id}`);
   await expectOutcome(page, 'Awaiting payment');
-  const [{id}] = await ordersOf(account);
   await server.api.post('/sandbox/payments', {reference: id, outcome: 'paid'});
   await expectOutcome(page, 'Order filled');
 });

@@ -73,7 +73,7 @@ test('a stop and a take-profit end each other', async () => {
 test('ETH becomes BTC with nothing left over', async () => {
   const account = await openSignedIn({balances: {ETH: '0.123456789012345678'}});
   await visit('Holding', {asset: 'ETH'});
-  await tap('Convert');
+  await tap(/Convert ETH/);
   await tap('Max');
   await sees('0.00614197');
   await tap('Confirm amount');

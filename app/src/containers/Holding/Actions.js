@@ -13,6 +13,21 @@ const useHasNone = asset =>
     Decimal(selectBalance(state, asset)?.available ?? 0).isZero(),
   );
 
+export function ConvertRow({asset}) {
+  const {offline} = useAccountGate();
+  const openTrade = useOpenTrade();
+  if (useHasNone(asset) || offline) return null;
+  return (
+    <ListRow
+      chevron
+      left={<IconDisc name="swap-horizontal" />}
+      title={`Convert ${asset}`}
+      detail="To another coin, with one fee"
+      onPress={() => openTrade({mode: 'convert', asset})}
+    />
+  );
+}
+
 /** For a coin that can be traded, whose footer has no room for a fourth button. */
 export function WithdrawRow({asset}) {
   const {offline, guard} = useAccountGate();

@@ -20,7 +20,7 @@ import {useRefresh} from '../../hooks/useRefresh';
 import {selectBalance, selectHasPortfolio} from '../../store/portfolio';
 import {selectDisplayCurrency} from '../../store/session';
 import {showPair} from '../../utils/navigation';
-import {Actions, WithdrawRow} from './Actions';
+import {Actions, ConvertRow, WithdrawRow} from './Actions';
 import {Activity} from './Activity';
 
 export default function Holding({route}) {
@@ -86,6 +86,7 @@ function CoinFigures({asset}) {
         <View>
           <MarketRow pair={pairOf(asset, currency)} onPress={showPair} />
           <ValueRow label="Available" value={available} asset={asset} />
+          {assetOf(asset).tradable && <ConvertRow asset={asset} />}
           {assetOf(asset).tradable && <WithdrawRow asset={asset} />}
         </View>
       </Section>

@@ -13,6 +13,7 @@ function filledWords({sweepId, type}) {
   return {label: 'Filled', title: 'Order filled'};
 }
 
+const HELD_UP = 'Its price was met while we could not trade, so it is still open.';
 const RELEASED = 'What it had set aside is available again.';
 
 export const ORDERS = {
@@ -25,7 +26,7 @@ export const ORDERS = {
     mood: 'set',
     label: 'Open',
     title: 'Order placed',
-    reason: describeWait(order),
+    reason: order.heldUpAt ? `${HELD_UP} ${describeWait(order)}` : describeWait(order),
     isOpen: true,
   }),
   awaiting_payment: () => ({
@@ -44,13 +45,13 @@ export const ORDERS = {
     related: planOf(order),
     ...UNCHARGED,
   }),
-  cancelled: ({type}) => ({
+  cancelled: ({type, failReason}) => ({
     mood: 'over',
     label: 'Cancelled',
     title: 'Order cancelled',
     reason:
       type === 'target'
-        ? RELEASED
+        ? (failReason ?? RELEASED)
         : 'Should a payment still arrive, you get it back in full.',
     ...UNCHARGED,
   }),
