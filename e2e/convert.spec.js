@@ -11,7 +11,8 @@ import {balanceOf, placeTarget} from './support/upcoming.js';
 
 test.beforeEach(({server, baseURL}) => baseURL && holdPrices(server));
 
-const says = (page, text) => expect(sheetOf(page).getByText(text)).toBeVisible();
+const says = (page, text) =>
+  expect(sheetOf(page).getByText(text)).toBeVisible();
 
 async function openConvert(page) {
   await page.goto('/app/holdings/ETH');

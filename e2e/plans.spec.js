@@ -1,7 +1,17 @@
 import {launchServer} from '../testing/launchServer.js';
 import {MONTH_ENDS, travel} from '../testing/monthEnds.js';
-import {test as base, expect, expectAccessible, shows} from './support/index.js';
-import {amountOf, button, expectOutcome, holdPrices} from './support/trading.js';
+import {
+  test as base,
+  expect,
+  expectAccessible,
+  shows,
+} from './support/index.js';
+import {
+  amountOf,
+  button,
+  expectOutcome,
+  holdPrices,
+} from './support/trading.js';
 import {choose, draft} from './support/upcoming.js';
 
 // These tests move the clock, which no other file's server could bear.

@@ -14,7 +14,8 @@ import {loseNextReply} from './support/wire.js';
 
 test.beforeEach(({server, baseURL}) => baseURL && holdPrices(server));
 
-const says = (page, text) => expect(sheetOf(page).getByText(text)).toBeVisible();
+const says = (page, text) =>
+  expect(sheetOf(page).getByText(text)).toBeVisible();
 
 async function place(page) {
   await button(page, 'Review order').click();
@@ -77,7 +78,7 @@ for (const [end, price, total] of [
     await expectAccessible(page);
     await place(page);
     await button(page, 'Back to Home').click();
-    await button(page, '1 open order').click();
+    await button(page, /^1 open order/).click();
     await shows(page, 'At €3,300.00 · 10.0% above market');
     await shows(page, 'Stop €2,700.00 · 10.0% below market');
 
@@ -157,8 +158,20 @@ test('a refusal for want of cash says what it is set aside for', async ({
 });
 
 for (const [mode, path, review, confirm, title] of [
-  ['At a price', '/target-orders', 'Review order', 'Place order', 'Order placed'],
-  ['Repeat', '/plans', 'Review repeating buy', 'Start repeating buy', 'Repeating buy saved'],
+  [
+    'At a price',
+    '/target-orders',
+    'Review order',
+    'Place order',
+    'Order placed',
+  ],
+  [
+    'Repeat',
+    '/plans',
+    'Review repeating buy',
+    'Start repeating buy',
+    'Repeating buy saved',
+  ],
 ]) {
   test(`${mode}: a lost reply is recovered without sending anything again`, async ({
     page,

@@ -22,5 +22,9 @@ export async function travel(server, account, to) {
     email: user.email,
     password,
   });
-  return {...account, ...tokens, api: apiClient(server.url, tokens.accessToken)};
+  return {
+    ...account,
+    ...tokens,
+    api: apiClient(server.url, tokens.accessToken),
+  };
 }

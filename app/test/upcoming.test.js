@@ -60,7 +60,7 @@ test('a stop and a take-profit end each other', async () => {
   await sees('−€256.25 loss');
   await place();
   await tap('Back to Home');
-  await tap('1 open order');
+  await tap(/1 open order/);
   await sees('Stop €2,500.00 · 16.7% below market');
 
   await holdPrices({'ETH-EUR': '2490'});
@@ -107,7 +107,7 @@ test('a monthly plan runs over February and a clock change', async () => {
   }
 
   await openSignedIn(account);
-  await tap('1 repeating buy');
+  await tap(/1 repeating buy/);
   await tap(/€50.00 of BTC/);
   await sees('3 bought · fees included');
   await sees('0.00248754 BTC');

@@ -63,6 +63,11 @@ export const selectBalance = (state, asset) => selectBalances(state)[asset];
 export const selectHasPortfolio = state => Boolean(selectQuery(state).data);
 export const selectPortfolioError = state => selectQuery(state).error;
 
+/** What is set aside, and what for: `[{reason, reference, asset, amount}]`. */
+export const selectHolds = createSelector([selectBalances], balances =>
+  Object.values(balances).flatMap(({holds = []}) => holds),
+);
+
 /** Undefined until the portfolio is known. */
 export const selectAvailable = (state, symbol) =>
   selectHasPortfolio(state)

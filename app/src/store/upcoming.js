@@ -70,4 +70,5 @@ function useInvolving(items, symbol) {
 export const useOpenOrders = symbol =>
   useInvolving(upcomingApi.useOpenOrdersQuery().data, symbol);
 
-export const usePlans = symbol => useInvolving(upcomingApi.usePlansQuery().data, symbol);
+export const usePlans = symbol =>
+  useInvolving(upcomingApi.usePlansQuery().data, symbol);

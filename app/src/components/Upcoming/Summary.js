@@ -1,6 +1,9 @@
+import {fundsSetAside} from '@exchange/core/targets';
 import {Icon, ListRow} from '..';
+import {usePrint} from '../../hooks/usePrint';
 import {useOpenOrders, usePlans} from '../../store/upcoming';
 import {makeStyles, size, space} from '../../styles';
+import {describeSetAside} from '../../utils/holds';
 import {goTo} from '../../utils/navigation';
 
 const counted = (count, noun) =>
@@ -9,6 +12,7 @@ const counted = (count, noun) =>
 /** One row that leads to all that is upcoming, if anything is. */
 export function UpcomingSummary() {
   const styles = useStyles();
+  const print = usePrint();
   const orders = useOpenOrders();
   const plans = usePlans().filter(({status}) => status === 'active');
   const title = [
@@ -23,7 +27,9 @@ export function UpcomingSummary() {
       chevron
       left={<Icon name="calendar-clock-outline" color="link" />}
       title={title}
-      label={title}
+      detail={
+        orders.length > 0 && describeSetAside(orders.map(fundsSetAside), print)
+      }
       onPress={() => goTo('History', {tab: 'orders', asset: undefined})}
       style={styles.row}
     />

@@ -1,35 +1,21 @@
-import {ALL_SYMBOLS} from '@exchange/core/assets';
 import {fundsSetAside} from '@exchange/core/targets';
 import {useState} from 'react';
 import {Button, Divided, Section, Text} from '..';
 import {usePrint} from '../../hooks/usePrint';
 import {useOpenOrders, usePlans} from '../../store/upcoming';
-import {totalOf} from '../../utils/amounts';
+import {describeSetAside} from '../../utils/holds';
 import {CancelOrder} from './CancelOrder';
 import {OpenOrderRow} from './OpenOrderRow';
 import {PlanRow} from './PlanRow';
 
 const SHOWN_AT_FIRST = 5;
 
-function SetAside({orders}) {
-  const print = usePrint();
-  const funds = orders.map(fundsSetAside);
-  const sums = [...ALL_SYMBOLS].reverse().flatMap(symbol => {
-    const own = funds.filter(({asset}) => asset === symbol);
-    return own.length > 0 ? print.amount(totalOf(own, 'amount'), symbol) : [];
-  });
-  return (
-    <Text variant="small" color="muted" style={{flexShrink: 1}}>
-      {`${sums.join(sums.length === 2 ? ' and ' : ', ')} set aside`}
-    </Text>
-  );
-}
-
 /**
  * The open orders and repeating buys of one asset, or all; nothing if there are
  * none. `children` follow the list, and are left out with it.
  */
 export function Upcoming({asset, style, children}) {
+  const print = usePrint();
   const orders = useOpenOrders(asset);
   const plans = usePlans(asset);
   const [showsAll, setShowsAll] = useState(false);
@@ -52,7 +38,13 @@ export function Upcoming({asset, style, children}) {
       {rows.length > 0 && (
         <Section
           title="Upcoming"
-          aside={orders.length > 0 && <SetAside orders={orders} />}
+          aside={
+            orders.length > 0 && (
+              <Text variant="small" color="muted" style={{flexShrink: 1}}>
+                {describeSetAside(orders.map(fundsSetAside), print)}
+              </Text>
+            )
+          }
           style={style}>
           <Divided>{isCut ? rows.slice(0, SHOWN_AT_FIRST) : rows}</Divided>
           {isCut && (

@@ -27,7 +27,7 @@ export function Overview() {
     <>
       <UpcomingSummary />
       <PendingOrders />
-      <LockedFunds />
+      <LockedFunds reason="withdrawal" />
       {held.length === 0 && <NoAssets />}
       {held.some(isCoin) && <Holdings />}
       {held.length > 0 && isWide && (

@@ -1,5 +1,7 @@
-import {selectIsLive, selectPricesTime} from '../../store/market';
+import {selectIsCutOff, selectPricesTime} from '../../store/market';
 
-/** The server's time while prices tell it, so that a wrong device clock picks no wrong day. */
-export const selectNow = state =>
-  selectIsLive(state) ? Date.parse(selectPricesTime(state)) : Date.now();
+/** The server's time, as its prices tell it, so that a wrong device clock picks no wrong day. */
+export function selectNow(state) {
+  const told = !selectIsCutOff(state) && selectPricesTime(state);
+  return told ? Date.parse(told) : Date.now();
+}

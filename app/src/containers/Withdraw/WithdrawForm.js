@@ -9,6 +9,7 @@ import {useSelector} from 'react-redux';
 import {AmountField, Card, Notice, Text} from '../../components';
 import {AssetChoice} from '../../components/AssetChoice';
 import {UnconfirmedEmail} from '../../components/UnconfirmedEmail';
+import {LockedFunds} from '../../components/LockedFunds';
 import {usePrint} from '../../hooks/usePrint';
 import {selectBalances} from '../../store/portfolio';
 import {AddressFields} from './AddressFields';
@@ -64,6 +65,7 @@ export function WithdrawForm({form}) {
         }}
         onMax={available && form.takeAll}
       />
+      <LockedFunds asset={asset} />
       <Card>
         <SumRow label="Available" value={available} asset={asset} />
         <Net asset={asset} amount={hasNet ? amount : undefined} />

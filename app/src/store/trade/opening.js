@@ -26,7 +26,7 @@ const clearUnanswered = side => async (dispatch, getState) => {
   const {about} = selectSavedOrder(getState()).saved;
   dispatch(answerMissed());
   await dispatch(checkOrder());
-  if (!selectTrade(getState()).isMissing || about.side === side) return false;
+  if (!selectTrade(getState()).isMissing || about?.side === side) return false;
   await dispatch(discardSaved('order'));
   return true;
 };

@@ -105,13 +105,21 @@ export const checkOrder =
   ({isLast = false} = {}) =>
   async (dispatch, getState) => {
     const unanswered = selectSavedOrder(getState());
-    if (!unanswered?.saved.about || unanswered.isSending) return;
+    if (!unanswered || unanswered.isSending) return;
     const {url, key, about} = unanswered.saved;
     const {list, show} = PLACED[url];
-    const params = about.quoteId ? {quoteId: about.quoteId} : {key};
     const isStillOpen = () => selectSavedOrder(getState()) === unanswered;
     const tell = news => selectIsChecking(getState()) && dispatch(news);
+    // An earlier version stored only the token. That has expired, so it can place nothing.
+    if (!about) {
+      await dispatch(sendSaved('order', unanswered.saved)).then(
+        order => dispatch(show(order)),
+        error => tell(failed(plainError(error))),
+      );
+      return;
+    }
     try {
+      const params = about.quoteId ? {quoteId: about.quoteId} : {key};
       const {items} = await request({url: list, params});
       if (!isStillOpen()) return;
       const [order] = items;

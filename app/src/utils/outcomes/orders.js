@@ -13,7 +13,8 @@ function filledWords({sweepId, type}) {
   return {label: 'Filled', title: 'Order filled'};
 }
 
-const HELD_UP = 'Its price was met while we could not trade, so it is still open.';
+const HELD_UP =
+  'Its price was met while we could not trade, so it is still open.';
 const RELEASED = 'What it had set aside is available again.';
 
 export const ORDERS = {
@@ -26,7 +27,9 @@ export const ORDERS = {
     mood: 'set',
     label: 'Open',
     title: 'Order placed',
-    reason: order.heldUpAt ? `${HELD_UP} ${describeWait(order)}` : describeWait(order),
+    reason: order.heldUpAt
+      ? `${HELD_UP} ${describeWait(order)}`
+      : describeWait(order),
     isOpen: true,
   }),
   awaiting_payment: () => ({

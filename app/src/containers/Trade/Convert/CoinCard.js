@@ -28,7 +28,13 @@ export function CoinCard({label, figure, choice, worth, children, ...card}) {
 }
 
 const styles = StyleSheet.create({
-  card: {paddingHorizontal: space.l, borderRadius: radius.page},
+  card: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingVertical: space.m,
+    paddingHorizontal: space.l,
+    borderRadius: radius.page,
+  },
   line: {rowGap: 0},
   figure: {flexGrow: 1},
 });

@@ -141,7 +141,7 @@ export default function Convert({trade, docked}) {
 const SWAP_RING = 3;
 
 const useStyles = makeStyles(({colors}) => ({
-  available: {rowGap: 0, marginBottom: -space.xs, maxWidth: '100%'},
+  available: {rowGap: 0, marginBottom: space.xs, maxWidth: '100%'},
   // It sits on the gap between the cards.
   swap: {
     zIndex: 1,
@@ -152,7 +152,6 @@ const useStyles = makeStyles(({colors}) => ({
     backgroundColor: colors.card,
   },
   well: {
-    paddingVertical: space.m,
     backgroundColor: colors.well,
     boxShadow: 'none',
   },

@@ -60,7 +60,11 @@ export const ModeChoice = memo(function ModeChoice({side, mode}) {
             aria-checked={value === mode}
             label={label}
             onPress={() => dispatch(draftChanged({mode: value}))}
-            style={[styles.mode, value === mode && styles.chosen]}>
+            style={[
+              styles.mode,
+              hasIcons && styles.even,
+              value === mode && styles.chosen,
+            ]}>
             {hasIcons && <Icon name={icon} size={18} color={color} />}
             <Text variant="label" color={color} modest>
               {label}
@@ -97,6 +101,7 @@ const useStyles = makeStyles(({colors}) => ({
     paddingHorizontal: space.s,
     borderRadius: radius.pill,
   },
+  even: {flexBasis: 0, paddingHorizontal: 0},
   chosen: {
     backgroundColor: colors.tint,
     boxShadow: `inset 0 0 0 1.5px ${colors.link}`,

@@ -4,8 +4,8 @@ import {Text} from '../../../components';
 import {emsOf, useFittedSize} from '../../../components/Figure';
 import {size, space, type, useTheme} from '../../../styles';
 
-const UNIT_SCALE = 0.6;
-const ROOM_FOR_UNIT_EMS = 1.8;
+const UNIT_SCALE = 0.54;
+const ROOM_FOR_UNIT_EMS = 2.2;
 
 /**
  * A large figure in `symbol`. It is a real field, so a hardware keyboard and
@@ -67,7 +67,9 @@ export function FigureInput({
         />
       </View>
       {symbol && !sign && (
-        <Text {...figure} style={{fontSize: fontSize * UNIT_SCALE}}>
+        <Text
+          {...figure}
+          style={{fontSize: centred ? fontSize * UNIT_SCALE : fontSize}}>
           {` ${symbol}`}
         </Text>
       )}

@@ -4,25 +4,26 @@ import {TRADING_FEE_RATE} from '@exchange/core/pricing';
 import {useSelector} from 'react-redux';
 import {AssetIcon, ChoiceCard, Notice, Text} from '../../../components';
 import {usePrint} from '../../../hooks/usePrint';
+import {useSetAside} from '../../../hooks/useSetAside';
 import {selectAvailable} from '../../../store/portfolio';
-import {SetAsideNote} from '../Form/SetAsideNote';
 import {cashName} from '../PayMethod';
 
 /** What pays for a plan, and what happens when that runs short. */
 export function Funding({currency, fiatAmount = '0'}) {
   const print = usePrint();
   const cash = useSelector(state => selectAvailable(state, currency));
-  const fee = `${formatRate(TRADING_FEE_RATE)} fee`;
+  const terms = [
+    `${formatRate(TRADING_FEE_RATE)} fee`,
+    cash && `${print.amount(cash, currency)} available`,
+    useSetAside(currency),
+  ];
   return (
     <>
       <ChoiceCard
         left={<AssetIcon asset={currency} />}
         title={`Paid from your ${cashName(currency)}`}
-        detail={
-          cash ? `${fee} · ${print.amount(cash, currency)} available` : fee
-        }
+        detail={terms.filter(Boolean).join(' · ')}
       />
-      <SetAsideNote asset={currency} />
       {cash && Decimal(cash).lt(fiatAmount) ? (
         <Notice tone="warning">
           That is too little for the first buy. Deposit before then, or we skip

@@ -7,7 +7,7 @@ import {useCandlesQuery} from '../../../store/charts';
 import {LONE_TARGET, targetMoved} from '../../../store/trade';
 import {makeStyles, radius, size, space, useTheme} from '../../../styles';
 
-const HEIGHT = 124;
+const HEIGHT = 140;
 const MARGIN = 12;
 const LABELS_WIDTH = 64;
 /** So that a wild target does not flatten the line: it pins to the edge instead. */
