@@ -1,7 +1,8 @@
-import {selectIsCutOff, selectPricesTime} from '../../store/market';
+import {PAIRS} from '@exchange/core/assets';
+import {selectIsLive, selectTicker} from '../../store/market';
 
-/** The server's time, as its prices tell it, so that a wrong device clock picks no wrong day. */
+/** The server's time, as a live price tells it, so that a wrong device clock picks no wrong day. */
 export function selectNow(state) {
-  const told = !selectIsCutOff(state) && selectPricesTime(state);
-  return told ? Date.parse(told) : Date.now();
+  const pair = PAIRS.find(each => selectIsLive(state, each));
+  return pair ? Date.parse(selectTicker(state, pair).ts) : Date.now();
 }
