@@ -67,7 +67,13 @@ test('a monthly plan runs over February and a clock change', async ({
   await expectAccessible(page);
 });
 
-test('a plan is paused, edited, resumed and ended', async ({page, signIn}) => {
+test('a plan is paused, edited, resumed and ended', async ({
+  page,
+  signIn,
+  allowConsole,
+}) => {
+  // Its screen asks after it once more as it ends.
+  allowConsole(/404.*\/plans\//);
   const account = await signIn({balances: {EUR: '100.00'}});
   await draft(page, 'Buy', 'Repeat', '25');
   await button(page, 'Review repeating buy').click();

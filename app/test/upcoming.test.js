@@ -4,11 +4,12 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
-import {MONTH_ENDS, travel} from '../../testing/monthEnds';
 import {openSignedIn, server} from './support';
 import {fill, ready, tap, visit} from './support/screen';
 import {balanceOf, holdPrices, ordersOf, pasteAmount} from './support/trading';
 import {outcome, sees} from './trade/steps';
+
+const {MONTH_ENDS, travel} = global.monthEnds;
 
 beforeEach(() => holdPrices());
 

@@ -2,10 +2,13 @@
 import {assetOf, splitPair} from '@exchange/core/assets';
 import {format, parseISO} from 'date-fns';
 import {formatUnhidden} from './amounts';
-import {deviceTimeZone} from './dates';
+import {deviceTimeZone, formatTime} from './dates';
 
 export const dayOf = localTime => parseISO(localTime.slice(0, 10));
 export const timeOf = localTime => localTime.slice(11);
+
+/** "09:00" in the user's style. No clock changes on this day, so every time exists. */
+export const formatClock = time => formatTime(parseISO(`2001-01-01T${time}`));
 
 const PATTERNS = {
   day: "'Every day'",
@@ -18,7 +21,7 @@ const PATTERNS = {
 export function describeSchedule({every, startAt, timeZone}) {
   const city = timeZone.split('/').at(-1).replaceAll('_', ' ');
   const zone = timeZone === deviceTimeZone() ? '' : ` ${city} time`;
-  return `${format(dayOf(startAt), PATTERNS[every])} at ${timeOf(startAt)}${zone}`;
+  return `${format(dayOf(startAt), PATTERNS[every])} at ${formatClock(timeOf(startAt))}${zone}`;
 }
 
 /** What it does, in a sentence for <Emphasis>. */

@@ -1,11 +1,11 @@
 // Orders at a price, in words. Text between asterisks is for <Emphasis>.
 import {assetOf, splitPair} from '@exchange/core/assets';
-import {formatPrice} from '@exchange/core/format';
+import {fieldText, formatNumber, formatPrice} from '@exchange/core/format';
 import {Decimal} from '@exchange/core/money';
 import {unambiguous} from '@exchange/core/parseAmount';
 import {fundsSetAside} from '@exchange/core/targets';
 import {formatUnhidden} from './amounts';
-import {formatDay} from './dates';
+import {formatLongDay} from './dates';
 
 const ROUND_PRICE_DIGITS = 5;
 
@@ -30,8 +30,11 @@ export const formatTarget = (price, currency) =>
   formatPrice(price, currency, {exact: true});
 
 /** A price as its field shows it: "58,178.00". */
-export const targetText = price =>
-  unambiguous(formatTarget(price, 'EUR').slice(1));
+export function targetText(price) {
+  const hasTwoReadings = unambiguous(price) !== fieldText(price);
+  if (hasTwoReadings) return unambiguous(price);
+  return formatTarget(price, 'EUR').replace('€', '').trim();
+}
 
 /** For a price that was pointed at, not typed. */
 export const roundTarget = price =>
@@ -48,7 +51,7 @@ export const targetAt = (market, percent) =>
 export function describeDistance(price, market) {
   const percent = Decimal(price).minus(market).div(market).times(100).abs();
   const places = percent.lt(1) ? 2 : 1;
-  return `${percent.toFixed(places, Decimal.ROUND_HALF_UP)}% ${targetNameFor(price, market)} market`;
+  return `${formatNumber(percent, places)}% ${targetNameFor(price, market)} market`;
 }
 
 /** "buy if Bitcoin falls to *€58,178.00* or less by 12 February" */
@@ -59,7 +62,7 @@ function describeCondition({pair, side, expiresAt, ...order}) {
       ? `rises to *${formatTarget(price, currency)}* or more`
       : `falls to *${formatTarget(price, currency)}* or less`,
   );
-  const end = expiresAt ? ` by ${formatDay(expiresAt)}` : '';
+  const end = expiresAt ? ` by ${formatLongDay(expiresAt)}` : '';
   const either = moves.length > 1 ? ', whichever comes first' : '';
   return `${side} if ${assetOf(asset).name} ${moves.join(', or ')}${end}${either}`;
 }

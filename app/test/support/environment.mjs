@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import {WebSocket} from 'ws';
 import {createDatabase} from '../../../testing/database.js';
 import {launchServer} from '../../../testing/launchServer.js';
+import * as monthEnds from '../../../testing/monthEnds.js';
 
 /** Gives each test file a real server of its own. */
 export default class ServerEnvironment extends ReactNativeEnvironment {
@@ -18,7 +19,12 @@ export default class ServerEnvironment extends ReactNativeEnvironment {
     this.database = await createDatabase();
     this.server = await launchServer(this.database.settings);
     // These need Node's own module loader, which Jest replaces inside a test.
-    Object.assign(this.global, {testServer: this.server, WebSocket, sharp});
+    Object.assign(this.global, {
+      testServer: this.server,
+      WebSocket,
+      sharp,
+      monthEnds,
+    });
   }
 
   async teardown() {

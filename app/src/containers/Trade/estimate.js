@@ -1,5 +1,6 @@
 import {pairOf} from '@exchange/core/assets';
 import {cardLimitProblem} from '@exchange/core/cardLimit';
+import {fieldText} from '@exchange/core/format';
 import {
   INSUFFICIENT_BALANCE,
   fundsNeeded,
@@ -96,9 +97,9 @@ export function estimate(draft, facts) {
 /** The figure in the field: as typed, or a pinned amount in the unit on show. */
 export function shownText({text, pinned, unit}, {wanted, priced}) {
   if (!pinned) return text;
-  return (
+  return fieldText(
     (unit === 'fiat'
       ? (wanted?.fiatAmount ?? priced?.total)
-      : (wanted?.amount ?? priced?.amount)) ?? ''
+      : (wanted?.amount ?? priced?.amount)) ?? '',
   );
 }

@@ -1,4 +1,5 @@
 import {FIAT} from '@exchange/core/assets';
+import {numberStyle} from '@exchange/core/numberStyle';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {Text} from '../../../components';
 import {emsOf, useFittedSize} from '../../../components/Figure';
@@ -30,16 +31,19 @@ export function FigureInput({
   const figure = {variant, color, allowFontScaling: false, 'aria-hidden': true};
   const metrics = {fontSize, lineHeight: Math.max(lineHeight, size.target)};
   const sign = FIAT[symbol]?.sign;
+  const {isSignLast, gap} = numberStyle();
+  const before = sign && !isSignLast && sign + gap;
+  const after = !before && symbol && (sign ?? symbol);
   // With nothing after it, the field takes the rest of the line, to be easy to tap.
-  const fillsLine = !centred && Boolean(sign || !symbol);
+  const fillsLine = !centred && !after;
 
   return (
     <View
       style={[styles.figure, centred && styles.centred]}
       onLayout={onLayout}>
-      {sign && (
+      {before && (
         <Text {...figure} style={metrics}>
-          {sign}
+          {before}
         </Text>
       )}
       <View style={fillsLine && styles.grow}>
@@ -66,11 +70,13 @@ export function FigureInput({
           {...props}
         />
       </View>
-      {symbol && !sign && (
+      {after && (
         <Text
           {...figure}
-          style={{fontSize: centred ? fontSize * UNIT_SCALE : fontSize}}>
-          {` ${symbol}`}
+          style={{
+            fontSize: centred && !sign ? fontSize * UNIT_SCALE : fontSize,
+          }}>
+          {` ${after}`}
         </Text>
       )}
     </View>

@@ -1,3 +1,4 @@
+import {fieldText} from '@exchange/core/format';
 import {memo} from 'react';
 import {View, useWindowDimensions} from 'react-native';
 import {Icon, Text, Touchable} from '../../../components';
@@ -42,7 +43,7 @@ export const NumberPad = memo(function NumberPad({onKey, onClear}) {
                 <Icon name="backspace-outline" />
               ) : (
                 <Text variant="key" selectable={false}>
-                  {key}
+                  {fieldText(key)}
                 </Text>
               )}
             </Touchable>

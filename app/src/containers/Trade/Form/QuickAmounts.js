@@ -1,5 +1,4 @@
-import {FIAT} from '@exchange/core/assets';
-import {formatRate} from '@exchange/core/format';
+import {formatRate, formatRounded} from '@exchange/core/format';
 import {Decimal, roundDown} from '@exchange/core/money';
 import {shallowEqual} from 'react-redux';
 import {Chip, Row} from '../../../components';
@@ -26,7 +25,7 @@ function choicesOf({mode, side, asset, currency, payMethod, available = '0'}) {
     return [...shares, {label: 'Max', pinned: MAX, disabled}];
   }
   const sums = SUMS.map(sum => ({
-    label: FIAT[currency].sign + sum,
+    label: formatRounded(sum, currency),
     pinned: {fiatAmount: sum},
   }));
   const hasMax = payMethod === 'balance' && mode !== 'plan';

@@ -1,3 +1,5 @@
+import {fieldText} from '@exchange/core/format';
+
 const MOST_WHOLE_DIGITS = 13;
 
 export const DELETE_KEY = 'delete';
@@ -6,7 +8,8 @@ export const DELETE_KEY = 'delete';
 export function afterKey(text, key, decimals) {
   if (key === DELETE_KEY) return text.slice(0, -1);
   const [whole, fraction] = text.split(/[.,]/);
-  if (key === '.') return fraction === undefined ? `${whole || 0}.` : text;
+  if (key === '.')
+    return fraction === undefined ? fieldText(`${whole || 0}.`) : text;
   if (text === '0') return key;
   const isFull =
     fraction === undefined
@@ -19,7 +22,8 @@ export function afterKey(text, key, decimals) {
  * The text after an edit in the field. Typing is left as it is; a pasted amount
  * is rewritten plainly, so that the user sees how it was read.
  */
-export function afterEdit(text, edited, parse) {
+export function afterEdit(text, edited, {parse, spell = fieldText}) {
   const isPaste = edited.length - text.length > 1 || /[€£a-z]/i.test(edited);
-  return (isPaste && parse(edited).value) || edited;
+  const value = isPaste && parse(edited).value;
+  return value ? spell(value) : edited;
 }

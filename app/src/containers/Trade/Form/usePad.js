@@ -1,4 +1,5 @@
 import {decimalsOf} from '@exchange/core/assets';
+import {numberStyle} from '@exchange/core/numberStyle';
 import {parseAmount} from '@exchange/core/parseAmount';
 import {useEffect, useRef, useState} from 'react';
 import {useStableCallback} from '../../../hooks/useStableCallback';
@@ -13,12 +14,14 @@ export const amountField = form => ({
   onChange: text => form.change({text, pinned: null}),
 });
 
-const ungrouped = text =>
-  text.includes('.') ? text.replaceAll(',', '') : text;
+function ungrouped(text) {
+  const {group, point} = numberStyle();
+  return text.includes(point) ? text.replaceAll(group, '') : text;
+}
 
 /**
  * Lets the pad and a keyboard type into `fields`, each `{text, decimals, parse,
- * onChange, onLeave?}`, starting with the one named `first`. The first key in a
+ * spell?, onChange, onLeave?}`, starting with the one named `first`. The first key in a
  * field that the user has moved to replaces what it held.
  */
 export function usePad(fields, {first = null, docked}) {
@@ -70,7 +73,7 @@ export function usePad(fields, {first = null, docked}) {
       },
       onFocus: () => moveTo(name),
       onChangeText: edited =>
-        type(name, afterEdit(fields[name].text, edited, fields[name].parse)),
+        type(name, afterEdit(fields[name].text, edited, fields[name])),
     }),
   };
 }

@@ -14,7 +14,7 @@ export function Headline({label, asset, amount, unit = asset}) {
           <Figure
             variant="total"
             color="white"
-            text={text.split(' ')[0]}
+            text={text.replace(` ${unit}`, '')}
             tail={isFiat(unit) ? '' : ` ${unit}`}
           />
         )}

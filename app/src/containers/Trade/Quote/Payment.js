@@ -1,3 +1,4 @@
+import {CARD_HOLD_NOTE} from '@exchange/core/cardHold';
 import {formatRate} from '@exchange/core/format';
 import {
   PAYMENT_PRICE_TOLERANCE,
@@ -11,7 +12,8 @@ import {PayMethod} from '../PayMethod';
 import {useDraft} from '../useDraft';
 import {Comparison} from './Breakdown';
 
-const PAYMENT_TERMS = `You keep this price for ${PAYMENT_WINDOW_MS / 60_000} minutes while you pay, unless the market rises by more than ${formatRate(PAYMENT_PRICE_TOLERANCE)}. If it does, or you pay late, your money goes to your cash balance instead.`;
+const paymentTerms = () =>
+  `You keep this price for ${PAYMENT_WINDOW_MS / 60_000} minutes while you pay, unless the market rises by more than ${formatRate(PAYMENT_PRICE_TOLERANCE)}. If it does, or you pay late, your money goes to your cash balance instead.`;
 
 function whatComesNext(payMethod) {
   if (payMethod === 'balance') return undefined;
@@ -45,7 +47,8 @@ export function Payment({draft, quote, isPlacing, docked}) {
       <Comparison quote={quote} />
       {payMethod !== 'balance' && (
         <Text variant="small" color="muted">
-          {PAYMENT_TERMS}
+          {paymentTerms()}
+          {payMethod === 'card' && ` ${CARD_HOLD_NOTE}`}
         </Text>
       )}
     </>

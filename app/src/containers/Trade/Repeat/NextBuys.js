@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Stack, Text} from '../../../components';
 import {makeStyles, radius, space} from '../../../styles';
+import {formatDay} from '../../../utils/dates';
 import {dayOf} from '../../../utils/plans';
 import {selectNow} from '../selectNow';
 import {localTimeAt, nextRuns} from './schedule';
@@ -27,7 +28,7 @@ export function NextBuys({plan}) {
               {format(day, 'EEEE')}
             </Text>
             <Text variant="section" modest>
-              {format(day, 'd MMM')}
+              {formatDay(day)}
             </Text>
           </View>
         ))}

@@ -4,6 +4,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Chip, PickerField, Row, Text} from '../../../components';
 import {useTextScale} from '../../../styles';
+import {formatClock} from '../../../utils/plans';
 
 const LEAST_ROOM_FOR_FIELD = 140;
 const SHORTEST_MONTH = 28;
@@ -76,7 +77,7 @@ export const ScheduleChoice = memo(function ScheduleChoice({
         <View style={field}>
           <PickerField
             label="Time"
-            options={times.map(value => ({value, label: value}))}
+            options={times.map(value => ({value, label: formatClock(value)}))}
             value={time}
             onChange={set('time')}
           />

@@ -99,8 +99,8 @@ export function BuyTarget({form, target, hasChart, cardOf, inputOf}) {
       </Row>
       {problem && <Complaint align="left" message={problem.message} />}
       {market && <Moves {...{form, name}} />}
-      {hasChart && market && !card.isEditing && (
-        <TargetChart {...{pair, market, price}} />
+      {hasChart && !card.isEditing && (
+        <TargetChart {...{pair, currency, price}} />
       )}
     </FieldCard>
   );

@@ -1,5 +1,5 @@
 import {parseDay} from '@exchange/core/days';
-import {addDays, addMonths, endOfDay, format, parseISO} from 'date-fns';
+import {addDays, addMonths, endOfDay, parseISO} from 'date-fns';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useStore} from 'react-redux';
@@ -8,7 +8,7 @@ import {DayField} from '../../../components/DayField';
 import {SubmitButton} from '../../../components/SubmitButton';
 import {useServerForm} from '../../../hooks/useServerForm';
 import {size} from '../../../styles';
-import {formatWeekday} from '../../../utils/dates';
+import {formatDate, formatWeekday} from '../../../utils/dates';
 import {selectNow} from '../selectNow';
 
 const SPANS = {
@@ -62,7 +62,7 @@ function EndChoices({onChoose}) {
 /** The day after which an order that was never met gives its funds back. */
 export function EndDate({value, onChange}) {
   const [isChoosing, setChoosing] = useState(false);
-  const shown = value ? format(value, 'd MMM yyyy') : 'None';
+  const shown = value ? formatDate(value) : 'None';
 
   function choose(moment) {
     onChange(moment);

@@ -1,6 +1,6 @@
 import {pairOf} from '@exchange/core/assets';
 import {Decimal, PRICE_DECIMALS} from '@exchange/core/money';
-import {parsePrice} from '@exchange/core/parseAmount';
+import {parsePrice, unambiguous} from '@exchange/core/parseAmount';
 import {
   ORDER_LIMIT,
   MAX_OPEN_ORDERS,
@@ -92,6 +92,7 @@ export function useTargetDraft(draft) {
     text,
     decimals: PRICE_DECIMALS,
     parse: typed => parsePrice(typed, currency),
+    spell: unambiguous,
     onChange: typed => setTarget(name, typed),
     onLeave: () => price && setTarget(name, targetText(price)),
   });
