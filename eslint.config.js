@@ -17,7 +17,7 @@ const APP_LAYERS = [
 ];
 const SERVER_LAYERS = [
   ['sandbox'],
-  ['operations'],
+  ['operations', 'reports'],
   [
     'trading',
     'funding',

@@ -12,7 +12,7 @@ export default {
         'bench/*.bench.js',
         'bench/support/{bareSocketServer,socketCrowd}.js',
         'scripts/support/coreResolver.cjs',
-        'server/src/identity/check/worker.js',
+        'server/src/{identity/check,reports/documents}/worker.js',
         'testing/phones/*.cjs',
         '{server/test,testing}/**/*.test.js',
       ],

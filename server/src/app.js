@@ -14,6 +14,7 @@ import {addSuspenseRoutes} from './operations/suspenseRoutes.js';
 import {setUpPayments} from './payments/index.js';
 import {createHttpServer} from './platform/http/index.js';
 import {setUpPortfolio} from './portfolio/index.js';
+import {setUpReports} from './reports/index.js';
 import {setUpSupport} from './support/index.js';
 import {setUpTrading} from './trading/index.js';
 
@@ -39,6 +40,7 @@ export async function buildApp(platform) {
   const custody = setUp(setUpCustody, {...basics, payments, funding});
   const portfolio = setUp(setUpPortfolio, {...basics, funding, live});
   const identity = setUp(setUpIdentity, {accounts, ledger, notifications});
+  setUp(setUpReports, {ledger, market, funding, custody, trading, portfolio});
   setUp(setUpAlerts, {accounts, market, notifications});
   setUp(setUpSupport, {ledger, notifications});
 

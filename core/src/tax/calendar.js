@@ -20,7 +20,8 @@ export const dayAfterAYear = day =>
 /** The days and tax years of a method, for a user in `timeZone`. */
 export function createCalendar(method, timeZone) {
   const {yearStart, timeZone: zoneName = timeZone} = TAX_METHODS[method];
-  const zone = IANAZone.create(zoneName);
+  // Luxon keeps a zone for each spelling that it is given.
+  const zone = IANAZone.create(zoneName.toLowerCase());
   if (!zone.isValid) throw new RangeError(`${zoneName} is not a time zone`);
 
   // Asking the zone costs more than all the rest of a trade, and few weeks change the clocks.

@@ -18,3 +18,24 @@ export const TAX_METHODS = {
 
 export const defaultTaxMethod = country =>
   ({GB: 'uk', AT: 'average'})[country] ?? 'fifo';
+
+/** "2026", or "2026/27" for a year that starts in April. */
+export const taxYearName = (method, year) =>
+  TAX_METHODS[method].yearStart.month === 1
+    ? String(year)
+    : `${year}/${String(year + 1).slice(-2)}`;
+
+/** The tax year in which a day such as "2027-01-31" falls. */
+export function taxYearOf(method, calendarDay) {
+  const {month, day} = TAX_METHODS[method].yearStart;
+  const [year, ownMonth, ownDay] = calendarDay.split('-').map(Number);
+  return (ownMonth - month || ownDay - day) < 0 ? year - 1 : year;
+}
+
+/** What the coins of a disposal can be matched with. */
+export const MATCH_RULES = {
+  sameDay: {name: 'Same day', meaning: 'Bought on the day of the sale'},
+  thirtyDays: {name: '30 days', meaning: 'Bought within 30 days after it'},
+  pool: {name: 'Pool', meaning: 'At the average cost of those held'},
+  oldest: {name: 'Oldest', meaning: 'The oldest held'},
+};

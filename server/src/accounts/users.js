@@ -90,6 +90,7 @@ export function createUsers({clock, tellUser}) {
       kycStatus = 'none',
       emailConfirmed = false,
       identityReviewed = false,
+      createdAt = new Date(clock.now()),
     } = details;
     const row = await tx.one(
       `INSERT INTO users (id, email, password_hash, country, display_currency, kyc_status,
@@ -105,7 +106,7 @@ export function createUsers({clock, tellUser}) {
         kycStatus,
         emailConfirmed,
         identityReviewed,
-        new Date(clock.now()),
+        createdAt,
       ],
     );
     return row && userOf(row);

@@ -55,5 +55,6 @@ export function setUpCustody(
     transfers,
     giveTo: coinDeposits.giveTo,
     waiting: withdrawals.waiting,
+    txHashesOf: withdrawals.txHashesOf,
   };
 }

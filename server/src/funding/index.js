@@ -108,6 +108,13 @@ export function setUpFunding(
   return {
     takeOver: deposits.takeOver,
     giveTo: deposits.giveTo,
+    /** The `{id, txHash}` of those of these deposits that came by a chain. */
+    txHashesOf: (source, userId, ids) =>
+      source.query(
+        `SELECT id, provider_ref AS tx_hash FROM deposits
+         WHERE user_id = $1 AND id = ANY($2::uuid[]) AND method = 'crypto'`,
+        [userId, ids],
+      ),
     ...costs,
     ...createArrivals({clock, tellUser, ledger, market, notifications}),
   };

@@ -1,6 +1,4 @@
-const BATCH_SIZE = 1000;
-
-const MOVEMENT_COLUMNS = `id, type, reference, asset, amount, balance, fee, fee_asset,
+const MOVEMENT_COLUMNS = `id, type, reference, step, asset, amount, balance, fee, fee_asset,
   value_eur, value_gbp, fee_eur, fee_gbp, created_at`;
 
 /**
@@ -10,16 +8,22 @@ const MOVEMENT_COLUMNS = `id, type, reference, asset, amount, balance, fee, fee_
 export async function* movementsOf(
   source,
   userId,
-  {afterId = 0, from = '-infinity', to = 'infinity'} = {},
+  {
+    afterId = 0,
+    from = '-infinity',
+    to = 'infinity',
+    assets = null,
+    batchSize = 1000,
+  } = {},
 ) {
   for (let lastId = afterId; ;) {
     const batch = await source.query(
       `SELECT ${MOVEMENT_COLUMNS}
-       FROM movements_after($1, $2, $3::text::timestamptz, $4::text::timestamptz, ${BATCH_SIZE})`,
-      [userId, lastId, from, to],
+       FROM movements_after($1, $2, $3::text::timestamptz, $4::text::timestamptz, $5, $6)`,
+      [userId, lastId, from, to, assets, batchSize],
     );
     if (batch.length > 0) yield batch;
-    if (batch.length < BATCH_SIZE) return;
+    if (batch.length < batchSize) return;
     lastId = batch.at(-1).id;
   }
 }

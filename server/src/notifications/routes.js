@@ -16,7 +16,7 @@ import {
   replies,
   text,
 } from '../platform/schemas.js';
-import {notificationOf} from './rows.js';
+import {markRead, notificationOf} from './rows.js';
 
 const READ_BODY = object(
   {},
@@ -100,11 +100,7 @@ export function addInboxRoutes(app, {db, clock}) {
     },
     async ({user, body: {ids = null}}) => {
       if (ids) await assertOwn(user.id, ids);
-      await db.query(
-        `UPDATE notifications SET read = true
-         WHERE user_id = $1 AND NOT read AND ($2::uuid[] IS NULL OR id = ANY($2))`,
-        [user.id, ids],
-      );
+      await markRead(db, user.id, ids);
       return {unreadCount: await unreadCountOf(user.id)};
     },
   );

@@ -14,3 +14,11 @@ export function notificationOf(event, user, words = describeEvent(event)) {
     push: user.notifications?.[type] ?? !user.mutedNotifications.includes(type),
   };
 }
+
+/** These notifications of the user's, or all of them. */
+export const markRead = (source, userId, ids = null) =>
+  source.query(
+    `UPDATE notifications SET read = true
+     WHERE user_id = $1 AND NOT read AND ($2::uuid[] IS NULL OR id = ANY($2))`,
+    [userId, ids],
+  );

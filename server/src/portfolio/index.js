@@ -1,8 +1,6 @@
-import {Readable} from 'node:stream';
 import {amountHeld} from '@exchange/core/portfolio';
 import {conflict} from '../platform/errors.js';
 import {idempotent} from '../platform/idempotency.js';
-import {limitWork} from '../platform/workLimit.js';
 import {createCurrent} from './current.js';
 import {createFigures} from './figures.js';
 import {createMoments} from './moments.js';
@@ -14,17 +12,15 @@ import {
   MOVEMENTS,
   PERFORMANCE,
   PORTFOLIO,
-  STATEMENT,
   VALUE_HISTORY,
 } from './schemas.js';
-import {statementCsv} from './statement.js';
 
 /** What a user holds, what it was worth, and how it came to be. */
 export function setUpPortfolio(
   app,
   {db, clock, accounts, ledger, market, notifications, funding, live},
 ) {
-  const {movementsOf, coinMovementsOf, readPage} = createMovements({
+  const {movementsOf, readPage} = createMovements({
     ledger,
     funding,
   });
@@ -41,8 +37,6 @@ export function setUpPortfolio(
     figuresOf,
     momentsOf,
   });
-
-  const downloads = limitWork({atOnce: 2, waiting: 50, perUser: 2});
 
   live.completeFrames('balances', async (userId, {type, assets}) => {
     const balances = await readBalances(userId);
@@ -78,24 +72,11 @@ export function setUpPortfolio(
       readPage(db, user, {...query, asset: params.asset}),
   );
 
-  app.get(
-    '/statement.csv',
-    {schema: STATEMENT, preHandler: downloads.untilSent},
-    ({user, query: {from, to}}, reply) => {
-      const readers = {db: db.background, ledger, market};
-      const csv = statementCsv(readers, user.id, {from, to});
-      return reply
-        .type('text/csv; charset=utf-8')
-        .header('content-disposition', 'attachment; filename="statement.csv"')
-        .send(Readable.from(csv, {objectMode: false}));
-    },
-  );
-
   app.post(
     '/remainders',
     {schema: GIVE_UP_REMAINDERS},
     idempotent(giveUpRemainders({db, ledger, market, notifications})),
   );
 
-  return {coinMovementsOf};
+  return {movementsOf};
 }

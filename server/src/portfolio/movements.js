@@ -66,11 +66,6 @@ export function createMovements({ledger, funding}) {
       yield withCosts(source, userId, entries);
   }
 
-  async function* coinMovementsOf(source, userId, period) {
-    for await (const movements of movementsOf(source, userId, period))
-      yield movements.filter(isOfCoins);
-  }
-
   /** A page of one asset's movements, newest first, in the user's display currency. */
   async function readPage(source, user, {asset, cursor, limit}) {
     const {id: userId, displayCurrency: currency} = user;
@@ -89,5 +84,5 @@ export function createMovements({ledger, funding}) {
     };
   }
 
-  return {movementsOf, coinMovementsOf, readPage};
+  return {movementsOf, readPage};
 }

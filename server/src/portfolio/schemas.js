@@ -8,11 +8,9 @@ import {
   INSTANT,
   INTEGER,
   STRING,
-  TIME,
   UUID,
   choice,
   created,
-  file,
   listOf,
   mapOf,
   nullable,
@@ -132,12 +130,6 @@ export const MOVEMENTS = {
     {...PAGE_QUERY, cursor: {type: 'string', pattern: '^[0-9]{1,18}$'}},
   ),
   response: replies(page(MOVEMENT, {currency})),
-};
-
-export const STATEMENT = {
-  summary: 'Every movement of the balances, as CSV',
-  querystring: object({}, {from: TIME, to: TIME}),
-  response: file('text/csv'),
 };
 
 export const GIVE_UP_REMAINDERS = {

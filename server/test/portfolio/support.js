@@ -77,5 +77,6 @@ export async function jump(account, request) {
     email: account.user.email,
     password: account.password,
   });
+  account.accessToken = accessToken;
   account.api = apiClient(server.url, accessToken);
 }

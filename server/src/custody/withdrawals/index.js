@@ -74,6 +74,14 @@ export function setUpWithdrawals(
   setUpSavedAddresses(app, {db, accounts, destinations});
 
   return {
+    /** The `{id, txHash}` of those of these that left by a chain. */
+    txHashesOf: (source, userId, ids) =>
+      source.query(
+        `SELECT id, tx_hash FROM withdrawals
+         WHERE user_id = $1 AND id = ANY($2::uuid[]) AND method = 'crypto'`,
+        [userId, ids],
+      ),
+
     /** How many are not yet sent or rejected. */
     waiting: async () =>
       (await db.one(`SELECT count(*) FROM withdrawals WHERE ${UNDECIDED}`))

@@ -63,7 +63,12 @@ export async function customerWithEverything() {
   );
   await api.post('/device-tokens', {token: keys.device, platform: 'ios'});
   const quote = await api.post('/quotes', {...BUY, payMethod: 'card'});
-  Object.assign(keys, {quote: quote.token, quoteId: quote.id});
+  const sale = await api.post('/quotes', {...BUY, side: 'sell'});
+  Object.assign(keys, {
+    quote: quote.token,
+    quoteId: quote.id,
+    saleQuote: sale.token,
+  });
   const things = {
     user,
     order: await create('/orders', {quoteToken: keys.quote}),

@@ -57,6 +57,14 @@ const ATTEMPTS = {
   'GET /portfolio/performance': {},
   'GET /portfolio/movements/{asset}': {},
   'GET /statement.csv': {},
+  'GET /statement.xlsx': {},
+  'GET /export.csv': {},
+  'GET /tax-report': {},
+  'GET /tax-report.csv': {},
+  'GET /tax-report.pdf': {},
+  'POST /tax-preview': {
+    quoteToken: [404, ({keys}) => ({body: {quoteToken: keys.saleQuote}})],
+  },
   'GET /sweeps/preview': {},
   'POST /sweeps': withKey(SWEEP),
   'POST /remainders': withKey(REMAINDER),
@@ -188,7 +196,9 @@ export const describeOwnership = () =>
       for (const {name} of routes.filter(route =>
         /^GET [^{]+$/.test(route.name),
       )) {
-        const reply = await call(`${name}?currency=EUR`, {as: stranger});
+        const reply = await call(`${name}?currency=EUR&format=koinly`, {
+          as: stranger,
+        });
         assert.equal(reply.status, 200, name);
         assertHidesOwner(reply, name);
       }
