@@ -7,9 +7,9 @@ import {createLedger} from './ledger/index.js';
 import {setUpLive} from './live/index.js';
 import {setUpMarket} from './market/index.js';
 import {setUpNotifications} from './notifications/index.js';
-import {setUpActionLog} from './operations/actionLog.js';
 import {addAuditRoute} from './operations/auditRoute.js';
 import {setUpMetrics} from './operations/metrics.js';
+import {setUpStaff} from './operations/staff/index.js';
 import {addSuspenseRoutes} from './operations/suspenseRoutes.js';
 import {setUpPayments} from './payments/index.js';
 import {createHttpServer} from './platform/http/index.js';
@@ -27,8 +27,8 @@ export async function buildApp(platform) {
   const setUp = (feature, uses) => feature(app, {...platform, ...uses});
 
   const ledger = createLedger(platform);
-  setUp(setUpActionLog);
-  const accounts = await setUp(setUpAccounts, {ledger});
+  const staff = setUp(setUpStaff);
+  const accounts = await setUp(setUpAccounts, {ledger, staff});
   const notifications = setUp(setUpNotifications, {accounts});
   const market = await setUp(setUpMarket);
   const live = await setUp(setUpLive, {accounts, market});

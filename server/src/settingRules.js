@@ -126,7 +126,7 @@ export function problemsOf(env) {
     problems.push(
       'EXCHANGE_MODE is not set, but live settings are: set it to live or sandbox',
     );
-  // Staff and the price feed hold the token, and the secret can forge any sign-in.
+  // Whoever makes staff keys holds the token, and the secret can forge any sign-in.
   if (isLive && env.OPS_TOKEN && env.OPS_TOKEN === env.EXCHANGE_SECRET)
     problems.push('OPS_TOKEN must differ from EXCHANGE_SECRET');
   return problems;

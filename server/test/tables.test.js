@@ -15,6 +15,7 @@ const TABLES_BY_OWNER = {
   ledger: ['balances', 'postings', 'entries', 'holds'],
   market: ['market', 'tickers', 'candles', 'rates', 'price_levels', 'crossings'],
   notifications: ['notifications', 'device_tokens'],
+  operations: ['staff_keys', 'staff_actions'],
   payments: ['payments', 'payout_wallets', 'payouts', 'refunds', 'chargebacks', 'recoveries',
     'suspense_items'],
   platform: ['installation', 'tasks', 'mail', 'idempotency_keys'],

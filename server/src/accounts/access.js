@@ -1,21 +1,21 @@
-import {createHash, timingSafeEqual} from 'node:crypto';
 import {unauthenticated} from '../platform/errors.js';
+import {assertRole, hasRole} from '../platform/staffRoute.js';
 import {assertMayTrade} from './users.js';
 
 export const bearerOf = ({headers}) =>
   /^Bearer +(\S+)$/i.exec(headers.authorization)?.[1] ?? '';
 
-const digest = text => createHash('sha256').update(text).digest();
-
 const accessOf = request =>
   request.is404 ? 'public' : (request.routeOptions.config.access ?? 'user');
+
+const rolesOf = request => request.routeOptions.config.roles;
 
 function assertSignedIn({user}) {
   if (!user) throw unauthenticated();
 }
 
 /** Enforces each route's `config.access`. A route that names none needs a sign-in. */
-export function guardRoutes(app, {settings, sessions, transport}) {
+export function guardRoutes(app, {staff, sessions, transport}) {
   async function identify(request) {
     const access = accessOf(request);
     const token = bearerOf(request);
@@ -27,10 +27,8 @@ export function guardRoutes(app, {settings, sessions, transport}) {
       return;
     }
     if (access === 'ops') {
-      request.isStaff = timingSafeEqual(
-        digest(token),
-        digest(settings.opsToken),
-      );
+      request.staff = await staff.holderOf(token);
+      request.isStaff = hasRole(request.staff, rolesOf(request));
       return;
     }
     const signIn = await sessions.authenticate(token);
@@ -46,14 +44,16 @@ export function guardRoutes(app, {settings, sessions, transport}) {
       assertSignedIn(request);
       assertMayTrade(request.user);
     },
-    ops({isStaff}) {
-      if (!isStaff)
-        throw unauthenticated('The operations token is missing or wrong.');
+    ops(request) {
+      if (!request.staff)
+        throw unauthenticated('The staff key is missing, wrong or revoked.');
+      assertRole(request.staff, rolesOf(request));
     },
   };
 
   app.decorateRequest('sessionId', null);
   app.decorateRequest('bearerId', null);
+  app.decorateRequest('staff', null);
   app.decorateRequest('isStaff', false);
   // The rate limit runs between these two, so that it also counts those who are refused.
   app.addHook('onRequest', identify);

@@ -19,7 +19,7 @@ const PRUNE_EVERY_MS = HOUR_MS;
 
 export async function setUpAccounts(
   app,
-  {settings, db, clock, jobs, bus, secrets, mail, tellUser, ledger},
+  {settings, db, clock, jobs, bus, secrets, mail, tellUser, ledger, staff},
 ) {
   await app.register(cookie);
   await app.register(jwt, {
@@ -45,7 +45,7 @@ export async function setUpAccounts(
   const transport = createTransport({settings});
   const deletion = createDeletion({clock, sessions, emailLinks});
 
-  guardRoutes(app, {settings, sessions, transport});
+  guardRoutes(app, {staff, sessions, transport});
   addSignInRoutes(app, {
     db,
     users,

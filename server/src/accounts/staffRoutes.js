@@ -1,14 +1,14 @@
 import {notFound} from '../platform/errors.js';
 import {ID_PARAMS} from '../platform/paging.js';
 import {BOOLEAN, object, replies} from '../platform/schemas.js';
-import {forStaff} from '../platform/staffRoute.js';
+import {forOperator, forSupport} from '../platform/staffRoute.js';
 import {TEXT, emailOf} from './fields.js';
 import {USER} from './schemas.js';
 
 export function addStaffRoutes(app, {db, users, emailChanges}) {
   app.post(
     '/ops/users/:id/email',
-    forStaff('Set or confirm an account’s e-mail address', {
+    forOperator('Set or confirm an account’s e-mail address', {
       params: ID_PARAMS,
       body: object({email: TEXT}, {confirmed: {...BOOLEAN, default: false}}),
       response: replies(USER),
@@ -24,7 +24,7 @@ export function addStaffRoutes(app, {db, users, emailChanges}) {
 
   app.post(
     '/ops/users/:id/freeze',
-    forStaff('Freeze or unfreeze an account', {
+    forSupport('Freeze or unfreeze an account', {
       params: ID_PARAMS,
       body: object({frozen: BOOLEAN}),
       response: replies(USER),

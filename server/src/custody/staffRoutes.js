@@ -12,7 +12,7 @@ import {
   replies,
   text,
 } from '../platform/schemas.js';
-import {forStaff} from '../platform/staffRoute.js';
+import {forChain, forTreasury} from '../platform/staffRoute.js';
 import {TX_HASH, readTxHash} from './txHash.js';
 
 const COIN = {enum: CRYPTO_SYMBOLS};
@@ -49,7 +49,7 @@ export const TRANSFER = object({
 export function addStaffRoutes(app, {pool, transfers, reserves}) {
   app.get(
     '/ops/addresses',
-    forStaff('Count the deposit pool', {response: replies(POOL_COUNTS)}),
+    forChain('Count the deposit pool', {response: replies(POOL_COUNTS)}),
     async () => ({
       items: await pool.counts(),
     }),
@@ -57,7 +57,7 @@ export function addStaffRoutes(app, {pool, transfers, reserves}) {
 
   app.post(
     '/ops/addresses',
-    forStaff('Add to the deposit pool', {
+    forChain('Add to the deposit pool', {
       body: object({
         asset: COIN,
         addresses: {type: 'array', items: ADDRESS, minItems: 1, maxItems: 1000},
@@ -69,7 +69,7 @@ export function addStaffRoutes(app, {pool, transfers, reserves}) {
 
   app.post(
     '/ops/transfers',
-    forStaff('Report an incoming transfer; safe to repeat', {
+    forChain('Report an incoming transfer; safe to repeat', {
       body: object(
         {
           asset: COIN,
@@ -93,7 +93,7 @@ export function addStaffRoutes(app, {pool, transfers, reserves}) {
 
   app.get(
     '/ops/reserves',
-    forStaff('What is held against what is owed', {
+    forTreasury('What is held against what is owed', {
       response: replies(object({ok: BOOLEAN, items: listOf(RESERVE)})),
     }),
     () => reserves.report(),
@@ -101,7 +101,7 @@ export function addStaffRoutes(app, {pool, transfers, reserves}) {
 
   app.post(
     '/ops/reserves',
-    forStaff('Record a count of the coins held', {
+    forTreasury('Record a count of the coins held', {
       body: object({asset: COIN, cold: DECIMAL, hot: DECIMAL}),
       response: replies(RESERVE),
     }),

@@ -3,7 +3,7 @@ import {findUsers, lockUser} from '../accounts/users.js';
 import {ApiError, conflict, invalid, notFound} from '../platform/errors.js';
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
 import {file, object, page, replies, text} from '../platform/schemas.js';
-import {forStaff} from '../platform/staffRoute.js';
+import {forSupport} from '../platform/staffRoute.js';
 import {STAFF_SUBMISSION} from './schemas.js';
 import {COLUMNS} from './submissions.js';
 
@@ -44,7 +44,7 @@ export function addStaffRoutes(app, {db, submissions, photoStore}) {
 
   app.get(
     '/ops/kyc',
-    forStaff('List verification submissions', {
+    forSupport('List verification submissions', {
       querystring: LIST_QUERY,
       response: replies(page(STAFF_SUBMISSION)),
     }),
@@ -57,13 +57,13 @@ export function addStaffRoutes(app, {db, submissions, photoStore}) {
     },
   );
 
-  app.get('/ops/kyc/:id', forStaff('One submission', ONE), ({params}) =>
+  app.get('/ops/kyc/:id', forSupport('One submission', ONE), ({params}) =>
     find(db, params.id),
   );
 
   app.get(
     '/ops/kyc/:id/photos/:name',
-    forStaff(
+    forSupport(
       'A photo from a submission',
       {
         params: object({
@@ -91,7 +91,7 @@ export function addStaffRoutes(app, {db, submissions, photoStore}) {
 
   app.post(
     '/ops/kyc/:id/decision',
-    forStaff('Decide a submission, or override its verdict', {
+    forSupport('Decide a submission, or override its verdict', {
       ...ONE,
       body: DECISION,
     }),

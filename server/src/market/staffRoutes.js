@@ -12,7 +12,7 @@ import {
   object,
   replies,
 } from '../platform/schemas.js';
-import {forStaff} from '../platform/staffRoute.js';
+import {assertRole, forFeed, forTreasury} from '../platform/staffRoute.js';
 import {ASSET_CHANGES, readAssetChanges} from './assetChanges.js';
 import {importCandles} from './candleImport.js';
 import {MAX_IMPORTED_CANDLES, MAX_TICKS_A_REQUEST} from './limits.js';
@@ -49,10 +49,15 @@ const list = (items, maxItems) => ({
   maxItems,
 });
 
+async function keepLimitsToOperator({staff, body}) {
+  const isOnlyASwitch = Object.keys(body ?? {}).join() === 'enabled';
+  if (!isOnlyASwitch) assertRole(staff, []);
+}
+
 export function addStaffRoutes(app, {db, clock, market, editor}) {
   app.post(
     '/ops/prices',
-    forStaff('Take in prices', {
+    forFeed('Take in prices', {
       body: object({ticks: list(TICK, MAX_TICKS_A_REQUEST)}),
       response: replies(TICK_REPORT),
     }),
@@ -68,7 +73,7 @@ export function addStaffRoutes(app, {db, clock, market, editor}) {
 
   app.get(
     '/ops/prices/doubts',
-    forStaff('The pairs that have no good price, and why', {
+    forTreasury('The pairs that have no good price, and why', {
       response: replies(object({items: listOf(DOUBT)})),
     }),
     () => ({items: market.doubts()}),
@@ -76,7 +81,7 @@ export function addStaffRoutes(app, {db, clock, market, editor}) {
 
   app.post(
     '/ops/prices/accept',
-    forStaff('Accept a pair’s suspect level', {
+    forTreasury('Accept a pair’s suspect level', {
       body: object({pair: PAIR}),
       response: replies(object({pair: PAIR, price: STRING})),
     }),
@@ -91,7 +96,7 @@ export function addStaffRoutes(app, {db, clock, market, editor}) {
 
   app.post(
     '/ops/candles',
-    forStaff('Import past candles', {
+    forFeed('Import past candles', {
       body: object(
         {candles: list(CANDLE, MAX_IMPORTED_CANDLES)},
         {replace: BOOLEAN},
@@ -112,7 +117,7 @@ export function addStaffRoutes(app, {db, clock, market, editor}) {
 
   app.post(
     '/ops/trading',
-    forStaff('Pause or resume all trading', {
+    forTreasury('Pause or resume all trading', {
       body: object({paused: BOOLEAN}),
       response: replies(object(SWITCHES)),
     }),
@@ -124,13 +129,19 @@ export function addStaffRoutes(app, {db, clock, market, editor}) {
 
   app.post(
     '/ops/assets/:symbol',
-    forStaff('Switch trading in an asset, or change its limits', {
-      params: object({
-        symbol: {type: 'string', enum: Object.keys(DEFAULT_LIMITS)},
-      }),
-      body: object({}, ASSET_CHANGES),
-      response: replies(object(SWITCHES, LIMITS)),
-    }),
+    {
+      ...forTreasury(
+        'Switch trading in an asset; OPS_TOKEN may also change its limits',
+        {
+          params: object({
+            symbol: {type: 'string', enum: Object.keys(DEFAULT_LIMITS)},
+          }),
+          body: object({}, ASSET_CHANGES),
+          response: replies(object(SWITCHES, LIMITS)),
+        },
+      ),
+      preValidation: keepLimitsToOperator,
+    },
     async ({params: {symbol}, body}) => {
       await editor.editAsset(symbol, readAssetChanges(symbol, body));
       return {...market.switches(), ...market.limitsOf(symbol)};

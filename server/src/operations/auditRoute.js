@@ -1,10 +1,10 @@
 import {BOOLEAN, STRING, listOf, object, replies} from '../platform/schemas.js';
-import {forStaff} from '../platform/staffRoute.js';
+import {forMetrics} from '../platform/staffRoute.js';
 
 export const addAuditRoute = (app, {db, ledger}) =>
   app.get(
     '/ops/audit',
-    forStaff('Check that the books balance', {
+    forMetrics('Check that the books balance', {
       response: replies(object({ok: BOOLEAN, problems: listOf(STRING)})),
     }),
     () => db.background.unhurried(ledger.audit),

@@ -3,7 +3,7 @@ import {MINUTE_MS} from '@exchange/core/durations';
 import {LRUCache} from 'lru-cache';
 import {Counter, Gauge, Histogram, Registry} from 'prom-client';
 import {file} from '../platform/schemas.js';
-import {forStaff} from '../platform/staffRoute.js';
+import {forMetrics} from '../platform/staffRoute.js';
 
 // The audit reads the whole ledger, which is too much for every scrape.
 const AUDIT_KEPT_MS = 5 * MINUTE_MS;
@@ -153,14 +153,14 @@ function measureExchange(features, registers) {
   );
 }
 
-/** Serves Prometheus metrics to holders of the operations token. */
+/** Serves Prometheus metrics. */
 export function setUpMetrics(app, features) {
   const registry = new Registry();
   measureTraffic(app, [registry]);
   measureExchange(features, [registry]);
   app.get(
     '/ops/metrics',
-    forStaff('Metrics in the Prometheus text format', {
+    forMetrics('Metrics in the Prometheus text format', {
       response: file('text/plain'),
     }),
     async (request, reply) => {

@@ -12,7 +12,7 @@ import {
   page,
   replies,
 } from '../platform/schemas.js';
-import {forStaff} from '../platform/staffRoute.js';
+import {forTreasury} from '../platform/staffRoute.js';
 import {createRecovery} from './recovery.js';
 
 const SUSPENSE_ITEM = object({
@@ -79,13 +79,13 @@ export function addSuspenseRoutes(
 
   app.get(
     '/ops/chargebacks',
-    forStaff('List chargebacks', pagesOf(CHARGEBACK)),
+    forTreasury('List chargebacks', pagesOf(CHARGEBACK)),
     pageFrom(payments.chargebacks.list),
   );
 
   app.post(
     '/ops/chargebacks/:id/recover',
-    forStaff('Take what a chargeback lost from its frozen account', {
+    forTreasury('Take what a chargeback lost from its frozen account', {
       params: ID_PARAMS,
       response: replies(CHARGEBACK),
     }),
@@ -94,13 +94,13 @@ export function addSuspenseRoutes(
 
   app.get(
     '/ops/suspense',
-    forStaff('List money that credits nobody yet', pagesOf(SUSPENSE_ITEM)),
+    forTreasury('List money that credits nobody yet', pagesOf(SUSPENSE_ITEM)),
     pageFrom(payments.suspense.listUnresolved),
   );
 
   app.post(
     '/ops/suspense/:id/resolve',
-    forStaff(
+    forTreasury(
       'Record that held money was returned, or credit it to a user',
       RESOLUTION,
     ),

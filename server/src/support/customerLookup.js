@@ -13,7 +13,7 @@ import {
   replies,
   text,
 } from '../platform/schemas.js';
-import {forStaff} from '../platform/staffRoute.js';
+import {forSupport} from '../platform/staffRoute.js';
 
 const CUSTOMER = object({
   id: UUID,
@@ -32,10 +32,14 @@ const CUSTOMER = object({
 export function addCustomerLookup(app, {db, ledger}) {
   app.get(
     '/ops/customer',
-    forStaff('A customer and their balances, by e-mail address or id', {
-      querystring: object({who: text(300)}),
-      response: replies(CUSTOMER),
-    }),
+    forSupport(
+      'A customer and their balances, by e-mail address or id',
+      {
+        querystring: object({who: text(300)}),
+        response: replies(CUSTOMER),
+      },
+      {isSensitive: true},
+    ),
     async ({query: {who}}) => {
       const customer = await (isUuid(who) ? findUser : findUserByEmail)(
         db,

@@ -7,7 +7,7 @@ import {
 } from '../platform/idempotency.js';
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../platform/paging.js';
 import {STRING, created, object, page, replies} from '../platform/schemas.js';
-import {forStaff} from '../platform/staffRoute.js';
+import {forSupport} from '../platform/staffRoute.js';
 import {TICKET, TICKET_STATUS} from './schemas.js';
 
 const PROBLEM_BY_FIELD = {subject: subjectProblem, body: messageProblem};
@@ -83,19 +83,19 @@ export function addTicketRoutes(app, {db, tickets}) {
 
   app.get(
     '/ops/tickets',
-    forStaff('List everyone’s tickets', LIST),
+    forSupport('List everyone’s tickets', LIST),
     async ({query}) => pageOf(await tickets.list(null, query), query.limit),
   );
   app.post(
     '/ops/tickets/:id/replies',
-    forStaff('Answer a ticket', NEW_REPLY),
+    forSupport('Answer a ticket', NEW_REPLY),
     writing(200, (tx, request) =>
       tickets.answer(tx, request.params.id, textOf(request, 'body')),
     ),
   );
   app.post(
     '/ops/tickets/:id/close',
-    forStaff('Close a ticket', CHANGE),
+    forSupport('Close a ticket', CHANGE),
     ({params}) => db.transaction(tx => tickets.close(tx, params.id)),
   );
 }

@@ -75,6 +75,22 @@ export function commandCases(server) {
     await assert.rejects(ops(`withdrawals reject ${id} Late`), /already sent/);
   });
 
+  test('a key is made, used in place of the token, traced and revoked', async t => {
+    const {id, token} = await ops('keys create Anna treasury');
+    t.after(() => delete process.env.OPS_KEY);
+    process.env.OPS_KEY = token;
+    await ops('resume');
+    await assert.rejects(
+      ops('audit'),
+      /needs a metrics key, and yours is a treasury/,
+    );
+    delete process.env.OPS_KEY;
+    const {items} = await ops('log --key Anna');
+    assert.deepEqual(items.at(-1).details, {paused: false});
+    await ops(`keys revoke ${id}`);
+    assert.deepEqual(await ops('keys list'), []);
+  });
+
   test('an address file is read as a spreadsheet saves it, and a bad line is named', async () => {
     const account = 'exchangecold';
     const load = async content =>

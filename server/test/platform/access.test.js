@@ -7,6 +7,7 @@ import {describeMetrics} from './access/metrics.cases.js';
 import {describeOwnership} from './access/ownership.cases.js';
 import {describeRepeats} from './access/repeats.cases.js';
 import {describeRevocation} from './access/revocation.cases.js';
+import {describeRoles} from './access/roles.cases.js';
 import {describeSignIn} from './access/signIn.cases.js';
 
 // The tests stand where the proxy would.
@@ -14,6 +15,7 @@ shareServer({TRUST_PROXY: '127.0.0.1', ...LIMITS});
 
 describeMetrics();
 describeSignIn();
+describeRoles();
 describeOwnership();
 describeRepeats();
 describeRevocation();

@@ -125,6 +125,14 @@ describe('two live servers, against local stand-ins', {skip}, () => {
     await assert.rejects(withServer({}), /EXCHANGE_SECRET is not the one/);
   });
 
+  test('both stop taking a key the moment that one revokes it', async () => {
+    const key = await back.ops.post('/ops/keys', {name: 'Ben', role: 'chain'});
+    const count = () => apiClient(front.url, key.token).get('/ops/addresses');
+    await count();
+    await back.ops.delete(`/ops/keys/${key.id}`);
+    await refuses(count(), 401, 'unauthenticated');
+  });
+
   test('send each letter once between them', async () => {
     const to = 'many@example.com';
     const {db, mail} = front.parts;

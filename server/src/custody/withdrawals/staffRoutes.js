@@ -1,6 +1,6 @@
 import {ID_PARAMS, PAGE_QUERY, pageOf} from '../../platform/paging.js';
 import {nullable, object, page, replies, text} from '../../platform/schemas.js';
-import {forStaff} from '../../platform/staffRoute.js';
+import {forTreasury} from '../../platform/staffRoute.js';
 import {TX_HASH} from '../txHash.js';
 import {COLUMNS, staffViewOf} from './rows.js';
 import {STAFF_VIEW, STATUS} from './schemas.js';
@@ -13,7 +13,7 @@ export function addWithdrawalStaffRoutes(app, {db, decisions, reviewOf}) {
 
   app.get(
     '/ops/withdrawals',
-    forStaff('List withdrawals, with warnings on those to decide', {
+    forTreasury('List withdrawals, with warnings on those to decide', {
       querystring: object({}, {...PAGE_QUERY, status: STATUS}),
       response: replies(page(STAFF_VIEW)),
     }),
@@ -30,7 +30,7 @@ export function addWithdrawalStaffRoutes(app, {db, decisions, reviewOf}) {
 
   app.post(
     '/ops/withdrawals/:id/release',
-    forStaff('Record coins as sent, or pay cash out', {
+    forTreasury('Record coins as sent, or pay cash out', {
       params: ID_PARAMS,
       body: nullable(object({}, {txHash: TX_HASH})),
       response: replies(STAFF_VIEW),
@@ -41,7 +41,7 @@ export function addWithdrawalStaffRoutes(app, {db, decisions, reviewOf}) {
 
   app.post(
     '/ops/withdrawals/:id/reject',
-    forStaff('Return all that has not left', {
+    forTreasury('Return all that has not left', {
       params: ID_PARAMS,
       body: object({reason: {...text(300), pattern: '\\S'}}),
       response: replies(STAFF_VIEW),

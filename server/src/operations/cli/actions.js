@@ -11,6 +11,9 @@ export const print = result => console.log(JSON.stringify(result, null, 2));
 export const path = (strings, ...values) =>
   String.raw(strings, ...values.map(encodeURIComponent));
 
+export const withQuery = (route, query) =>
+  `${route}?${new URLSearchParams(query)}`;
+
 export const send = async (...request) => print(await callOps(...request));
 
 /** Prints every page of a list, as one array. */
@@ -18,8 +21,8 @@ export async function list(route, filters) {
   const items = [];
   let cursor;
   do {
-    const query = new URLSearchParams({...filters, ...(cursor && {cursor})});
-    const page = await callOps('GET', `${route}?${query}`);
+    const query = {...filters, ...(cursor && {cursor})};
+    const page = await callOps('GET', withQuery(route, query));
     items.push(...page.items);
     cursor = page.nextCursor;
   } while (cursor);

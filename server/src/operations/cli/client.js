@@ -6,10 +6,11 @@ const TIMEOUT_MS = 60_000;
  * reply, or the bytes of any other; throws the server's message with its `status`.
  */
 export async function callOps(method, path, body) {
-  const {EXCHANGE_URL: url = DEFAULT_URL, OPS_TOKEN: token} = process.env;
+  const {EXCHANGE_URL: url = DEFAULT_URL, OPS_KEY, OPS_TOKEN} = process.env;
+  const token = OPS_KEY?.trim() || OPS_TOKEN;
   if (!token) {
     throw new Error(
-      'Set OPS_TOKEN. A sandbox prints its token when it starts.',
+      'Set OPS_KEY to your staff key, or OPS_TOKEN. A sandbox prints its token when it starts.',
     );
   }
   const reply = await fetch(url.replace(/\/$/, '') + path, {

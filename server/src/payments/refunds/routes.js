@@ -11,7 +11,7 @@ import {
   page,
   replies,
 } from '../../platform/schemas.js';
-import {forStaff} from '../../platform/staffRoute.js';
+import {forTreasury} from '../../platform/staffRoute.js';
 
 const REFUND = object({
   id: UUID,
@@ -39,7 +39,7 @@ export function addRefundRoutes(app, {refunds}) {
 
   app.get(
     '/ops/refunds',
-    forStaff('List refunds to cards that are under way', {
+    forTreasury('List refunds to cards that are under way', {
       querystring: object({}, PAGE_QUERY),
       response: replies(page(REFUND)),
     }),
@@ -49,7 +49,7 @@ export function addRefundRoutes(app, {refunds}) {
 
   app.post(
     '/ops/refunds/:id/outcome',
-    forStaff('Record what Skrill’s portal says of an unanswered refund', {
+    forTreasury('Record what Skrill’s portal says of an unanswered refund', {
       params: ID_PARAMS,
       body: OUTCOME,
       response: replies(REFUND),

@@ -13,7 +13,7 @@ import {
   replies,
   text,
 } from '../../platform/schemas.js';
-import {forStaff} from '../../platform/staffRoute.js';
+import {forRoles, forTreasury} from '../../platform/staffRoute.js';
 import {ORDER_FIELDS} from '../schemas.js';
 import {fillsAfter, recordHedge} from './books.js';
 import {POSITION_ASSETS} from './position.js';
@@ -51,10 +51,12 @@ const FILLS = {
   ),
 };
 
+const forReaders = forRoles('metrics', 'treasury');
+
 export function addHouseRoutes(app, {db, clock, position}) {
   app.get(
     '/ops/position',
-    forStaff('What the house is long or short of', {
+    forReaders('What the house is long or short of', {
       response: replies(object({items: listOf(POSITION)})),
     }),
     async () => ({items: await position.report()}),
@@ -62,7 +64,7 @@ export function addHouseRoutes(app, {db, clock, position}) {
 
   app.post(
     '/ops/hedges',
-    forStaff('Record a trade made elsewhere; safe to repeat', {
+    forTreasury('Record a trade made elsewhere; safe to repeat', {
       body: object(HEDGE_FIELDS),
       response: created(object({...HEDGE_FIELDS, createdAt: INSTANT})),
     }),
@@ -82,7 +84,7 @@ export function addHouseRoutes(app, {db, clock, position}) {
   // The feed has no end, so the last page has a cursor too.
   app.get(
     '/ops/fills',
-    forStaff('Every fill, oldest first, for a hedging program', FILLS),
+    forReaders('Every fill, oldest first, for a hedging program', FILLS),
     async ({query: {cursor, limit}}) => {
       await position.refresh();
       const items = await fillsAfter(db, cursor, limit);
