@@ -20,7 +20,7 @@ const NATIVE_LIBRARIES = [
   '@react-native-community/netinfo',
   '@react-native-vector-icons/material-design-icons',
   'react-native-biometrics',
-  'react-native-camera-kit',
+  'react-native-camera-kit-no-google',
   'react-native-device-info',
   'react-native-gesture-handler',
   'react-native-get-random-values',

@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {Camera} from 'react-native-camera-kit';
+import {Camera} from 'react-native-camera-kit-no-google';
 import {askForCamera} from '../utils/device/cameraPermission';
 
 const FORMATS = ['qr'];

@@ -23,7 +23,7 @@ jest.mock(
   () => require('./network').netInfo,
 );
 jest.mock('react-native-biometrics', () => require('./security').Biometrics);
-jest.mock('react-native-camera-kit', () => ({Camera: 'Camera'}));
+jest.mock('react-native-camera-kit-no-google', () => ({Camera: 'Camera'}));
 jest.mock('react-native-device-info', () => ({
   getSystemName: () =>
     require('react-native').Platform.select({ios: 'iOS', android: 'Android'}),
