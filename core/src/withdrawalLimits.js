@@ -24,11 +24,17 @@ export function describeHold(limits, free = limits.hold.free) {
   return `${now}, because you paid by card recently. All of it is free in ${waitOf(limits)}.`;
 }
 
+/** For as long as there is a `pausedUntil`. */
+export const describePause = ({pausedUntil, asOf}) =>
+  `To protect your money after a security change, nothing can be withdrawn for another ${formatWait(Date.parse(pausedUntil) - Date.parse(asOf))}.`;
+
 /** Each bound on a withdrawal, as `{most, code, message}`. */
 function boundsOf({method, available}, limits) {
   const bounds = available ? [{most: available, ...INSUFFICIENT_BALANCE}] : [];
   if (!limits) return bounds;
   const {asset, hold, refundable, largestPayout} = limits;
+  if (limits.pausedUntil)
+    return [{most: '0', code: 'funds_on_hold', message: describePause(limits)}];
   const isRefund = method === 'card';
   if (isRefund) {
     bounds.push({

@@ -6,7 +6,8 @@ import {test} from 'node:test';
 
 // prettier-ignore
 const TABLES_BY_OWNER = {
-  accounts: ['users', 'sessions', 'email_links', 'throttles'],
+  accounts: ['users', 'sessions', 'known_devices', 'email_links', 'throttles', 'second_factors',
+    'security_changes'],
   alerts: ['alerts'],
   custody: ['pool_addresses', 'pool_counts', 'deposit_addresses', 'incoming_transfers',
     'withdrawals', 'biometric_keys', 'saved_addresses', 'reserve_counts'],

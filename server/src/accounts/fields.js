@@ -6,6 +6,7 @@ import {
 import {emailSpellings, normaliseEmail} from '@exchange/core/email';
 import {invalid} from '../platform/errors.js';
 import {STRING, object, text} from '../platform/schemas.js';
+import {commonPasswordProblem} from './commonPasswords.js';
 import {findUserByEmail} from './users.js';
 
 export const TEXT = text(1000);
@@ -17,6 +18,16 @@ export const bodyOf = (...required) =>
 /** Like `bodyOf`, with a new password, whose own rule says what is wrong with its length. */
 export const bodyWithNewPassword = (...required) =>
   object({...bodyOf(...required).properties, password: STRING});
+
+export const CODE = {
+  ...text(100),
+  description:
+    'From the authenticator, or a recovery code, once the second factor is on',
+};
+
+/** The body of a security change: these fields, the password, and perhaps a code. */
+export const approvedBody = (fields = {}) =>
+  object({...fields, password: TEXT}, {code: CODE});
 
 function checked(field, value, problemOf) {
   const problem = problemOf(value);
@@ -31,8 +42,11 @@ export async function emailOf(db, {email}) {
   return account ? account.email : normaliseEmail(email);
 }
 
-export const newPasswordOf = ({password}) =>
-  checked('password', password, passwordProblem);
+export const uncommon = (password, field = 'password') =>
+  checked(field, password, commonPasswordProblem);
+
+export const newPasswordOf = (body, field = 'password') =>
+  uncommon(checked(field, body[field], passwordProblem), field);
 
 export const countryOf = ({country}) =>
   checked('country', country.trim().toUpperCase(), countryProblem);

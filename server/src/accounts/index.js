@@ -2,12 +2,20 @@ import {HOUR_MS} from '@exchange/core/durations';
 import cookie from '@fastify/cookie';
 import jwt from '@fastify/jwt';
 import {guardRoutes} from './access.js';
+import {createApprovals} from './approvals.js';
 import {createDeletion} from './deletion.js';
+import {addDeviceRoutes} from './deviceRoutes.js';
+import {createKnownDevices, deviceOf} from './devices.js';
 import {createEmailChanges} from './emailChanges.js';
 import {createEmailLinks} from './emailLinks.js';
+import {addEmailRoutes} from './emailRoutes.js';
+import {uncommon} from './fields.js';
+import {addPasswordRoutes} from './passwordRoutes.js';
 import {createPasswords, hashPassword} from './passwords.js';
 import {addProfileRoutes} from './profileRoutes.js';
-import {addConfirmationRoutes, addResetRoutes} from './recoveryRoutes.js';
+import {createSecondFactor} from './secondFactor/index.js';
+import {addSecondFactorRoutes} from './secondFactor/routes.js';
+import {createSecurityChanges} from './securityChanges.js';
 import {createSessions} from './sessions.js';
 import {addSignInRoutes} from './signInRoutes.js';
 import {addStaffRoutes} from './staffRoutes.js';
@@ -31,19 +39,45 @@ export async function setUpAccounts(
   const throttle = createThrottle({db, clock, secrets});
   const passwords = await createPasswords({db, throttle});
   const users = createUsers({clock, tellUser});
-  const sessions = createSessions({db, clock, bus, secrets, jwt: app.jwt});
-  const emailLinks = createEmailLinks({db, clock, mail, settings});
-  const emailChanges = createEmailChanges({
-    ledger,
+  const knownDevices = createKnownDevices({db, clock});
+  const sessions = createSessions({
     db,
-    mail,
+    clock,
+    bus,
+    secrets,
+    jwt: app.jwt,
+    knownDevices,
+  });
+  const emailLinks = createEmailLinks({db, clock, mail, settings});
+  const securityChanges = createSecurityChanges({db, clock, mail});
+  const secondFactor = createSecondFactor({
+    settings,
+    db,
+    clock,
+    secrets,
+    throttle,
     users,
-    passwords,
+    emailLinks,
+    securityChanges,
+  });
+  const approvals = createApprovals({db, passwords, secondFactor});
+  const emailChanges = createEmailChanges({
+    db,
+    ledger,
+    users,
+    approvals,
     emailLinks,
     throttle,
+    securityChanges,
   });
   const transport = createTransport({settings});
-  const deletion = createDeletion({clock, sessions, emailLinks});
+  const deletion = createDeletion({
+    clock,
+    sessions,
+    emailLinks,
+    secondFactor,
+    securityChanges,
+  });
 
   guardRoutes(app, {staff, sessions, transport});
   addSignInRoutes(app, {
@@ -54,26 +88,49 @@ export async function setUpAccounts(
     emailLinks,
     transport,
     throttle,
+    knownDevices,
+    secondFactor,
+    securityChanges,
   });
-  addConfirmationRoutes(app, {db, users, emailLinks, throttle});
-  addResetRoutes(app, {db, mail, passwords, sessions, emailLinks, throttle});
-  addProfileRoutes(app, {
+  addEmailRoutes(app, {db, emailLinks, emailChanges, throttle});
+  addPasswordRoutes(app, {
     db,
-    users,
     passwords,
     sessions,
-    emailChanges,
-    deletion,
+    emailLinks,
+    throttle,
+    approvals,
+    secondFactor,
+    securityChanges,
   });
-  addStaffRoutes(app, {db, users, emailChanges});
+  addSecondFactorRoutes(app, {secondFactor, approvals});
+  addDeviceRoutes(app, {db, sessions, securityChanges});
+  addProfileRoutes(app, {db, users, sessions, approvals, deletion});
+  addStaffRoutes(app, {db, users, emailChanges, secondFactor});
 
+  const expiring = [
+    sessions,
+    knownDevices,
+    emailLinks,
+    throttle,
+    secondFactor,
+    securityChanges,
+  ];
   jobs.every('prune sign-ins', PRUNE_EVERY_MS, async () => {
-    for (const expiring of [sessions, emailLinks, throttle])
-      await expiring.prune();
+    for (const each of expiring) await each.prune();
   });
+  jobs.every('reseal second factors', PRUNE_EVERY_MS, secondFactor.reseal);
 
   return {
     checkPassword: passwords.check,
+    checkCode: secondFactor.check,
+    spendCode: secondFactor.spend,
+    withApproval: approvals.inFull,
+    recordSecurityChange: securityChanges.record,
+    securityChangesOf: securityChanges.listOf,
+    latestSecurityChangesOf: securityChanges.latestOf,
+    withdrawalsHeldUntil: securityChanges.holdEndOf,
+    sessionsOf: sessions.listOf,
     onDeletion: deletion.onDeletion,
     onFreeze: users.onFreeze,
     setFrozen: users.setFrozen,
@@ -89,10 +146,17 @@ export async function setUpAccounts(
     },
 
     createUser: async (tx, {password, ...details}) =>
-      users.add(tx, {...details, passwordHash: await hashPassword(password)}),
+      users.add(tx, {
+        ...details,
+        passwordHash: await hashPassword(uncommon(password)),
+      }),
 
     /** Resolves with the reply's body. Call it outside any transaction. */
     signIn: async (request, reply, user) =>
-      transport.deliver(request, reply, await sessions.start(db, user.id)),
+      transport.deliver(
+        request,
+        reply,
+        await sessions.start(db, user.id, deviceOf(request)),
+      ),
   };
 }

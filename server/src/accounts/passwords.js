@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {hash, verify} from '@node-rs/argon2';
 import {networkOf} from '../platform/http/network.js';
 import {limitWork} from '../platform/workLimit.js';
+import {USER_COLUMNS} from './users.js';
 
 const MOST_GUESSES = 10;
 // Higher, so that guesses from one network address cannot lock the owner out.
@@ -69,18 +70,20 @@ export async function createPasswords({db, throttle}) {
       return guess({column: 'email', value: email, password, limits}, request);
     },
 
-    async check(userId, password) {
+    /** Like `identify`, for a user who is signed in. */
+    check(userId, password) {
       const limits = {[`password of ${userId}`]: MOST_GUESSES};
-      return Boolean(
-        await guess({column: 'id', value: userId, password, limits}),
-      );
+      return guess({column: 'id', value: userId, password, limits});
     },
 
-    /** Holds the user until commit, so that a reset cannot miss a sign-in under way. */
-    isCurrent(tx, {id, passwordHash}) {
+    /**
+     * The user, if that is still their password. It holds them until commit, so that
+     * a reset cannot miss a sign-in under way.
+     */
+    findIfCurrent(tx, {id, passwordHash}) {
       tx.takeTurn(id);
       return tx.one(
-        'SELECT id FROM users WHERE id = $1 AND password_hash = $2 FOR SHARE',
+        `SELECT ${USER_COLUMNS} FROM users WHERE id = $1 AND password_hash = $2 FOR SHARE`,
         [id, passwordHash],
       );
     },

@@ -1,7 +1,6 @@
-import {wrongPassword} from '../platform/errors.js';
 import {NO_CONTENT, object, replies} from '../platform/schemas.js';
 import {bearerOf} from './access.js';
-import {bodyOf} from './fields.js';
+import {approvedBody} from './fields.js';
 import {COIN, PREFERENCES, USER} from './schemas.js';
 import {findUser} from './users.js';
 
@@ -11,7 +10,7 @@ const givingUser = (summary, schema) => ({
 
 export function addProfileRoutes(
   app,
-  {db, users, passwords, sessions, emailChanges, deletion},
+  {db, users, sessions, approvals, deletion},
 ) {
   const change = (user, changesTo) =>
     db.transaction(tx => users.setPreferences(tx, user.id, changesTo));
@@ -40,17 +39,6 @@ export function addProfileRoutes(
       })),
   );
 
-  app.post(
-    '/me/email',
-    givingUser(
-      'Correct an unconfirmed address, until the account has held funds',
-      {
-        body: bodyOf('email', 'password'),
-      },
-    ),
-    ({user, body}) => emailChanges.correct(user.id, body),
-  );
-
   /** A deletion ends the sign-in, so its repeat after a lost reply arrives as a refusal. */
   async function answerRepeat(error, request, reply) {
     const userId = sessions.bearerIdOf(bearerOf(request));
@@ -65,16 +53,13 @@ export function addProfileRoutes(
     {
       schema: {
         summary: 'Delete an empty account',
-        body: bodyOf('password'),
+        body: approvedBody(),
         response: NO_CONTENT,
       },
       errorHandler: answerRepeat,
     },
-    async ({user, body}, reply) => {
-      if (!(await passwords.check(user.id, body.password))) {
-        throw wrongPassword('password');
-      }
-      await db.transaction(tx => deletion.deleteAccount(tx, user.id));
+    async (request, reply) => {
+      await approvals.inFull(request, deletion.deleteAccount);
       return reply.code(204).send();
     },
   );

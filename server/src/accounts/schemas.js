@@ -26,6 +26,7 @@ export const USER = object({
   id: UUID,
   email: STRING,
   emailConfirmed: BOOLEAN,
+  hasSecondFactor: BOOLEAN,
   country: STRING,
   ...PREFERENCES,
   kycStatus: choice(KYC_STATUSES),

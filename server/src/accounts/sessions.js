@@ -11,13 +11,14 @@ export const IDLE_LIFETIME_MS = 30 * DAY_MS;
 const GRACE_MS = 60_000;
 
 const MOST_TOKENS_REMEMBERED = 50_000;
+const MOST_LISTED = 100;
 
 const COLUMNS = 'id, user_id, generation, refreshed_at';
 
 const REFRESH_TOKEN =
   /^(?<id>[\da-f-]{36})\.(?<generation>\d{1,9})\.[\w-]{43}$/;
 
-export function createSessions({db, clock, bus, secrets, jwt}) {
+export function createSessions({db, clock, bus, secrets, jwt, knownDevices}) {
   const now = () => new Date(clock.now());
 
   function refreshTokenOf({id, generation}) {
@@ -70,11 +71,13 @@ export function createSessions({db, clock, bus, secrets, jwt}) {
     };
   }
 
-  async function start(source, userId) {
+  async function start(source, userId, device) {
     const session = await source.one(
-      `INSERT INTO sessions (id, user_id, refreshed_at) VALUES ($1, $2, $3) RETURNING ${COLUMNS}`,
-      [randomUUID(), userId, now()],
+      `INSERT INTO sessions (id, user_id, refreshed_at, device, device_key)
+       VALUES ($1, $2, $3, $4, $5) RETURNING ${COLUMNS}`,
+      [randomUUID(), userId, now(), device.name, device.key],
     );
+    await knownDevices.remember(source, userId, device);
     return grant(source, session);
   }
 
@@ -89,10 +92,34 @@ export function createSessions({db, clock, bus, secrets, jwt}) {
     );
   }
 
-  async function endAll(tx, userId) {
-    await tx.query('DELETE FROM sessions WHERE user_id = $1', [userId]);
-    tx.afterCommit(() => bus.publish('signedOut', {userId}));
+  /** Ends a user's sign-ins: all, all `except` one, or `only` one. Resolves with their devices. */
+  async function endAll(tx, userId, {except = null, only = null} = {}) {
+    const ended = await tx.query(
+      `DELETE FROM sessions WHERE user_id = $1 AND id IS DISTINCT FROM $2 AND id = coalesce($3, id)
+       RETURNING id, device`,
+      [userId, except, only],
+    );
+    await knownDevices.forgetSignedOut(tx, userId);
+    tx.afterCommit(() => {
+      for (const {id} of ended)
+        bus.publish('signedOut', {userId, sessionId: id});
+    });
+    return ended;
   }
+
+  /** A device in use refreshes at least every 15 minutes, which is when it counts as seen. */
+  const listOf = (userId, currentId = null) =>
+    db.query(
+      `SELECT id, id IS NOT DISTINCT FROM $2 AS current, device, refreshed_at AS last_seen_at
+       FROM sessions WHERE user_id = $1 AND refreshed_at >= $3
+       ORDER BY 2 DESC, refreshed_at DESC LIMIT $4`,
+      [
+        userId,
+        currentId,
+        new Date(clock.now() - IDLE_LIFETIME_MS),
+        MOST_LISTED,
+      ],
+    );
 
   async function rotate(tx, {id, generation}) {
     const session = await tx.one(
@@ -159,6 +186,7 @@ export function createSessions({db, clock, bus, secrets, jwt}) {
   return {
     start,
     endAll,
+    listOf,
     authenticate,
     endedAmong,
     /** Whom a token was issued to. It admits nobody, since the sign-in may have ended. */

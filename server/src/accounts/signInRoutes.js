@@ -5,15 +5,17 @@ import {
   idempotencyKeys,
 } from '../platform/idempotency.js';
 import {NO_CONTENT, created, object, replies} from '../platform/schemas.js';
+import {deviceOf} from './devices.js';
 import {
   TEXT,
-  bodyOf,
+  approvedBody,
   bodyWithNewPassword,
   countryOf,
   emailOf,
   newPasswordOf,
 } from './fields.js';
 import {SIGN_IN} from './schemas.js';
+import {repeatKeyOf} from './secondFactor/proofs.js';
 import {findUserByEmail} from './users.js';
 
 const MOST_TAKEN_ADDRESSES = 20;
@@ -37,18 +39,40 @@ const open = (summary, schema, config) => ({
 
 export function addSignInRoutes(
   app,
-  {db, users, passwords, sessions, emailLinks, transport, throttle},
+  {
+    db,
+    users,
+    passwords,
+    sessions,
+    emailLinks,
+    transport,
+    throttle,
+    knownDevices,
+    secondFactor,
+    securityChanges,
+  },
 ) {
-  /** Resolves with the tokens of a new sign-in, if the request's password is right. */
+  /** Resolves with the tokens of a new sign-in, if the request's password is right. It may need a code too. */
   async function signIn(request, email) {
-    const {password} = request.body;
+    const {password, code} = request.body;
     const account = await passwords.identify(request, {email, password});
     if (!account) return undefined;
-    return db.transaction(
-      async tx =>
-        (await passwords.isCurrent(tx, account)) &&
-        sessions.start(tx, account.id),
+    const proof = await secondFactor.check(
+      account.id,
+      code,
+      repeatKeyOf(request),
     );
+    const device = deviceOf(request);
+    return db.transaction(async tx => {
+      const user = await passwords.findIfCurrent(tx, account);
+      if (!user) return undefined;
+      await secondFactor.spend(tx, user, proof);
+      if (!(await knownDevices.has(tx, user.id, device)))
+        await securityChanges.record(tx, user, 'new_device', {
+          device: device.name,
+        });
+      return sessions.start(tx, user.id, device);
+    });
   }
 
   async function signInAgain(request, email, key) {
@@ -61,14 +85,14 @@ export function addSignInRoutes(
    * Signing in at once cannot hide that an address is taken, so each network may learn
    * that of only a few. After those, taken and free addresses are refused alike.
    */
-  async function signUp(tx, details, {network, key}) {
+  async function signUp(tx, details, {network, device, key}) {
     const revealed = `taken addresses revealed to ${network}`;
     await throttle.assertRoom(tx, revealed, MOST_TAKEN_ADDRESSES);
     const user = await users.add(tx, details);
     if (user) {
       if (key) await keys.spend(tx, {userId: user.id, key}, user.id);
       await emailLinks.send(tx, user, 'confirm-email');
-      return sessions.start(tx, user.id);
+      return sessions.start(tx, user.id, device);
     }
     const {attempts} = await throttle.add(
       tx,
@@ -94,7 +118,7 @@ export function addSignInRoutes(
         signUp(
           tx,
           {email, country, passwordHash},
-          {network: networkOf(request), key},
+          {network: networkOf(request), device: deviceOf(request), key},
         ),
       );
       const grant = first ?? (await signInAgain(request, email, key));
@@ -111,7 +135,14 @@ export function addSignInRoutes(
 
   app.post(
     '/auth/login',
-    open('Sign in', {body: bodyOf('email', 'password')}, URGENT),
+    open(
+      'Sign in',
+      {
+        headers: OPTIONAL_IDEMPOTENCY_HEADERS,
+        body: approvedBody({email: TEXT}),
+      },
+      URGENT,
+    ),
     async (request, reply) => {
       const grant = await signIn(request, await emailOf(db, request.body));
       if (!grant)

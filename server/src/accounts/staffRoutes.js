@@ -1,11 +1,11 @@
 import {notFound} from '../platform/errors.js';
 import {ID_PARAMS} from '../platform/paging.js';
-import {BOOLEAN, object, replies} from '../platform/schemas.js';
+import {BOOLEAN, NO_CONTENT, object, replies} from '../platform/schemas.js';
 import {forOperator, forSupport} from '../platform/staffRoute.js';
 import {TEXT, emailOf} from './fields.js';
 import {USER} from './schemas.js';
 
-export function addStaffRoutes(app, {db, users, emailChanges}) {
+export function addStaffRoutes(app, {db, users, emailChanges, secondFactor}) {
   app.post(
     '/ops/users/:id/email',
     forOperator('Set or confirm an account’s e-mail address', {
@@ -15,11 +15,26 @@ export function addStaffRoutes(app, {db, users, emailChanges}) {
     }),
     ({params, body}) =>
       db.transaction(async tx =>
-        emailChanges.change(tx, params.id, {
+        emailChanges.setByStaff(tx, params.id, {
           ...body,
           email: await emailOf(tx, body),
         }),
       ),
+  );
+
+  app.post(
+    '/ops/users/:id/second-factor-link',
+    forOperator(
+      'Mail the account’s address a link that turns its second factor off',
+      {
+        params: ID_PARAMS,
+        response: NO_CONTENT,
+      },
+    ),
+    async ({params}, reply) => {
+      await db.transaction(tx => secondFactor.sendUndoLink(tx, params.id));
+      return reply.code(204).send();
+    },
   );
 
   app.post(

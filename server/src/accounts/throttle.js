@@ -1,5 +1,5 @@
 import {createHmac} from 'node:crypto';
-import {MINUTE_MS} from '@exchange/core/durations';
+import {MINUTE_MS, formatWait} from '@exchange/core/durations';
 import {prune} from '../platform/database/prune.js';
 import {ApiError} from '../platform/errors.js';
 
@@ -14,7 +14,7 @@ export function createThrottle({db, clock, secrets}) {
       .digest('base64url');
 
   /** Resolves with `{attempts, resetsAt}` once these attempts are added. */
-  const add = (source, subject, attempts = 1) =>
+  const add = (source, subject, attempts = 1, windowMs = WINDOW_MS) =>
     source.one(
       `INSERT INTO throttles AS t (key, attempts, resets_at) VALUES ($1, $4, $3)
        ON CONFLICT (key) DO UPDATE SET
@@ -24,29 +24,24 @@ export function createThrottle({db, clock, secrets}) {
       [
         keyOf(subject),
         new Date(clock.now()),
-        new Date(clock.now() + WINDOW_MS),
+        new Date(clock.now() + windowMs),
         attempts,
       ],
     );
 
-  function tooMany(resetsAt) {
-    const minutes = Math.max(
-      1,
-      Math.ceil((resetsAt - clock.now()) / MINUTE_MS),
-    );
-    return new ApiError(
+  const tooMany = resetsAt =>
+    new ApiError(
       429,
       'rate_limited',
-      `Too many attempts. Try again in ${minutes} ${minutes === 1 ? 'minute' : 'minutes'}.`,
+      `Too many attempts. Try again in ${formatWait(resetsAt - clock.now())}.`,
     );
-  }
 
   return {
     add,
 
     /** Counts one attempt, and refuses it if that makes more than `most`. */
-    async count(subject, most) {
-      const {attempts, resetsAt} = await add(db, subject);
+    async count(subject, most, windowMs) {
+      const {attempts, resetsAt} = await add(db, subject, 1, windowMs);
       if (attempts > most) throw tooMany(resetsAt);
     },
 

@@ -9,13 +9,15 @@ import {forbidden, unauthenticated} from '../platform/errors.js';
 
 /** Everything but the password hash, which only `passwords.js` reads. */
 export const USER_COLUMNS = `id, email, email_confirmed, country, display_currency, favourites,
-  muted_notifications, kyc_status, kyc_reject_reason, identity_reviewed, frozen, created_at, deleted_at`;
+  muted_notifications, kyc_status, kyc_reject_reason, identity_reviewed, has_second_factor, frozen,
+  created_at, deleted_at`;
 
 /** A user as the API shows it. */
 export const userOf = row => ({
   id: row.id,
   email: row.email,
   emailConfirmed: row.emailConfirmed,
+  hasSecondFactor: row.hasSecondFactor,
   country: row.country,
   displayCurrency: row.displayCurrency,
   favourites: row.favourites,
@@ -156,6 +158,8 @@ export function createUsers({clock, tellUser}) {
     confirmEmail: (tx, id) => update(tx, id, 'email_confirmed = true'),
     setEmail: (tx, id, email, isConfirmed) =>
       update(tx, id, 'email = $2, email_confirmed = $3', [email, isConfirmed]),
+    setSecondFactor: (tx, id, isOn) =>
+      update(tx, id, 'has_second_factor = $2', [isOn]),
     setFrozen,
     /** `listener(tx, userId)` runs under the user's lock, whenever an account is frozen. */
     onFreeze: listener => void freezeListeners.push(listener),

@@ -19,12 +19,12 @@ function readKey(base64) {
 
 /** The public halves of phones' biometric keys. Each belongs to one sign-in, and ends with it. */
 export function createBiometricKeys({db, clock}) {
-  async function enrol(sessionId, publicKey) {
+  async function enrol(tx, sessionId, publicKey) {
     if (!readKey(publicKey)) {
       const message = `The key must be base64 SPKI RSA, of ${LEAST_KEY_BITS} bits or more`;
       throw invalid(message, 'publicKey');
     }
-    await db.query(
+    await tx.query(
       `INSERT INTO biometric_keys (session_id, public_key) VALUES ($1, $2)
        ON CONFLICT (session_id) DO UPDATE SET public_key = $2, challenge = NULL`,
       [sessionId, publicKey],

@@ -1,6 +1,5 @@
-import {MAX_PASSWORD_LENGTH} from '@exchange/core/accounts';
 import {CRYPTO_SYMBOLS} from '@exchange/core/assets';
-import {wrongPassword} from '../platform/errors.js';
+import {approvedBody} from '../accounts/fields.js';
 import {
   BOOLEAN,
   STRING,
@@ -11,7 +10,6 @@ import {
   text,
 } from '../platform/schemas.js';
 
-const PASSWORD = text(MAX_PASSWORD_LENGTH);
 const ENROLMENT = replies(object({enrolled: BOOLEAN}));
 
 export function addDepositRoutes(app, {pool}) {
@@ -55,15 +53,19 @@ export function addBiometricRoutes(app, {accounts, biometricKeys}) {
     {
       schema: {
         summary: 'Let this device’s biometric key confirm withdrawals',
-        body: object({publicKey: text(1400), password: PASSWORD}),
+        body: approvedBody({publicKey: text(1400)}),
         response: ENROLMENT,
       },
     },
-    async ({user, sessionId, body}) => {
-      if (!(await accounts.checkPassword(user.id, body.password))) {
-        throw wrongPassword();
-      }
-      await biometricKeys.enrol(sessionId, body.publicKey);
+    async request => {
+      await accounts.withApproval(request, async (tx, user) => {
+        await biometricKeys.enrol(
+          tx,
+          request.sessionId,
+          request.body.publicKey,
+        );
+        await accounts.recordSecurityChange(tx, user, 'biometric_key_enrolled');
+      });
       return {enrolled: true};
     },
   );

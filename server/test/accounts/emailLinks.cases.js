@@ -63,10 +63,7 @@ export const describeEmailLinks = () =>
       assert.equal((await mailTo({user: {email}})).length, 1);
       assert.equal((await confirm(as, oldToken)).status, 400);
       await confirm(as, await latestToken({user: {email}}));
-      assert.match(
-        (await correct(as, newEmail())).error.message,
-        /is confirmed/,
-      );
+      assert.equal((await correct(as, newEmail())).email, email);
 
       const funded = await trader({EUR: '1'});
       await server.ops.post(`/ops/users/${funded.user.id}/email`, {
@@ -75,6 +72,49 @@ export const describeEmailLinks = () =>
       assert.match(
         (await correct(funded, newEmail())).error.message,
         /has held funds/,
+      );
+    });
+
+    test('a confirmed address changes once the old one has allowed it and the new one has answered', async () => {
+      const {account, token: resetToken} = await forgetful();
+      const moved = {user: {email: newEmail()}};
+      const allow = (as, token) =>
+        call('POST /auth/change-email', {as, body: {token}});
+      await correct(account, moved.user.email);
+      const token = await latestToken(account);
+      assert.deepEqual(await mailTo(moved), []);
+      assert.equal((await confirm(account, token)).status, 400);
+      assert.equal((await allow(await signUp(), token)).status, 409);
+
+      for (let time = 0; time < 2; time++)
+        assert.equal((await allow(account, token)).newEmail, moved.user.email);
+      assert.equal((await mailTo(moved)).length, 1);
+      assert.equal(
+        (await call('GET /me', {as: account})).email,
+        account.user.email,
+      );
+
+      for (let time = 0; time < 2; time++) {
+        const user = await confirm(account, await latestToken(moved));
+        assert.deepEqual(
+          [user.email, user.emailConfirmed],
+          [moved.user.email, true],
+        );
+      }
+      assert.match((await mailTo(account))[0].subject, /address was changed/);
+      assert.equal(await reset(resetToken), 400);
+      assert.equal((await signIn(moved.user.email)).status, 200);
+    });
+
+    test('a new password ends a change of address that the old one began', async () => {
+      const {account, token: resetToken} = await forgetful();
+      await correct(account, newEmail());
+      const token = await latestToken(account);
+      await reset(resetToken);
+      const as = await signIn(account.user.email, NEW_PASSWORD);
+      assert.equal(
+        await statusOf('POST /auth/change-email', {as, body: {token}}),
+        400,
       );
     });
 

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {after, before} from 'node:test';
+import {codeOf, turnOnSecondFactor} from '../../../testing/authenticator.js';
 import {startServer} from '../support/server.js';
 
 export const PASSWORD = 'a long enough password';
@@ -61,6 +62,19 @@ export const signOut = ({refreshToken}) =>
   call('POST /auth/logout', {body: {refreshToken}});
 export const trader = balances =>
   server.createUser({password: PASSWORD, balances});
+
+/** A trader whose second factor is on. `nextCode()` moves time on to a code that is unused. */
+export async function guarded(balances) {
+  const account = await trader(balances);
+  const {clock} = server.parts;
+  const factor = await turnOnSecondFactor(account, clock.now());
+  function nextCode() {
+    clock.advance(30_000);
+    return codeOf(factor.uri, clock.now());
+  }
+  return {...account, ...factor, nextCode};
+}
+
 export const freeze = ({user}, frozen) =>
   server.ops.post(`/ops/users/${user.id}/freeze`, {frozen});
 export const remove = (as, password = PASSWORD) =>

@@ -3,6 +3,7 @@ import {readdirSync} from 'node:fs';
 import {after, before, describe, test} from 'node:test';
 import {Decimal} from '@exchange/core/money';
 import {apiClient} from '../../../testing/apiClient.js';
+import {codeOf, turnOnSecondFactor} from '../../../testing/authenticator.js';
 import {eventually} from '../../../testing/eventually.js';
 import {launchServer} from '../../../testing/launchServer.js';
 import {lockUser} from '../../src/accounts/users.js';
@@ -44,6 +45,29 @@ describe('two servers on one database', {skip}, () => {
       'SELECT FROM schemaversion WHERE version > 0',
     );
     assert.equal(applied.length, readdirSync(MIGRATIONS).length);
+  });
+
+  test('a code works once, and its guesses are counted once, whichever server is asked', async () => {
+    const account = await first.createUser();
+    const {uri, recoveryCodes} = await turnOnSecondFactor(account);
+    const {email} = account.user;
+    const signInOnBoth = async code =>
+      (
+        await onBoth(({api}) =>
+          api
+            .post('/auth/login', {email, password: account.password, code})
+            .then(
+              () => 200,
+              ({status}) => status,
+            ),
+        )
+      ).sort();
+    for (const code of [codeOf(uri, Date.now() + 30_000), recoveryCodes[0]])
+      assert.deepEqual(await signInOnBoth(code), [200, 403]);
+
+    const stale = codeOf(uri, 0);
+    for (let pair = 0; pair < 5; pair++) await signInOnBoth(stale);
+    assert.deepEqual(await signInOnBoth(stale), [429, 429]);
   });
 
   test('an event too large for one notification arrives whole', async () => {

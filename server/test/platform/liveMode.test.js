@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, before, describe, test} from 'node:test';
 import {apiClient} from '../../../testing/apiClient.js';
+import {codeOf, turnOnSecondFactor} from '../../../testing/authenticator.js';
 import {eventually} from '../../../testing/eventually.js';
 import {BITCOIN, refuses} from '../custody/support.js';
 import {blankPhoto, passport, selfie, submit} from '../identity/forms.js';
@@ -85,12 +86,12 @@ describe('two live servers, against local stand-ins', {skip}, () => {
       return work(server).finally(server.stop);
     }
     const photo = await blankPhoto(64, 64);
-    let path, stored, accessToken;
+    const login = {...LOGIN, email: 'rotated@example.com'};
+    let path, stored, accessToken, factor;
     await withServer({}, async server => {
       await server.parts.jobs.stop();
       ({accessToken} = await server.api.post('/auth/signup', {
-        ...LOGIN,
-        email: 'rotated@example.com',
+        ...login,
         country: 'DE',
       }));
       const {body} = await submit(
@@ -103,6 +104,12 @@ describe('two live servers, against local stand-ins', {skip}, () => {
       });
       path = `/ops/kyc/${body.id}/photos/selfie`;
       stored = await server.ops.get(path);
+      const api = apiClient(server.url, accessToken);
+      await server.ops.post(`/ops/users/${(await api.get('/me')).id}/email`, {
+        email: login.email,
+        confirmed: true,
+      });
+      factor = await turnOnSecondFactor({api, ...login});
     });
     await withServer(
       {EXCHANGE_SECRET: NEW, PREVIOUS_EXCHANGE_SECRET: OLD},
@@ -113,15 +120,22 @@ describe('two live servers, against local stand-ins', {skip}, () => {
         assert.deepEqual(await ops.get(path), stored);
         await eventually(async () =>
           assert.deepEqual(
-            await parts.db.query('SELECT DISTINCT generation FROM kyc_photos'),
+            await parts.db.query(
+              'SELECT generation FROM kyc_photos UNION SELECT generation FROM second_factors',
+            ),
             [{generation: 1}],
           ),
         );
       },
     );
-    await withServer({EXCHANGE_SECRET: NEW}, async ({ops}) =>
-      assert.deepEqual(await ops.get(path), stored),
-    );
+    await withServer({EXCHANGE_SECRET: NEW}, async ({api, ops}) => {
+      assert.deepEqual(await ops.get(path), stored);
+      for (const code of [
+        codeOf(factor.uri, Date.now() + 30_000),
+        factor.recoveryCodes[0],
+      ])
+        await api.post('/auth/login', {...login, code});
+    });
     await assert.rejects(withServer({}), /EXCHANGE_SECRET is not the one/);
   });
 

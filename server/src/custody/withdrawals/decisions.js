@@ -79,6 +79,7 @@ export function createDecisions({db, clock, queue, payments, limits, books}) {
       if (row.status === 'sent' && (isCash || row.txHash === txHash))
         return row;
       assertReleasable(row, user);
+      if (!row.isPayingOut) await limits.assertNotPaused(tx, row);
       if (row.method !== 'card' && !row.isPayingOut)
         await limits.assertStillCovered(tx, row);
       if (isCash) return startPayout(tx, row);

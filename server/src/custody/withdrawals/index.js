@@ -32,7 +32,7 @@ export function setUpWithdrawals(
   },
 ) {
   const books = createBooks({clock, tellUser, ledger, market, notifications});
-  const limits = createLimits({clock, ledger, market});
+  const limits = createLimits({clock, accounts, ledger, market});
   const destinations = createDestinations({db, pool});
   const codes = createCodes({db, clock, queue, secrets, mail, books});
   const decisions = createDecisions({
@@ -69,7 +69,7 @@ export function setUpWithdrawals(
   addWithdrawalStaffRoutes(app, {
     db,
     decisions,
-    reviewOf: createReview({db, clock, limits}),
+    reviewOf: createReview({db, clock, accounts, limits}),
   });
   setUpSavedAddresses(app, {db, accounts, destinations});
 

@@ -16,7 +16,7 @@ import {refundableOf} from '../../payments/refunds/plans.js';
 import {unprocessable} from '../../platform/errors.js';
 
 /** How much may leave an account. The checks bind only while the caller holds the user's lock. */
-export function createLimits({clock, ledger, market}) {
+export function createLimits({clock, accounts, ledger, market}) {
   const availableIn = (balances, asset) =>
     balances.find(each => each.asset === asset)?.available ?? '0';
 
@@ -73,6 +73,7 @@ export function createLimits({clock, ledger, market}) {
       hold: await holdOn(source, userId, asset),
       refundable: roundAmount(refundable, asset),
       largestPayout: isCash ? largestPayout(asset) : null,
+      pausedUntil: await accounts.withdrawalsHeldUntil(source, userId),
       asOf: new Date(clock.now()).toISOString(),
     };
   }
@@ -96,5 +97,21 @@ export function createLimits({clock, ledger, market}) {
     });
   }
 
-  return {holdOn, limitsOf, assertMayLeave, assertStillCovered};
+  /** For a withdrawal that was requested before the security change. */
+  async function assertNotPaused(tx, {userId}) {
+    const until = await accounts.withdrawalsHeldUntil(tx, userId);
+    if (!until) return;
+    throw unprocessable({
+      code: 'funds_on_hold',
+      message: `After a security change, this account’s withdrawals are held until ${until}.`,
+    });
+  }
+
+  return {
+    holdOn,
+    limitsOf,
+    assertMayLeave,
+    assertStillCovered,
+    assertNotPaused,
+  };
 }

@@ -21,7 +21,7 @@ import {COLUMNS, findWithdrawal, withdrawalOf} from './rows.js';
 const keys = idempotencyKeys({
   subject: 'withdrawal',
   movesMoney: true,
-  // The password or signature is no part of it.
+  // The password, signature or code is no part of it.
   fingerprintOf: ({asset, amount, address, memo, method, wallet}) =>
     JSON.stringify([
       asset,
@@ -48,7 +48,7 @@ export function createRequests({
   codes,
   books,
 }) {
-  /** Everything that can be checked before the user is locked, the slow password last. */
+  /** Everything that can be checked before the user is locked, the guessable last. */
   async function vet(user, body) {
     const {asset, amount, password, signature} = body;
     assertMayWithdraw(user);
@@ -61,7 +61,7 @@ export function createRequests({
     ) {
       throw wrongPassword();
     }
-    return destination;
+    return {destination, proof: await accounts.checkCode(user.id, body.code)};
   }
 
   async function firstResult(source, attempt) {
@@ -104,7 +104,7 @@ export function createRequests({
       ],
     );
 
-  async function open(tx, attempt, sessionId, destination) {
+  async function open(tx, attempt, sessionId, {destination, proof}) {
     const {userId, body} = attempt;
     const user = await lockUser(tx, userId);
     const raced = await firstResult(tx, attempt);
@@ -116,6 +116,7 @@ export function createRequests({
     ) {
       throw unconfirmed('The biometric check failed. Use your password.');
     }
+    await accounts.spendCode(tx, user, proof);
     const {asset, amount} = body;
     const wanted = {userId, asset, amount, ...destination};
     await limits.assertMayLeave(tx, wanted);
@@ -140,8 +141,8 @@ export function createRequests({
     if (body.checkOnly) return check(attempt);
     const first = await firstResult(db, attempt);
     if (first) return first;
-    const destination = await vet(user, body);
-    return db.transaction(tx => open(tx, attempt, sessionId, destination));
+    const vetted = await vet(user, body);
+    return db.transaction(tx => open(tx, attempt, sessionId, vetted));
   }
 
   return {submit};

@@ -8,7 +8,7 @@ const RECENT_DAYS = 30;
 
 /** What staff should know before they release a withdrawal. */
 export const createReview =
-  ({db, clock, limits}) =>
+  ({db, clock, accounts, limits}) =>
   async ({userId, asset, method}) => {
     const user = await findUser(db, userId);
     const accountAgeDays = Math.floor((clock.now() - user.createdAt) / DAY_MS);
@@ -17,6 +17,8 @@ export const createReview =
       formatFiat(paid.amount, paid.asset),
     );
     const hold = await limits.holdOn(db, userId, asset);
+    const changes = await accounts.latestSecurityChangesOf(db, userId, since);
+    const pausedUntil = await accounts.withdrawalsHeldUntil(db, userId);
     const warnings = [
       user.frozen && 'The account is frozen.',
       !user.identityReviewed && 'Nobody has seen the identity photos.',
@@ -27,6 +29,11 @@ export const createReview =
       method !== 'card' &&
         hold?.isCovered === false &&
         `It would keep less than its card money, which is held until ${hold.endsAt}. Do not send this.`,
+      ...changes.map(
+        ({words, createdAt}) => `${words} at ${createdAt.toISOString()}.`,
+      ),
+      pausedUntil &&
+        `Its withdrawals are held until ${pausedUntil}. Do not send this.`,
     ].filter(Boolean);
     return {accountAgeDays, identityReviewed: user.identityReviewed, warnings};
   };

@@ -2,6 +2,7 @@ import {MAX_PASSWORD_LENGTH} from '@exchange/core/accounts';
 import {MAX_ADDRESS_TEXT_LENGTH} from '@exchange/core/addresses';
 import {ALL_SYMBOLS} from '@exchange/core/assets';
 import {PROVIDER_METHODS} from '@exchange/core/pricing';
+import {CODE} from '../../accounts/fields.js';
 import {
   BOOLEAN,
   DECIMAL,
@@ -32,6 +33,7 @@ export const NEW_WITHDRAWAL = {
         description: 'The e-wallet’s address, where several have paid in',
       },
       password: text(MAX_PASSWORD_LENGTH),
+      code: CODE,
       challenge: text(100),
       signature: text(1400),
       checkOnly: {
@@ -89,5 +91,9 @@ export const LIMITS = object({
   ),
   refundable: describing('What cards have paid, less refunds and chargebacks'),
   largestPayout: describing('To an e-wallet', nullable(STRING)),
+  pausedUntil: describing(
+    'After a security change, nothing can leave before this',
+    nullable(INSTANT),
+  ),
   asOf: INSTANT,
 });

@@ -19,6 +19,12 @@ export function addCustomerCommands(ops) {
     .action((id, email, options) =>
       send('POST', path`/ops/users/${id}/email`, {email, ...options}),
     );
+  ops
+    .command('send-second-factor-link <user-id>')
+    .description(
+      'mail a customer who has lost their authenticator a link that turns it off',
+    )
+    .action(id => send('POST', path`/ops/users/${id}/second-factor-link`));
   for (const [name, frozen, description] of [
     [
       'freeze',

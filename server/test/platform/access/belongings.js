@@ -1,8 +1,16 @@
 import {generateKeyPairSync, randomUUID, sign} from 'node:crypto';
 import {approvalText} from '@exchange/core/withdrawals';
 import {withdrawalCode} from '../../../../testing/withdrawalCode.js';
-import {PASSWORD, call, latestToken, server} from '../../accounts/support.js';
+import {
+  PASSWORD,
+  call,
+  latestToken,
+  newEmail,
+  server,
+  signIn,
+} from '../../accounts/support.js';
 import {BITCOIN} from '../../custody/support.js';
+import {newNetwork} from './routes.js';
 
 export const DEPOSIT = {asset: 'EUR', amount: '20', method: 'card'};
 export const WITHDRAWAL = {asset: 'BTC', amount: '0.01', address: BITCOIN};
@@ -61,6 +69,9 @@ export async function customerWithEverything() {
     'UPDATE users SET email_confirmed = true WHERE id = $1',
     [user.id],
   );
+  await api.post('/me/email', {email: newEmail(), password: PASSWORD});
+  keys.changeLink = await latestToken(account);
+  await signIn(user.email, PASSWORD, {from: newNetwork()});
   await api.post('/device-tokens', {token: keys.device, platform: 'ios'});
   const quote = await api.post('/quotes', {...BUY, payMethod: 'card'});
   const sale = await api.post('/quotes', {...BUY, side: 'sell'});
@@ -71,6 +82,7 @@ export async function customerWithEverything() {
   });
   const things = {
     user,
+    otherSignIn: (await api.get('/me/sessions')).items[1],
     order: await create('/orders', {quoteToken: keys.quote}),
     deposit: await create('/deposits', DEPOSIT),
     coinDeposit: (await api.get('/deposits?asset=BTC')).items[0],

@@ -37,6 +37,18 @@ const ATTEMPTS = {
   'PATCH /me': {},
   'DELETE /me': {},
   'POST /me/email': {},
+  'POST /auth/change-email': {
+    token: [409, ({keys}) => ({body: {token: keys.changeLink}})],
+  },
+  'POST /me/password': {},
+  'GET /me/second-factor': {},
+  'POST /me/second-factor': {},
+  'DELETE /me/second-factor': {},
+  'POST /me/second-factor/confirm': {},
+  'POST /me/recovery-codes': {},
+  'GET /me/sessions': {},
+  'DELETE /me/sessions': {},
+  'DELETE /me/sessions/{id}': inPath('otherSignIn'),
   'PUT /me/favourites/{asset}': {},
   'DELETE /me/favourites/{asset}': {},
   'POST /auth/confirm-email': {

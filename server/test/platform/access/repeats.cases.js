@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {before, describe, test} from 'node:test';
 import {
+  NEW_PASSWORD,
   PASSWORD,
   call,
+  guarded,
   newEmail,
   server,
   signUp,
@@ -47,6 +49,26 @@ const REQUESTS = {
     from: newNetwork(),
     made: ({user}) => user.id,
   }),
+  'POST /auth/login': async () => {
+    const {user, recoveryCodes} = await guarded();
+    return {
+      body: {email: user.email, password: PASSWORD, code: recoveryCodes[0]},
+      from: newNetwork(),
+      made: reply => reply.user.id,
+    };
+  },
+  'POST /me/password': byTrader({
+    password: PASSWORD,
+    newPassword: NEW_PASSWORD,
+  }),
+  'POST /me/recovery-codes': async () => {
+    const as = await guarded();
+    return {
+      as,
+      body: {password: PASSWORD, code: as.recoveryCodes[0]},
+      made: ({recoveryCodes}) => recoveryCodes,
+    };
+  },
   'POST /kyc': async () => {
     const photo = await blankPhoto(64, 64);
     return {
@@ -102,8 +124,8 @@ export const describeRepeats = () =>
     before(() => server.api.post('/sandbox/market', {mode: 'held'}));
 
     test('is tried here, for every route that answers 201 or 202 or takes a key', async () => {
-      const {open, guarded} = await readRoutes();
-      const untried = [...open, ...guarded]
+      const routes = await readRoutes();
+      const untried = [...routes.open, ...routes.guarded]
         .filter(({creates}) => creates)
         .map(({name}) => name)
         .filter(name => !(name in REQUESTS || HARMLESS_TWICE.includes(name)));
