@@ -1,4 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {turnOnSecondFactor} from '../../testing/authenticator';
 import {openSignedIn, phone, reopenApp, server} from './support';
 import {fill, tap, visit} from './support/screen';
 import {balanceOf, holdPrices, typeAmount} from './support/trading';
@@ -202,6 +203,27 @@ describe('withdrawing', () => {
     await tap(/^Confirm with/);
     await screen.findByText('Withdrawal processing');
     expect(await balanceOf(account, 'BTC')).toBe('0.97');
+  });
+
+  test('with two-step verification, the sensor is set up under Security and replaces only the password', async () => {
+    phone.biometrics = 'accept';
+    const account = await openSignedIn({balances: {BTC: '1'}});
+    const {recoveryCodes} = await turnOnSecondFactor(account);
+    await visit('Security');
+    await screen.findByText('On');
+    await tap(/^Withdraw with/);
+    await fill('Password', account.password);
+    await fill('Authenticator code', recoveryCodes[0]);
+    await tap(/^Use (?!a recovery)/);
+    await waitFor(() => expect(screen.getAllByText('On')).toHaveLength(2));
+
+    await visit('Withdraw', {asset: 'BTC'});
+    await reviewBitcoin();
+    await tap(/^Confirm with/);
+    await screen.findByText(/^Enter the 6 digits from your authenticator/);
+    await fill('Authenticator code', recoveryCodes[1]);
+    await tap(/^Confirm with/);
+    await screen.findByText('Check your e-mail');
   });
 });
 

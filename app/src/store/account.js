@@ -10,6 +10,7 @@ import {forgetSession, selectIsSignedIn, signOut, userUpdated} from './session';
 const post = (url, data) => ({url, method: 'POST', data});
 
 export const {
+  useAllowEmailChangeMutation,
   useCheckResetLinkMutation,
   useConfirmEmailMutation,
   useGiveUpRemaindersMutation,
@@ -20,6 +21,9 @@ export const {
   endpoints: build => ({
     confirmEmail: build.mutation({
       query: token => post('/auth/confirm-email', {token}),
+    }),
+    allowEmailChange: build.mutation({
+      query: token => post('/auth/change-email', {token}),
     }),
     resendConfirmation: build.mutation({
       query: () => post('/auth/resend-confirmation', {}),
@@ -43,8 +47,12 @@ export const {
 
 // These are plain calls: a password must not pass through the store's actions.
 
-export const correctEmail = data => async dispatch =>
-  dispatch(userUpdated(await request(post('/me/email', data))));
+/** Resolves with the user, whose address is the one that got a link. */
+export const changeEmail = data => async dispatch => {
+  const user = await request(post('/me/email', data));
+  dispatch(userUpdated(user));
+  return user;
+};
 
 /** The reply does not say whose link it was, so whoever is here is signed out too. */
 export const resetPassword = data => (dispatch, getState) =>
@@ -58,8 +66,8 @@ export const resetPassword = data => (dispatch, getState) =>
     if (selectIsSignedIn(getState())) await dispatch(signOut());
   });
 
-export const deleteAccount = password => dispatch =>
+export const deleteAccount = approval => dispatch =>
   whileEndingSession(async () => {
-    await requestDeletion(password);
+    await requestDeletion(approval);
     await dispatch(forgetSession('deleted'));
   });

@@ -1,5 +1,6 @@
 import {dropSession, openSession, revokeSession} from '../utils/api';
 import {deleteBiometricKey} from '../utils/device/biometrics';
+import {randomId} from '../utils/device/randomId';
 import {removeUserRecords} from '../utils/storage/records';
 import {api, follows, learned, refetched} from './api';
 import {defineSlice} from './defineSlice';
@@ -27,20 +28,28 @@ export const sessionSlice = defineSlice({
   initialState: {
     isSignedIn: false,
     isTrial: false,
+    // Made up at the first sign-in, so that the server mails only about other devices.
+    deviceId: null,
     isStarted: false,
     refusal: null,
     signOutReason: null,
     // What is typed and not yet sent, by form. Personal details stay off the disk.
     formDrafts: {},
   },
-  cached: ['isTrial'],
-  shared: ['isStarted', 'signOutReason'],
+  cached: ['deviceId', 'isTrial'],
+  shared: ['deviceId', 'isStarted', 'signOutReason'],
   reducers: {
     started(state) {
       state.isStarted = true;
     },
     trialOpened(state) {
       state.isTrial = true;
+    },
+    passwordChosen(state) {
+      state.isTrial = false;
+    },
+    deviceNamed(state, {payload: id}) {
+      state.deviceId = id;
     },
     formDraftChanged: {
       prepare: (name, values) => ({payload: {name, values}}),
@@ -64,14 +73,17 @@ export const sessionSlice = defineSlice({
       }),
 });
 
-const {trialOpened} = sessionSlice.actions;
-export const {started, formDraftChanged, refusalShown} = sessionSlice.actions;
+const {deviceNamed, trialOpened} = sessionSlice.actions;
+export const {started, formDraftChanged, passwordChosen, refusalShown} =
+  sessionSlice.actions;
 
 const selectUserQuery = userQuery.select();
 
 export const selectIsSignedIn = state => state.session.isSignedIn;
 export const selectUser = state =>
   selectIsSignedIn(state) ? selectUserQuery(state).data : null;
+export const selectHasSecondFactor = state =>
+  Boolean(selectUser(state)?.hasSecondFactor);
 export const selectIsStarted = state => state.session.isStarted;
 export const selectIsTrial = state => state.session.isTrial;
 export const selectFormDraft = (state, name) => state.session.formDrafts[name];
@@ -85,20 +97,28 @@ const begin = user => dispatch => {
   dispatch(signedIn());
 };
 
+const openOnDevice = (url, data) => (dispatch, getState) => {
+  const deviceId = getState().session.deviceId ?? randomId();
+  dispatch(deviceNamed(deviceId));
+  return openSession(url, data, {'X-Device-Id': deviceId});
+};
+
 const enter = (url, data) => async dispatch =>
-  dispatch(begin(await openSession(url, data)));
+  dispatch(begin(await dispatch(openOnDevice(url, data))));
 
 export const signUp = ({email, password, country}) =>
   enter('/auth/signup', {email, password, country});
 
-export const signIn = ({email, password}) =>
-  enter('/auth/login', {email, password});
+export const signIn = ({email, password, code}) =>
+  enter('/auth/login', {email, password, code});
 
 export const trySandbox = () => async dispatch => {
-  const user = await openSession('/sandbox/users', {
-    password: TRIAL_PASSWORD,
-    balances: TRIAL_CASH,
-  });
+  const user = await dispatch(
+    openOnDevice('/sandbox/users', {
+      password: TRIAL_PASSWORD,
+      balances: TRIAL_CASH,
+    }),
+  );
   dispatch(trialOpened());
   dispatch(begin(user));
 };

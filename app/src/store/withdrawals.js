@@ -91,8 +91,8 @@ export async function biometricState() {
   return {sensor, isEnrolled};
 }
 
-export async function enrolBiometricKey(password) {
-  const data = {publicKey: await createBiometricKey(), password};
+export async function enrolBiometricKey(approval) {
+  const data = {publicKey: await createBiometricKey(), ...approval};
   await request({url: '/biometric-key', method: 'PUT', data});
 }
 

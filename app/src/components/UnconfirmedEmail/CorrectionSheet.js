@@ -1,16 +1,16 @@
 import {useDispatch} from 'react-redux';
 import {Button, Sheet} from '..';
 import {useServerForm} from '../../hooks/useServerForm';
-import {correctEmail} from '../../store/account';
+import {changeEmail} from '../../store/account';
 import {goTo} from '../../utils/navigation';
+import {ApprovalFields, NO_APPROVAL} from '../ApprovalFields';
 import {EmailField} from '../EmailField';
-import {PasswordField} from '../PasswordField';
 import {SubmitButton} from '../SubmitButton';
 
 export function CorrectionSheet({email, onClose}) {
   const dispatch = useDispatch();
-  const form = useServerForm({email, password: ''}, values =>
-    dispatch(correctEmail(values)).then(onClose),
+  const form = useServerForm({email, ...NO_APPROVAL}, values =>
+    dispatch(changeEmail(values)).then(onClose),
   );
 
   function contactSupport() {
@@ -36,7 +36,7 @@ export function CorrectionSheet({email, onClose}) {
       footer={footer}
       onClose={onClose}>
       <EmailField {...form.field('email', {next: 'password'})} />
-      <PasswordField {...form.field('password')} />
+      <ApprovalFields form={form} />
     </Sheet>
   );
 }

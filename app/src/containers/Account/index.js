@@ -72,6 +72,12 @@ export default function Account() {
           onPress={() => goTo('Statement')}
         />
         <Link
+          icon="shield-lock-outline"
+          title="Security"
+          detail="Two-step verification, password and devices"
+          onPress={() => goTo('Security')}
+        />
+        <Link
           icon="cog-outline"
           title="Settings"
           detail="Notifications, appearance and sign-out"

@@ -3,37 +3,13 @@ import {useDispatch, useSelector} from 'react-redux';
 import {Button, ErrorState, Loading, Outcome, Screen} from '../../components';
 import {UnconfirmedEmail} from '../../components/UnconfirmedEmail';
 import {useConfirmEmailMutation} from '../../store/account';
-import {selectUser, signOut, userUpdated} from '../../store/session';
-import {goTo} from '../../utils/navigation';
+import {selectUser, userUpdated} from '../../store/session';
+import {GO_HOME, WrongAccount} from './WrongAccount';
 
 const CUT_SHORT = {
   status: 400,
   message: 'Part of it is missing. Open it from the e-mail again.',
 };
-
-const GO_HOME = {label: 'Go to Home', onPress: () => goTo('Home')};
-
-function WrongAccount({token, message}) {
-  const dispatch = useDispatch();
-
-  async function switchAccount() {
-    await dispatch(signOut());
-    const next = `/app/confirm-email?token=${encodeURIComponent(token)}`;
-    goTo('SignIn', {next});
-  }
-
-  const footer = (
-    <>
-      <Button label="Switch account" onPress={switchAccount} />
-      <Button kind="tinted" {...GO_HOME} />
-    </>
-  );
-  return (
-    <Screen title="Confirm e-mail" footer={footer}>
-      <Outcome mood="over" title="Wrong account" detail={message} />
-    </Screen>
-  );
-}
 
 function Failure({error, onRetry}) {
   const {email, emailConfirmed} = useSelector(selectUser);
@@ -45,7 +21,7 @@ function Failure({error, onRetry}) {
         title="This link does not work"
         detail={
           emailConfirmed
-            ? `Your address, ${email}, is already confirmed.`
+            ? `Your address, ${email}, is already confirmed. To change it, go to Security.`
             : error.message
         }
       />
@@ -71,7 +47,14 @@ export default function ConfirmEmail({route}) {
   }, [dispatch, user]);
 
   if (error?.code === 'wrong_account') {
-    return <WrongAccount token={token} message={error.message} />;
+    return (
+      <WrongAccount
+        title="Confirm e-mail"
+        path="confirm-email"
+        token={token}
+        message={error.message}
+      />
+    );
   }
   if (isSuccess) {
     return (

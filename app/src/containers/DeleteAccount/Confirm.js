@@ -1,6 +1,6 @@
 import {useDispatch} from 'react-redux';
 import {Button, Notice, Screen, Text} from '../../components';
-import {PasswordField} from '../../components/PasswordField';
+import {ApprovalFields, NO_APPROVAL} from '../../components/ApprovalFields';
 import {SubmitButton} from '../../components/SubmitButton';
 import {useServerForm} from '../../hooks/useServerForm';
 import {deleteAccount} from '../../store/account';
@@ -8,8 +8,8 @@ import {goTo} from '../../utils/navigation';
 
 export function Confirm() {
   const dispatch = useDispatch();
-  const form = useServerForm({password: ''}, ({password}) =>
-    dispatch(deleteAccount(password)),
+  const form = useServerForm(NO_APPROVAL, approval =>
+    dispatch(deleteAccount(approval)),
   );
 
   return (
@@ -25,7 +25,7 @@ export function Confirm() {
         We keep the records of your transactions. Those of your identity check
         are erased after five years at most.
       </Text>
-      <PasswordField {...form.field('password')} />
+      <ApprovalFields form={form} />
       <Button
         kind="text"
         label="Download your statement first"

@@ -1,22 +1,15 @@
-import {useSelector} from 'react-redux';
 import {Button, Empty, Screen, Text} from '../../components';
 import {EmailField, useTypedEmail} from '../../components/EmailField';
+import {OutboxButton} from '../../components/OutboxButton';
 import {SubmitButton} from '../../components/SubmitButton';
 import {useServerForm} from '../../hooks/useServerForm';
 import {useRequestResetMutation} from '../../store/account';
-import {selectIsSandbox} from '../../store/connection';
 import {goTo} from '../../utils/navigation';
 
 function Sent({to, onChange}) {
-  const isSandbox = useSelector(selectIsSandbox);
   const footer = (
     <>
-      {isSandbox && (
-        <Button
-          label="Open the sandbox outbox"
-          onPress={() => goTo('Outbox', {to})}
-        />
-      )}
+      <OutboxButton to={to} kind="primary" />
       <Button kind="tinted" label="Use another address" onPress={onChange} />
       <Button
         kind="text"

@@ -6,30 +6,50 @@ import {SubmitButton} from '../../components/SubmitButton';
 import {useServerForm} from '../../hooks/useServerForm';
 import {resetPassword, useCheckResetLinkMutation} from '../../store/account';
 
+/** By route: the link that undoes two-step verification sets a password too. */
+const WORDS = {
+  ResetPassword: {
+    title: 'Reset password',
+    explanation:
+      'Choose a new password. Saving it signs you out on every device.',
+    done: 'Your password has changed',
+    instead: {label: 'Get a new link', screen: 'ForgotPassword'},
+  },
+  UndoTwoStep: {
+    title: 'Two-step verification',
+    explanation:
+      'To turn off two-step verification, choose a new password. Saving it signs you out on every device, and holds withdrawals for 72 hours.',
+    done: 'Two-step verification is off',
+    instead: {label: 'Contact support', screen: 'Support'},
+  },
+};
+
 const isDeadLink = error => error?.field === 'token';
 
-function Changed({navigation}) {
+function Changed({navigation, words}) {
   const signIn = () =>
     navigation.reset({routes: [{name: 'Welcome'}, {name: 'SignIn'}]});
   return (
     <Screen
-      title="Reset password"
+      title={words.title}
       footer={<Button label="Sign in" onPress={signIn} />}>
       <Outcome
         mood="good"
-        title="Your password has changed"
+        title={words.done}
         detail="Every device has been signed out, this one too."
       />
     </Screen>
   );
 }
 
-function DeadLink({navigation, error}) {
-  const askAgain = () => navigation.replace('ForgotPassword');
+function DeadLink({navigation, words, error}) {
+  const {label, screen} = words.instead;
   return (
     <Screen
-      title="Reset password"
-      footer={<Button label="Get a new link" onPress={askAgain} />}>
+      title={words.title}
+      footer={
+        <Button label={label} onPress={() => navigation.replace(screen)} />
+      }>
       <Outcome
         mood="over"
         title="This link no longer works"
@@ -40,7 +60,7 @@ function DeadLink({navigation, error}) {
 }
 
 /** If the link cannot be checked first, the form shows anyway, and saving checks it. */
-function Reset({navigation, token}) {
+function Reset({navigation, words, token}) {
   const dispatch = useDispatch();
   const [checkLink, check] = useCheckResetLinkMutation();
   const [isChecking, setChecking] = useState(true);
@@ -60,22 +80,20 @@ function Reset({navigation, token}) {
     checkLink(token).then(() => setChecking(false));
   }, [checkLink, token]);
 
-  if (outcome?.isChanged) return <Changed navigation={navigation} />;
-  if (isDeadLink(error)) return <DeadLink {...{navigation, error}} />;
+  if (outcome?.isChanged) return <Changed {...{navigation, words}} />;
+  if (isDeadLink(error)) return <DeadLink {...{navigation, words, error}} />;
   if (isChecking) {
     return (
-      <Screen title="Reset password">
+      <Screen title={words.title}>
         <Loading label="Checking the link" />
       </Screen>
     );
   }
   return (
     <Screen
-      title="Reset password"
+      title={words.title}
       footer={<SubmitButton form={form} label="Save password" />}>
-      <Text color="muted">
-        Choose a new password. Saving it signs you out on every device.
-      </Text>
+      <Text color="muted">{words.explanation} </Text>
       <NewPasswordField {...form.field('password')} label="New password" />
     </Screen>
   );
@@ -83,5 +101,7 @@ function Reset({navigation, token}) {
 
 export default function ResetPassword({navigation, route}) {
   const token = route.params?.token ?? '';
-  return <Reset key={token} {...{navigation, token}} />;
+  return (
+    <Reset key={token} words={WORDS[route.name]} {...{navigation, token}} />
+  );
 }

@@ -45,6 +45,9 @@ export const SIGNED_IN = {
   Settings: route('settings', 'Settings', () => import('../Settings')),
   Verification: route('verification', 'Verification', () => import('../Verification')),
   ConfirmEmail: route('confirm-email', 'Confirm e-mail', () => import('../ConfirmEmail')),
+  ChangeEmail: route('change-email', 'Change e-mail', () => import('../ConfirmEmail/AllowChange')),
+  Security: route('security', 'Security', () => import('../Security')),
+  TwoStep: route('two-step', 'Two-step verification', () => import('../TwoStep')),
   DeleteAccount: route('delete-account', 'Delete account', () => import('../DeleteAccount')),
 };
 
@@ -58,6 +61,7 @@ export const PUBLIC = {
   Support: {...route('support', 'Support', () => import('../Support')), resumes: true},
   ForgotPassword: route('forgot-password', 'Forgot password', () => import('../ForgotPassword')),
   ResetPassword: {...route('reset-password', 'Reset password', () => import('../ResetPassword')), stayOpen: true},
+  UndoTwoStep: {...route('undo-second-factor', 'Two-step verification', () => import('../ResetPassword')), stayOpen: true},
   Outbox: route('outbox', 'Outbox', () => import('../Outbox')),
   NotFound: route('*', 'Not found', () => import('../NotFound')),
 };

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button, Notice, Screen, Text} from '../../components';
 import {EmailField, useTypedEmail} from '../../components/EmailField';
@@ -6,6 +7,7 @@ import {SubmitButton} from '../../components/SubmitButton';
 import {useServerForm} from '../../hooks/useServerForm';
 import {selectSignOutReason, signIn} from '../../store/session';
 import {goTo} from '../../utils/navigation';
+import {CodeStep} from './CodeStep';
 
 /** Why someone who did not ask for this screen is looking at it. */
 function Reason({hasLink}) {
@@ -17,12 +19,19 @@ function Reason({hasLink}) {
 
 export default function SignIn({route}) {
   const dispatch = useDispatch();
+  const [credentials, setCredentials] = useState();
   const form = useServerForm({email: useTypedEmail(), password: ''}, values =>
     dispatch(signIn(values)).catch(error => {
+      if (error.code === 'code_required') return setCredentials(values);
       if (error.status === 401) error.field = 'password';
       throw error;
     }),
   );
+  if (credentials) {
+    return (
+      <CodeStep credentials={credentials} onBack={() => setCredentials()} />
+    );
+  }
   return (
     <Screen
       title="Sign in"

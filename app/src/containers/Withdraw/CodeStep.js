@@ -1,13 +1,12 @@
 import {readCode} from '@exchange/core/withdrawals';
 import {useDispatch, useSelector} from 'react-redux';
-import {Button, FormField, Screen, Text} from '../../components';
+import {FormField, Screen, Text} from '../../components';
+import {OutboxButton} from '../../components/OutboxButton';
 import {SubmitButton} from '../../components/SubmitButton';
 import {useServerForm} from '../../hooks/useServerForm';
-import {selectIsSandbox} from '../../store/connection';
 import {selectUser} from '../../store/session';
 import {confirmWithdrawal} from '../../store/withdrawals';
 import {formatDateTime} from '../../utils/dates';
-import {goTo} from '../../utils/navigation';
 import {CancelButton} from './CancelButton';
 import {Summary} from './Summary';
 
@@ -15,7 +14,6 @@ import {Summary} from './Summary';
 export function CodeStep({withdrawal}) {
   const dispatch = useDispatch();
   const email = useSelector(state => selectUser(state)?.email);
-  const isSandbox = useSelector(selectIsSandbox);
   const {id, confirmBy} = withdrawal;
   const form = useServerForm({code: ''}, ({code}) =>
     dispatch(confirmWithdrawal(id, code)),
@@ -38,13 +36,7 @@ export function CodeStep({withdrawal}) {
         autoComplete="one-time-code"
         problem={text => readCode(text).error}
       />
-      {isSandbox && (
-        <Button
-          kind="tinted"
-          label="Open the sandbox outbox"
-          onPress={() => goTo('Outbox', {to: email})}
-        />
-      )}
+      <OutboxButton to={email} />
       <Summary of={withdrawal} />
       <CancelButton id={id} />
     </Screen>

@@ -1,13 +1,15 @@
 import {isFiat} from '@exchange/core/assets';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {Controller} from 'react-hook-form';
+import {useSelector} from 'react-redux';
 import {Button, Sheet, Stack, SwitchRow, Text} from '../../components';
-import {PasswordField} from '../../components/PasswordField';
+import {ApprovalFields, NO_APPROVAL} from '../../components/ApprovalFields';
 import {SubmitButton} from '../../components/SubmitButton';
+import {useBiometricApproval} from '../../hooks/useBiometricApproval';
 import {useServerForm} from '../../hooks/useServerForm';
+import {selectHasSecondFactor} from '../../store/session';
 import {
   approveWithBiometrics,
-  biometricState,
   enrolBiometricKey,
 } from '../../store/withdrawals';
 import {space} from '../../styles';
@@ -15,30 +17,22 @@ import {formatUnhidden} from '../../utils/amounts';
 import {ApiError} from '../../utils/api';
 import {Summary} from './Summary';
 
-const BLANK = {password: '', wantsSensor: false};
-
-/** Until the answer comes, and if it fails, the password is the way to confirm. */
-function useBiometrics() {
-  const [state, setState] = useState({});
-  useEffect(() => {
-    biometricState().then(setState, () => setState({}));
-  }, []);
-  return [state, setState];
-}
+const BLANK = {...NO_APPROVAL, wantsSensor: false};
 
 /** A newly added finger or face, for one, makes the phone drop its key. */
 const isKeyFailure = error =>
   !(error instanceof ApiError) || error.code === 'confirmation_failed';
 
 export function ConfirmSheet({draft, onSend, onClose}) {
-  const [{sensor, isEnrolled}, setBiometrics] = useBiometrics();
+  const [{sensor, isEnrolled}, setBiometrics] = useBiometricApproval();
+  const needsCode = useSelector(selectHasSecondFactor);
   const [isSensing, setIsSensing] = useState(false);
   const action = `Withdraw ${formatUnhidden(draft.amount, draft.asset)}`;
 
-  const form = useServerForm(BLANK, async ({password, wantsSensor}) => {
+  const form = useServerForm(BLANK, async ({wantsSensor, ...approval}) => {
     try {
-      if (wantsSensor) await enrolBiometricKey(password);
-      await onSend({password});
+      if (wantsSensor) await enrolBiometricKey(approval);
+      await onSend(approval);
     } catch (error) {
       if (error.code === 'confirmation_failed') error.field = 'password';
       throw error;
@@ -47,11 +41,12 @@ export function ConfirmSheet({draft, onSend, onClose}) {
   const isBusy = isSensing || form.isSubmitting;
 
   async function confirmBySensor() {
-    setIsSensing(true);
     form.clearErrors();
+    if (needsCode && !(await form.trigger('code', {shouldFocus: true}))) return;
+    setIsSensing(true);
     try {
       const approval = await approveWithBiometrics(draft, action);
-      if (approval) await onSend(approval);
+      if (approval) await onSend({...approval, code: form.getValues('code')});
     } catch (error) {
       if (isKeyFailure(error)) {
         setBiometrics({sensor, isEnrolled: false});
@@ -96,8 +91,9 @@ export function ConfirmSheet({draft, onSend, onClose}) {
           Coins cannot be called back once they are sent.
         </Text>
       )}
-      <PasswordField {...form.field('password')} />
-      {sensor && !isEnrolled && (
+      <ApprovalFields form={form} />
+      {/* One code cannot both enrol and withdraw, so then Security offers this. */}
+      {sensor && !isEnrolled && !needsCode && (
         <Controller
           control={form.control}
           name="wantsSensor"

@@ -1,6 +1,10 @@
 import {ALL_SYMBOLS, CURRENCIES, isFiat} from '@exchange/core/assets';
 import {Decimal} from '@exchange/core/money';
-import {describeHold, describeKept} from '@exchange/core/withdrawalLimits';
+import {
+  describeHold,
+  describeKept,
+  describePause,
+} from '@exchange/core/withdrawalLimits';
 import {
   EMAIL_UNCONFIRMED,
   withdrawalAmountProblem,
@@ -43,6 +47,11 @@ export function WithdrawForm({form}) {
           <UnconfirmedEmail />
         </>
       )}
+      {limits?.pausedUntil && (
+        <Notice tone="warning" title="Withdrawals are on hold">
+          {describePause(limits)}
+        </Notice>
+      )}
       <AssetChoice
         symbols={[...new Set([...CURRENCIES, ...held, ...ALL_SYMBOLS])]}
         detailOf={detailOf}
@@ -54,7 +63,9 @@ export function WithdrawForm({form}) {
       ) : (
         <AddressFields key={asset} form={form} />
       )}
-      {limits?.hold && <HoldNotice {...{limits, available}} />}
+      {limits?.hold && !limits.pausedUntil && (
+        <HoldNotice {...{limits, available}} />
+      )}
       <AmountField
         {...form.field('amount')}
         label="Amount"

@@ -10,6 +10,9 @@ import {Unanswered} from './Unanswered';
 import {useWithdrawForm} from './useWithdrawForm';
 import {WithdrawForm} from './WithdrawForm';
 
+/** The sheet stays open only for what can be put right in it. */
+const FIXED_IN_SHEET = ['confirmation_failed', 'code_required', 'rate_limited'];
+
 /** The result has an address, so that a reload cannot look as if nothing was sent. */
 export default function Withdraw({navigation, route}) {
   const dispatch = useDispatch();
@@ -38,8 +41,7 @@ function NewWithdrawal({asset, onMade}) {
     try {
       onMade(await request.send({url: '/withdrawals', body: draft, secrets}));
     } catch (error) {
-      // The sheet stays open only for what can be put right in it.
-      if (['confirmation_failed', 'rate_limited'].includes(error.code)) {
+      if (FIXED_IN_SHEET.includes(error.code)) {
         await request.discard();
         throw error;
       }

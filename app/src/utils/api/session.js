@@ -14,8 +14,13 @@ import {beginSignOut, finishSignOut} from './signOut';
 let current = null;
 const refusalListeners = new Set();
 
-const postForTokens = (url, data) =>
-  send({url, method: 'POST', data, headers: TOKEN_TRANSPORT_HEADERS});
+const postForTokens = (url, data, headers) =>
+  send({
+    url,
+    method: 'POST',
+    data,
+    headers: {...headers, ...TOKEN_TRANSPORT_HEADERS},
+  });
 
 const sendAs = (token, config) =>
   send({
@@ -28,9 +33,13 @@ function assertStill(session) {
 }
 
 /** Posts to a route that issues tokens, keeps them, and resolves with the user. */
-export async function openSession(url, data) {
+export async function openSession(url, data, headers) {
   await finishSignOut();
-  const {user, accessToken, refreshToken} = await postForTokens(url, data);
+  const {user, accessToken, refreshToken} = await postForTokens(
+    url,
+    data,
+    headers,
+  );
   await saveTokens({accessToken, refreshToken});
   current = {userId: user.id, accessToken, refreshToken};
   return user;
@@ -61,9 +70,9 @@ export function whileEndingSession(work) {
 }
 
 /** Deletes the account. If no answer comes, the end of the sign-in is looked into. */
-export async function requestDeletion(password) {
+export async function requestDeletion(approval) {
   const session = current;
-  session.deletion = {url: '/me', method: 'DELETE', data: {password}};
+  session.deletion = {url: '/me', method: 'DELETE', data: approval};
   try {
     await request(session.deletion);
   } catch (error) {

@@ -1,15 +1,12 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import {Card, CopyButton, Divided, IconButton, Text} from '../../../components';
-import {makeStyles, radius, space, useTheme} from '../../../styles';
-
-const CODE_SIZE = 176;
+import {QrCode} from '../../../components/QrCode';
+import {makeStyles, space} from '../../../styles';
 
 /** The address and its memo. Each has a button that puts it in the one QR code. */
 export function AddressCard({address, memo}) {
   const styles = useStyles();
-  const {colors} = useTheme();
   const [shown, setShown] = useState('address');
   const showsMemo = shown === 'memo';
   const caption = memo
@@ -18,17 +15,10 @@ export function AddressCard({address, memo}) {
 
   const code = (
     <View style={styles.scan}>
-      <View
-        role="img"
-        aria-label={`QR code of the ${shown}`}
-        style={styles.code}>
-        <QRCode
-          value={showsMemo ? memo : address}
-          size={CODE_SIZE}
-          color={colors.black}
-          backgroundColor={colors.white}
-        />
-      </View>
+      <QrCode
+        value={showsMemo ? memo : address}
+        label={`QR code of the ${shown}`}
+      />
       <Text variant="small" color="muted" align="center">
         {showsMemo ? 'Scan for the memo' : caption}
       </Text>
@@ -88,15 +78,9 @@ function Line({name, title, value, shown, onShow}) {
   );
 }
 
-const useStyles = makeStyles(({colors}) => ({
+const useStyles = makeStyles(() => ({
   card: {padding: 0, gap: 0},
   scan: {alignItems: 'center', padding: space.m, gap: space.xs},
-  // Scanners need a white margin, in the dark theme too.
-  code: {
-    padding: space.m,
-    borderRadius: radius.field,
-    backgroundColor: colors.white,
-  },
   line: {
     flexDirection: 'row',
     alignItems: 'center',
