@@ -29,12 +29,13 @@ export function deviceOf({headers}) {
 /** The devices whose sign-in is no news to the owner. */
 export function createKnownDevices({db, clock}) {
   return {
-    has: async (source, userId, {key}) =>
+    has: async (source, email, {key}) =>
       Boolean(
         key &&
         (await source.one(
-          'SELECT 1 FROM known_devices WHERE user_id = $1 AND device_key = $2',
-          [userId, key],
+          `SELECT 1 FROM known_devices
+           WHERE user_id = (SELECT id FROM users WHERE email = $1) AND device_key = $2`,
+          [email, key],
         )),
       ),
 

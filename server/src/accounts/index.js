@@ -37,9 +37,9 @@ export async function setUpAccounts(
   });
 
   const throttle = createThrottle({db, clock, secrets});
-  const passwords = await createPasswords({db, throttle});
-  const users = createUsers({clock, tellUser});
   const knownDevices = createKnownDevices({db, clock});
+  const passwords = await createPasswords({db, throttle, knownDevices});
+  const users = createUsers({clock, tellUser});
   const sessions = createSessions({
     db,
     clock,

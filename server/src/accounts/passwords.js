@@ -7,6 +7,8 @@ import {USER_COLUMNS} from './users.js';
 const MOST_GUESSES = 10;
 // Higher, so that guesses from one network address cannot lock the owner out.
 const MOST_GUESSES_FROM_ANYWHERE = 50;
+// Over all accounts. A whole office or mobile network may share one address.
+const MOST_FAILURES_FROM_A_NETWORK = 200;
 
 /** OWASP's first choice of costs for Argon2id, the library's default variant. */
 const COSTS = {memoryCost: 19_456, timeCost: 2, parallelism: 1};
@@ -16,7 +18,7 @@ const composed = password => password.normalize('NFKC');
 
 export const hashPassword = password => hash(composed(password), COSTS);
 
-export async function createPasswords({db, throttle}) {
+export async function createPasswords({db, throttle, knownDevices}) {
   // Checked when there is no account, so that the answer takes just as long.
   const decoy = await hashPassword(randomUUID());
   const turns = new Map();
@@ -61,14 +63,26 @@ export async function createPasswords({db, throttle}) {
     [`sign-in as ${email}`]: MOST_GUESSES_FROM_ANYWHERE,
   });
 
+  async function identify(request, {email, password, device}) {
+    const within = limits =>
+      guess({column: 'email', value: email, password, limits}, request);
+    // A device that has signed in before has its own count, so strangers cannot lock it out.
+    if (await knownDevices.has(db, email, device))
+      return within({[`sign-in on ${device.key} as ${email}`]: MOST_GUESSES});
+
+    const network = networkOf(request);
+    const failures = `failed sign-ins from ${network}`;
+    await throttle.assertBelow(failures, MOST_FAILURES_FROM_A_NETWORK);
+    const account = await within(signInLimits(email, network));
+    if (!account) await throttle.add(db, failures);
+    return account;
+  }
+
   return {
     hash: (request, password) =>
       hashing.run(request, () => hashPassword(password)),
 
-    identify(request, {email, password}) {
-      const limits = signInLimits(email, networkOf(request));
-      return guess({column: 'email', value: email, password, limits}, request);
-    },
+    identify,
 
     /** Like `identify`, for a user who is signed in. */
     check(userId, password) {

@@ -55,19 +55,23 @@ export function addSignInRoutes(
   /** Resolves with the tokens of a new sign-in, if the request's password is right. It may need a code too. */
   async function signIn(request, email) {
     const {password, code} = request.body;
-    const account = await passwords.identify(request, {email, password});
+    const device = deviceOf(request);
+    const account = await passwords.identify(request, {
+      email,
+      password,
+      device,
+    });
     if (!account) return undefined;
     const proof = await secondFactor.check(
       account.id,
       code,
       repeatKeyOf(request),
     );
-    const device = deviceOf(request);
     return db.transaction(async tx => {
       const user = await passwords.findIfCurrent(tx, account);
       if (!user) return undefined;
       await secondFactor.spend(tx, user, proof);
-      if (!(await knownDevices.has(tx, user.id, device)))
+      if (!(await knownDevices.has(tx, email, device)))
         await securityChanges.record(tx, user, 'new_device', {
           device: device.name,
         });

@@ -51,6 +51,15 @@ export function createThrottle({db, clock, secrets}) {
       if (attempts >= most) throw tooMany(resetsAt);
     },
 
+    /** Like `assertRoom`, but it writes nothing and makes nobody wait. */
+    async assertBelow(subject, most) {
+      const full = await db.one(
+        'SELECT resets_at FROM throttles WHERE key = $1 AND attempts >= $2 AND resets_at > $3',
+        [keyOf(subject), most, new Date(clock.now())],
+      );
+      if (full) throw tooMany(full.resetsAt);
+    },
+
     forgive: subjects =>
       db.query('DELETE FROM throttles WHERE key = ANY($1::text[])', [
         subjects.map(keyOf),

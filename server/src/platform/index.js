@@ -30,7 +30,7 @@ export async function openPlatform(settings) {
   const bus = await createBus({db, log});
   const queue = createQueue({db, clock, jobs, log});
   pruneIdempotencyKeys({db, clock, jobs});
-  const mail = createMail({db, clock, jobs, queue, settings, log});
+  const mail = createMail({db, clock, jobs, queue, secrets, settings, log});
   if (!db.isShared)
     jobs.every('tidy the database', TIDY_EVERY_MS, () => tidy(db));
 

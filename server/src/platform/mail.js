@@ -2,6 +2,7 @@ import {DAY_MS, HOUR_MS} from '@exchange/core/durations';
 import nodemailer from 'nodemailer';
 import {v7 as newId} from 'uuid';
 import {prune} from './database/prune.js';
+import {seal, unseal} from './sealing.js';
 
 const SEND = 'send mail';
 const LETTERS_AT_ONCE = 4;
@@ -14,7 +15,19 @@ const isUndeliverable = ({command, responseCode, response}) =>
   responseCode >= 500 &&
   !/^(530|\d+[ -]5\.7\.)/.test(response);
 
-function sendQueuedMail({queue, settings, log}) {
+/** Letters hold links and codes, which a copy of the database must not give away. */
+const sealedText = (key, id, text) => seal(key, id, text).toString('base64');
+
+const opened = (keys, {id, text, generation, ...rest}) => ({
+  ...rest,
+  id,
+  text:
+    generation === null
+      ? text
+      : unseal(keys[generation], id, Buffer.from(text, 'base64')).toString(),
+});
+
+function sendQueuedMail({queue, keys, settings, log}) {
   const smtp = nodemailer.createTransport({
     url: settings.smtpUrl,
     ...SMTP_TIMEOUTS,
@@ -22,14 +35,17 @@ function sendQueuedMail({queue, settings, log}) {
 
   async function send({key: id}, db) {
     const letter = await db.one(
-      'SELECT recipient AS "to", subject, text FROM mail WHERE id = $1',
+      'SELECT id, recipient AS "to", subject, text, generation FROM mail WHERE id = $1',
       [id],
     );
     if (!letter) return;
-    await smtp.sendMail({from: settings.mailFrom, ...letter}).catch(err => {
-      if (!isUndeliverable(err)) throw err;
-      log.warn({err, mailId: id}, 'Mail was not sent and is dropped');
-    });
+    const {to, subject, text} = opened(keys, letter);
+    await smtp
+      .sendMail({from: settings.mailFrom, to, subject, text})
+      .catch(err => {
+        if (!isUndeliverable(err)) throw err;
+        log.warn({err, mailId: id}, 'Mail was not sent and is dropped');
+      });
     await db.query('DELETE FROM mail WHERE id = $1', [id]);
   }
 
@@ -40,8 +56,9 @@ function sendQueuedMail({queue, settings, log}) {
  * Mail is queued in the transaction that causes it and sent afterwards, at least
  * once. Without an SMTP server it stays in the outbox, where the sandbox shows it.
  */
-export function createMail({db, clock, jobs, queue, settings, log}) {
-  if (settings.smtpUrl) sendQueuedMail({queue, settings, log});
+export function createMail({db, clock, jobs, queue, secrets, settings, log}) {
+  const keys = secrets.keyHistory('mail');
+  if (settings.smtpUrl) sendQueuedMail({queue, keys, settings, log});
   jobs.every('prune mail', HOUR_MS, () =>
     prune(db, 'mail', 'created_at < $1', [new Date(clock.now() - KEPT_MS)]),
   );
@@ -54,14 +71,15 @@ export function createMail({db, clock, jobs, queue, settings, log}) {
       if (letters.length === 0) return;
       const ids = letters.map(() => newId());
       await tx.query(
-        `INSERT INTO mail (id, recipient, subject, text, created_at)
-         SELECT id, recipient, subject, text, $5
+        `INSERT INTO mail (id, recipient, subject, text, generation, created_at)
+         SELECT id, recipient, subject, text, $5, $6
          FROM unnest($1::uuid[], $2::text[], $3::text[], $4::text[]) AS letter (id, recipient, subject, text)`,
         [
           ids,
-          ...['to', 'subject', 'text'].map(part =>
-            letters.map(letter => letter[part]),
-          ),
+          letters.map(({to}) => to),
+          letters.map(({subject}) => subject),
+          letters.map(({text}, at) => sealedText(keys.at(-1), ids[at], text)),
+          keys.length - 1,
           new Date(clock.now()),
         ],
       );
@@ -74,11 +92,13 @@ export function createMail({db, clock, jobs, queue, settings, log}) {
     },
 
     /** The unsent letters to any of these addresses, newest first, and one more than `limit`. */
-    unsentTo: (addresses, {cursor = null, limit}) =>
-      db.query(
-        `SELECT id, recipient AS "to", subject, text, created_at FROM mail
+    async unsentTo(addresses, {cursor = null, limit}) {
+      const letters = await db.query(
+        `SELECT id, recipient AS "to", subject, text, generation, created_at FROM mail
          WHERE recipient = ANY($1::text[]) AND ($2::uuid IS NULL OR id < $2) ORDER BY id DESC LIMIT $3`,
         [addresses, cursor, limit + 1],
-      ),
+      );
+      return letters.map(letter => opened(keys, letter));
+    },
   };
 }

@@ -45,6 +45,10 @@ export const HELP_TOPICS = {
   },
   'Your account': {
     'How do I verify my identity?': `Open Account, then Verification. You need to be ${MIN_AGE} or older, with a passport or ID card. The check usually takes under a minute; if the photos are unclear, our team looks at them. You can try ${MAX_SUBMISSIONS_PER_DAY} times in 24 hours.`,
+    'I have lost my authenticator':
+      'Sign in with a recovery code. Under Account, Security, use another to turn two-step verification off, and then turn it on again. Without them, write to us: we will send your e-mail address a link that turns it off. Withdrawals then wait for 72 hours.',
+    'I can no longer read my e-mail':
+      'Write to us. Once we have made sure that it is you, we move your account to a new address. Withdrawals then wait for 72 hours.',
     'My account is frozen':
       'You can still see your balances and write to us, and money already on its way is still credited. Send us a message to find out why.',
     'I did not make a withdrawal that you told me about':

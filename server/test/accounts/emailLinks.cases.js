@@ -149,6 +149,14 @@ export const describeEmailLinks = () =>
       assert.equal(emailConfirmed, true);
     });
 
+    test('the database gives no link away', async () => {
+      const {token} = await forgetful();
+      const rows = await server.parts.db.query(
+        'SELECT text FROM mail UNION ALL SELECT token_hash FROM email_links',
+      );
+      assert.ok(!JSON.stringify(rows).includes(token));
+    });
+
     test('a reset link lasts an hour', async () => {
       const {token} = await forgetful();
       assert.equal((await checkLink(token)).status, 204);

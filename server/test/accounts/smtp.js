@@ -12,7 +12,7 @@ export async function sendingThrough(t, handlers, urlOptions = '') {
     ...handlers,
   });
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  const {db, clock, queue, log} = server.parts;
+  const {db, clock, queue, log, secrets} = server.parts;
   t.after(async () => {
     await db.query(`DELETE FROM tasks WHERE kind = 'send mail'`);
     smtp.close();
@@ -25,6 +25,7 @@ export async function sendingThrough(t, handlers, urlOptions = '') {
     db,
     clock,
     queue,
+    secrets,
     log,
     settings,
     jobs: {every() {}},

@@ -35,6 +35,20 @@ export const describeThrottling = () =>
       assert.equal((await signIn(user.email)).status, 200);
     });
 
+    test('guesses spread over accounts stop a network, but not a device that has signed in before', async () => {
+      const known = {headers: {'x-device-id': 'phone'}};
+      const {user} = await signUp({}, known);
+      for (let tens = 0; tens < 20; tens++)
+        await Promise.all(Array.from({length: 10}, () => signIn(newEmail())));
+      assert.equal((await signIn(user.email)).status, 429);
+      assert.equal((await signIn(user.email, PASSWORD, known)).status, 200);
+      server.parts.clock.advance(16 * MINUTE_MS);
+
+      for (let guess = 0; guess < 11; guess++)
+        await signIn(user.email, 'wrong');
+      assert.equal((await signIn(user.email, PASSWORD, known)).status, 200);
+    });
+
     test('a burst of right passwords is not throttled', async () => {
       const {user} = await signUp();
       const checks = Array.from({length: 15}, () =>

@@ -8,11 +8,15 @@ import {
   Screen,
   Text,
 } from '../../components';
-import {space} from '../../styles';
+import {space, useTextScale} from '../../styles';
 import {saveTextFile} from '../../utils/device/files';
+
+// Room for the widest letters, so that the columns line up.
+const CODE_WIDTH = 150;
 
 export function RecoveryCodes({codes, onDone}) {
   const [hasFailed, setFailed] = useState(false);
+  const minWidth = CODE_WIDTH * useTextScale();
   const text = `${codes.join('\n')}\n`;
 
   const save = () =>
@@ -33,9 +37,14 @@ export function RecoveryCodes({codes, onDone}) {
         them apart from your phone. They are shown only now.
       </Text>
       <Card>
-        <Row wrap justify="space-around" gap={space.m}>
+        <Row wrap justify="space-around" gap={space.s}>
           {codes.map(code => (
-            <Text key={code} selectable weight="semibold">
+            <Text
+              key={code}
+              selectable
+              weight="semibold"
+              align="center"
+              style={{minWidth}}>
               {code}
             </Text>
           ))}
