@@ -1,5 +1,4 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {turnOnSecondFactor} from '../../testing/authenticator';
 import {openSignedIn, phone, reopenApp, server} from './support';
 import {fill, tap, visit} from './support/screen';
 import {balanceOf, holdPrices, typeAmount} from './support/trading';
@@ -208,7 +207,8 @@ describe('withdrawing', () => {
   test('with two-step verification, the sensor is set up under Security and replaces only the password', async () => {
     phone.biometrics = 'accept';
     const account = await openSignedIn({balances: {BTC: '1'}});
-    const {recoveryCodes} = await turnOnSecondFactor(account);
+    const {recoveryCodes} =
+      await global.authenticator.turnOnSecondFactor(account);
     await visit('Security');
     await screen.findByText('On');
     await tap(/^Withdraw with/);

@@ -1,6 +1,7 @@
 import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-env.js';
 import sharp from 'sharp';
 import {WebSocket} from 'ws';
+import * as authenticator from '../../../testing/authenticator.js';
 import {createDatabase} from '../../../testing/database.js';
 import {launchServer} from '../../../testing/launchServer.js';
 import * as monthEnds from '../../../testing/monthEnds.js';
@@ -23,6 +24,7 @@ export default class ServerEnvironment extends ReactNativeEnvironment {
       testServer: this.server,
       WebSocket,
       sharp,
+      authenticator,
       monthEnds,
     });
   }
