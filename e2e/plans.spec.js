@@ -1,4 +1,3 @@
-import {launchServer} from '../testing/launchServer.js';
 import {MONTH_ENDS, travel} from '../testing/monthEnds.js';
 import {
   test as base,
@@ -14,18 +13,8 @@ import {
 } from './support/trading.js';
 import {choose, draft} from './support/upcoming.js';
 
-// These tests move the clock, which no other file's server could bear.
-const test = base.extend({
-  server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
-    async ({}, use) => {
-      const server = await launchServer();
-      await use(server);
-      await server.kill();
-    },
-    {scope: 'worker', timeout: 90_000},
-  ],
-});
+// A worker fixture of their own gets these tests a server of their own, whose clock they move.
+const test = base.extend({movesClock: [true, {scope: 'worker'}]});
 
 test.beforeEach(({server, baseURL}) => baseURL && holdPrices(server));
 

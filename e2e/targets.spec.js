@@ -125,6 +125,47 @@ test('an open order is changed with the cash it holds, and then cancelled', asyn
   expect((await balanceOf(account, 'EUR')).available).toBe('500.00');
 });
 
+test('cancelling an order that has just filled says so', async ({
+  page,
+  server,
+  signIn,
+  allowConsole,
+}) => {
+  allowConsole(/409/);
+  const account = await signIn({balances: {EUR: '500.00'}});
+  await placeTarget(account, {fiatAmount: '100', below: '59500'});
+  await button(page, /^1 open order/).click();
+  await button(page, /^Cancel: Buy/).click();
+  await holdPrices(server, {'BTC-EUR': '59400'});
+  await expectNewest(account, {status: 'filled'});
+  await button(page, 'Cancel order').click();
+  await expect(sheetOf(page).getByRole('alert')).toBeVisible();
+  await button(page, 'OK').click();
+  await shows(page, 'Filled');
+});
+
+test.describe('in Germany', () => {
+  test.use({locale: 'de-DE'});
+
+  test('a target is edited on the pad and moved on its chart', async ({
+    page,
+    signIn,
+  }) => {
+    await signIn({balances: {EUR: '500.00'}});
+    await draft(page, 'Buy', 'At a price', '100');
+    const price = field(page, 'When the price falls to');
+    await expect(price).toHaveValue('57.000,00');
+    await price.click();
+    for (const key of ['Delete', 'Delete', '5'])
+      await button(sheetOf(page), key).click();
+    await button(page, 'Done').click();
+    await says(page, /falls to 57\.000,50\s€ or less/);
+
+    await sheetOf(page).getByRole('slider').press('ArrowUp');
+    await expect(price).toHaveValue(/^57\.\d*[1-9]\d*,00$/);
+  });
+});
+
 test('a target that the market has passed offers to buy now, or to turn around', async ({
   page,
   signIn,

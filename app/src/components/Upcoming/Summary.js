@@ -2,7 +2,7 @@ import {fundsSetAside} from '@exchange/core/targets';
 import {Icon, ListRow} from '..';
 import {usePrint} from '../../hooks/usePrint';
 import {useOpenOrders, usePlans} from '../../store/upcoming';
-import {makeStyles, size, space} from '../../styles';
+import {makeStyles, radius, size, space, useIsWide} from '../../styles';
 import {describeSetAside} from '../../utils/holds';
 import {goTo} from '../../utils/navigation';
 
@@ -12,6 +12,7 @@ const counted = (count, noun) =>
 /** One row that leads to all that is upcoming, if anything is. */
 export function UpcomingSummary() {
   const styles = useStyles();
+  const isWide = useIsWide();
   const print = usePrint();
   const orders = useOpenOrders();
   const plans = usePlans().filter(({status}) => status === 'active');
@@ -31,12 +32,19 @@ export function UpcomingSummary() {
         orders.length > 0 && describeSetAside(orders.map(fundsSetAside), print)
       }
       onPress={() => goTo('History', {tab: 'orders', asset: undefined})}
-      style={styles.row}
+      style={isWide ? styles.card : styles.row}
     />
   );
 }
 
 const useStyles = makeStyles(({colors}) => ({
+  card: {
+    paddingHorizontal: space.l,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
   row: {
     minHeight: size.target,
     marginTop: -space.s,

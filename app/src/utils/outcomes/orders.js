@@ -57,6 +57,8 @@ export const ORDERS = {
         ? (failReason ?? RELEASED)
         : 'Should a payment still arrive, you get it back in full.',
     ...UNCHARGED,
+    // It has a reason if it was changed into another, or its account was frozen.
+    isRepeatable: !(type === 'target' && failReason),
   }),
   expired: () => ({
     mood: 'over',

@@ -1,9 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 import {Row, Text} from '../../../components';
 import {radius, space, useTextScale} from '../../../styles';
+import {Complaint} from '../Form/Complaint';
 import {FieldCard} from '../Form/FieldCard';
 
-const LEAST_ROOM_FOR_FIGURE = 170;
+const LEAST_ROOM_FOR_FIGURE = 140;
 
 /** One side of a conversion: a figure and its coin, over its worth and the holding. */
 export function CoinCard({label, figure, choice, worth, children, ...card}) {
@@ -23,6 +24,7 @@ export function CoinCard({label, figure, choice, worth, children, ...card}) {
         </Text>
         {children}
       </Row>
+      {complaint && <Complaint message={complaint} style={styles.complaint} />}
     </FieldCard>
   );
 }
@@ -35,6 +37,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
     borderRadius: radius.page,
   },
+  // It stays clear of the button between the cards.
+  complaint: {marginBottom: space.m},
   line: {rowGap: 0},
   figure: {flexGrow: 1},
 });

@@ -2,7 +2,7 @@ import {formatRate} from '@exchange/core/format';
 import {Decimal} from '@exchange/core/money';
 import {amountHeld} from '@exchange/core/portfolio';
 import {TRADING_FEE_RATE} from '@exchange/core/pricing';
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
 import {
   Chip,
@@ -17,7 +17,7 @@ import {selectBalance} from '../../../store/portfolio';
 import {MAX} from '../../../store/trade';
 import {makeStyles, radius, size, space} from '../../../styles';
 import {formatUnhidden, formatUnitPrice} from '../../../utils/amounts';
-import {Complaint, isMistake} from '../Form/Complaint';
+import {isMistake} from '../Form/Complaint';
 import {FigureInput} from '../Form/FigureInput';
 import {FormLayout} from '../Form/FormLayout';
 import {PairChoice} from '../Form/PairChoice';
@@ -26,6 +26,8 @@ import {amountField, usePad} from '../Form/usePad';
 import {useQuoteAction} from '../Form/useQuoteAction';
 import {CoinCard} from './CoinCard';
 import {useConversionDraft} from './useConversionDraft';
+
+const ROOM_FOR_CARDS_AND_PAD = 740;
 
 function Available({form: {asset, available = '0', pinned, change}}) {
   const print = usePrint();
@@ -62,6 +64,7 @@ export default function Convert({trade, docked}) {
   const {asset, to, currency, priced, rate, problem, change} = form;
   const {refusal, action, confirm} = useQuoteAction(trade, form);
   const pad = usePad({amount: amountField(form)}, {first: 'amount', docked});
+  const lowersPad = useWindowDimensions().height < ROOM_FOR_CARDS_AND_PAD;
   const isWrong = isMistake(problem);
 
   function cash(euros = '0') {
@@ -82,9 +85,10 @@ export default function Convert({trade, docked}) {
   );
 
   return (
-    <FormLayout {...{pad, action}}>
+    <FormLayout {...{pad, action, lowersPad}}>
       <CoinCard
-        isEditing
+        isEditing={pad.editing !== null}
+        complaint={refusal?.message}
         isWrong={isWrong}
         label="From"
         figure={
@@ -122,7 +126,6 @@ export default function Convert({trade, docked}) {
         style={styles.well}>
         <Held asset={to} />
       </CoinCard>
-      {refusal && <Complaint message={refusal.message} />}
       <SetAsideNote asset={asset} align="center" />
       <View>
         <ValueRow

@@ -10,11 +10,12 @@ export const isMistake = problem =>
   Boolean(problem) && !TOO_SMALL.includes(problem.code);
 
 /** Why a form cannot be confirmed. */
-export function Complaint({message, align = 'center'}) {
+export function Complaint({message, align = 'center', style}) {
   useAnnouncement(message);
   return (
     <Row
       role="alert"
+      style={style}
       gap={space.xs}
       justify={align === 'center' ? 'center' : undefined}>
       <Icon name="alert-circle" size={size.smallIcon} color="loss" />

@@ -23,7 +23,7 @@ export default function Repeat({trade, docked}) {
   const {asset, currency, priced, terms, obstacle, problem} = form;
   const pad = usePad(
     {amount: amountField(form)},
-    {first: form.text ? null : 'amount', docked},
+    {first: form.text && !docked ? null : 'amount', docked},
   );
   const refusal = obstacle ?? problem;
   const canReview = Boolean(terms) && !obstacle;
@@ -35,7 +35,7 @@ export default function Repeat({trade, docked}) {
   };
   const changeSchedule = useStableCallback(schedule => {
     pad.close();
-    form.change({schedule});
+    form.chooseSchedule(schedule);
   });
 
   return (

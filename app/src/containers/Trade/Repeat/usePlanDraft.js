@@ -1,5 +1,6 @@
 import {pairOf} from '@exchange/core/assets';
 import {planCountProblem, planProblem} from '@exchange/core/plans';
+import {shallowEqual} from 'react-redux';
 import {usePlans} from '../../../store/upcoming';
 import {deviceTimeZone} from '../../../utils/dates';
 import {estimate, shownText} from '../estimate';
@@ -41,5 +42,13 @@ export function usePlanDraft(draft) {
     text: shownText(draft, outcome),
     terms: problem ? undefined : plan,
     change,
+    // A plan whose schedule is put back as it was keeps its weeks.
+    chooseSchedule: chosen =>
+      change({
+        schedule:
+          original && shallowEqual(chosen, scheduleOf(original))
+            ? null
+            : chosen,
+      }),
   };
 }

@@ -2,7 +2,7 @@ import {splitPair} from '@exchange/core/assets';
 import {formatPrice} from '@exchange/core/format';
 import {Decimal, roundFiat} from '@exchange/core/money';
 import {useSelector} from 'react-redux';
-import {ChangePill, Text} from '../../../components';
+import {ChangePill, Text, ValueRow} from '../../../components';
 import {usePrint} from '../../../hooks/usePrint';
 import {selectBalance} from '../../../store/portfolio';
 
@@ -13,20 +13,21 @@ function useAverageCost(pair) {
   );
 }
 
-/** What a priced sale would gain or lose against what its coins cost. */
-export function Profit({pair, sale}) {
+/** What a priced sale would gain or lose against what its coins cost. A `label` makes it a row. */
+export function Profit({pair, sale, label}) {
   const print = usePrint();
   const averageCost = useAverageCost(pair);
   if (!averageCost) return null;
   const cost = roundFiat(Decimal(sale.amount).times(averageCost));
   const profit = Decimal(sale.total).minus(cost);
   const sum = print.amount(profit, splitPair(pair).currency, {signed: true});
-  return (
+  const pill = (
     <ChangePill
       percent={profit.comparedTo(0)}
       text={`${sum} ${profit.isNegative() ? 'loss' : 'profit'}`}
     />
   );
+  return label ? <ValueRow label={label} value={pill} /> : pill;
 }
 
 export function CostNote({pair}) {

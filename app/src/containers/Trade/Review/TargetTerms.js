@@ -2,7 +2,7 @@ import {splitPair} from '@exchange/core/assets';
 import {formatRate} from '@exchange/core/format';
 import {TRADING_FEE_RATE} from '@exchange/core/pricing';
 import {fundsSetAside, priceAtTarget} from '@exchange/core/targets';
-import {Receipt, Row, Text, ValueRow} from '../../../components';
+import {Receipt, Text, ValueRow} from '../../../components';
 import {formatUnhidden} from '../../../utils/amounts';
 import {TARGET_LABELS, formatTarget, targetsOf} from '../../../utils/targets';
 import {Headline} from '../Quote/Headline';
@@ -18,18 +18,7 @@ function AtTarget({terms, name, price}) {
       ? formatUnhidden(trade.amount, asset)
       : formatUnhidden(trade.total, currency);
   return (
-    <Receipt
-      label="You get about"
-      total={
-        side === 'buy' ? (
-          received
-        ) : (
-          <Row wrap justify="flex-end">
-            <Profit pair={pair} sale={trade} />
-            <Text variant="title">{received}</Text>
-          </Row>
-        )
-      }>
+    <Receipt label="You get about" total={received}>
       <ValueRow
         label={TARGET_LABELS[side][name]}
         value={formatTarget(price, currency)}
@@ -38,6 +27,9 @@ function AtTarget({terms, name, price}) {
         label={`Trading fee (${formatRate(TRADING_FEE_RATE)})`}
         value={formatUnhidden(trade.fee, currency)}
       />
+      {side === 'sell' && (
+        <Profit pair={pair} sale={trade} label="Against your cost" />
+      )}
     </Receipt>
   );
 }

@@ -11,7 +11,7 @@ import {QuickAmounts} from '../Form/QuickAmounts';
 import {SetAsideNote} from '../Form/SetAsideNote';
 import {MarketPrice} from './MarketPrice';
 
-const LEAST_ROOM_FOR_FIGURE = 120;
+const LEAST_ROOM_FOR_FIGURE = 80;
 
 /** The cash that a buy spends, or the coins that a sale sells. */
 export function AmountCard({form, cardOf, inputOf}) {

@@ -15,7 +15,7 @@ import {TargetChart} from './TargetChart';
 import {suggestedText} from './useTargetDraft';
 
 const MOVES = [1, 5, 10];
-const LEAST_ROOM_FOR_FIGURE = 160;
+const LEAST_ROOM_FOR_FIGURE = 140;
 
 /** Says which way the price must go, and turns that around. */
 function Direction({form, name, hasTwin}) {

@@ -31,7 +31,7 @@ function Proceeds({form: {pair, currency, priced}, price}) {
   );
   return (
     <>
-      <Divider />
+      <Divider style={styles.rule} />
       <Row wrap justify="space-between" style={styles.proceeds}>
         <Emphasis
           variant="label"
@@ -124,6 +124,7 @@ const styles = StyleSheet.create({
   head: {minHeight: 40},
   words: {flex: 1},
   grow: {flexGrow: 1},
+  rule: {marginTop: space.xxs},
   proceeds: {paddingTop: space.s, rowGap: 0},
   between: {marginVertical: -space.xs, paddingHorizontal: space.m},
 });

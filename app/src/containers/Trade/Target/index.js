@@ -9,6 +9,7 @@ import {PromiseNote, StopWarning} from '../Review/notes';
 import {useWayOut} from '../useWayOut';
 import {AmountCard} from './AmountCard';
 import {BuyTarget} from './BuyTarget';
+import {Costs} from './Costs';
 import {EndDate} from './EndDate';
 import {SellTargets} from './SellTargets';
 import {useTargetDraft} from './useTargetDraft';
@@ -20,7 +21,7 @@ export default function Target({trade, docked}) {
   const {side, targets, terms, obstacle, problem, original} = form;
   const pad = usePad(
     {amount: amountField(form), ...form.priceFields},
-    {first: form.text ? null : 'amount', docked},
+    {first: form.text && !docked ? null : 'amount', docked},
   );
   const [places, setPlaces] = useState({});
   const wayOut = useWayOut(obstacle ?? problem, trade);
@@ -73,6 +74,7 @@ export default function Target({trade, docked}) {
         value={form.expiresAt}
         onChange={expiresAt => form.change({expiresAt})}
       />
+      {terms && docked && side === 'buy' && <Costs form={form} />}
       {terms && <PromiseNote order={terms} />}
       <StopWarning order={{side, ...form.texts}} />
     </FormLayout>
