@@ -7,7 +7,15 @@ import {FieldCard} from '../Form/FieldCard';
 const LEAST_ROOM_FOR_FIGURE = 140;
 
 /** One side of a conversion: a figure and its coin, over its worth and the holding. */
-export function CoinCard({label, figure, choice, worth, children, ...card}) {
+export function CoinCard({
+  label,
+  figure,
+  choice,
+  worth,
+  complaint,
+  children,
+  ...card
+}) {
   const flexBasis = LEAST_ROOM_FOR_FIGURE * useTextScale();
   return (
     <FieldCard {...card} style={[styles.card, card.style]}>
