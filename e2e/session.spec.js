@@ -128,7 +128,14 @@ test('axe finds nothing on any screen', async ({page, server, signIn}) => {
     amount: '20.00',
     method: 'card',
   });
-  const params = {asset: 'BTC', pair: 'BTC-EUR', kind: 'deposits', id};
+  const {id: planId} = await account.api.post('/plans', {
+    pair: 'BTC-EUR',
+    fiatAmount: '10',
+    every: 'week',
+    startAt: `${new Date().getFullYear() + 2}-01-01T09:00`,
+    timeZone: 'Europe/London',
+  });
+  const params = {planId, asset: 'BTC', pair: 'BTC-EUR', kind: 'deposits', id};
 
   async function check(paths) {
     await page.goto('/app/no-such-page');

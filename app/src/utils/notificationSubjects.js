@@ -15,7 +15,7 @@ const SUBJECTS = {
   },
 };
 
-const PLAN = {icon: 'repeat', open: id => goTo('Plan', {id})};
+const PLAN = {icon: 'repeat', open: planId => goTo('Plan', {planId})};
 
 const subjectOf = ({type, kind}) =>
   kind?.startsWith('order.plan_') ? PLAN : SUBJECTS[type];

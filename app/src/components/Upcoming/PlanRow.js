@@ -24,7 +24,7 @@ export function PlanRow({plan}) {
           <StatusLabel outcome={PLAN_STATUSES[plan.status]} />
         )
       }
-      onPress={() => goTo('Plan', {id: plan.id})}
+      onPress={() => goTo('Plan', {planId: plan.id})}
     />
   );
 }

@@ -14,7 +14,7 @@ export default function Plan({route}) {
     currentData: plan,
     error,
     refetch,
-  } = usePlanQuery(route.params.id, {refetchOnMountOrArgChange: true});
+  } = usePlanQuery(route.params.planId, {refetchOnMountOrArgChange: true});
 
   if (NO_SUCH_PLAN.includes(error?.status)) {
     return (

@@ -4,7 +4,7 @@ import {UNCHARGED} from './figures';
 
 const planOf = ({planId}) =>
   planId
-    ? {label: 'View repeating buy', route: 'Plan', params: {id: planId}}
+    ? {label: 'View repeating buy', route: 'Plan', params: {planId}}
     : undefined;
 
 function filledWords({sweepId, type}) {

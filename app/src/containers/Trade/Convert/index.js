@@ -15,7 +15,7 @@ import {
 import {usePrint} from '../../../hooks/usePrint';
 import {selectBalance} from '../../../store/portfolio';
 import {MAX} from '../../../store/trade';
-import {makeStyles, radius, size, space} from '../../../styles';
+import {makeStyles, radius, size, space, useTextScale} from '../../../styles';
 import {formatUnhidden, formatUnitPrice} from '../../../utils/amounts';
 import {isMistake} from '../Form/Complaint';
 import {FigureInput} from '../Form/FigureInput';
@@ -64,7 +64,8 @@ export default function Convert({trade, docked}) {
   const {asset, to, currency, priced, rate, problem, change} = form;
   const {refusal, action, confirm} = useQuoteAction(trade, form);
   const pad = usePad({amount: amountField(form)}, {first: 'amount', docked});
-  const lowersPad = useWindowDimensions().height < ROOM_FOR_CARDS_AND_PAD;
+  const lowersPad =
+    useWindowDimensions().height / useTextScale() < ROOM_FOR_CARDS_AND_PAD;
   const isWrong = isMistake(problem);
 
   function cash(euros = '0') {

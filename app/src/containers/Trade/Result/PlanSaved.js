@@ -22,7 +22,7 @@ export function PlanSaved({trade: {planId}}) {
         kind="tinted"
         label="View repeating buy"
         paused={paused}
-        onPress={leave('Plan', {id: planId})}
+        onPress={leave('Plan', {planId})}
       />
       <Button
         grow

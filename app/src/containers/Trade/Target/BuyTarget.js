@@ -111,8 +111,8 @@ const styles = StyleSheet.create({
   direction: {
     alignSelf: 'flex-start',
     minHeight: size.target,
-    marginTop: -space.m,
-    marginBottom: -14,
+    paddingVertical: space.m,
+    marginVertical: -space.m,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
