@@ -24,6 +24,10 @@ const WORDS = {
   },
 };
 
+const CUT_SHORT = {
+  message: 'Part of it is missing. Open it from the e-mail again.',
+};
+
 const isDeadLink = error => error?.field === 'token';
 
 function Changed({navigation, words}) {
@@ -100,8 +104,8 @@ function Reset({navigation, words, token}) {
 }
 
 export default function ResetPassword({navigation, route}) {
-  const token = route.params?.token ?? '';
-  return (
-    <Reset key={token} words={WORDS[route.name]} {...{navigation, token}} />
-  );
+  const token = route.params?.token;
+  const words = WORDS[route.name];
+  if (!token) return <DeadLink {...{navigation, words}} error={CUT_SHORT} />;
+  return <Reset key={token} {...{navigation, words, token}} />;
 }

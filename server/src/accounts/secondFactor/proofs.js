@@ -9,7 +9,7 @@ const MOST_GUESSES = 10;
 const MOST_GUESSES_A_DAY = 30;
 const REPEATABLE_MS = 15 * MINUTE_MS;
 
-export const codeRequired = message =>
+const codeRequired = message =>
   new ApiError(403, 'code_required', message, 'code');
 
 const missing = () => codeRequired(readSecondFactorCode('').error);
