@@ -4,7 +4,7 @@ import {MAX as MAX_ID} from 'uuid';
 import {conflict} from '../platform/errors.js';
 import {ORDER_COLUMNS, eventOf, rowOf} from './orderRows.js';
 
-const pairsWith = asset =>
+export const pairsWith = asset =>
   [...PAIRS, ...CONVERSION_PAIRS].filter(pair =>
     pair.split('-').includes(asset),
   );

@@ -11,7 +11,9 @@ import {
   ONE_ORDER,
   ORDER_LIST,
   SWEEP_PREVIEW,
+  TRADE_LIST,
 } from './schemas.js';
+import {listTrades} from './trades.js';
 
 export function addOrderRoutes(
   app,
@@ -49,6 +51,10 @@ export function addOrderRoutes(
       query.limit,
     ),
   );
+
+  app.get('/trades', {schema: TRADE_LIST}, async ({user, query}) => ({
+    items: await listTrades(db, user.id, query.asset),
+  }));
 
   async function find({user, params}) {
     const order = await orders.find(db, user.id, params.id);

@@ -25,6 +25,7 @@ import {
   replies,
   text,
 } from '../platform/schemas.js';
+import {MOST_TRADES} from './trades.js';
 
 const ID = ID_PARAMS.properties.id;
 const STATUSES = [
@@ -150,6 +151,25 @@ export const ORDER_LIST = {
     },
   ),
   response: replies(page(ORDER)),
+};
+
+export const TRADE_LIST = {
+  summary: `The newest ${MOST_TRADES} buys and sales of one coin, oldest first`,
+  querystring: object({asset: {enum: CRYPTO_SYMBOLS}}),
+  response: replies(
+    object({
+      items: listOf(
+        object({
+          id: UUID,
+          side: choice(SIDES),
+          amount: DECIMAL,
+          price: DECIMAL,
+          currency: choice(CURRENCIES),
+          filledAt: INSTANT,
+        }),
+      ),
+    }),
+  ),
 };
 
 export const ONE_ORDER = {

@@ -1,6 +1,13 @@
 import assert from 'node:assert/strict';
 import {beforeEach, describe, test} from 'node:test';
-import {balanceIn, confirm, holdings, newsOf, refused} from './support.js';
+import {
+  balanceIn,
+  confirm,
+  holdings,
+  newsOf,
+  refused,
+  trade,
+} from './support.js';
 
 export const describeConversions = (current, holdPrices) =>
   describe('a conversion', () => {
@@ -18,6 +25,36 @@ export const describeConversions = (current, holdPrices) =>
       await holdPrices({'BTC-EUR': '60000', 'ETH-EUR': '2000'});
       account = await current().createUser({balances: {ETH}});
       await holdPrices({'ETH-EUR': '3000'});
+    });
+
+    test('is listed among the trades of both coins, and of nobody else', async () => {
+      const {id, filledAt} = await confirm(account, await offer());
+      const sale = await trade(account, {side: 'sell', amount: '0.01'});
+      await account.api.post('/target-orders', {
+        pair: 'BTC-EUR',
+        side: 'sell',
+        amount: '0.01',
+        above: '70000',
+      });
+      const tradesOf = async ({api}, asset) =>
+        (await api.get(`/trades?asset=${asset}`)).items;
+      const both = {id, currency: 'EUR', filledAt};
+
+      assert.deepEqual(await tradesOf(account, 'ETH'), [
+        {...both, side: 'sell', amount: ETH, price: '2985'},
+      ]);
+      assert.deepEqual(await tradesOf(account, 'BTC'), [
+        {...both, side: 'buy', amount: '0.0621875', price: '60000'},
+        {
+          id: sale.id,
+          side: 'sell',
+          amount: '0.01',
+          price: '60000',
+          currency: 'EUR',
+          filledAt: sale.filledAt,
+        },
+      ]);
+      assert.deepEqual(await tradesOf(await current().createUser(), 'BTC'), []);
     });
 
     test('turns all of one coin into another, as a sale and a purchase', async () => {

@@ -90,6 +90,7 @@ const ATTEMPTS = {
     planId: [200, ({ids}) => ({query: `?planId=${ids.plan}`})],
     quoteId: [200, ({keys}) => ({query: `?quoteId=${keys.quoteId}`})],
   },
+  'GET /trades': {},
   'GET /orders/{id}': inPath('order'),
   'POST /orders/{id}/cancel': inPath('order'),
   'POST /target-orders': {
