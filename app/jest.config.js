@@ -33,7 +33,7 @@ const project = platform => ({
     'material-design-icons$':
       '@react-native-vector-icons/material-design-icons/static',
   },
-  transform: {'^.+\\.(js|ts|tsx)$': '<rootDir>/test/support/transform.js'},
+  transform: {'^.+\\.(js|mjs|ts|tsx)$': '<rootDir>/test/support/transform.js'},
   transformIgnorePatterns: [
     `node_modules/(?!${UNCOMPILED.join('|')})`,
     '/testing/',

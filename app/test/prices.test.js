@@ -5,6 +5,7 @@ import {
   within,
 } from '@testing-library/react-native';
 import {readRecords} from '../src/utils/storage/records';
+import {describeChart} from './prices/chartCases';
 import {openApp, openSignedIn, phone, reopenApp, server} from './support';
 import {fill, ready, tap, visit} from './support/screen';
 import {depositElsewhere, holdPrices} from './support/trading';
@@ -86,13 +87,16 @@ test('a visitor browses an asset, and a failed chart leaves the rest working', a
   await server.api.post('/sandbox/faults', {
     route: 'GET /candles',
     fault: 'fail',
+    times: 1000,
   });
   await openApp();
   await tap(/BTC \/ EUR/);
   await screen.findByRole('button', {name: 'Retry'});
   expect(screen.getByText('24h high')).toBeOnTheScreen();
 
-  await tap('Retry');
+  const retry = await ready('Retry');
+  await server.api.post('/sandbox/faults', {fault: 'clear'});
+  await userEvent.press(retry);
   await screen.findByLabelText(/Bitcoin price chart, 1D: .* to €60,000.00/);
 });
 
@@ -210,3 +214,5 @@ test('a dropped socket comes back, and a pair that is not quoted loses its marke
   await screen.findByText('Prices unavailable');
   expect(screen.queryByText('Live')).toBeNull();
 });
+
+describeChart();

@@ -19,6 +19,7 @@ const filled = makeVariants(backgroundColor => ({backgroundColor}));
 /** For each kind: its ink and fill for a rise, a fall and no change. */
 const KINDS = {
   plain: {variant: 'small', up: ['gain'], down: ['loss'], flat: ['muted']},
+  figure: {variant: 'body', up: ['gain'], down: ['loss'], flat: ['text']},
   white: {variant: 'body', up: ['white'], down: ['white'], flat: ['white']},
   tinted: {
     variant: 'label',

@@ -3,12 +3,14 @@ import {makeStyles, radius, size, space} from '../styles';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-export function Segmented({options, value, onChange, label, style}) {
+/** `compact` fits many choices in a row. An option's `Picture` stands in for its label. */
+export function Segmented({options, value, onChange, label, compact, style}) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map(option => {
         const isChosen = option.value === value;
+        const color = isChosen ? 'link' : 'muted';
         return (
           <Touchable
             key={option.value}
@@ -17,13 +19,24 @@ export function Segmented({options, value, onChange, label, style}) {
             label={option.label}
             onPress={() => onChange(option.value)}
             style={styles.segment}>
-            <View style={[styles.face, isChosen && styles.thumb]}>
-              <Text
-                weight={isChosen ? 'bold' : 'semibold'}
-                color={isChosen ? 'link' : 'muted'}
-                align="center">
-                {option.label}
-              </Text>
+            <View
+              style={[
+                styles.face,
+                compact && styles.compact,
+                isChosen && styles.thumb,
+              ]}>
+              {option.Picture ? (
+                <option.Picture color={color} />
+              ) : (
+                <Text
+                  variant={compact ? 'label' : 'body'}
+                  modest={compact}
+                  weight={isChosen ? 'bold' : 'semibold'}
+                  color={color}
+                  align="center">
+                  {option.label}
+                </Text>
+              )}
             </View>
           </Touchable>
         );
@@ -83,6 +96,11 @@ const useStyles = makeStyles(({colors}) => ({
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.well,
+  },
+  compact: {
+    minWidth: size.target - 6,
+    alignItems: 'center',
+    paddingHorizontal: 0,
   },
   thumb: {backgroundColor: colors.thumb, borderColor: colors.hairline},
   tabs: {flexDirection: 'row', flexWrap: 'wrap', marginBottom: -space.xs},

@@ -82,6 +82,16 @@ const chartsApi = api.injectEndpoints({
       providesTags: follows(),
       keepUnusedDataFor: 0,
     }),
+    /** The user's buys and sales of one coin, oldest first. */
+    trades: build.query({
+      query: asset => ({url: '/trades', params: {asset}}),
+      transformResponse: ({items}) =>
+        items.map(({filledAt, ...trade}) => ({
+          ...trade,
+          time: Date.parse(filledAt),
+        })),
+      providesTags: follows('order'),
+    }),
     /** The last day's prices of every pair in one currency, by pair. */
     sparklines: build.query({
       query: currency => ({url: '/sparklines', params: {currency}}),
@@ -104,4 +114,5 @@ export const {
   useOlderCandlesQuery,
   useSparklinesQuery,
   useStatisticsQuery,
+  useTradesQuery,
 } = chartsApi;

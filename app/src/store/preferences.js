@@ -5,6 +5,7 @@ const initialState = {
   // Null follows the device.
   numberStyle: null,
   dateStyle: null,
+  chartKind: 'line',
   hideBalances: false,
   payMethod: null,
   depositMethod: null,
@@ -15,7 +16,7 @@ export const preferencesSlice = defineSlice({
   name: 'preferences',
   initialState,
   cached: Object.keys(initialState),
-  shared: ['scheme', 'numberStyle', 'dateStyle'],
+  shared: ['chartKind', 'scheme', 'numberStyle', 'dateStyle'],
   reducers: {
     preferencesChanged: (state, {payload}) => ({...state, ...payload}),
   },

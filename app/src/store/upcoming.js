@@ -67,8 +67,8 @@ function useInvolving(items, symbol) {
 }
 
 /** Those in one coin or currency, or all. Empty until they are known. */
-export const useOpenOrders = symbol =>
-  useInvolving(upcomingApi.useOpenOrdersQuery().data, symbol);
+export const useOpenOrders = (symbol, options) =>
+  useInvolving(upcomingApi.useOpenOrdersQuery(undefined, options).data, symbol);
 
 export const usePlans = symbol =>
   useInvolving(upcomingApi.usePlansQuery().data, symbol);

@@ -48,6 +48,7 @@ export const lightColors = {
   star: '#B87400',
   grid: '#EEF0F5',
   volume: '#CDD3DF',
+  veil: 'rgba(255, 255, 255, 0.85)',
 };
 
 export const darkColors = {
@@ -79,6 +80,7 @@ export const darkColors = {
   star: '#F7B83E',
   grid: '#1E273B',
   volume: '#3A4663',
+  veil: 'rgba(17, 23, 37, 0.85)',
 };
 
 const ASSET_COLORS = {

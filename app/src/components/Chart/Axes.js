@@ -33,15 +33,19 @@ export function ValueAxis({plot, taken = [], onBar}) {
     taken.every(tagY => Math.abs(tagY - y) >= TAG_HEIGHT * plot.textScale - 4);
   return plot.marks
     .map(({value, text}) => ({value, text, y: plot.y(value)}))
-    .filter(({y, text}) => text && isFree(y))
+    .filter(({y, text}) => text && y >= space.xs && isFree(y))
     .map(({value, ...label}) => (
       <ValueLabel key={value} {...label} onBar={onBar} />
     ));
 }
 
-export const TimeAxis = ({plot}) =>
-  timeMarksOf(plot)
-    .filter(({time}) => plot.x(time) >= space.l * plot.textScale)
+/** The round times, but for those that a tag at `takenX` would touch. */
+export const TimeAxis = memo(function TimeAxis({plot, takenX = Infinity}) {
+  const isFree = x =>
+    x >= space.l * plot.textScale &&
+    Math.abs(x - takenX) >= TIME_LABEL_WIDTH * plot.textScale;
+  return timeMarksOf(plot)
+    .filter(({time}) => isFree(plot.x(time)))
     .map(({time, text}) => (
       <ChartText
         key={time}
@@ -50,6 +54,7 @@ export const TimeAxis = ({plot}) =>
         {text}
       </ChartText>
     ));
+});
 
 const styles = StyleSheet.create({
   value: {right: 6},

@@ -1,14 +1,17 @@
 import {formatPrice} from '@exchange/core/format';
-import {useRef} from 'react';
+import {least} from 'd3-array';
+import {memo, useRef} from 'react';
 import {View} from 'react-native';
 import {Line} from 'react-native-svg';
-import {makeStyles, size, space, useTheme} from '../../styles';
+import {makeStyles, radius, size, space, useTheme} from '../../styles';
 import {Slider} from './Slider';
 import {Handle} from './gestures';
 import {AtHeight, AxisTag, ChartText, Drawing, Pill, TAG_HEIGHT} from './parts';
-import {roundPrice} from './plot';
+import {roundPrice, widthOfText} from './plot';
 
 const KEY_STEP_PIXELS = 4;
+const NAME_PLACES = [0, 0.25, 0.5, 0.75];
+const NAME_CLEARANCE = 32;
 
 /** How each kind of level looks: its line's colour and dashes, and its tag. */
 const KINDS = {
@@ -21,43 +24,70 @@ const KINDS = {
     color: 'warning',
   },
   target: {line: 'text', dashes: '5 4', fill: 'text', color: 'page'},
+  // The latest price has only a tag.
+  gain: {fill: 'gain', color: 'page'},
+  loss: {fill: 'loss', color: 'page'},
+  stale: {fill: 'muted', color: 'page'},
 };
 
-/** Lines across the plot, from `placeLevels`, each with its name and its price. */
-export function Levels({plot, levels}) {
-  const {colors} = useTheme();
-  return (
-    <>
-      <Drawing plot={plot}>
-        {levels
-          .filter(({arrow}) => !arrow)
-          .map(({id, kind, y}) => (
-            <Line
-              key={id}
-              x2={plot.width}
-              y1={y}
-              y2={y}
-              stroke={colors[KINDS[kind].line]}
-              strokeWidth={1.25}
-              strokeDasharray={KINDS[kind].dashes}
-            />
-          ))}
-      </Drawing>
-      {levels.map(level => (
-        <Words key={level.id} plot={plot} {...level} />
-      ))}
-    </>
+/**
+ * Lines across the plot, from `placeLevels`, each with its name and its price.
+ * `points` are where the chart is drawn, as `{time, value}`, for the names to avoid.
+ */
+export const Levels = ({plot, levels, points}) =>
+  levels.map(({id, kind, price, label, arrow, y, tagY, onMove}) => (
+    <Level
+      key={id}
+      {...{plot, points, kind, price, arrow, y, tagY}}
+      label={onMove ? undefined : label}
+    />
+  ));
+
+/** Of a few places along the height `y`, the one where `label` covers least. */
+function clearestLeft(plot, points, label, y) {
+  const width = widthOfText(label, plot.textScale) + space.s;
+  const inTheWay = points
+    .filter(({value}) => Math.abs(plot.y(value) - y) < NAME_CLEARANCE)
+    .map(({time}) => plot.x(time));
+  return least(
+    NAME_PLACES.map(share => share * Math.max(plot.width - width, 0)),
+    left => inTheWay.filter(x => x > left - space.s && x < left + width).length,
   );
 }
 
-function Words({plot, kind, price, label, arrow, tagY, onMove}) {
+const Level = memo(function Level({
+  plot,
+  points,
+  kind,
+  price,
+  label,
+  arrow,
+  y,
+  tagY,
+}) {
   const styles = useStyles();
-  const {line, fill, color} = KINDS[kind];
-  const isOnTop = arrow || tagY < TAG_HEIGHT;
+  const {colors} = useTheme();
+  const {line, dashes, fill, color} = KINDS[kind];
+  const lift = arrow || tagY < TAG_HEIGHT ? 0 : TAG_HEIGHT / 2;
+  const nameY = tagY - lift * plot.textScale;
   return (
     <>
-      {!onMove && (
-        <AtHeight y={isOnTop ? tagY : tagY - (TAG_HEIGHT / 2) * plot.textScale}>
+      {line && !arrow && (
+        <Drawing plot={plot}>
+          <Line
+            x2={plot.width}
+            y1={y}
+            y2={y}
+            stroke={colors[line]}
+            strokeWidth={1.25}
+            strokeDasharray={dashes}
+          />
+        </Drawing>
+      )}
+      {label && (
+        <AtHeight
+          y={nameY}
+          style={{left: clearestLeft(plot, points, label, nameY)}}>
           <ChartText weight="semibold" color={line} style={styles.name}>
             {arrow ? `${arrow} ${label}` : label}
           </ChartText>
@@ -68,12 +98,12 @@ function Words({plot, kind, price, label, arrow, tagY, onMove}) {
       </AxisTag>
     </>
   );
-}
+});
 
 /** The grip of a level that has `onMove(price)`, for a finger, a mouse or the arrow keys. */
 export function LevelGrip({plot, level, currency, onHold}) {
   const styles = useStyles();
-  const {label, arrow, price, y, onMove, onDrop} = level;
+  const {label, arrow, price, y, onMove} = level;
   const grippedAt = useRef(y);
   const lowest = Math.min(plot.valueHeight, plot.y(0) - 1);
   const moveTo = height =>
@@ -83,13 +113,10 @@ export function LevelGrip({plot, level, currency, onHold}) {
       <Handle
         onStart={() => {
           grippedAt.current = y;
-          onHold?.(true);
+          onHold(true);
         }}
         onDrag={distance => moveTo(grippedAt.current + distance)}
-        onEnd={() => {
-          onHold?.(false);
-          onDrop?.();
-        }}>
+        onEnd={() => onHold(false)}>
         <Slider
           label={label}
           value={Number(price)}
@@ -107,7 +134,11 @@ export function LevelGrip({plot, level, currency, onHold}) {
 }
 
 const useStyles = makeStyles(({colors}) => ({
-  name: {textShadowColor: colors.page, textShadowRadius: 3},
+  name: {
+    paddingHorizontal: space.xxs,
+    borderRadius: radius.tag,
+    backgroundColor: colors.veil,
+  },
   grip: {position: 'absolute', right: 0, marginTop: -size.target / 2},
   slider: {height: size.target, justifyContent: 'center'},
   outlined: {borderWidth: 1, borderColor: colors.text},

@@ -86,7 +86,7 @@ export default function LineChart({
         {!onBar && <TimeAxis plot={plot} />}
         {steps?.points.length > 0 && <Steps plot={plot} {...steps} />}
         <AreaLine plot={plot} points={points} color={color} />
-        <Levels plot={plot} levels={placed} />
+        <Levels plot={plot} levels={placed} points={points} />
         {selected && (
           <Drawing plot={plot}>
             <Line x1={markedX} x2={markedX} y2={plot.height} stroke={color} />

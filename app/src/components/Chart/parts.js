@@ -27,10 +27,13 @@ export const Layer = ({children}) => (
 );
 
 /** A drawing that is cut off at the plot's edges. */
-export const Drawing = ({plot, children}) => (
-  <Svg width={plot.width} height={plot.height} style={styles.drawing}>
-    {children}
-  </Svg>
+export const Drawing = ({plot, ...props}) => (
+  <Svg
+    width={plot.width}
+    height={plot.height}
+    style={styles.drawing}
+    {...props}
+  />
 );
 
 /** Centres its child on the height `y`. */

@@ -2,55 +2,66 @@ import {TAG_HEIGHT} from './parts';
 
 const MOST_PINNED = 2;
 
-/** Moves heights apart by `gap`, as little as will keep them within `0` and `limit`. */
-function spread(heights, gap, limit) {
-  let free = gap / 2;
-  const pushedDown = heights.map(y => {
-    const placed = Math.max(y, free);
-    free = placed + gap;
-    return placed;
-  });
-  return pushedDown.map((y, index) =>
-    Math.min(y, limit - gap / 2 - (heights.length - 1 - index) * gap),
+/**
+ * Moves ascending heights `gap` apart, between 0 and `limit`. The one at `anchor`
+ * stays where it is if the others can make room.
+ */
+function spread(heights, anchor, gap, limit) {
+  const placed = heights.map((y, index) =>
+    Math.max(
+      (index + 0.5) * gap,
+      Math.min(y, limit - (heights.length - index - 0.5) * gap),
+    ),
   );
+  for (let index = anchor - 1; index >= 0; index--)
+    placed[index] = Math.min(placed[index], placed[index + 1] - gap);
+  for (let index = anchor + 1; index < placed.length; index++)
+    placed[index] = Math.max(placed[index], placed[index - 1] + gap);
+  return placed;
 }
 
+/** The few that are nearest to the edge at `edgeY`, and any that is draggable or the first. */
+const pinned = (outside, edgeY, arrow) =>
+  [...outside]
+    .sort((a, b) => Math.abs(a.y - edgeY) - Math.abs(b.y - edgeY))
+    .filter(({rank, onMove}, at) => at < MOST_PINNED || onMove || rank === 0)
+    .map(level => ({...level, arrow}));
+
 /**
- * Gives each level the height of its line (`y`) and of its tag (`tagY`). The
- * nearest of those outside the scale are pinned to its edge, with an `arrow`.
- * Where tags would not fit, the later levels are left out.
+ * Gives each level the height of its line (`y`) and of its tag (`tagY`). Those
+ * outside the scale are pinned to its edge, with an `arrow`. Give the levels that
+ * matter most first: tags make way for the first, and the last may not fit.
  */
 export function placeLevels(levels, plot) {
+  const {valueHeight: limit} = plot;
   const gap = (TAG_HEIGHT + 1) * plot.textScale;
-  const all = levels.map(level => ({...level, y: plot.y(Number(level.price))}));
-  const pin = (outside, arrow, y) =>
-    outside
-      .sort((a, b) => Math.abs(a.y - y) - Math.abs(b.y - y))
-      .filter((level, index) => index < MOST_PINNED || level.onMove)
-      .map(level => ({...level, arrow}));
-  const shown = [
-    ...pin(
-      all.filter(({y}) => y < 0),
-      '↑',
-      0,
-    ),
-    ...pin(
-      all.filter(({y}) => y > plot.valueHeight),
-      '↓',
-      plot.valueHeight,
-    ),
-    ...all.filter(({y}) => y >= 0 && y <= plot.valueHeight),
-  ]
-    .slice(0, Math.floor(plot.valueHeight / gap))
-    .sort((a, b) => a.y - b.y);
-  const tags = spread(
-    shown.map(({y}) => Math.min(y, plot.valueHeight)),
-    gap,
-    plot.valueHeight,
-  );
-  return shown.map((level, index) => ({
+  const all = levels.map((level, rank) => ({
     ...level,
-    y: level.arrow ? tags[index] : level.y,
-    tagY: tags[index],
+    rank,
+    y: plot.y(level.price),
   }));
+  const above = all.filter(({y}) => y < 0);
+  const below = all.filter(({y}) => y > limit);
+  const shown = [
+    ...pinned(above, 0, '↑'),
+    ...pinned(below, limit, '↓'),
+    ...all.filter(({y}) => y >= 0 && y <= limit),
+  ]
+    .sort((a, b) => a.rank - b.rank)
+    .slice(0, Math.floor(limit / gap))
+    .sort((a, b) => a.y - b.y);
+  const anchor = shown.findIndex(({rank}) => rank === 0);
+  const tags = spread(
+    shown.map(({y}) => y),
+    anchor,
+    gap,
+    limit,
+  );
+  return shown
+    .map((level, index) => ({
+      ...level,
+      y: level.arrow ? tags[index] : level.y,
+      tagY: tags[index],
+    }))
+    .sort((a, b) => a.rank - b.rank);
 }

@@ -11,6 +11,9 @@ const TIME_AXIS_HEIGHT = 24;
 const SHOWN_DIGITS = 5;
 const FLAT_SPREAD = 0.01;
 
+export const widthOfText = (text, textScale) =>
+  Math.ceil(text.length * CHARACTER_WIDTH * textScale);
+
 /** Bounds that leave `headroom` around the values, and put flat ones in the middle. */
 export function boundsAround([low, high], headroom) {
   const margin = (high - low) * headroom || high * FLAT_SPREAD || 1;
@@ -22,7 +25,10 @@ const placesOf = ({e: exponent}) => (exponent < 0 ? Math.max(2, -exponent) : 0);
 
 /** A dragged price, with no more digits than a hand can mean. */
 export function roundPrice(value) {
-  const price = Decimal(String(value)).precision(SHOWN_DIGITS);
+  const price = Decimal(String(value)).precision(
+    SHOWN_DIGITS,
+    Decimal.ROUND_HALF_UP,
+  );
   return (price.gte(10) ? price.decimalPlaces(2) : price).toFixed();
 }
 
@@ -30,7 +36,10 @@ function valueAxisOf([min, max], height, currency) {
   const count = Math.max(2, height / ROOM_FOR_A_TICK / Math.SQRT2);
   const places = placesOf(Decimal(String(tickStep(min, max, count))));
   const lastDigit = Decimal(String(max)).shiftedBy(1 - SHOWN_DIGITS);
-  const tagPlaces = Math.max(places, Math.min(placesOf(lastDigit), places + 2));
+  const tagPlaces = Math.max(
+    places,
+    Math.min(placesOf(lastDigit), places + 1 + Number(places === 0)),
+  );
   return {
     marks: ticks(min, max, count)
       .filter(value => value >= 0)
@@ -63,12 +72,10 @@ export function plotOf({
   const innerHeight = height - (hasTimeAxis ? TIME_AXIS_HEIGHT * scale : 0);
   const valueHeight = innerHeight - footHeight;
   const {marks, tagOf} = valueAxisOf(bounds, valueHeight, currency);
-  const longest = Math.max(
-    hasTags ? tagOf(String(bounds[1])).length : 0,
-    ...marks.map(({text}) => text.length),
-  );
+  const texts = marks.map(({text}) => text);
+  if (hasTags) texts.push(tagOf(String(bounds[1])));
   const axisWidth = hasValueAxis
-    ? Math.ceil(longest * CHARACTER_WIDTH * scale) + space.gutter
+    ? Math.max(0, ...texts.map(text => widthOfText(text, scale))) + space.gutter
     : space.m;
   const innerWidth = width - axisWidth;
   return {

@@ -1,8 +1,16 @@
 import {ScrollView, View} from 'react-native';
 
 /** Browsers have their own reload, and make room for the keyboard themselves. */
-export const Scroller = ({style, contentContainerStyle, children}) => (
-  <ScrollView tabIndex={0} {...{style, contentContainerStyle}}>
+export const Scroller = ({
+  style,
+  contentContainerStyle,
+  onScroll,
+  children,
+}) => (
+  <ScrollView
+    tabIndex={0}
+    scrollEventThrottle={100}
+    {...{style, contentContainerStyle, onScroll}}>
     {children}
   </ScrollView>
 );

@@ -25,6 +25,7 @@ export function Screen({
   cards = false,
   onRefresh,
   refreshing,
+  onScroll,
   children,
   ...titleBar
 }) {
@@ -95,7 +96,7 @@ export function Screen({
             contentContainerStyle={styles.grow}
             onBar={Boolean(hero)}
             footerHeight={footer ? footerHeight : 0}
-            {...{onRefresh, refreshing}}>
+            {...{onRefresh, refreshing, onScroll}}>
             {content}
           </Scroller>
         ) : (

@@ -1,13 +1,13 @@
 import {assetOf, splitPair} from '@exchange/core/assets';
 import {useState} from 'react';
-import {useWindowDimensions} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Button, IconButton, Row, Stack, Text} from '../../components';
 import {AlertSheet} from '../../components/AlertSheet';
 import {useOpenTrade} from '../../hooks/useOpenTrade';
 import {selectIsCutOff, selectIsEnabled} from '../../store/market';
 import {selectIsSignedIn} from '../../store/session';
-import {space, useTextScale} from '../../styles';
+import {size, space, useIsWide, useTextScale} from '../../styles';
 import {askToSignUp} from '../../utils/navigation';
 
 const ROOM_FOR_THREE_BUTTONS = 370;
@@ -19,10 +19,12 @@ export function Actions({pair}) {
   const isSignedIn = useSelector(selectIsSignedIn);
   const isCutOff = useSelector(selectIsCutOff);
   const isEnabled = useSelector(state => selectIsEnabled(state, asset));
+  const isWide = useIsWide();
   const openTrade = useOpenTrade();
   const [isSettingAlert, setIsSettingAlert] = useState(false);
   const trade = side => ({
-    grow: true,
+    grow: !isWide,
+    style: isWide && styles.wide,
     disabled: isCutOff || !isEnabled,
     onPress: () => openTrade({side, asset, currency}),
   });
@@ -37,7 +39,7 @@ export function Actions({pair}) {
   const {width} = useWindowDimensions();
   const isCramped = width / useTextScale() < ROOM_FOR_THREE_BUTTONS;
   return (
-    <Stack gap={space.s}>
+    <Stack gap={space.s} style={styles.actions}>
       {!(tradable && isEnabled) && (
         <Text variant="small" color="muted" align="center">
           {tradable
@@ -49,7 +51,11 @@ export function Actions({pair}) {
         {isCramped && tradable ? (
           <IconButton {...setAlert} />
         ) : (
-          <Button {...setAlert} grow={!tradable} />
+          <Button
+            {...setAlert}
+            grow={!tradable}
+            style={isWide && styles.wide}
+          />
         )}
         {tradable && <Button label="Sell" kind="tinted" {...trade('sell')} />}
         {tradable && <Button label="Buy" {...trade('buy')} />}
@@ -60,3 +66,8 @@ export function Actions({pair}) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: {maxWidth: '100%'},
+  wide: {minHeight: size.target, minWidth: 88},
+});

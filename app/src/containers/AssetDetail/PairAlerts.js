@@ -1,7 +1,7 @@
 import {splitPair} from '@exchange/core/assets';
 import {useState} from 'react';
 import {View} from 'react-native';
-import {Text} from '../../components';
+import {Section} from '../../components';
 import {AlertRow} from '../../components/AlertRow';
 import {AlertSheet} from '../../components/AlertSheet';
 import {useAlerts} from '../../hooks/useAlerts';
@@ -17,14 +17,13 @@ export function PairAlerts({pair}) {
   return (
     <>
       {own.length > 0 && (
-        <View>
-          <Text variant="section" heading>
-            My alerts
-          </Text>
-          {own.map(alert => (
-            <AlertRow key={alert.id} alert={alert} onPress={setEditing} />
-          ))}
-        </View>
+        <Section title="My alerts">
+          <View>
+            {own.map(alert => (
+              <AlertRow key={alert.id} alert={alert} onPress={setEditing} />
+            ))}
+          </View>
+        </Section>
       )}
       {editing && (
         <AlertSheet alert={editing} onClose={() => setEditing(null)} />

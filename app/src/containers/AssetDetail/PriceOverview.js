@@ -1,54 +1,99 @@
-import {assetOf, splitPair} from '@exchange/core/assets';
-import {CHART_RANGES} from '@exchange/core/candles';
-import {useState} from 'react';
-import {StyleSheet} from 'react-native';
-import {Segmented, Stack} from '../../components';
-import {usePriceLine} from '../../hooks/usePriceLine';
-import {useVisibleSelector} from '../../hooks/useVisibleSelector';
-import {useCandlesQuery} from '../../store/charts';
-import {selectIsLive, selectTicker} from '../../store/market';
-import {space} from '../../styles';
-import {DayStats} from './DayStats';
+import {splitPair} from '@exchange/core/assets';
+import {useCallback, useState} from 'react';
+import {useSelector} from 'react-redux';
+import {Row, Stack} from '../../components';
+import {roundPrice} from '../../components/Chart/plot';
+import {usePriceSeries} from '../../hooks/usePriceSeries';
+import {useStableCallback} from '../../hooks/useStableCallback';
+import {selectPreferences} from '../../store/preferences';
+import {space, useIsWide} from '../../styles';
+import {ChartChoices} from './ChartChoices';
+import {Legend} from './Legend';
 import {PriceChart} from './PriceChart';
-import {PriceHeader} from './PriceHeader';
+import {PriceHeader, startOf} from './PriceHeader';
+import {Statistics} from './Statistics';
+import {TargetBar} from './TargetBar';
+import {TradesSheet, openOrderOf} from './TradesSheet';
+import {useTargets} from './useTargets';
+import {useUserLayers} from './useUserLayers';
 
-const RANGES = Object.keys(CHART_RANGES).map(value => ({value, label: value}));
+const DAY = ['24h change', '24h high', '24h low', '24h volume'];
 
-/** All that follows the price: the figure, the chart and the day's statistics. */
-export function PriceOverview({pair}) {
-  const [range, setRange] = useState('1D');
-  const ticker = useVisibleSelector(state => selectTicker(state, pair));
-  const isLive = useVisibleSelector(state => selectIsLive(state, pair));
-  const query = useCandlesQuery({pair, range});
-  const points = usePriceLine(pair, range);
-  return (
-    <Stack gap={space.s}>
-      <PriceHeader
-        pair={pair}
-        range={range}
-        last={ticker?.last}
-        // The day's change must be the one that Markets shows.
-        startPrice={range === '1D' ? ticker?.open24h : points?.[0]?.value}
-        isHoldOnly={!assetOf(splitPair(pair).asset).tradable}
-      />
-      <PriceChart
-        pair={pair}
-        range={range}
-        points={points}
-        query={query}
-        isLive={isLive}
-      />
-      <Stack gap={space.l} style={styles.inset}>
-        <Segmented
-          label="Chart range"
-          options={RANGES}
-          value={range}
-          onChange={setRange}
-        />
-        <DayStats pair={pair} ticker={ticker} />
-      </Stack>
-    </Stack>
+/** Halfway to the further end of the range: in sight, and clear of the price's tag. */
+function firstTarget({high, low, close}) {
+  const further = high - close > close - low ? high : low;
+  const isFlat = high === low;
+  return roundPrice(
+    isFlat ? close * 0.99 : (Number(further) + Number(close)) / 2,
   );
 }
 
-const styles = StyleSheet.create({inset: {paddingHorizontal: space.l}});
+/** The price, and its chart with the user on it. A wide screen has `actions` beside the price. */
+export function PriceOverview({pair, actions}) {
+  const isWide = useIsWide();
+  const [range, setRange] = useState('1D');
+  const kind = useSelector(state => selectPreferences(state).chartKind);
+  const {series, ticker, isLive, query} = usePriceSeries(pair, range);
+  const {trades, levels} = useUserLayers(pair);
+  const {targets, own} = useTargets(pair);
+  const addTarget = useStableCallback(() =>
+    own.setPrice(firstTarget(series.whole)),
+  );
+  const [listed, list] = useState(null);
+  const onOpenTrades = useCallback(
+    group => (group.length > 1 ? list(group) : openOrderOf(group[0])),
+    [],
+  );
+
+  const header = (
+    <PriceHeader
+      pair={pair}
+      last={ticker?.last}
+      {...startOf(range, series, ticker)}
+    />
+  );
+  const choices = <ChartChoices range={range} onRange={setRange} kind={kind} />;
+  return (
+    <Stack gap={space.s}>
+      {isWide ? (
+        <>
+          <Row wrap>
+            {header}
+            {actions}
+          </Row>
+          <Row wrap justify="space-between">
+            {choices}
+            <Statistics packed pair={pair} names={DAY} />
+          </Row>
+        </>
+      ) : (
+        header
+      )}
+      <PriceChart
+        {...{pair, range, kind, series, isLive, query}}
+        {...{trades, levels, targets, onOpenTrades}}
+      />
+      {!isWide && choices}
+      {own?.price && ticker ? (
+        <TargetBar
+          pair={pair}
+          price={own.price}
+          last={ticker.last}
+          onClose={() => own.setPrice(null)}
+        />
+      ) : (
+        <Legend
+          hasTrades={trades.length > 0}
+          onAddTarget={own && series && ticker && addTarget}
+        />
+      )}
+      {listed && (
+        <TradesSheet
+          trades={listed}
+          asset={splitPair(pair).asset}
+          onClose={() => list(null)}
+        />
+      )}
+    </Stack>
+  );
+}
