@@ -5,14 +5,10 @@ import {
   expectOutcome,
   holdPrices,
   ordersOf,
-  sheetOf,
 } from './support/trading.js';
-import {balanceOf, placeTarget} from './support/upcoming.js';
+import {balanceOf, placeTarget, says} from './support/upcoming.js';
 
 test.beforeEach(({server, baseURL}) => baseURL && holdPrices(server));
-
-const says = (page, text) =>
-  expect(sheetOf(page).getByText(text)).toBeVisible();
 
 async function openConvert(page) {
   await page.goto('/app/holdings/ETH');

@@ -41,13 +41,16 @@ test('a monthly plan runs over February and a clock change', async ({
   await page.goto('about:blank');
   for (const moment of MONTH_ENDS.moments) {
     expect((await planOf(account)).nextRunAt).toBe(moment);
+    const hourBefore = new Date(Date.parse(moment) - 3_600_000).toISOString();
+    await server.api.post('/sandbox/clock', {to: hourBefore});
     account = await travel(server, account, moment);
   }
   await holdPrices(server, {'BTC-EUR': '66000'});
 
   await signIn(account);
-  await button(page, '1 repeating buy').click();
-  await button(page, /€50.00 of BTC/).click();
+  await shows(page, '1 repeating buy');
+  await page.goto('/app/inbox');
+  await button(page, /Cash is short for your next buy/).click();
   for (const day of MONTH_ENDS.days) await shows(page, day);
   await shows(page, 'Skipped');
   await shows(page, '2 bought · fees included');

@@ -9,13 +9,16 @@ import {
   placeOrder,
   sheetOf,
 } from './support/trading.js';
-import {balanceOf, choose, draft, placeTarget} from './support/upcoming.js';
+import {
+  balanceOf,
+  choose,
+  draft,
+  placeTarget,
+  says,
+} from './support/upcoming.js';
 import {loseNextReply} from './support/wire.js';
 
 test.beforeEach(({server, baseURL}) => baseURL && holdPrices(server));
-
-const says = (page, text) =>
-  expect(sheetOf(page).getByText(text)).toBeVisible();
 
 async function place(page) {
   await button(page, 'Review order').click();

@@ -5,7 +5,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import {openSignedIn, server} from './support';
-import {fill, ready, tap, visit} from './support/screen';
+import {fill, tap, visit} from './support/screen';
 import {balanceOf, holdPrices, ordersOf, pasteAmount} from './support/trading';
 import {outcome, sees} from './trade/steps';
 
@@ -55,7 +55,7 @@ test('a stop and a take-profit end each other', async () => {
   const account = await openSignedIn({balances: {ETH: '0.5'}});
   await sees('0.5 ETH');
   await draft('Sell', 'At a price', '0.5');
-  fireEvent(await ready('Stop loss', 'switch'), 'valueChange', true);
+  fireEvent(screen.getByLabelText('Stop loss'), 'valueChange', true);
   await fill('Stop loss below', '2500');
   await sees('+€141.75 profit');
   await sees('−€256.25 loss');

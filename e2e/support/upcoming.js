@@ -1,4 +1,8 @@
-import {button} from './trading.js';
+import {expect} from '@playwright/test';
+import {button, sheetOf} from './trading.js';
+
+export const says = (page, text) =>
+  expect(sheetOf(page).getByText(text)).toBeVisible();
 
 export const choose = (page, name) =>
   page.getByRole('radio', {name, exact: true}).click();

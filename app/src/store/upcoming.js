@@ -47,9 +47,6 @@ export const {
 
 export const changePlan = upcomingApi.endpoints.changePlan.initiate;
 
-export const selectPlan = (state, id) =>
-  upcomingApi.endpoints.plan.select(id)(state).data;
-
 /** Keeps a reply, so that it shows without asking again. */
 export const planArrived = plan =>
   upcomingApi.util.upsertQueryEntries([
