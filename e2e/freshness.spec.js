@@ -35,7 +35,7 @@ test('a server that stops takes Live and Buy with it, until it is back', async (
   await line.cut();
   await shows(page, NO_ANSWER);
   await expect(live(page)).toBeHidden();
-  await expect(button(page, /^My holding/)).toContainText(AS_OF);
+  await expect(button(page, /^Your position/)).toContainText(AS_OF);
   await expect(button(page, 'Buy')).toBeDisabled();
   await expectAccessible(page);
 

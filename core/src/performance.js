@@ -1,6 +1,6 @@
-import {isFiat} from './assets.js';
-import {Decimal, roundFiat, sum} from './money.js';
+import {Decimal, roundFiat, roundPrice, sum} from './money.js';
 import {amountHeld} from './portfolio.js';
+import {TRADING_FEE_RATE} from './pricing.js';
 import {percentChange} from './tickers.js';
 
 /** A valued coin balance's figures in `currency`. Without a cost or a price, the profit is null. */
@@ -16,42 +16,20 @@ export function performanceOf(balance, currency) {
   return {currency, cost, averageCost, unrealised, realised, fees};
 }
 
-const movement = (from, to) => ({
-  from: roundFiat(from),
-  amount: roundFiat(Decimal(to).minus(from)),
-  percent: percentChange(from, to),
-});
-
-/**
- * What valued balances are worth over what they cost, in euros:
- * `{from, amount, percent}`, or null when none has both a cost and a price.
- */
-export function unrealisedProfit(balances) {
-  const known = balances.filter(
-    balance =>
-      !isFiat(balance.asset) &&
-      balance.averageCost !== null &&
-      balance.valueEur !== null &&
-      amountHeld(balance).gt(0),
-  );
+/** `{cost, amount, percent}` over those of these performances that have a profit; null if none has. */
+export function returnOn(performances) {
+  const known = performances.filter(({unrealised}) => unrealised !== null);
   if (known.length === 0) return null;
-  const costOf = each => roundFiat(amountHeld(each).times(each.averageCost));
-  return movement(
-    sum(known.map(costOf)),
-    sum(known.map(({valueEur}) => valueEur)),
-  );
+  const cost = sum(known.map(each => each.cost));
+  const amount = sum(known.map(each => each.unrealised));
+  return {
+    cost: roundFiat(cost),
+    amount: roundFiat(amount),
+    // Coins that cost nothing have no percentage.
+    percent: cost.isZero() ? null : percentChange(cost, cost.plus(amount)),
+  };
 }
 
-/**
- * How prices have moved what is held now, in euros, so that a deposit is not
- * mistaken for a gain. `eurOpenOf(asset)` is the price 24 hours ago.
- */
-export function dayChange({balances, totalEur}, eurOpenOf) {
-  const valueBefore = balance => {
-    const open = !isFiat(balance.asset) && eurOpenOf(balance.asset);
-    return open
-      ? roundFiat(amountHeld(balance).times(open))
-      : (balance.valueEur ?? 0);
-  };
-  return movement(sum(balances.map(valueBefore)), totalEur);
-}
+/** The price at which selling, less its fee, brings back what the coins cost. */
+export const breakEvenPrice = averageCost =>
+  roundPrice(Decimal(averageCost).div(Decimal(1).minus(TRADING_FEE_RATE)));

@@ -21,6 +21,7 @@ const KINDS = {
   plain: {variant: 'small', up: ['gain'], down: ['loss'], flat: ['muted']},
   figure: {variant: 'body', up: ['gain'], down: ['loss'], flat: ['text']},
   white: {variant: 'body', up: ['white'], down: ['white'], flat: ['white']},
+  foot: {variant: 'small', up: ['white'], down: ['white'], flat: ['white']},
   tinted: {
     variant: 'label',
     padding: styles.roomy,

@@ -34,9 +34,15 @@ export function FormField({control, name, problem, rules, inputRef, ...props}) {
 }
 
 /** Holds the text as typed. `problem` sees it parsed into a decimal string. */
-export function AmountField({asset, problem, onMax, ...props}) {
+export function AmountField({
+  asset,
+  problem,
+  onMax,
+  parse = parseAmount,
+  ...props
+}) {
   function amountProblem(text) {
-    const {value, error} = parseAmount(text, asset);
+    const {value, error} = parse(text, asset);
     return error ?? problem?.(value);
   }
   const right = (

@@ -1,21 +1,22 @@
-import {formatPercent} from '@exchange/core/format';
-import {selectValuation} from '../store/portfolio';
+import {formatPercent, formatPrice} from '@exchange/core/format';
+import {selectValuation} from '../store/valuation';
 import {usePrint} from './usePrint';
 import {useVisibleSelector} from './useVisibleSelector';
 
 export const UNKNOWN = '—';
 
-/**
- * The live valuation, with ways to write its figures that respect hidden
- * balances: `show` for one in the display currency, `showEur` for one in euros.
- */
+/** The live valuation, with ways to write its figures that respect hidden balances. */
 export function useValuation() {
   const valuation = useVisibleSelector(selectValuation);
+  const {currency} = valuation;
   const print = usePrint();
   const show = (value, options) =>
-    value === null ? UNKNOWN : print.amount(value, valuation.currency, options);
-  const showEur = (eur, options) => show(valuation.convert(eur), options);
+    value === null ? UNKNOWN : print.amount(value, currency, options);
+  const showSigned = value => show(value, {signed: true});
   const showChange = ({amount, percent}) =>
-    `${showEur(amount, {signed: true})} (${formatPercent(percent)})`;
-  return {...valuation, print, show, showEur, showChange};
+    percent === null
+      ? showSigned(amount)
+      : `${showSigned(amount)} (${formatPercent(percent)})`;
+  const showPrice = price => (price ? formatPrice(price, currency) : UNKNOWN);
+  return {...valuation, print, show, showSigned, showChange, showPrice};
 }

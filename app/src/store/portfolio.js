@@ -1,19 +1,15 @@
-import {isFiat, pairOf} from '@exchange/core/assets';
-import {Decimal} from '@exchange/core/money';
-import {dayChange} from '@exchange/core/performance';
-import {amountHeld, inCurrency, valuePortfolio} from '@exchange/core/portfolio';
 import {createSelector} from '@reduxjs/toolkit';
-import {shallowEqual} from 'react-redux';
 import {api, follows, learned, refetched} from './api';
-import {selectRate, selectTickers} from './market';
-import {selectDisplayCurrency} from './session';
 
 const NONE = {};
 
 /** The app values them itself, so a balance keeps its identity while prices move. */
 const byAsset = balances =>
   Object.fromEntries(
-    balances.map(({value, valueEur, ...balance}) => [balance.asset, balance]),
+    balances.map(({value, valueEur, performance, ...balance}) => [
+      balance.asset,
+      balance,
+    ]),
   );
 
 const {portfolio} = api.injectEndpoints({
@@ -27,17 +23,25 @@ const {portfolio} = api.injectEndpoints({
             holds: holds.filter(({asset}) => asset === balance.asset),
           })),
         ),
-      // Its figures depend on the user's display currency.
-      providesTags: follows('balances', 'user'),
+      // Entering a deposit's cost changes no balance, but its figures.
+      providesTags: follows('balances', 'deposit'),
     }),
   }),
 }).endpoints;
+
+/** The first release stored costs in euros only. */
+function withCosts(balance) {
+  const {averageCost, realisedProfit: realised, feesPaid: fees} = balance;
+  const GBP = {averageCost: null, realised: null, fees: null};
+  return {costs: {EUR: {averageCost, realised, fees}, GBP}, ...balance};
+}
 
 export const keptPortfolio = {
   name: 'portfolio',
   endpoint: portfolio,
   toRecord: balances => ({balances, isLoaded: true}),
-  fromRecord: ({balances, isLoaded}) => isLoaded && balances,
+  fromRecord: ({balances, isLoaded}) =>
+    isLoaded && byAsset(Object.values(balances).map(withCosts)),
 };
 
 const selectQuery = portfolio.select();
@@ -73,55 +77,3 @@ export const selectAvailable = (state, symbol) =>
   selectHasPortfolio(state)
     ? (selectBalance(state, symbol)?.available ?? '0')
     : undefined;
-
-const largestFirst = (a, b) =>
-  Decimal(b.valueEur ?? -1).comparedTo(a.valueEur ?? -1) ||
-  a.asset.localeCompare(b.asset);
-
-/** The euro ticker of each balance, so that the ticks of other pairs value nothing again. */
-const selectEurTickers = createSelector(
-  [selectBalances, selectTickers],
-  (balances, tickers) =>
-    Object.fromEntries(
-      Object.keys(balances).map(asset => [
-        asset,
-        tickers[pairOf(asset, 'EUR')],
-      ]),
-    ),
-  {memoizeOptions: {resultEqualityCheck: shallowEqual}},
-);
-
-/**
- * The account at the latest prices. `coins` and `cash` are what is held now,
- * and `convert` turns euros into the display currency, or null without a rate.
- */
-export const selectValuation = createSelector(
-  [selectBalances, selectEurTickers, selectRate, selectDisplayCurrency],
-  (balances, tickers, rate, currency) => {
-    const valued = valuePortfolio({
-      balances: Object.values(balances),
-      eurPriceOf: asset => tickers[asset]?.last,
-      gbpRate: rate?.GBP,
-      currency,
-    });
-    const held = valued.balances
-      .filter(balance => amountHeld(balance).gt(0))
-      .sort(largestFirst);
-    const coins = held.filter(({asset}) => !isFiat(asset));
-    const convert = eur => inCurrency(eur, currency, rate?.GBP);
-    const isUnknown = each => each.valueEur === null;
-    return {
-      ...valued,
-      // With nothing priced, a total of zero would look like an empty account.
-      total: held.length > 0 && held.every(isUnknown) ? null : valued.total,
-      currency,
-      gbpRate: rate?.GBP,
-      convert,
-      coins,
-      /** The pairs whose prices it rests on. */
-      pairs: coins.map(({asset}) => pairOf(asset, 'EUR')),
-      cash: held.filter(({asset}) => isFiat(asset)),
-      day: dayChange(valued, asset => tickers[asset]?.open24h),
-    };
-  },
-);

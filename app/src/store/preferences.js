@@ -10,6 +10,7 @@ const initialState = {
   payMethod: null,
   depositMethod: null,
   biometricLock: false,
+  holdingsOrder: {by: 'value', isReversed: false, byHand: []},
 };
 
 export const preferencesSlice = defineSlice({

@@ -1,42 +1,48 @@
-import {api, tagsOf} from './api';
+import {api, follows, tagsOf} from './api';
 import {defineSlice} from './defineSlice';
 
 /** The range that Home opens with, and so the one worth storing. */
 export const FIRST_RANGE = '1D';
 
-const {endpoints, useValueHistoryQuery} = api.injectEndpoints({
+// The server answers in the display currency, which is part of each cache key.
+const {endpoints, useGainQuery, useValueHistoryQuery} = api.injectEndpoints({
   endpoints: build => ({
-    // The server answers in the display currency, which is part of the cache key.
     valueHistory: build.query({
       query: ({range}) => ({url: '/portfolio/history', params: {range}}),
       transformResponse: ({currency, items}) => ({
         currency,
-        points: items
-          .filter(({value}) => value !== null)
-          .map(({time, value}) => ({time: Date.parse(time), value})),
+        points: items.map(point => ({...point, time: Date.parse(point.time)})),
       }),
       // It costs the server too much to be polled with the rest.
       providesTags: tagsOf('balances'),
     }),
+    gain: build.query({
+      query: ({range}) => ({url: '/portfolio/performance', params: {range}}),
+      transformResponse: ({currency, basis}) => ({currency, basis}),
+      providesTags: follows('balances'),
+    }),
   }),
 });
 
-export {useValueHistoryQuery};
+export {useGainQuery, useValueHistoryQuery};
 
-/** Keeps the last chart on the device, for a start without a connection. */
+const keepAs =
+  field =>
+  (state, {payload, meta}) => {
+    if (meta.arg.originalArgs.range === FIRST_RANGE) state[field] = payload;
+  };
+
+/** Keeps the last chart and gain on the device, for a start without a connection. */
 export const valueHistorySlice = defineSlice({
   name: 'valueHistory',
-  initialState: {stored: null},
-  cached: ['stored'],
+  initialState: {stored: null, storedGain: null},
+  cached: ['stored', 'storedGain'],
   reducers: {},
   extraReducers: builder =>
-    builder.addMatcher(
-      endpoints.valueHistory.matchFulfilled,
-      (state, {payload, meta}) => {
-        if (meta.arg.originalArgs.range === FIRST_RANGE) state.stored = payload;
-      },
-    ),
+    builder
+      .addMatcher(endpoints.valueHistory.matchFulfilled, keepAs('stored'))
+      .addMatcher(endpoints.gain.matchFulfilled, keepAs('storedGain')),
 });
 
-export const selectStoredHistory = (state, range) =>
-  range === FIRST_RANGE ? state.valueHistory.stored : null;
+export const selectStoredHistory = state => state.valueHistory.stored;
+export const selectStoredGain = state => state.valueHistory.storedGain;

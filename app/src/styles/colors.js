@@ -15,6 +15,7 @@ const inBothSchemes = {
   brand: '#2A5AC4',
   gainOnWhite: '#19743A',
   lossOnWhite: '#C4202B',
+  cardFoot: 'rgba(0, 0, 0, 0.18)',
   shade: '#000000',
   scrim: 'rgba(5, 10, 24, 0.6)',
 };
@@ -37,6 +38,7 @@ export const lightColors = {
   barEnd: '#2450B4',
   onBarMuted: '#E8EFFF',
   barPill: '#1E449C',
+  barButton: '#1A3C8C',
   gain: '#19743A',
   gainTint: '#E5F5EA',
   loss: '#C4202B',
@@ -69,6 +71,7 @@ export const darkColors = {
   barEnd: '#13224A',
   onBarMuted: '#BFCFF2',
   barPill: '#0D1938',
+  barButton: '#0D1938',
   gain: '#5FD68A',
   gainTint: '#12301F',
   loss: '#FF8A8F',

@@ -1,14 +1,12 @@
 import {pairOf} from '@exchange/core/assets';
-import {formatPrice} from '@exchange/core/format';
-import {fromEur} from '@exchange/core/money';
-import {unrealisedProfit} from '@exchange/core/performance';
-import {amountHeld} from '@exchange/core/portfolio';
+import {returnOn} from '@exchange/core/performance';
 import {View} from 'react-native';
 import {AssetCard, ChangePill, Row, Text, Touchable} from '..';
 import {Freshness} from '../Freshness';
-import {UNKNOWN, useValuation} from '../../hooks/useValuation';
+import {useValuation} from '../../hooks/useValuation';
 import {makeStyles, space} from '../../styles';
 import {goTo} from '../../utils/navigation';
+import {figuresOf} from './figures';
 
 const Fact = ({label, children, style}) => (
   <View style={[{maxWidth: '100%'}, style]}>
@@ -19,27 +17,22 @@ const Fact = ({label, children, style}) => (
   </View>
 );
 
-function averageCostText({averageCost}, {convert, currency, gbpRate}) {
-  if (convert(averageCost) === null) return UNKNOWN;
-  return formatPrice(fromEur(averageCost, currency, gbpRate), currency);
-}
-
 /** One coin's value, cost and return, or nothing while none is held. */
 export function HoldingSummary({asset, isLink = true}) {
   const styles = useStyles();
   const valuation = useValuation();
-  const {coins, print, show, showEur, showChange} = valuation;
+  const {coins, show, showChange, showPrice} = valuation;
   const holding = coins.find(coin => coin.asset === asset);
   if (!holding) return null;
 
-  const profit = unrealisedProfit([holding]);
-  const value = show(holding.value);
-  const amount = print.amount(amountHeld(holding), asset);
+  const {performance} = holding;
+  const profit = returnOn([performance]);
+  const {value, amount, direction, isEstimate} = figuresOf(holding, valuation);
   const card = (
     <AssetCard asset={asset}>
       <Row wrap>
         <Text variant="label" color="white">
-          My holding
+          Your position
         </Text>
         <Freshness pairs={[pairOf(asset, 'EUR')]} color="white" />
       </Row>
@@ -53,18 +46,16 @@ export function HoldingSummary({asset, isLink = true}) {
       </Row>
       <View style={styles.rule} />
       <Row justify="space-between" wrap>
-        <Fact label="Average cost">
+        <Fact label={isEstimate ? 'Estimated cost' : 'Average cost'}>
           <Text weight="semibold" color="white">
-            {averageCostText(holding, valuation)}
+            {showPrice(performance.averageCost)}
           </Text>
         </Fact>
         {profit && (
-          <Fact
-            label={`Return on ${showEur(profit.from)}`}
-            style={styles.profit}>
+          <Fact label={`Return on ${show(profit.cost)}`} style={styles.profit}>
             <ChangePill
               kind="white"
-              percent={profit.percent}
+              percent={direction}
               text={showChange(profit)}
             />
           </Fact>
@@ -75,7 +66,7 @@ export function HoldingSummary({asset, isLink = true}) {
   if (!isLink) return card;
   return (
     <Touchable
-      label={`My holding, ${value}, ${amount}`}
+      label={`Your position, ${value}, ${amount}`}
       onPress={() => goTo('Holding', {asset})}>
       {card}
     </Touchable>

@@ -1,2 +1,3 @@
+export {figuresOf} from './figures';
 export {HoldingCard} from './HoldingCard';
 export {HoldingSummary} from './HoldingSummary';

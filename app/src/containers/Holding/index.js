@@ -1,4 +1,5 @@
 import {assetOf, isFiat, pairOf} from '@exchange/core/assets';
+import {useState} from 'react';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {
@@ -12,6 +13,7 @@ import {
   ValueRow,
 } from '../../components';
 import {BalancesNotLoaded} from '../../components/BalancesNotLoaded';
+import {CostSheet} from '../../components/CostSheet';
 import {HoldingSummary} from '../../components/HoldingCard';
 import {LockedFunds} from '../../components/LockedFunds';
 import {MarketRow} from '../../components/MarketRow';
@@ -21,12 +23,14 @@ import {selectBalance, selectHasPortfolio} from '../../store/portfolio';
 import {selectDisplayCurrency} from '../../store/session';
 import {showPair} from '../../utils/navigation';
 import {Actions, ConvertRow, WithdrawRow} from './Actions';
-import {Activity} from './Activity';
+import {EstimateNotice} from './EstimateNotice';
+import {Movements} from './Movements';
 
 export default function Holding({route}) {
   const asset = route.params.asset.toUpperCase();
   const isLoaded = useSelector(selectHasPortfolio);
   const refresh = useRefresh();
+  const [deposit, askCostOf] = useState(null);
   if (!assetOf(asset)) {
     return (
       <Screen title="Holdings">
@@ -46,8 +50,15 @@ export default function Holding({route}) {
       cards
       {...refresh}
       footer={<Actions asset={asset} />}>
-      {isLoaded ? <Figures asset={asset} /> : <BalancesNotLoaded />}
-      <Activity asset={asset} />
+      {isLoaded ? (
+        <Figures asset={asset} onCost={askCostOf} />
+      ) : (
+        <BalancesNotLoaded />
+      )}
+      <Movements asset={asset} onCost={askCostOf} />
+      {deposit && (
+        <CostSheet deposit={deposit} onClose={() => askCostOf(null)} />
+      )}
     </Screen>
   );
 }
@@ -72,7 +83,7 @@ function CashFigures({asset}) {
   );
 }
 
-function CoinFigures({asset}) {
+function CoinFigures({asset, onCost}) {
   const currency = useSelector(selectDisplayCurrency);
   const wasEverHeld = useSelector(state =>
     Boolean(selectBalance(state, asset)),
@@ -81,7 +92,9 @@ function CoinFigures({asset}) {
   return (
     <>
       <HoldingSummary asset={asset} isLink={false} />
+      <EstimateNotice asset={asset} onCost={onCost} />
       <LockedFunds asset={asset} />
+      {wasEverHeld && <Performance asset={asset} />}
       <Section>
         <View>
           <MarketRow pair={pairOf(asset, currency)} onPress={showPair} />
@@ -90,7 +103,6 @@ function CoinFigures({asset}) {
           {assetOf(asset).tradable && <WithdrawRow asset={asset} />}
         </View>
       </Section>
-      {wasEverHeld && <Performance asset={asset} />}
     </>
   );
 }

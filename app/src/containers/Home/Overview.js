@@ -9,7 +9,6 @@ import {UpcomingSummary} from '../../components/Upcoming/Summary';
 import {useIsFirstFrame} from '../../hooks/useIsFirstFrame';
 import {selectBalances} from '../../store/portfolio';
 import {space, useIsWide} from '../../styles';
-import {Cash} from './Cash';
 import {Holdings} from './Holdings';
 import {NoAssets} from './NoAssets';
 import {PendingOrders, RecentOrders} from './Orders';
@@ -29,15 +28,14 @@ export function Overview() {
       <PendingOrders />
       <LockedFunds reason="withdrawal" />
       {held.length === 0 && <NoAssets />}
-      {held.some(isCoin) && <Holdings />}
-      {held.length > 0 && isWide && (
+      {held.length > 0 && <Holdings />}
+      {hasTraded && !isFirstFrame && isWide && (
         <Row gap={space.l} align="stretch" wrap>
-          <Cash style={styles.half} />
+          <Performance style={styles.half} />
           <RecentOrders style={styles.half} />
         </Row>
       )}
-      {held.length > 0 && !isWide && <Cash />}
-      {hasTraded && !isFirstFrame && <Performance />}
+      {hasTraded && !isFirstFrame && !isWide && <Performance />}
       {!held.some(isCoin) && !isWide && <PopularMarkets />}
     </>
   );

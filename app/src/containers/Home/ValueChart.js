@@ -1,14 +1,13 @@
-import {CHART_RANGES} from '@exchange/core/candles';
+import {GAIN_RANGES} from '@exchange/core/gain';
 import {Decimal} from '@exchange/core/money';
 import {memo, useMemo} from 'react';
-import {ActivityIndicator, View} from 'react-native';
+import {ActivityIndicator, View, useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Button, Row, Text, Touchable} from '../../components';
-import {LineChart} from '../../components/LineChart';
-import {describeTime} from '../../components/LineChart/geometry';
+import {LineChart} from '../../components/Chart';
 import {useVisibleSelector} from '../../hooks/useVisibleSelector';
-import {selectIsOffline} from '../../store/connection';
 import {selectIsLive} from '../../store/market';
+import {selectHidesBalances} from '../../store/preferences';
 import {
   selectStoredHistory,
   useValueHistoryQuery,
@@ -19,10 +18,17 @@ import {
   size,
   space,
   useIsWide,
+  useTextScale,
   useTheme,
 } from '../../styles';
+import {formatDate, formatDay, formatTime} from '../../utils/dates';
+import {paidInLine} from './paidInLine';
+import {useRangeQuery} from './useRangeQuery';
 
-const REFRESH_MS = 60_000;
+const ROOM_FOR_ENDS = 360;
+const START_FORMATS = {'1D': formatTime, '1W': formatDay, '1M': formatDay};
+
+const nameOf = range => (range === 'ALL' ? 'All' : range);
 
 /** The zeros before the first deposit would flatten everything after it. */
 function sinceFunded(points) {
@@ -30,52 +36,54 @@ function sinceFunded(points) {
   return points.slice(Math.max(first, 0));
 }
 
+function endingAt(total, points) {
+  if (points.length === 0 || total === null) return points;
+  return sinceFunded([
+    ...points.slice(0, -1),
+    {...points.at(-1), value: total},
+  ]);
+}
+
 /** What the account really held over a range, ending at the live total. */
 export function ValueChart({valuation, range, onRange, onSelect}) {
   const {currency, pairs, total, show} = valuation;
   const styles = useStyles();
-  const isWide = useIsWide();
-  const height = isWide ? 120 : 60;
+  const height = useIsWide() ? 160 : 100;
+  const room = useWindowDimensions().width / useTextScale();
+  const hidesValues = useSelector(selectHidesBalances);
   const isLive = useVisibleSelector(state =>
     pairs.every(pair => selectIsLive(state, pair)),
   );
-  const isOffline = useSelector(selectIsOffline);
-  const query = useValueHistoryQuery(
-    {range, currency},
-    {pollingInterval: isOffline ? 0 : REFRESH_MS},
+  const query = useRangeQuery(useValueHistoryQuery, selectStoredHistory, {
+    range,
+    currency,
+  });
+  const {figures, isOffline} = query;
+  const points = useMemo(
+    () => endingAt(total, figures?.points ?? []),
+    [figures, total],
   );
-  const stored = useSelector(state => selectStoredHistory(state, range));
-  const history = query.currentData ?? (isOffline ? stored : null);
-  const points = useMemo(() => {
-    if (history?.currency !== currency) return null;
-    const last = history.points.at(-1);
-    if (!last || total === null) return history.points;
-    return sinceFunded([
-      ...history.points.slice(0, -1),
-      {...last, value: total},
-    ]);
-  }, [history, currency, total]);
-
-  const hasEnds = isWide && points?.length > 1;
+  const hasEnds = room >= ROOM_FOR_ENDS && points.length > 1;
+  const formatStart = START_FORMATS[range] ?? formatDate;
 
   return (
-    <View>
-      {points?.length > 0 ? (
-        <View style={styles.bleed}>
-          <LineChart
-            key={range}
-            onBar
-            {...{points, range, height, isLive, onSelect}}
-            label={`Account value chart, ${range}: from ${show(points[0].value)} to ${show(points.at(-1).value)}`}
-          />
-        </View>
+    <View style={styles.chart}>
+      {points.length > 0 ? (
+        <LineChart
+          key={range}
+          onBar
+          {...{points, currency, height, hidesValues, isLive, onSelect}}
+          steps={paidInLine(points, show)}
+          formatValue={show}
+          label={`Account value chart, ${nameOf(range)}: from ${show(points[0].value)} to ${show(points.at(-1).value)}`}
+        />
       ) : (
         <View style={[styles.placeholder, {minHeight: height}]}>
-          <NoLine query={query} isOffline={isOffline} />
+          <NoLine {...query} />
         </View>
       )}
-      <Row justify="center">
-        {hasEnds && <End>{describeTime(range, points[0].time)}</End>}
+      <Row justify="center" gap={0}>
+        {hasEnds && <End>{formatStart(points[0].time)}</End>}
         <Ranges range={range} onRange={onRange} />
         {hasEnds && (
           <End align="right">{isLive && !isOffline ? 'Now' : ''}</End>
@@ -87,10 +95,10 @@ export function ValueChart({valuation, range, onRange, onSelect}) {
 
 const End = props => (
   <Text
-    variant="small"
+    variant="caption"
+    weight="regular"
     color="onBarMuted"
-    modest
-    style={{flex: 1}}
+    style={useStyles().end}
     {...props}
   />
 );
@@ -98,20 +106,22 @@ const End = props => (
 const Ranges = memo(function Ranges({range, onRange}) {
   const styles = useStyles();
   return (
-    <Row role="radiogroup" aria-label="Chart range" justify="center">
-      {Object.keys(CHART_RANGES).map(name => (
+    <Row role="radiogroup" aria-label="Chart range" justify="center" gap={0}>
+      {GAIN_RANGES.map(each => (
         <Touchable
-          key={name}
+          key={each}
           role="radio"
-          aria-checked={name === range}
-          label={name}
-          onPress={() => onRange(name)}
+          aria-checked={each === range}
+          label={nameOf(each)}
+          onPress={() => onRange(each)}
           style={styles.range}>
           <Text
+            modest
             variant="label"
-            color={name === range ? 'onBar' : 'onBarMuted'}
-            style={[styles.rangeName, name === range && styles.chosen]}>
-            {name}
+            align="center"
+            color={each === range ? 'onBar' : 'onBarMuted'}
+            style={[styles.rangeName, each === range && styles.chosen]}>
+            {nameOf(each)}
           </Text>
         </Touchable>
       ))}
@@ -119,7 +129,7 @@ const Ranges = memo(function Ranges({range, onRange}) {
   );
 });
 
-function NoLine({query: {error, isFetching, refetch}, isOffline}) {
+function NoLine({error, isFetching, isOffline, refetch}) {
   const {colors} = useTheme();
   if (isFetching) {
     return <ActivityIndicator aria-label="Loading" color={colors.onBar} />;
@@ -137,11 +147,16 @@ function NoLine({query: {error, isFetching, refetch}, isOffline}) {
 }
 
 const useStyles = makeStyles(({colors}) => ({
-  bleed: {marginHorizontal: -space.l},
+  chart: {marginTop: space.s},
   placeholder: {alignItems: 'center', justifyContent: 'center'},
-  range: {minHeight: size.target, justifyContent: 'center'},
+  end: {flex: 1},
+  range: {
+    minWidth: size.target,
+    minHeight: size.target,
+    justifyContent: 'center',
+  },
   rangeName: {
-    paddingHorizontal: 14,
+    paddingHorizontal: space.s,
     paddingVertical: space.xs,
     overflow: 'hidden',
     borderRadius: radius.card,

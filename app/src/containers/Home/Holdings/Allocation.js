@@ -1,9 +1,9 @@
 import {Decimal} from '@exchange/core/money';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Row, Stack, Text} from '../../components';
-import {assetColor, radius, space, useTheme} from '../../styles';
-import {totalOf} from '../../utils/amounts';
+import {Row, Stack, Text} from '../../../components';
+import {assetColor, radius, space, useTheme} from '../../../styles';
+import {totalOf} from '../../../utils/amounts';
 
 const shareText = percent => (percent < 1 ? '<1%' : `${Math.round(percent)}%`);
 
@@ -23,8 +23,8 @@ const Key = memo(function Key({name, color, share}) {
   );
 });
 
-/** Each holding's share of the total, as a bar and its legend. */
-export function Allocation({valuation: {coins, cash, totalEur}}) {
+/** Each holding's share of the total, as a bar. */
+export function Allocation({valuation: {coins, cash, totalEur}, hasLegend}) {
   const {colors} = useTheme();
   const parts = [
     ...coins.map(({asset, valueEur}) => [asset, assetColor(asset), valueEur]),
@@ -49,17 +49,19 @@ export function Allocation({valuation: {coins, cash, totalEur}}) {
           />
         ))}
       </Row>
-      <Row gap={space.xs} wrap style={styles.legend}>
-        {parts.map(({name, color, percent}) => (
-          <Key key={name} {...{name, color}} share={shareText(percent)} />
-        ))}
-      </Row>
+      {hasLegend && (
+        <Row gap={space.xs} wrap style={styles.legend}>
+          {parts.map(({name, color, percent}) => (
+            <Key key={name} {...{name, color}} share={shareText(percent)} />
+          ))}
+        </Row>
+      )}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {overflow: 'hidden', borderRadius: radius.pill},
+  bar: {marginTop: space.xs, overflow: 'hidden', borderRadius: radius.pill},
   part: {height: 8, minWidth: 2},
   legend: {marginBottom: space.xs},
   key: {marginRight: space.s},

@@ -1,10 +1,10 @@
 import {isFiat, pairOf} from '@exchange/core/assets';
 import {isSmallBalance} from '@exchange/core/limits';
 import {Decimal} from '@exchange/core/money';
-import {selectIsEnabled, selectTicker} from '../../store/market';
-import {selectBalances} from '../../store/portfolio';
-import {selectDisplayCurrency} from '../../store/session';
-import {useVisibleSelector} from '../../hooks/useVisibleSelector';
+import {selectIsEnabled, selectTicker} from '../../../store/market';
+import {selectBalances} from '../../../store/portfolio';
+import {selectDisplayCurrency} from '../../../store/session';
+import {useVisibleSelector} from '../../../hooks/useVisibleSelector';
 
 const selectHasSmallBalance = state =>
   Object.values(selectBalances(state)).some(({asset, available: amount}) => {
