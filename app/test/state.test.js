@@ -71,7 +71,7 @@ test('what the first release stored opens whole without a connection', async () 
   await phone.goOffline();
   await openApp();
   await screen.findByText('Offline – last updated 09:30 on 24 Dec');
-  await ready('Bitcoin holding, €5,000.00, 0.1 BTC');
+  await ready(/^Bitcoin holding, €5,000\.00, 0\.1 BTC/);
   await screen.findByLabelText(/value chart, 1D: from €4,000.00 to €5,000.00/);
   await tap('Notifications, 3 unread');
   await ready(/^Unread: Deposit two/);

@@ -1,17 +1,17 @@
 import {HOUR_MS} from '@exchange/core/durations';
 import {bisector, extent} from 'd3-array';
-import {curveStepAfter, line} from 'd3-shape';
 import {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {Line, Path} from 'react-native-svg';
-import {space, useTextScale, useTheme} from '../../styles';
+import {Line} from 'react-native-svg';
+import {useTextScale, useTheme} from '../../styles';
 import {formatMoment} from '../../utils/dates';
 import {AreaLine} from './AreaLine';
 import {Grid, TimeAxis, ValueAxis} from './Axes';
 import {LevelGrip, Levels} from './Levels';
 import {Slider} from './Slider';
+import {Steps} from './Steps';
 import {Surface} from './gestures';
-import {AtHeight, ChartText, Dot, Drawing, Layer, TAG_HEIGHT} from './parts';
+import {Dot, Drawing, Layer} from './parts';
 import {placeLevels} from './placeLevels';
 import {boundsAround, plotOf} from './plot';
 
@@ -84,7 +84,9 @@ export default function LineChart({
           onBar={onBar}
         />
         {!onBar && <TimeAxis plot={plot} />}
-        {steps?.points.length > 0 && <Steps plot={plot} {...steps} />}
+        {steps?.points.length > 0 && (
+          <Steps plot={plot} values={points} {...steps} />
+        )}
         <AreaLine plot={plot} points={points} color={color} />
         <Levels plot={plot} levels={placed} points={points} />
         {selected && (
@@ -121,42 +123,6 @@ export default function LineChart({
             onHold={isHeld => holdBounds(isHeld ? bounds : null)}
           />
         ))}
-    </>
-  );
-}
-
-function Steps({plot, points, label}) {
-  const {colors} = useTheme();
-  const last = points.at(-1);
-  const path = line(
-    ({time}) => plot.x(time),
-    ({value}) => plot.y(value),
-  ).curve(curveStepAfter);
-  const [start, end] = plot.x.domain();
-  const endY = plot.y(last.value);
-  const side = endY + TAG_HEIGHT > plot.height ? -1 : 1;
-  return (
-    <>
-      <Drawing plot={plot}>
-        <Path
-          d={path([
-            {...points[0], time: start},
-            ...points,
-            {...last, time: end},
-          ])}
-          fill="none"
-          stroke={colors.paidIn}
-          strokeWidth={1.25}
-          strokeDasharray="4 3"
-        />
-      </Drawing>
-      <AtHeight
-        y={endY + (side * TAG_HEIGHT) / 2}
-        style={{right: plot.axisWidth + space.m}}>
-        <ChartText weight="semibold" color="onBar">
-          {label}
-        </ChartText>
-      </AtHeight>
     </>
   );
 }

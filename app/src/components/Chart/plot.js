@@ -5,7 +5,7 @@ import {tickStep, ticks} from 'd3-array';
 import {scaleLinear} from 'd3-scale';
 import {MODEST_TEXT_SCALE, space} from '../../styles';
 
-const CHARACTER_WIDTH = 6.2;
+export const CHARACTER_WIDTH = 6.2;
 const ROOM_FOR_A_TICK = 36;
 const TIME_AXIS_HEIGHT = 24;
 const SHOWN_DIGITS = 5;

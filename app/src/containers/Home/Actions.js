@@ -6,17 +6,16 @@ import {Button, IconDisc, Row, Text, Touchable} from '../../components';
 import {useAccountGate} from '../../hooks/useAccountGate';
 import {useOpenTrade} from '../../hooks/useOpenTrade';
 import {selectUser} from '../../store/session';
-import {
-  makeStyles,
-  radius,
-  size,
-  space,
-  useIsWide,
-  useTextScale,
-} from '../../styles';
+import {makeStyles, radius, size, space, useTextScale} from '../../styles';
 import {goTo} from '../../utils/navigation';
 
 const ROOM_FOR_FIVE = 350;
+const ROOM_FOR_PILLS = 1120;
+
+const useRoom = () => useWindowDimensions().width / useTextScale();
+
+/** Whether the actions are pills beside the total, rather than discs under the chart. */
+export const useHasPills = () => useRoom() >= ROOM_FOR_PILLS;
 
 function useActions({canSell, canWithdraw}) {
   const {offline, guard} = useAccountGate();
@@ -56,12 +55,12 @@ function RoundButton({icon, isMain, style, ...props}) {
   );
 }
 
-/** The five things that people come to do: pills on a wide screen, and discs on a phone. */
+/** The five things that people come to do. */
 export const Actions = memo(function Actions(possible) {
   const styles = useStyles();
   const actions = useActions(possible);
-  const room = useWindowDimensions().width / useTextScale();
-  if (useIsWide()) {
+  const room = useRoom();
+  if (useHasPills()) {
     return (
       <Row wrap style={styles.pills}>
         {actions.map((action, nth) => (

@@ -7,16 +7,16 @@ import {Figure, Row, Stack, Text} from '../../components';
 import {UNKNOWN, useValuation} from '../../hooks/useValuation';
 import {selectHasPortfolio} from '../../store/portfolio';
 import {FIRST_RANGE} from '../../store/valueHistory';
-import {space, useIsWide} from '../../styles';
+import {space} from '../../styles';
 import {formatDateTime} from '../../utils/dates';
-import {Actions} from './Actions';
+import {Actions, useHasPills} from './Actions';
 import {Gain} from './Gain';
 import {Standing} from './Standing';
 import {ValueChart} from './ValueChart';
 
 /** The total, the user's gain, their chart and what they can do. */
 export function Hero() {
-  const isWide = useIsWide();
+  const hasPills = useHasPills();
   const isLoaded = useSelector(selectHasPortfolio);
   const valuation = useValuation();
   const [range, setRange] = useState(FIRST_RANGE);
@@ -46,7 +46,7 @@ export function Hero() {
           {hasFunds && <Gain {...{valuation, range, point}} />}
           {isLoaded && !hasFunds && <Standing />}
         </View>
-        {isWide && actions}
+        {hasPills && actions}
       </Row>
       {hasFunds ? (
         <ValueChart
@@ -58,7 +58,7 @@ export function Hero() {
       ) : (
         <View style={styles.gap} />
       )}
-      {!isWide && actions}
+      {!hasPills && actions}
     </Stack>
   );
 }

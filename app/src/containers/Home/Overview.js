@@ -24,7 +24,7 @@ export function Overview() {
 
   return (
     <>
-      <UpcomingSummary />
+      {!isWide && <UpcomingSummary />}
       <PendingOrders />
       <LockedFunds reason="withdrawal" />
       {held.length === 0 && <NoAssets />}

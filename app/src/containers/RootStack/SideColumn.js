@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 import {Loading, Row, SearchField} from '../../components';
@@ -13,15 +13,21 @@ import Trade from '../Trade';
 import {useRouteName} from './useRouteName';
 
 const MarketPanel = onDemand(() => import('../Markets/MarketPanel'), Loading);
+const Upcoming = onDemand(async () => ({
+  default: (await import('../../components/Upcoming')).Upcoming,
+}));
 
-/** The right of a wide screen: the market list, which makes room for a trade. */
+/** The right of a wide screen: the market list, which makes room for a trade, or on Home for what is upcoming. */
 export function SideColumn() {
   const styles = useStyles();
-  const isBesideMarkets = useRouteName() === 'Markets';
+  const routeName = useRouteName();
   const {top} = useSafeAreaInsets();
   const isTrading = useSelector(selectIsTradeOpen);
   const hasFavourites = useSelector(selectFavourites).length > 0;
   const [search, setSearch] = useState('');
+  const isBesideHome = routeName === 'Home';
+  const favouritesOnly =
+    routeName === 'Markets' || (hasFavourites && (isTrading || isBesideHome));
   return (
     <View
       role="complementary"
@@ -49,12 +55,17 @@ export function SideColumn() {
         <Boundary>
           <MarketPanel
             search={search}
-            favouritesOnly={
-              search === '' && (isBesideMarkets || (isTrading && hasFavourites))
-            }
+            favouritesOnly={search === '' && favouritesOnly}
           />
         </Boundary>
       </View>
+      {isBesideHome && !isTrading && (
+        <ScrollView style={styles.upcoming}>
+          <Boundary>
+            <Upcoming style={styles.belowMarkets} />
+          </Boundary>
+        </ScrollView>
+      )}
     </View>
   );
 }
@@ -72,4 +83,6 @@ const useStyles = makeStyles(({colors}) => ({
   },
   trade: {flexShrink: 1, minHeight: 320, marginBottom: space.l},
   markets: {flex: 1, minHeight: 104},
+  upcoming: {flexGrow: 0, maxHeight: '55%'},
+  belowMarkets: {marginTop: space.l},
 }));
