@@ -15,6 +15,7 @@ export const METHOD_NAMES = {
   neteller: 'Neteller',
   crypto: 'Crypto',
   sandbox: 'Play money',
+  chargeback: 'Chargeback',
 };
 
 const paysProvider = (side, payMethod) =>

@@ -37,7 +37,7 @@ function summariseOrder({pair, side, amount, avgPrice, total, ...order}) {
 const summariseTransfer =
   (action, signed) =>
   ({asset, amount, method}) => ({
-    action,
+    action: method === 'chargeback' ? 'Repay' : action,
     asset,
     notes: [METHOD_NAMES[method]],
     change: signed(amount),

@@ -54,6 +54,7 @@ export function setUpCustody(
     pool,
     transfers,
     giveTo: coinDeposits.giveTo,
+    listRecovery: withdrawals.listRecovery,
     waiting: withdrawals.waiting,
     txHashesOf: withdrawals.txHashesOf,
   };

@@ -1,6 +1,7 @@
 import {CURRENCIES, isFiat, pairOf} from '@exchange/core/assets';
 import {Decimal, fromEur, roundDown, toEur} from '@exchange/core/money';
 import {priceTrade} from '@exchange/core/pricing';
+import {v7 as newId} from 'uuid';
 import {lockUser} from '../accounts/users.js';
 import {conflict} from '../platform/errors.js';
 
@@ -10,7 +11,14 @@ const CENT = '0.01';
 const owedOf = ({amount, recovered}) => Decimal(amount).minus(recovered);
 
 /** Makes good a chargeback from what its frozen customer has available: cash first, then coins. */
-export function createRecovery({db, ledger, market, payments, trading}) {
+export function createRecovery({
+  db,
+  ledger,
+  market,
+  payments,
+  custody,
+  trading,
+}) {
   const {chargebacks} = payments;
 
   const availableOf = async (tx, userId) =>
@@ -32,7 +40,14 @@ export function createRecovery({db, ledger, market, payments, trading}) {
     const amount = roundDown(Decimal.min(owed, available ?? 0), asset);
     const worth = roundDown(convert(amount, asset, currency), currency);
     if (Decimal(worth).isZero()) return chargeback;
-    return chargebacks.recover(tx, chargeback, {asset, amount, worth});
+    const reference = newId();
+    await custody.listRecovery(tx, {id: reference, userId, asset, amount});
+    return chargebacks.recover(tx, chargeback, {
+      reference,
+      asset,
+      amount,
+      worth,
+    });
   }
 
   /** Sells as much as covers the debt. A coin that cannot be traded now is left. */

@@ -68,7 +68,14 @@ export function addSuspenseRoutes(
   app,
   {db, ledger, market, payments, funding, custody, trading},
 ) {
-  const recover = createRecovery({db, ledger, market, payments, trading});
+  const recover = createRecovery({
+    db,
+    ledger,
+    market,
+    payments,
+    custody,
+    trading,
+  });
   const creditors = {provider: funding.giveTo, chain: custody.giveTo};
   const credit = (tx, item, user) => creditors[item.source](tx, item, user);
 

@@ -90,8 +90,7 @@ export function createChargebacks({
   }
 
   /** Takes cash, which counts for its `worth`, from the customer. Resolves with the chargeback as it then is. */
-  async function recover(tx, {id, userId}, {asset, amount, worth}) {
-    const reference = newId();
+  async function recover(tx, {id, userId}, {reference, asset, amount, worth}) {
     await tx.query(
       'INSERT INTO recoveries (id, chargeback_id, worth) VALUES ($1, $2, $3)',
       [reference, id, worth],

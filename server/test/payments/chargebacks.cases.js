@@ -63,6 +63,11 @@ export const describeChargebacks = () =>
       await settle(late);
       assert.equal((await recover()).recovered, '50.00');
       assert.deepEqual(await balances(), {EUR: '18.30'});
+      const taken = await mine('/ops/withdrawals?status=sent');
+      assert.deepEqual(
+        taken.map(({method, amount}) => `${method} ${amount}`),
+        ['chargeback 1.70', 'chargeback 48.30'],
+      );
     });
 
     test('whose report is lost is found by asking Skrill, months later', async () => {

@@ -114,8 +114,18 @@ const withdrawalFigures = (
   ],
 });
 
+const recoveryFigures = ({createdAt}) => ({
+  terms: [{label: 'For', value: 'A chargeback'}],
+  charges: [],
+  facts: [moment('Taken', createdAt)],
+});
+
 export const FIGURES = {
   orders: orderFigures,
   deposits: depositFigures,
-  withdrawals: withdrawalFigures,
+  withdrawals: (withdrawal, outcome) =>
+    (withdrawal.method === 'chargeback' ? recoveryFigures : withdrawalFigures)(
+      withdrawal,
+      outcome,
+    ),
 };

@@ -12,8 +12,10 @@ const WORDS = {
     DEPOSITS[
       deposit.paymentStatus === 'cancelled' ? 'cancelled' : deposit.status
     ],
-  withdrawals: ({status, isCancelled}) =>
-    WITHDRAWALS[isCancelled ? 'cancelled' : status],
+  withdrawals: ({status, method, isCancelled}) =>
+    method === 'chargeback'
+      ? WITHDRAWALS.recovered
+      : WITHDRAWALS[isCancelled ? 'cancelled' : status],
 };
 
 /** For a status that is newer than this app. */

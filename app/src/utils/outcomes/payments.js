@@ -1,6 +1,6 @@
 import {sumOf} from './figures';
 
-const SUPPORT = {
+export const SUPPORT = {
   label: 'Contact support',
   route: 'Support',
   params: {tab: 'messages'},

@@ -1,4 +1,5 @@
 import {sumOf} from './figures';
+import {SUPPORT} from './payments';
 
 export const WITHDRAWALS = {
   sent: () => ({mood: 'good', label: 'Sent', title: 'Withdrawal sent'}),
@@ -23,6 +24,15 @@ export const WITHDRAWALS = {
     title: 'Withdrawal rejected',
     reason: withdrawal.rejectReason,
     instead: {label: 'Returned to your balance', ...sumOf(withdrawal)},
+  }),
+  recovered: withdrawal => ({
+    mood: 'good',
+    label: 'Repaid',
+    title: 'Chargeback repaid',
+    reason:
+      'Your bank or wallet took back a payment that we had already credited, so we took that money from your balance. If there was too little cash, we sold coins first: see Orders.',
+    instead: {label: 'Taken from your balance', ...sumOf(withdrawal)},
+    related: SUPPORT,
   }),
   cancelled: withdrawal => ({
     ...WITHDRAWALS.rejected(withdrawal),

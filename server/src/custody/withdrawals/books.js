@@ -2,14 +2,14 @@ import {isFiat} from '@exchange/core/assets';
 import {Decimal, negate} from '@exchange/core/money';
 import {worthNow} from '../../market/worth.js';
 import {dropUnsent} from '../../payments/refunds/plans.js';
-import {updateWithdrawal, withdrawalOf} from './rows.js';
+import {COLUMNS, updateWithdrawal, withdrawalOf} from './rows.js';
 
 const WITHDRAWAL_POSTINGS = {
   subject: 'withdrawal',
   types: ['withdrawal'],
   expected: `
-    SELECT user_id, 'withdrawal', id, 'hold' FROM withdrawals
-    UNION ALL SELECT user_id, 'withdrawal', id, '' FROM withdrawals WHERE status = 'sent'
+    SELECT user_id, 'withdrawal', id, 'hold' FROM withdrawals WHERE method <> 'chargeback'
+    UNION ALL SELECT user_id, 'withdrawal', id, '' FROM withdrawals WHERE status = 'sent' AND method <> 'chargeback'
     UNION ALL SELECT user_id, 'withdrawal', id, 'release' FROM withdrawals WHERE status = 'rejected'`,
 };
 
@@ -102,5 +102,15 @@ export function createBooks({clock, tellUser, ledger, market, notifications}) {
     return announce(tx, row);
   }
 
-  return {open, confirm, send, reject};
+  /** Lists cash that was taken for a chargeback, which has a posting and an event of its own. */
+  async function listRecovery(tx, {id, userId, asset, amount}) {
+    const row = await tx.one(
+      `INSERT INTO withdrawals (user_id, id, asset, amount, fee, method, address, status, created_at, decided_at)
+       VALUES ($1, $2, $3, $4, 0, 'chargeback', '', 'sent', $5, $5) RETURNING ${COLUMNS}`,
+      [userId, id, asset, amount, now()],
+    );
+    tellUser(tx, userId, {type: 'withdrawal', withdrawal: withdrawalOf(row)});
+  }
+
+  return {open, confirm, send, reject, listRecovery};
 }

@@ -74,6 +74,8 @@ export function setUpWithdrawals(
   setUpSavedAddresses(app, {db, accounts, destinations});
 
   return {
+    listRecovery: books.listRecovery,
+
     /** The `{id, txHash}` of those of these that left by a chain. */
     txHashesOf: (source, userId, ids) =>
       source.query(
