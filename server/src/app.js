@@ -1,13 +1,16 @@
 import {setUpAccounts} from './accounts/index.js';
 import {setUpAlerts} from './alerts/index.js';
 import {setUpCustody} from './custody/index.js';
+import {customerRecords} from './customerRecords.js';
 import {setUpFunding} from './funding/index.js';
 import {setUpIdentity} from './identity/index.js';
 import {createLedger} from './ledger/index.js';
+import {setUpLegal} from './legal/index.js';
 import {setUpLive} from './live/index.js';
 import {setUpMarket} from './market/index.js';
 import {setUpNotifications} from './notifications/index.js';
 import {addAuditRoute} from './operations/auditRoute.js';
+import {addCustomerLookup} from './operations/customers/index.js';
 import {setUpMetrics} from './operations/metrics.js';
 import {setUpStaff} from './operations/staff/index.js';
 import {addSuspenseRoutes} from './operations/suspenseRoutes.js';
@@ -28,7 +31,8 @@ export async function buildApp(platform) {
 
   const ledger = createLedger(platform);
   const staff = setUp(setUpStaff);
-  const accounts = await setUp(setUpAccounts, {ledger, staff});
+  const legal = await setUp(setUpLegal);
+  const accounts = await setUp(setUpAccounts, {ledger, legal, staff});
   const notifications = setUp(setUpNotifications, {accounts});
   const market = await setUp(setUpMarket);
   const live = await setUp(setUpLive, {accounts, market});
@@ -40,10 +44,19 @@ export async function buildApp(platform) {
   const custody = setUp(setUpCustody, {...basics, payments, funding});
   const portfolio = setUp(setUpPortfolio, {...basics, funding, live});
   const identity = setUp(setUpIdentity, {accounts, ledger, notifications});
-  setUp(setUpReports, {ledger, market, funding, custody, trading, portfolio});
+  setUp(setUpReports, {
+    ledger,
+    market,
+    funding,
+    custody,
+    trading,
+    portfolio,
+    customerRecords,
+  });
   setUp(setUpAlerts, {accounts, market, notifications});
-  setUp(setUpSupport, {ledger, notifications});
+  setUp(setUpSupport, {notifications});
 
+  setUp(addCustomerLookup, {ledger, customerRecords});
   setUp(addAuditRoute, {ledger});
   setUp(addSuspenseRoutes, {
     ledger,

@@ -1,4 +1,5 @@
 // No message quotes a value, since many of them hold a password.
+import {statSync} from 'node:fs';
 import {isIP} from 'node:net';
 
 const SHORTEST_SECRET = 32;
@@ -16,6 +17,11 @@ const NEEDED_LIVE = [
   'SKRILL_EMAIL',
   'SKRILL_SECRET_WORD',
   'SKRILL_API_PASSWORD',
+  'COMPANY_NAME',
+  'COMPANY_ADDRESS',
+  'COMPANY_REGISTRATION',
+  'TERMS_FILE',
+  'PRIVACY_FILE',
 ];
 
 const rule = (holds, wanted) => ({holds, wanted});
@@ -79,6 +85,11 @@ const SECRET = rule(
 
 const EMAIL = rule(text => /\S@\S/.test(text), 'an e-mail address');
 
+const FILE = rule(
+  text => statSync(text, {throwIfNoEntry: false})?.isFile(),
+  'the path of a text file',
+);
+
 const ALWAYS = {
   EXCHANGE_MODE: oneOf(['sandbox', 'live']),
   PORT: wholeNumber(0, 65_535),
@@ -91,6 +102,9 @@ const ALWAYS = {
   RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1_000_000_000),
   MAX_SOCKETS: wholeNumber(1, 1_000_000),
   LOG_LEVEL: oneOf(LOG_LEVELS),
+  TERMS_FILE: FILE,
+  PRIVACY_FILE: FILE,
+  RISKS_FILE: FILE,
 };
 
 const LIVE = {

@@ -40,6 +40,17 @@ export function readSettings(variables) {
     smtpUrl: live.SMTP_URL,
     mailFrom: env.MAIL_FROM ?? 'exchange@example.com',
     supportEmail: env.SUPPORT_EMAIL ?? 'support@example.com',
+    company: {
+      name: env.COMPANY_NAME,
+      address: env.COMPANY_ADDRESS ?? '',
+      registration: env.COMPANY_REGISTRATION ?? '',
+      authorisation: env.COMPANY_AUTHORISATION ?? null,
+    },
+    legalFiles: {
+      terms: env.TERMS_FILE,
+      privacy: env.PRIVACY_FILE,
+      risks: env.RISKS_FILE,
+    },
     ecbUrl:
       env.ECB_URL ??
       'https://www.ecb.europa.eu/stats/eurofxref/eurofxref-daily.xml',

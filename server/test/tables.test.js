@@ -14,6 +14,7 @@ const TABLES_BY_OWNER = {
   funding: ['deposits'],
   identity: ['kyc_submissions', 'kyc_photos'],
   ledger: ['balances', 'postings', 'entries', 'holds'],
+  legal: ['terms_versions', 'terms_acceptances'],
   market: ['market', 'tickers', 'candles', 'rates', 'price_levels', 'crossings'],
   notifications: ['notifications', 'device_tokens'],
   operations: ['staff_keys', 'staff_actions'],

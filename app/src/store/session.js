@@ -106,8 +106,8 @@ const openOnDevice = (url, data) => (dispatch, getState) => {
 const enter = (url, data) => async dispatch =>
   dispatch(begin(await dispatch(openOnDevice(url, data))));
 
-export const signUp = ({email, password, country}) =>
-  enter('/auth/signup', {email, password, country});
+export const signUp = ({email, password, country, termsVersion}) =>
+  enter('/auth/signup', {email, password, country, termsVersion});
 
 export const signIn = ({email, password, code}) =>
   enter('/auth/login', {email, password, code});

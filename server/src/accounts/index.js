@@ -27,7 +27,19 @@ const PRUNE_EVERY_MS = HOUR_MS;
 
 export async function setUpAccounts(
   app,
-  {settings, db, clock, jobs, bus, secrets, mail, tellUser, ledger, staff},
+  {
+    settings,
+    db,
+    clock,
+    jobs,
+    bus,
+    secrets,
+    mail,
+    tellUser,
+    ledger,
+    legal,
+    staff,
+  },
 ) {
   await app.register(cookie);
   await app.register(jwt, {
@@ -82,6 +94,7 @@ export async function setUpAccounts(
   guardRoutes(app, {staff, sessions, transport});
   addSignInRoutes(app, {
     db,
+    legal,
     users,
     passwords,
     sessions,

@@ -23,6 +23,15 @@ const MOST_TAKEN_ADDRESSES = 20;
 // A rush of other requests must not keep customers from their accounts.
 const URGENT = {isUrgent: true};
 
+const SIGN_UP_BODY = object(
+  bodyWithNewPassword('email', 'country').properties,
+  {
+    termsVersion: {
+      ...TEXT,
+      description: 'From GET /legal, if the user was shown them',
+    },
+  },
+);
 const REFRESH_BODY = object({}, {refreshToken: TEXT});
 
 // A key belongs to the account that it made, and a repeat must know its password too.
@@ -41,6 +50,7 @@ export function addSignInRoutes(
   app,
   {
     db,
+    legal,
     users,
     passwords,
     sessions,
@@ -94,6 +104,7 @@ export function addSignInRoutes(
     await throttle.assertRoom(tx, revealed, MOST_TAKEN_ADDRESSES);
     const user = await users.add(tx, details);
     if (user) {
+      await legal.accept(tx, user.id, details.termsVersion);
       if (key) await keys.spend(tx, {userId: user.id, key}, user.id);
       await emailLinks.send(tx, user, 'confirm-email');
       return sessions.start(tx, user.id, device);
@@ -109,7 +120,7 @@ export function addSignInRoutes(
     '/auth/signup',
     open('Create an account and sign in', {
       headers: OPTIONAL_IDEMPOTENCY_HEADERS,
-      body: bodyWithNewPassword('email', 'country'),
+      body: SIGN_UP_BODY,
       response: created(SIGN_IN),
     }),
     async (request, reply) => {
@@ -121,7 +132,7 @@ export function addSignInRoutes(
       const first = await db.transaction(tx =>
         signUp(
           tx,
-          {email, country, passwordHash},
+          {email, country, passwordHash, termsVersion: body.termsVersion},
           {network: networkOf(request), device: deviceOf(request), key},
         ),
       );

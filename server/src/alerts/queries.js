@@ -1,7 +1,7 @@
 const INACTIVE_KEPT = 200;
 const ACTIVE_CURSOR = '-active';
 
-const ALERT_COLUMNS = `id, user_id, pair, direction, trim_scale(price) AS price, active,
+export const ALERT_COLUMNS = `id, user_id, pair, direction, trim_scale(price) AS price, active,
   triggered_at, trim_scale(triggered_price) AS triggered_price, created_at`;
 
 export async function insertAlert(

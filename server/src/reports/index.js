@@ -1,5 +1,6 @@
 import {limitWork} from '../platform/workLimit.js';
 import {addExportRoute} from './exports/route.js';
+import {addOwnDataRoute} from './ownData.js';
 import {createPacing} from './pacing.js';
 import {addStatementRoutes} from './statement.js';
 import {createFigures} from './tax/figures.js';
@@ -17,6 +18,7 @@ export function setUpReports(
     custody,
     trading,
     portfolio,
+    customerRecords,
   },
 ) {
   const {exempt, paced} = createPacing(app);
@@ -35,5 +37,6 @@ export function setUpReports(
   const figures = createFigures({db, clock, market, trading, portfolio, paced});
   addStatementRoutes(app, {db, ledger, market, download, paced});
   addExportRoute(app, {db, ledger, funding, custody, download, paced});
+  addOwnDataRoute(app, {db, clock, ledger, customerRecords, download, paced});
   addTaxRoutes(app, {clock, figures, heavy, download, paced});
 }

@@ -1,5 +1,4 @@
 import {STRING, file, object, replies} from '../platform/schemas.js';
-import {addCustomerLookup} from './customerLookup.js';
 import {helpPage} from './helpPage.js';
 import {addTicketRoutes} from './ticketRoutes.js';
 import {createTickets} from './tickets.js';
@@ -8,12 +7,11 @@ const HELP_PATH = '/help';
 
 export function setUpSupport(
   app,
-  {settings, db, clock, tellUser, notifications, ledger},
+  {settings, db, clock, tellUser, notifications},
 ) {
   const tickets = createTickets({db, clock, notifications, tellUser});
   addHelpRoutes(app, settings);
   addTicketRoutes(app, {db, tickets});
-  addCustomerLookup(app, {db, ledger});
 }
 
 function addHelpRoutes(app, {supportEmail}) {

@@ -3,13 +3,22 @@ import {after, before, describe, test} from 'node:test';
 import {apiClient} from '../../../testing/apiClient.js';
 import {codeOf, turnOnSecondFactor} from '../../../testing/authenticator.js';
 import {eventually} from '../../../testing/eventually.js';
-import {BITCOIN, refuses} from '../custody/support.js';
-import {blankPhoto, passport, selfie, submit} from '../identity/forms.js';
+import {drawPassport} from '../../src/sandbox/specimens/draw.js';
+import {BITCOIN, newTxHash, refuses} from '../custody/support.js';
+import {
+  DETAILS,
+  blankPhoto,
+  passport,
+  selfie,
+  submit,
+} from '../identity/forms.js';
 import {createDatabase, startServer} from '../support/server.js';
 import {ECB_RATE, startStandIns} from '../support/standIns.js';
 
 const skip = !process.env.TEST_DATABASE_URL && 'Live mode needs PostgreSQL';
 const LOGIN = {email: 'anna@example.com', password: 'a long enough password'};
+const POOL_ADDRESS = 'ltc1qw508d6qejxtdg4y5r3zarvary0c5xw7kgmn4n9';
+const LITECOIN = 'LVg2kJoFNg45Nbpy53h7Fe1wKyeXVRhMH9';
 const CARD_BUY = {side: 'buy', fiatAmount: '50', payMethod: 'card'};
 
 describe('two live servers, against local stand-ins', {skip}, () => {
@@ -37,6 +46,12 @@ describe('two live servers, against local stand-ins', {skip}, () => {
     eventually(async () =>
       assert.deepEqual(await front.parts.db.query('SELECT id FROM mail'), []),
     );
+
+  async function lastLetter(to = LOGIN.email) {
+    await allMailIsSent();
+    const {source} = standIns.mailTo(to).at(-1);
+    return source.replaceAll('=\r\n', '').replaceAll('=3D', '=');
+  }
 
   test('have none of the sandbox’s routes', async () => {
     const {paths} = await sandbox.api.get('/openapi.json');
@@ -223,11 +238,6 @@ describe('two live servers, against local stand-ins', {skip}, () => {
     });
     assert.equal((await api.get(`/orders/${order.id}`)).status, 'filled');
 
-    async function lastLetter() {
-      await allMailIsSent();
-      const {source} = standIns.mailTo(LOGIN.email).at(-1);
-      return source.replaceAll('=\r\n', '').replaceAll('=3D', '=');
-    }
     const withdraw = () =>
       api.post('/withdrawals', {
         asset: 'BTC',
@@ -257,5 +267,72 @@ describe('two live servers, against local stand-ins', {skip}, () => {
     await allMailIsSent();
     // The confirmation link, and the withdrawal's code and two notices.
     assert.equal(standIns.mailTo(LOGIN.email).length, 4);
+  });
+
+  test('show the operator’s own details and terms, not samples', async () => {
+    const {company} = await front.api.get('/legal');
+    assert.deepEqual(
+      [company.name, company.isSample],
+      [standIns.settings.COMPANY_NAME, false],
+    );
+    const {blocks, isSample} = await back.api.get('/legal/privacy');
+    assert.deepEqual([blocks[0].text, isSample], ['Our rules', false]);
+  });
+
+  test('verify a home-made document, but release nothing to its holder', async () => {
+    const email = 'forger@example.com';
+    const account = await front.api.post('/auth/signup', {
+      ...LOGIN,
+      email,
+      country: 'AT',
+    });
+    const api = apiClient(front.url, account.accessToken);
+    const [, token] = (await lastLetter(email)).match(/token=(\S+)/);
+    await api.post('/auth/confirm-email', {token});
+    const {body: submission} = await submit(front, account, {
+      document: await drawPassport({
+        ...DETAILS,
+        expiry: '2036-12-31',
+        state: 'AUT',
+      }),
+      selfie: await selfie(sandbox, 'match'),
+    });
+    await eventually(async () =>
+      assert.equal((await api.get('/kyc')).status, 'verified'),
+    );
+
+    const coins = {asset: 'LTC', amount: '5'};
+    await back.ops.post('/ops/addresses', {
+      asset: 'LTC',
+      addresses: [POOL_ADDRESS],
+    });
+    const {address} = await api.get('/deposit-addresses/LTC');
+    await back.ops.post('/ops/transfers', {
+      ...coins,
+      address,
+      txHash: newTxHash(),
+      status: 'confirmed',
+    });
+    const {id} = await api.post('/withdrawals', {
+      ...coins,
+      address: LITECOIN,
+      password: LOGIN.password,
+    });
+    const [, code] = (await lastLetter(email)).match(/Your code is (\d+)/);
+    await api.post(`/withdrawals/${id}/confirm`, {code});
+
+    const release = () =>
+      back.ops.post(`/ops/withdrawals/${id}/release`, {txHash: newTxHash()});
+    await refuses(release(), 409, 'identity_unreviewed');
+    const {timeline} = await back.ops.get(`/ops/customer?who=${id}`);
+    assert.equal(
+      timeline.find(({kind}) => kind === 'verifications').id,
+      submission.id,
+    );
+    await back.ops.post(`/ops/kyc/${submission.id}/decision`, {
+      status: 'rejected',
+      reason: 'This is a drawing.',
+    });
+    await refuses(release(), 409, 'identity_unreviewed');
   });
 });

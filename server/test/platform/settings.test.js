@@ -15,7 +15,8 @@ test('live mode lists all that is missing at once', () => {
   assert.deepEqual(
     problemsWith({EXCHANGE_MODE: 'live', SMTP_URL: ' '}),
     `PUBLIC_URL TRUST_PROXY DATABASE_URL EXCHANGE_SECRET OPS_TOKEN SMTP_URL MAIL_FROM SUPPORT_EMAIL
-     SKRILL_MERCHANT_ID SKRILL_EMAIL SKRILL_SECRET_WORD SKRILL_API_PASSWORD`
+     SKRILL_MERCHANT_ID SKRILL_EMAIL SKRILL_SECRET_WORD SKRILL_API_PASSWORD
+     COMPANY_NAME COMPANY_ADDRESS COMPANY_REGISTRATION TERMS_FILE PRIVACY_FILE`
       .split(/\s+/)
       .map(name => `${name} is not set`),
   );
@@ -34,6 +35,7 @@ test('a bad setting is named, and its value is not printed', () => {
     ['SKRILL_API_URL', 'http://skrill.example.com'],
     ['TRUST_PROXY', 'true'],
     ['TRUST_PROXY', '10.0.0.1,2'],
+    ['TERMS_FILE', 'https://example.com/terms'],
     ['PORT', '80800'],
     ['RATE_LIMIT_PER_MINUTE', '1,200'],
     ['LOG_LEVEL', 'verbose'],

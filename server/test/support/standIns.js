@@ -6,6 +6,7 @@ import {SMTPServer} from 'smtp-server';
 import {startServer} from './server.js';
 
 export const ECB_RATE = '0.86665';
+const OPERATORS_TEXT = `${import.meta.dirname}/operatorsText.txt`;
 
 async function listen(listener) {
   await once(listener.listen(0, '127.0.0.1'), 'listening');
@@ -45,6 +46,11 @@ export async function startStandIns() {
       SMTP_URL: `smtp://${await listen(smtp)}`,
       MAIL_FROM: 'exchange@example.com',
       SUPPORT_EMAIL: 'support@example.com',
+      COMPANY_NAME: 'Stand-in <b>Markets</b> GmbH',
+      COMPANY_ADDRESS: 'Ring 1, 1010 Wien',
+      COMPANY_REGISTRATION: 'FN 000000a',
+      TERMS_FILE: OPERATORS_TEXT,
+      PRIVACY_FILE: OPERATORS_TEXT,
       SKRILL_CHECKOUT_URL: skrill.checkoutUrl,
       SKRILL_API_URL: skrill.apiUrl,
       SKRILL_MERCHANT_ID: skrill.merchantId,

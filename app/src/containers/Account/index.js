@@ -89,6 +89,18 @@ export default function Account() {
           detail="Help, and your messages to us"
           onPress={() => goTo('Support')}
         />
+        <Link
+          icon="folder-account-outline"
+          title="Your data"
+          detail="Download what we keep about you"
+          onPress={() => goTo('YourData')}
+        />
+        <Link
+          icon="scale-balance"
+          title="Legal"
+          detail="Terms, privacy, risks and who we are"
+          onPress={() => goTo('Legal')}
+        />
         {isSandbox && (
           <Link
             icon="email-outline"

@@ -8,12 +8,15 @@ import {signUp} from '../../store/session';
 import {goTo} from '../../utils/navigation';
 import {CountryField} from './CountryField';
 import {Reason} from './Reason';
+import {Terms, useTerms} from './Terms';
 
 export default function SignUp({route}) {
   const dispatch = useDispatch();
+  const {version, accepting} = useTerms();
   const form = useServerForm(
     {email: useTypedEmail(), password: '', country: ''},
-    values => dispatch(signUp(values)),
+    values =>
+      accepting(termsVersion => dispatch(signUp({...values, termsVersion}))),
   );
   return (
     <Screen
@@ -33,6 +36,7 @@ export default function SignUp({route}) {
       />
       <NewPasswordField {...form.field('password')} />
       <CountryField control={form.control} />
+      <Terms version={version} />
       <Button
         kind="text"
         label="I already have an account"

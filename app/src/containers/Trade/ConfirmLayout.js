@@ -1,6 +1,6 @@
-import {UK_RISK_WARNING} from '@exchange/core/accounts';
 import {useDispatch, useSelector} from 'react-redux';
-import {Button, Notice, Row, Text} from '../../components';
+import {Button, Notice, Row} from '../../components';
+import {RiskNotice} from '../../components/Legal/RiskNotice';
 import {selectIsOffline} from '../../store/connection';
 import {useCardAllowanceQuery} from '../../store/payments';
 import {selectUser} from '../../store/session';
@@ -12,11 +12,7 @@ import {useWayOut} from './useWayOut';
 export function RiskWarning() {
   const {country} = useSelector(selectUser);
   if (country !== 'GB') return null;
-  return (
-    <Text variant="small" weight="semibold">
-      {UK_RISK_WARNING}
-    </Text>
-  );
+  return <RiskNotice weight="semibold" />;
 }
 
 /** The second step: terms over the button that confirms them, and any refusal or `notice`. */

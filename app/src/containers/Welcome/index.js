@@ -1,4 +1,3 @@
-import {UK_RISK_WARNING} from '@exchange/core/accounts';
 import {TRADABLE_ASSETS, pairOf} from '@exchange/core/assets';
 import {Fragment, useState} from 'react';
 import {View} from 'react-native';
@@ -15,6 +14,7 @@ import {
   Text,
 } from '../../components';
 import {Freshness} from '../../components/Freshness';
+import {RiskNotice} from '../../components/Legal/RiskNotice';
 import {MarketRow} from '../../components/MarketRow';
 import {selectIsOffline, selectIsSandbox} from '../../store/connection';
 import {selectSignOutReason, trySandbox} from '../../store/session';
@@ -105,9 +105,7 @@ export default function Welcome() {
       }
       hero={hero}
       footer={footer}>
-      <Text variant="small" color="muted">
-        {UK_RISK_WARNING}
-      </Text>
+      <RiskNotice color="muted" />
       <View>
         <Row wrap>
           <Text variant="section" heading>
@@ -126,6 +124,11 @@ export default function Welcome() {
         ))}
       </View>
       <Button kind="tinted" label="See all markets" onPress={showMarkets} />
+      <Button
+        kind="text"
+        label="Company, terms and privacy"
+        onPress={() => goTo('Legal')}
+      />
     </Screen>
   );
 }

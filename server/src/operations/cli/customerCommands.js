@@ -1,6 +1,6 @@
 import {writeFile} from 'node:fs/promises';
 import {Argument} from 'commander';
-import {list, path, print, send, statusOption} from './actions.js';
+import {list, path, print, send, statusOption, withQuery} from './actions.js';
 import {callOps} from './client.js';
 
 export function addCustomerCommands(ops) {
@@ -9,9 +9,16 @@ export function addCustomerCommands(ops) {
   );
   addTicketCommands(ops.command('tickets').description('answer customers'));
   ops
-    .command('customer <email-or-id>')
-    .description('show a customer, with their id and balances')
-    .action(who => send('GET', path`/ops/customer?who=${who}`));
+    .command('customer')
+    .description('show a customer’s balances and timeline, newest first')
+    .argument(
+      '<reference>',
+      'an e-mail address, any id, the app’s short reference, a transaction or a coin address',
+    )
+    .option('--cursor <cursor>', 'go on from a page’s `nextCursor`')
+    .action((who, page) =>
+      send('GET', withQuery('/ops/customer', {who, ...page})),
+    );
   ops
     .command('set-email <user-id> <email>')
     .description('change a customer’s address, and send a link to confirm it')

@@ -1,6 +1,7 @@
 import {DAY_MS, HOUR_MS} from '@exchange/core/durations';
 import {v7 as newId} from 'uuid';
 import {prune} from '../../platform/database/prune.js';
+import {records} from '../../platform/records.js';
 
 const KEPT_MS = 5 * 366 * DAY_MS;
 // A program with the wrong key can be refused all day long.
@@ -13,8 +14,17 @@ const DETAILS =
     /\s+/,
   );
 
-export const SELECT_ACTIONS = `SELECT id, created_at AS time, key_name AS key, key_id, action, subject,
+const SELECT_ACTIONS = `SELECT id, created_at AS time, key_name AS key, key_id, action, subject,
   details, user_id, status FROM staff_actions`;
+
+export const STAFF_RECORDS = {
+  staffActions: records({
+    select: SELECT_ACTIONS,
+    // Each look at a timeline would push the rest of it further down.
+    where: `action LIKE 'POST %'`,
+    time: 'time',
+  }),
+};
 
 /** Only what the route's schema has checked. */
 function detailsOf({params, body, routeOptions: {schema}}) {

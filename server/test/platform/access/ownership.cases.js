@@ -34,6 +34,7 @@ const withKey = body => ({
  */
 const ATTEMPTS = {
   'GET /me': {},
+  'GET /me/data': {},
   'PATCH /me': {},
   'DELETE /me': {},
   'POST /me/email': {},

@@ -9,6 +9,8 @@ const PUBLIC_ROUTES = [
   'GET /candles',
   'GET /health',
   'GET /help',
+  'GET /legal',
+  'GET /legal/{document}',
   'GET /openapi.json',
   'GET /rates',
   'GET /ready',

@@ -1,0 +1,5 @@
+export const LEGAL_TITLES = new Map([
+  ['terms', 'Terms of use'],
+  ['privacy', 'Privacy notice'],
+  ['risks', 'The risks'],
+]);
