@@ -13,6 +13,8 @@ export const NOTIFICATION_TYPES = [
   'kyc',
   'support',
 ];
+/** With `email` off, alerts, orders and plans send no letters. */
+export const NOTIFICATION_SWITCHES = [...NOTIFICATION_TYPES, 'email'];
 
 export const UK_RISK_WARNING =
   'Don’t invest unless you’re prepared to lose all the money you invest. This is a high-risk investment and you should not expect to be protected if something goes wrong.';

@@ -8,6 +8,7 @@ export const {
   useCreateAlertMutation,
   useUpdateAlertMutation,
   useDeleteAlertMutation,
+  useUnsubscribeMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
     alerts: build.infiniteQuery({
@@ -32,5 +33,8 @@ export const {
       url: `/alerts/${id}`,
       method: 'DELETE',
     })),
+    unsubscribe: build.mutation({
+      query: token => ({url: '/unsubscribe', method: 'POST', params: {token}}),
+    }),
   }),
 });

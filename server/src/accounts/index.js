@@ -146,6 +146,7 @@ export async function setUpAccounts(
     sessionsOf: sessions.listOf,
     onDeletion: deletion.onDeletion,
     onFreeze: users.onFreeze,
+    setPreferences: users.setPreferences,
     setFrozen: users.setFrozen,
     setKycStatus: users.setKycStatus,
     setIdentityReviewed: users.setIdentityReviewed,

@@ -1,4 +1,4 @@
-import {KYC_STATUSES, NOTIFICATION_TYPES} from '@exchange/core/accounts';
+import {KYC_STATUSES, NOTIFICATION_SWITCHES} from '@exchange/core/accounts';
 import {CRYPTO_SYMBOLS, CURRENCIES} from '@exchange/core/assets';
 import {
   BOOLEAN,
@@ -18,7 +18,7 @@ export const PREFERENCES = {
   favourites: listOf(COIN),
   notifications: object(
     {},
-    Object.fromEntries(NOTIFICATION_TYPES.map(type => [type, BOOLEAN])),
+    Object.fromEntries(NOTIFICATION_SWITCHES.map(type => [type, BOOLEAN])),
   ),
 };
 

@@ -1,6 +1,6 @@
 import {
   ACCOUNT_FROZEN,
-  NOTIFICATION_TYPES,
+  NOTIFICATION_SWITCHES,
   tradingProblem,
 } from '@exchange/core/accounts';
 import {emailSpellings} from '@exchange/core/email';
@@ -22,7 +22,7 @@ export const userOf = row => ({
   displayCurrency: row.displayCurrency,
   favourites: row.favourites,
   notifications: Object.fromEntries(
-    NOTIFICATION_TYPES.map(type => [
+    NOTIFICATION_SWITCHES.map(type => [
       type,
       !row.mutedNotifications.includes(type),
     ]),
@@ -140,7 +140,7 @@ export function createUsers({clock, tellUser}) {
       [
         displayCurrency,
         [...new Set(favourites)],
-        NOTIFICATION_TYPES.filter(type => !isOn[type]),
+        NOTIFICATION_SWITCHES.filter(type => !isOn[type]),
       ],
     );
   }

@@ -9,11 +9,9 @@ import {
 } from '../platform/idempotency.js';
 import {ID_PARAMS} from '../platform/paging.js';
 import {
-  BOOLEAN,
   INTEGER,
   NO_CONTENT,
   created,
-  object,
   page,
   replies,
 } from '../platform/schemas.js';
@@ -22,12 +20,13 @@ import {
   countActive,
   deleteAlert,
   deleteAlertsOf,
+  deleteOldAlerts,
   findAlert,
-  insertAlert,
   listAlerts,
-  updateAlert,
+  saveAlerts,
 } from './queries.js';
-import {ALERT, LIST_QUERY, TERMS} from './schemas.js';
+import {ALERT, CHANGES, LIST_QUERY, NEW_ALERT} from './schemas.js';
+import {BLANK_ALERT, withChanges} from './terms.js';
 
 const keys = idempotencyKeys({subject: 'alert'});
 
@@ -43,9 +42,9 @@ function found(alert) {
 
 export function setUpAlerts(
   app,
-  {clock, db, accounts, market, notifications, tellUser},
+  {clock, db, queue, accounts, market, notifications, tellUser},
 ) {
-  const firing = createFiring({market, notifications, tellUser});
+  const firing = createFiring({clock, queue, market, notifications, tellUser});
 
   accounts.onDeletion(async (tx, userId) => {
     await firing.forget(tx, userId);
@@ -66,11 +65,22 @@ export function setUpAlerts(
     return alert;
   }
 
+  async function save(tx, saved, changes) {
+    const alert = withChanges(saved, changes);
+    await saveAlerts(tx, [alert]);
+    return alert;
+  }
+
   function create(tx, attempt) {
     const {userId, body} = attempt;
-    const alert = {...body, id: newId(), createdAt: new Date(clock.now())};
+    const createdAt = new Date(clock.now());
+    const blank = {...BLANK_ALERT, userId, id: newId(), createdAt};
     return keys.once(tx, attempt, {
-      make: () => change(tx, userId, () => insertAlert(tx, userId, alert)),
+      make: () =>
+        change(tx, userId, async () => {
+          await deleteOldAlerts(tx, userId);
+          return save(tx, blank, {...body, active: true});
+        }),
       show: async id => found(await findAlert(tx, userId, id)),
     });
   }
@@ -92,7 +102,7 @@ export function setUpAlerts(
     '/alerts',
     route('Create a price alert', {
       headers: OPTIONAL_IDEMPOTENCY_HEADERS,
-      body: object(TERMS),
+      body: NEW_ALERT,
       response: created(ALERT),
     }),
     idempotent(attempt => db.transaction(tx => create(tx, attempt))),
@@ -111,11 +121,13 @@ export function setUpAlerts(
     '/alerts/:id',
     route('Edit, re-arm or switch off a price alert', {
       params: ID_PARAMS,
-      body: object({}, {...TERMS, active: BOOLEAN}),
+      body: CHANGES,
     }),
     ({user, params, body}) =>
       db.transaction(tx =>
-        change(tx, user.id, () => updateAlert(tx, user.id, params.id, body)),
+        change(tx, user.id, async () =>
+          save(tx, found(await findAlert(tx, user.id, params.id)), body),
+        ),
       ),
   );
 

@@ -1,66 +1,44 @@
 const INACTIVE_KEPT = 200;
 const ACTIVE_CURSOR = '-active';
 
-export const ALERT_COLUMNS = `id, user_id, pair, direction, trim_scale(price) AS price, active,
+export const ALERT_COLUMNS = `id, user_id, pair, direction, trim_scale(price) AS price,
+  move_pct::float8 AS move_pct, within, repeat, email, active, phase,
   triggered_at, trim_scale(triggered_price) AS triggered_price, created_at`;
 
-export async function insertAlert(
-  tx,
-  userId,
-  {id, pair, direction, price, createdAt},
-) {
-  await tx.query(
+/** Stores each alert whole, new or not. */
+export const saveAlerts = (tx, alerts) =>
+  tx.query(
+    `INSERT INTO alerts (user_id, id, pair, direction, price, move_pct, within, repeat, email,
+                         active, phase, triggered_at, triggered_price, created_at)
+     SELECT "userId", id, pair, direction, price, "movePct", within, repeat, email,
+            active, phase, "triggeredAt", "triggeredPrice", "createdAt"
+     FROM json_to_recordset($1::text::json) AS given ("userId" uuid, id uuid, pair text,
+          direction text, price numeric, "movePct" numeric, within text, repeat boolean,
+          email boolean, active boolean, phase text, "triggeredAt" timestamptz,
+          "triggeredPrice" numeric, "createdAt" timestamptz)
+     ON CONFLICT (user_id, id) DO UPDATE
+     SET (pair, direction, price, move_pct, within, repeat, email, active, phase,
+          triggered_at, triggered_price) =
+         (excluded.pair, excluded.direction, excluded.price, excluded.move_pct, excluded.within,
+          excluded.repeat, excluded.email, excluded.active, excluded.phase,
+          excluded.triggered_at, excluded.triggered_price)`,
+    [JSON.stringify(alerts)],
+  );
+
+export const deleteOldAlerts = (tx, userId) =>
+  tx.query(
     `DELETE FROM alerts WHERE user_id = $1 AND id IN (
        SELECT id FROM alerts WHERE user_id = $1 AND NOT active
        ORDER BY id DESC OFFSET $2)`,
     [userId, INACTIVE_KEPT],
   );
-  return tx.one(
-    `INSERT INTO alerts (user_id, id, pair, direction, price, active, created_at)
-     VALUES ($1, $2, $3, $4, $5, true, $6) RETURNING ${ALERT_COLUMNS}`,
-    [userId, id, pair, direction, price, createdAt],
-  );
-}
 
-/** A change of terms re-arms the alert, unless `active` says otherwise. */
-export function updateAlert(tx, userId, id, {pair, direction, price, active}) {
-  const hasNewTerms = Boolean(pair ?? direction ?? price);
-  const willBeActive = active ?? (hasNewTerms || null);
-  return tx.one(
-    `UPDATE alerts
-     SET pair = coalesce($3, pair), direction = coalesce($4, direction),
-         price = coalesce($5, price), active = coalesce($6, active),
-         triggered_at = CASE WHEN NOT $7 THEN triggered_at END,
-         triggered_price = CASE WHEN NOT $7 THEN triggered_price END
-     WHERE user_id = $1 AND id = $2 RETURNING ${ALERT_COLUMNS}`,
-    [
-      userId,
-      id,
-      pair ?? null,
-      direction ?? null,
-      price ?? null,
-      willBeActive,
-      hasNewTerms || active === true,
-    ],
-  );
-}
-
-/** Switches off the alerts of these met levels, and resolves with them in that order. */
-export const markFired = (tx, levels) =>
-  tx.query(
-    `WITH fired AS (
-       UPDATE alerts SET active = false, triggered_at = time, triggered_price = reached
-       FROM unnest($1::uuid[], $2::uuid[], $3::numeric[], $4::timestamptz[])
-            AS met (owner_id, alert_id, reached, time)
-       WHERE user_id = ANY($1::uuid[]) AND user_id = owner_id AND id = alert_id
-       RETURNING ${ALERT_COLUMNS})
-     SELECT ${ALERT_COLUMNS} FROM fired ORDER BY triggered_at, id`,
-    [
-      ...['userId', 'id', 'price'].map(field =>
-        levels.map(level => level[field]),
-      ),
-      levels.map(({time}) => time.toISOString()),
-    ],
+/** The alerts with these `{userId, id}`. */
+export const findAlerts = (db, keys) =>
+  db.query(
+    `SELECT ${ALERT_COLUMNS} FROM alerts WHERE user_id = ANY($1::uuid[])
+       AND (user_id, id) IN (SELECT unnest($1::uuid[]), unnest($2::uuid[]))`,
+    [keys.map(({userId}) => userId), keys.map(({id}) => id)],
   );
 
 export const deleteAlert = (db, userId, id) =>

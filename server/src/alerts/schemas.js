@@ -1,8 +1,9 @@
-import {ALERT_DIRECTIONS} from '@exchange/core/alerts';
+import {ALERT_DIRECTIONS, MOVE_WINDOWS} from '@exchange/core/alerts';
 import {PAIR, POSITIVE_PRICE} from '../market/schemas.js';
 import {PAGE_QUERY} from '../platform/paging.js';
 import {
   BOOLEAN,
+  DECIMAL,
   INSTANT,
   STRING,
   UUID,
@@ -11,17 +12,30 @@ import {
   object,
 } from '../platform/schemas.js';
 
-export const TERMS = {
-  pair: PAIR,
-  direction: choice(ALERT_DIRECTIONS),
+const WINDOW = choice(Object.keys(MOVE_WINDOWS));
+const SUBJECT = {pair: PAIR, direction: choice(ALERT_DIRECTIONS)};
+const SWITCHES = {repeat: BOOLEAN, email: BOOLEAN};
+
+const OPTIONS = {
   price: POSITIVE_PRICE,
+  movePct: {anyOf: [{type: 'number'}, DECIMAL]},
+  within: WINDOW,
+  ...SWITCHES,
 };
+
+export const NEW_ALERT = object(SUBJECT, OPTIONS);
+export const CHANGES = object({}, {...SUBJECT, ...OPTIONS, active: BOOLEAN});
 
 export const ALERT = object({
   id: UUID,
   userId: UUID,
-  ...TERMS,
+  ...SUBJECT,
+  price: nullable(STRING),
+  movePct: nullable({type: 'number'}),
+  within: nullable(WINDOW),
+  ...SWITCHES,
   active: BOOLEAN,
+  phase: choice(['watching', 'returning', 'resting']),
   triggeredAt: nullable(INSTANT),
   triggeredPrice: nullable(STRING),
   createdAt: INSTANT,

@@ -1,8 +1,12 @@
 import {describeEvent, typeOfEvent} from '@exchange/core/events';
 
+/** `user` is a row, or as the API shows it. */
+export const isSwitchedOn = (user, name) =>
+  user.notifications?.[name] ?? !user.mutedNotifications.includes(name);
+
 /**
  * An event as the API shows it, in words. The inbox keeps every one; `push` says
- * whether `user` (a row, or as the API shows it) also wants a banner.
+ * whether `user` also wants a banner.
  */
 export function notificationOf(event, user, words = describeEvent(event)) {
   const type = typeOfEvent(event);
@@ -11,7 +15,7 @@ export function notificationOf(event, user, words = describeEvent(event)) {
     type,
     title: words.title,
     body: words.body,
-    push: user.notifications?.[type] ?? !user.mutedNotifications.includes(type),
+    push: isSwitchedOn(user, type),
   };
 }
 

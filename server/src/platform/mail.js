@@ -18,13 +18,18 @@ const isUndeliverable = ({command, responseCode, response}) =>
 /** Letters hold links and codes, which a copy of the database must not give away. */
 const sealedText = (key, id, text) => seal(key, id, text).toString('base64');
 
-const opened = (keys, {id, text, generation, ...rest}) => ({
-  ...rest,
-  id,
-  text:
-    generation === null
-      ? text
-      : unseal(keys[generation], id, Buffer.from(text, 'base64')).toString(),
+function opened(keys, {id, generation, text, unsubscribeUrl, ...rest}) {
+  const open = sealed =>
+    sealed && generation !== null
+      ? unseal(keys[generation], id, Buffer.from(sealed, 'base64')).toString()
+      : sealed;
+  return {...rest, id, text: open(text), unsubscribeUrl: open(unsubscribeUrl)};
+}
+
+/** RFC 8058. Unfolded, since some providers miss a link that starts on the next line. */
+const oneClickHeaders = url => ({
+  'List-Unsubscribe': {prepared: true, value: `<${url}>`},
+  'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
 });
 
 function sendQueuedMail({queue, keys, settings, log}) {
@@ -35,13 +40,14 @@ function sendQueuedMail({queue, keys, settings, log}) {
 
   async function send({key: id}, db) {
     const letter = await db.one(
-      'SELECT id, recipient AS "to", subject, text, generation FROM mail WHERE id = $1',
+      'SELECT id, recipient AS "to", subject, text, unsubscribe_url, generation FROM mail WHERE id = $1',
       [id],
     );
     if (!letter) return;
-    const {to, subject, text} = opened(keys, letter);
+    const {to, subject, text, unsubscribeUrl} = opened(keys, letter);
+    const headers = unsubscribeUrl ? oneClickHeaders(unsubscribeUrl) : {};
     await smtp
-      .sendMail({from: settings.mailFrom, to, subject, text})
+      .sendMail({from: settings.mailFrom, to, subject, text, headers})
       .catch(err => {
         if (!isUndeliverable(err)) throw err;
         log.warn({err, mailId: id}, 'Mail was not sent and is dropped');
@@ -64,21 +70,27 @@ export function createMail({db, clock, jobs, queue, secrets, settings, log}) {
   );
 
   return {
-    /** Takes `{to, subject, text}` or a list of them. */
+    /** Takes `{to, subject, text, unsubscribeUrl?}` or a list of them. */
     async queue(tx, given) {
       // A deleted account has no address.
       const letters = [given].flat().filter(({to}) => to);
       if (letters.length === 0) return;
       const ids = letters.map(() => newId());
+      const sealed = part =>
+        letters.map(({[part]: text}, at) =>
+          text ? sealedText(keys.at(-1), ids[at], text) : null,
+        );
       await tx.query(
-        `INSERT INTO mail (id, recipient, subject, text, generation, created_at)
-         SELECT id, recipient, subject, text, $5, $6
-         FROM unnest($1::uuid[], $2::text[], $3::text[], $4::text[]) AS letter (id, recipient, subject, text)`,
+        `INSERT INTO mail (id, recipient, subject, text, unsubscribe_url, generation, created_at)
+         SELECT id, recipient, subject, text, unsubscribe_url, $6, $7
+         FROM unnest($1::uuid[], $2::text[], $3::text[], $4::text[], $5::text[])
+              AS letter (id, recipient, subject, text, unsubscribe_url)`,
         [
           ids,
           letters.map(({to}) => to),
           letters.map(({subject}) => subject),
-          letters.map(({text}, at) => sealedText(keys.at(-1), ids[at], text)),
+          sealed('text'),
+          sealed('unsubscribeUrl'),
           keys.length - 1,
           new Date(clock.now()),
         ],

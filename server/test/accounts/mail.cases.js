@@ -34,6 +34,23 @@ export const describeMail = () =>
       assert.match(received[0], /^To: later@example.com/m);
     });
 
+    test('that can be unsubscribed from says so in its headers', async t => {
+      let received;
+      const post = await sendingThrough(t, {
+        async onData(stream, session, done) {
+          received = await text(stream);
+          done();
+        },
+      });
+      const unsubscribeUrl = `https://example.com/unsubscribe?token=${'a'.repeat(80)}`;
+      await post({to: 'reader@example.com', unsubscribeUrl});
+      await pass(0);
+      assert.deepEqual(received.match(/^List-.*/gm), [
+        `List-Unsubscribe: <${unsubscribeUrl}>`,
+        'List-Unsubscribe-Post: List-Unsubscribe=One-Click',
+      ]);
+    });
+
     test('to an address that does not exist is dropped, and no refusal holds up the rest', async t => {
       const refusals = {
         'unknown@example.com': [550, '5.1.1 No such user'],

@@ -3,7 +3,7 @@ import {SMTPServer} from 'smtp-server';
 import {createMail} from '../../src/platform/mail.js';
 import {server} from './support.js';
 
-/** Starts a mail server with these handlers, and gives what posts a letter to it through the queue. */
+/** Starts a mail server with these handlers, and gives what posts letters to it: each an address, or some of its fields. */
 export async function sendingThrough(t, handlers, urlOptions = '') {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -30,9 +30,13 @@ export async function sendingThrough(t, handlers, urlOptions = '') {
     settings,
     jobs: {every() {}},
   });
-  return (...addresses) =>
+  return (...letters) =>
     mail.queue(
       db,
-      addresses.map(to => ({to, subject: 'Hello', text: 'Hello'})),
+      letters.map(given => ({
+        subject: 'Hello',
+        text: 'Hello',
+        ...(given.to ? given : {to: given}),
+      })),
     );
 }

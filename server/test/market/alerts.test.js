@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, before, beforeEach, describe, test} from 'node:test';
 import {postWithKey} from '../support/postWithKey.js';
+import {describeAlertKinds} from './alertKinds.cases.js';
 import {startMarket} from './support.js';
 
 let market, ann;
@@ -135,6 +136,8 @@ describe('a price alert', () => {
     assert.deepEqual(await alertsOf(ann), []);
   });
 });
+
+describeAlertKinds(() => market);
 
 describe('the socket', () => {
   const buy = async ({api}) => {

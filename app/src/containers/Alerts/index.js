@@ -75,7 +75,7 @@ function AlertList({onEdit}) {
         <Empty
           icon="bell-ring-outline"
           title="No price alerts yet"
-          detail="Choose a price, and we will tell you when an asset reaches it."
+          detail="Choose a price or a percentage, and we will tell you when an asset gets there."
         />
       }
       onEndReached={hasNextPage ? fetchNextPage : undefined}

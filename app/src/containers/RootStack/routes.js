@@ -65,6 +65,7 @@ export const PUBLIC = {
   ForgotPassword: route('forgot-password', 'Forgot password', () => import('../ForgotPassword')),
   ResetPassword: {...route('reset-password', 'Reset password', () => import('../ResetPassword')), stayOpen: true},
   UndoTwoStep: {...route('undo-second-factor', 'Two-step verification', () => import('../ResetPassword')), stayOpen: true},
+  Unsubscribe: {...route('unsubscribe', 'E-mails', () => import('../Unsubscribe')), stayOpen: true},
   Outbox: route('outbox', 'Outbox', () => import('../Outbox')),
   NotFound: route('*', 'Not found', () => import('../NotFound')),
 };

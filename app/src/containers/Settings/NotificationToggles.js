@@ -2,7 +2,7 @@ import {NOTIFICATION_TYPES} from '@exchange/core/accounts';
 import {Fragment} from 'react';
 import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {Section, SwitchRow, Text} from '../../components';
+import {Divider, Section, SwitchRow, Text} from '../../components';
 import {PermissionNotice} from '../../components/PermissionNotice';
 import {UnsavedChange} from '../../components/UnsavedChange';
 import {changeUser, selectChangedUser} from '../../store/userChanges';
@@ -18,7 +18,7 @@ const TITLES = {
 
 export function NotificationToggles() {
   const dispatch = useDispatch();
-  const {notifications} = useSelector(selectChangedUser);
+  const {notifications, email, emailConfirmed} = useSelector(selectChangedUser);
   const toggle = (name, value) =>
     dispatch(changeUser({field: 'notifications', name, value}));
 
@@ -39,6 +39,14 @@ export function NotificationToggles() {
             <UnsavedChange field="notifications" name={type} />
           </Fragment>
         ))}
+        <Divider />
+        <SwitchRow
+          title="Also by e-mail"
+          detail={`Alerts, orders at a price and repeating buys, to ${email}${emailConfirmed ? '' : ' once you confirm it'}`}
+          value={notifications.email ?? true}
+          onChange={isOn => toggle('email', isOn)}
+        />
+        <UnsavedChange field="notifications" name="email" />
       </View>
     </Section>
   );

@@ -1,6 +1,7 @@
 // A tick that meets levels writes one row, a crossing, however many they are. From
 // its commit they count as met. The queue then marks them, away from the market's lock.
 import {Decimal} from '@exchange/core/money';
+import {seriesFedBy, seriesOf, withReadings} from './series.js';
 
 const MARKED_AT_ONCE = 1000;
 
@@ -8,60 +9,81 @@ const waiting = (side, kind, pair) =>
   `price_levels WHERE kind = ${kind} AND pair = ${pair} AND met_at IS NULL AND ${side} IS NOT NULL`;
 
 const WAITING_HERE = side =>
-  waiting(side, 'kinds.name COLLATE "C"', 'pairs.name COLLATE "C"');
+  waiting(side, 'fed.kind COLLATE "C"', 'fed.name COLLATE "C"');
 
 const NEAREST_LEVELS = `
-  SELECT kinds.name AS kind, pairs.name AS pair,
-         (SELECT above FROM ${WAITING_HERE('above')} ORDER BY above LIMIT 1) AS above,
+  SELECT (SELECT above FROM ${WAITING_HERE('above')} ORDER BY above LIMIT 1) AS above,
          (SELECT below FROM ${WAITING_HERE('below')} ORDER BY below DESC LIMIT 1) AS below
-  FROM unnest($1::text[]) AS kinds (name), unnest($2::text[]) AS pairs (name)`;
+  FROM unnest($1::text[], $2::text[]) WITH ORDINALITY AS fed (kind, name, place)
+  ORDER BY place`;
+
+/** Those of these series that have levels, with the nearest on each side. */
+async function watchedAmong(tx, series) {
+  const nearest = await tx.query(NEAREST_LEVELS, [
+    series.map(({kind}) => kind),
+    series.map(({pair, within}) => seriesOf(pair, within)),
+  ]);
+  return series
+    .map((one, index) => ({...one, ...nearest[index]}))
+    .filter(({above, below}) => above ?? below);
+}
 
 /** The ticks that can be the first to meet a level: new highs and lows past the nearest ones. */
 function crossingsAmong(ticks, {above, below}) {
   let high = Decimal(0);
   let low = Decimal(Infinity);
-  return ticks.filter(({price}) => {
-    const rises = above !== null && high.lt(price) && Decimal(price).gte(above);
-    const falls = below !== null && low.gt(price) && Decimal(price).lte(below);
-    high = Decimal.max(high, price);
-    low = Decimal.min(low, price);
+  return ticks.filter(({reading}) => {
+    const rises =
+      above !== null && high.lt(reading) && Decimal(reading).gte(above);
+    const falls =
+      below !== null && low.gt(reading) && Decimal(reading).lte(below);
+    high = Decimal.max(high, reading);
+    low = Decimal.min(low, reading);
     return rises || falls;
   });
 }
 
 /**
  * Stores the crossings among a change's accepted `ticks`, and resolves with each
- * `{kind, pair}` that has any. `kinds` is a Map of each kind's `{tradableOnly}`.
+ * `{kind, pair}` that has any. `kinds` is a Map of each kind's options.
  */
 export async function storeCrossings(tx, {kinds, version, ticks}) {
   const pairs = [...new Set(ticks.map(({pair}) => pair))];
-  const nearest = await tx.query(NEAREST_LEVELS, [[...kinds.keys()], pairs]);
-  const crossed = nearest
-    .map(({kind, pair, ...levels}) => {
+  const watched = await withReadings(
+    tx,
+    await watchedAmong(tx, seriesFedBy(pairs, kinds)),
+    ticks.at(-1)?.timeMs,
+  );
+  const crossed = watched
+    .map(({kind, pair, within, readingOf, ...levels}) => {
       const counts = tick =>
         tick.pair === pair &&
         (tick.isTradable || !kinds.get(kind).tradableOnly);
+      const read = ticks
+        .filter(counts)
+        .map(tick => ({...tick, reading: readingOf(tick.price)}));
       return {
         kind,
-        pair,
-        crossings: crossingsAmong(ticks.filter(counts), levels),
+        pair: seriesOf(pair, within),
+        crossings: crossingsAmong(read, levels),
       };
     })
     .filter(({crossings}) => crossings.length > 0);
   if (crossed.length === 0) return [];
-  const rows = crossed.flatMap(({kind, crossings}) =>
+  const rows = crossed.flatMap(({kind, pair, crossings}) =>
     crossings.map((tick, place) => ({
       ...tick,
       kind,
+      pair,
       place,
       time: new Date(tick.timeMs),
     })),
   );
   await tx.query(
-    `INSERT INTO crossings (kind, pair, version, place, price, time, was_tradable)
-     SELECT kind, pair, $1, place, price, time, "isTradable"
+    `INSERT INTO crossings (kind, pair, version, place, price, reading, time, was_tradable)
+     SELECT kind, pair, $1, place, price, reading, time, "isTradable"
      FROM json_to_recordset($2::text::json) AS given (kind text, pair text, place integer,
-          price numeric, time timestamptz, "isTradable" boolean)`,
+          price numeric, reading numeric, time timestamptz, "isTradable" boolean)`,
     [version, JSON.stringify(rows)],
   );
   return crossed.map(({kind, pair}) => ({kind, pair}));
@@ -82,7 +104,7 @@ const MARK_LEVELS = `
              WHERE user_id = found.user_id AND kind = $1 AND id = found.id
                AND met_at IS NULL AND since_version < $4
              FOR UPDATE) level)
-  UPDATE price_levels SET met_price = $3, met_at = $5, was_tradable = $6 FROM locked
+  UPDATE price_levels SET met_reading = $3, met_price = $5, met_at = $6, was_tradable = $7 FROM locked
   WHERE price_levels.user_id = locked.user_id AND kind = $1 AND price_levels.id = locked.id
   RETURNING price_levels.user_id`;
 
@@ -92,14 +114,19 @@ const MARK_LEVELS = `
  */
 export async function markSome(tx, {kind, pair}) {
   const crossing = await tx.one(
-    `SELECT version, place, price, time, was_tradable FROM crossings
+    `SELECT version, place, price, reading, time, was_tradable FROM crossings
      WHERE kind = $1 AND pair = $2 ORDER BY version, place LIMIT 1`,
     [kind, pair],
   );
   if (!crossing) return undefined;
-  const {version, place, price, time, wasTradable} = crossing;
-  const values = [kind, pair, price, version];
-  const marked = await tx.query(MARK_LEVELS, [...values, time, wasTradable]);
+  const {version, place, price, reading, time, wasTradable} = crossing;
+  const values = [kind, pair, reading, version];
+  const marked = await tx.query(MARK_LEVELS, [
+    ...values,
+    price,
+    time,
+    wasTradable,
+  ]);
   await tx.query(
     `DELETE FROM crossings WHERE kind = $1 AND pair = $2 AND version = $4 AND place = $5
        AND NOT EXISTS ${metOn('above', '<=', 'ASC')} AND NOT EXISTS ${metOn('below', '>=', 'DESC')}`,

@@ -40,9 +40,13 @@ export function createLevels({clock, queue}) {
      * Declares a kind of level, and returns the means to place and take them. The queue calls
      * `onMet(userIds, db)` for users who have met levels, which it must then take. With
      * `tradableOnly`, ticks do not count while trading is paused or the pairs disagree.
+     * Only a kind `withMoves` may place levels `within` a window.
      */
-    watchLevels(kind, {onMet, tradableOnly = false, concurrency}) {
-      kinds.set(kind, {tradableOnly});
+    watchLevels(
+      kind,
+      {onMet, tradableOnly = false, withMoves = false, concurrency},
+    ) {
+      kinds.set(kind, {tradableOnly, withMoves});
       queue.handle(
         followUpOf(kind),
         async (tasks, db) => {

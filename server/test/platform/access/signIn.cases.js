@@ -18,6 +18,7 @@ const PUBLIC_ROUTES = [
   'GET /statistics',
   'GET /support',
   'GET /tickers',
+  'GET /unsubscribe',
   'POST /auth/check-reset-link',
   'POST /auth/forgot-password',
   'POST /auth/login',
@@ -27,6 +28,7 @@ const PUBLIC_ROUTES = [
   'POST /auth/signup',
   'POST /payments/skrill/refund-reports/{id}',
   'POST /payments/skrill/reports',
+  'POST /unsubscribe',
 ];
 
 export const describeSignIn = () =>

@@ -1,0 +1,1 @@
+ALTER TABLE mail ADD unsubscribe_url text;
