@@ -8,7 +8,7 @@ test.describe('without scripts', () => {
   }) => {
     await page.goto('/');
     await expect(
-      page.getByRole('heading', {name: /Buy, sell and hold/}),
+      page.getByRole('heading', {name: /Buy and sell twelve coins/}),
     ).toBeVisible();
   });
 });

@@ -65,7 +65,7 @@
   <body>
     <div id="root">
       <main class="launch">
-        <h1>Buy, sell and hold crypto in one place</h1>
+        <h1>Buy and sell twelve coins. See every cost first.</h1>
         <noscript>Turn on JavaScript to use the exchange.</noscript>
       </main>
     </div>

@@ -92,9 +92,9 @@ const chartsApi = api.injectEndpoints({
         })),
       providesTags: follows('order'),
     }),
-    /** The last day's prices of every pair in one currency, by pair. */
+    /** For `{currency, range}`: the last day's or week's prices of every pair, by pair. */
     sparklines: build.query({
-      query: currency => ({url: '/sparklines', params: {currency}}),
+      query: params => ({url: '/sparklines', params}),
       transformResponse: ({items}) => byPair(items, ({prices}) => prices),
     }),
     /** The changes, volume in cash and year of every pair in one currency, by pair. */

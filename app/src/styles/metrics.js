@@ -54,6 +54,7 @@ export const type = {
   headline: face(28, 34, 'bold'),
   key: face(26, 32, 'semibold'),
   title: face(22, 28, 'bold'),
+  lead: face(20, 28, 'regular'),
   section: face(18, 24, 'bold'),
   body: face(16, 20, 'regular'),
   label: face(14, 20, 'semibold'),

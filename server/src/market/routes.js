@@ -21,13 +21,26 @@ import {
   STATISTICS,
   TICKER,
 } from './schemas.js';
-import {readSparklines, readStatistics, withChanges} from './statistics.js';
+import {
+  SPARKLINE_STEPS_MS,
+  readSparklines,
+  readStatistics,
+  withChanges,
+} from './statistics.js';
 
 const SHARED_FOR_MS = 5_000;
 
 const CURRENCY_QUERY = object(
   {},
   {currency: {...choice(CURRENCIES), default: 'EUR'}},
+);
+const SPARKLINE_RANGES = Object.keys(SPARKLINE_STEPS_MS);
+const SPARKLINES_QUERY = object(
+  {},
+  {
+    ...CURRENCY_QUERY.properties,
+    range: {...choice(SPARKLINE_RANGES), default: '1D'},
+  },
 );
 const CANDLES_QUERY = object(
   {pair: PAIR, interval: INTERVAL},
@@ -55,7 +68,12 @@ export function addPublicRoutes(app, {db, clock, market}) {
     });
     return currency => answers.fetch(currency);
   }
-  const sparklinesIn = shared(readSparklines);
+  const sparklines = Object.fromEntries(
+    SPARKLINE_RANGES.map(range => [
+      range,
+      shared((...given) => readSparklines(...given, range)),
+    ]),
+  );
   const statisticsIn = shared(readStatistics);
 
   app.get('/assets', publicRoute('The assets', itemsOf(ASSET)), () => ({
@@ -83,11 +101,11 @@ export function addPublicRoutes(app, {db, clock, market}) {
   app.get(
     '/sparklines',
     publicRoute(
-      'Each pair’s half-hourly prices over the last day',
+      'Each pair’s prices over the last day, half-hourly, or the last week, four-hourly',
       itemsOf(SPARKLINE),
-      {querystring: CURRENCY_QUERY},
+      {querystring: SPARKLINES_QUERY},
     ),
-    async ({query}) => ({items: await sparklinesIn(query.currency)}),
+    async ({query}) => ({items: await sparklines[query.range](query.currency)}),
   );
 
   app.get(

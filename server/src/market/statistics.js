@@ -1,9 +1,9 @@
 import {CRYPTO_SYMBOLS, pairOf} from '@exchange/core/assets';
-import {PRICE_RANGES, rangeStartOf} from '@exchange/core/candles';
+import {PRICE_RANGES, openTimeOf, rangeStartOf} from '@exchange/core/candles';
 import {HOUR_MS} from '@exchange/core/durations';
 import {percentChange} from '@exchange/core/tickers';
 
-const SPARKLINE_STEP_MS = HOUR_MS / 2;
+export const SPARKLINE_STEPS_MS = {'1D': HOUR_MS / 2, '1W': 4 * HOUR_MS};
 
 const pairsIn = currency =>
   CRYPTO_SYMBOLS.map(asset => pairOf(asset, currency));
@@ -45,13 +45,19 @@ export function withChanges(statistics, last) {
   };
 }
 
-/** Each pair's price at every half hour of the last day, and its latest. */
-export const readSparklines = (db, currency, nowMs) =>
+/** Each pair's price at every step of the range, and its latest. */
+export const readSparklines = (db, currency, nowMs, range) =>
   db.query(
     `SELECT pair, array_agg(trim_scale(close)::text ORDER BY open_time) AS prices
      FROM candles
-     WHERE pair = ANY($1) AND interval = '5m' AND open_time >= $2
-       AND (extract(epoch FROM open_time - $2) * 1000) % $3 = 0
+     WHERE pair = ANY($1) AND interval = $4 AND open_time >= $2
+       AND (extract(epoch FROM $5::timestamptz - open_time) * 1000) % $3 = 0
      GROUP BY pair`,
-    [pairsIn(currency), startOf('1D', nowMs), SPARKLINE_STEP_MS],
+    [
+      pairsIn(currency),
+      startOf(range, nowMs),
+      SPARKLINE_STEPS_MS[range],
+      PRICE_RANGES[range].interval,
+      new Date(openTimeOf(nowMs, PRICE_RANGES[range].interval)),
+    ],
   );

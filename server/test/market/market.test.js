@@ -35,6 +35,9 @@ describe('the sandbox market', () => {
       (await visitor.get('/sparklines?currency=GBP')).items.length,
       13,
     );
+    const week = await visitor.get('/sparklines?currency=GBP&range=1W');
+    const {prices} = week.items.find(({pair}) => pair === 'ECA-GBP');
+    assert.deepEqual([prices.length, prices.at(-1)], [42, last]);
   });
 
   test('tells other features its past closes and rates', async () => {

@@ -1,10 +1,9 @@
 import {assetOf, splitPair} from '@exchange/core/assets';
+import {formatVolume} from '@exchange/core/format';
 import {memo} from 'react';
 import {View, useWindowDimensions} from 'react-native';
-import {AssetIcon, ChangePill, IconButton, Tag, Text, Touchable} from '..';
-import {useFavourite} from '../../hooks/useFavourite';
+import {AssetIcon, Tag, Text, Touchable} from '..';
 import {useVisibleSelector} from '../../hooks/useVisibleSelector';
-import {useSparklinesQuery} from '../../store/charts';
 import {selectIsStale, selectTicker} from '../../store/market';
 import {
   makeStyles,
@@ -13,13 +12,14 @@ import {
   space,
   useIsWide,
   useTextScale,
-  useTheme,
 } from '../../styles';
+import {changeOver, volumeOf} from '../../utils/listPairs';
 import {Freshness} from '../Freshness';
-import {Sparkline} from '../Sparkline';
+import {Change} from './Change';
 import {FlashingPrice} from './FlashingPrice';
+import {Star} from './Star';
+import {Trend} from './Trend';
 
-const SPARKLINES_EVERY_MS = 10 * 60_000;
 const NARROWEST_WITH_SPARKLINE = 360;
 
 // The figures move below the names rather than squeeze them further.
@@ -27,9 +27,16 @@ const namesWidth = makeVariants(scale => ({flexBasis: 68 * scale}));
 
 /**
  * A pair with its live price. Only the figures listen to ticks. Without
- * `onPress(pair)` it is read-only, and `starred` adds the favourite star.
+ * `onPress(pair)` it is read-only, and `starred` adds the favourite star. With a
+ * `period` and the pair's `statistics`, it shows that change and the volume.
  */
-export const MarketRow = memo(function MarketRow({pair, onPress, starred}) {
+export const MarketRow = memo(function MarketRow({
+  pair,
+  onPress,
+  starred,
+  period,
+  statistics,
+}) {
   const styles = useStyles();
   const {asset, currency} = splitPair(pair);
   const {name, tradable} = assetOf(asset);
@@ -49,7 +56,7 @@ export const MarketRow = memo(function MarketRow({pair, onPress, starred}) {
             {!tradable && <Tag label="Hold only" />}
           </View>
         </View>
-        <Figures key={pair} pair={pair} currency={currency} />
+        <Figures key={pair} {...{pair, currency, period, statistics}} />
       </View>
     </>
   );
@@ -64,16 +71,19 @@ export const MarketRow = memo(function MarketRow({pair, onPress, starred}) {
           {content}
         </View>
       )}
-      {starred && <Star asset={asset} />}
+      {starred && <Star asset={asset} style={styles.star} />}
     </View>
   );
 });
 
-function Figures({pair, currency}) {
+function Figures({pair, currency, period, statistics}) {
   const styles = useStyles();
   const last = useVisibleSelector(state => selectTicker(state, pair)?.last);
-  const change = useVisibleSelector(
-    state => selectTicker(state, pair)?.change24hPct,
+  const change = useVisibleSelector(state =>
+    changeOver(period ?? '24h', selectTicker(state, pair), statistics),
+  );
+  const volume = useVisibleSelector(
+    state => period && volumeOf(selectTicker(state, pair), statistics),
   );
   const isStale = useVisibleSelector(state => selectIsStale(state, pair));
   const {width} = useWindowDimensions();
@@ -88,44 +98,26 @@ function Figures({pair, currency}) {
   }
   const isRoomy = room >= NARROWEST_WITH_SPARKLINE;
   const age = isStale && <Freshness pairs={[pair]} />;
+  const traded = volume && !isStale && (
+    <Text variant="caption" weight="regular" color="muted">
+      {`Vol ${formatVolume(volume, currency)}`}
+    </Text>
+  );
   return (
     <>
       {isRoomy && age}
       {isRoomy && !isStale && (
-        <Trend pair={pair} currency={currency} isDown={change < 0} />
+        <View style={styles.trend}>
+          <Trend pair={pair} period={period} isDown={change < 0} />
+          {traded}
+        </View>
       )}
       <View style={styles.figures}>
         <FlashingPrice price={last} currency={currency} isMuted={isStale} />
-        <ChangePill percent={change} kind="plain" />
-        {!isRoomy && age}
+        <Change percent={change} />
+        {!isRoomy && (age || traded)}
       </View>
     </>
-  );
-}
-
-const Trend = memo(function Trend({pair, currency, isDown}) {
-  const {colors} = useTheme();
-  const {prices} = useSparklinesQuery(currency, {
-    pollingInterval: SPARKLINES_EVERY_MS,
-    selectFromResult: ({currentData}) => ({prices: currentData?.[pair]}),
-  });
-  return (
-    <Sparkline prices={prices} color={isDown ? colors.loss : colors.gain} />
-  );
-});
-
-function Star({asset}) {
-  const styles = useStyles();
-  const {isFavourite, icon, label, toggle} = useFavourite(asset);
-  return (
-    <View style={styles.star}>
-      <IconButton
-        icon={icon}
-        label={label}
-        color={isFavourite ? 'star' : 'muted'}
-        onPress={toggle}
-      />
-    </View>
   );
 }
 
@@ -155,6 +147,7 @@ const useStyles = makeStyles(() => ({
     alignItems: 'center',
     columnGap: space.s,
   },
+  trend: {alignItems: 'center'},
   figures: {alignItems: 'flex-end', minWidth: 82, maxWidth: '100%'},
   star: {marginRight: -space.m},
 }));

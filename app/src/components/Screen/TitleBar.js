@@ -1,20 +1,18 @@
 import {useRoute} from '@react-navigation/native';
-import {View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {selectIsSandbox} from '../../store/connection';
 import {selectIsSignedIn} from '../../store/session';
-import {makeStyles, radius, size, space, useIsWide} from '../../styles';
+import {makeStyles, size, space, useIsWide} from '../../styles';
 import {TAB_NAMES, goBack} from '../../utils/navigation';
 import {Row} from '../layout';
 import {Text} from '../Text';
 import {Bell, Eye, HeaderButton} from './HeaderButtons';
+import {SandboxBadge} from './SandboxBadge';
 
 const FIRST_SCREENS = ['Welcome', ...TAB_NAMES];
 
 export function TitleBar({title, logo, actions, bell, eye}) {
   const styles = useStyles();
   const isWide = useIsWide();
-  const isSandbox = useSelector(selectIsSandbox);
   // On a wide screen the eye and the bell are above the side column.
   const hasUserButtons = useSelector(selectIsSignedIn) && !isWide;
   const canGoBack = !FIRST_SCREENS.includes(useRoute().name);
@@ -39,16 +37,7 @@ export function TitleBar({title, logo, actions, bell, eye}) {
           style={styles.title}>
           {title}
         </Text>
-        {isSandbox && (
-          <View style={[styles.badge, isWide && styles.wideBadge]}>
-            <Text
-              variant="caption"
-              modest
-              color={isWide ? 'warning' : 'barWarning'}>
-              Sandbox
-            </Text>
-          </View>
-        )}
+        <SandboxBadge onBar={!isWide} />
       </Row>
       {actions}
       {eye && hasUserButtons && <Eye />}
@@ -57,20 +46,10 @@ export function TitleBar({title, logo, actions, bell, eye}) {
   );
 }
 
-const useStyles = makeStyles(({colors}) => ({
+const useStyles = makeStyles(() => ({
   bar: {minHeight: size.header, paddingLeft: space.l, paddingRight: space.s},
   wideBar: {minHeight: size.wideHeader},
   back: {marginLeft: -space.m},
   titles: {flex: 1, rowGap: 0, paddingVertical: space.xs},
   title: {flexShrink: 1},
-  badge: {
-    paddingHorizontal: space.s,
-    paddingVertical: 3,
-    borderRadius: radius.pill,
-    backgroundColor: colors.barPill,
-  },
-  wideBadge: {
-    backgroundColor: colors.warningTint,
-    boxShadow: `0 0 0 1px ${colors.badge}`,
-  },
 }));

@@ -78,6 +78,12 @@ export default function Account() {
           onPress={() => goTo('Security')}
         />
         <Link
+          icon="percent-outline"
+          title="Fees"
+          detail="What trading and withdrawing cost"
+          onPress={() => goTo('Fees')}
+        />
+        <Link
           icon="cog-outline"
           title="Settings"
           detail="Notifications, appearance and sign-out"

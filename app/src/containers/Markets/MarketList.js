@@ -1,41 +1,28 @@
+import {useCallback} from 'react';
 import {StyleSheet} from 'react-native';
-import {Divider, Empty} from '../../components';
+import {Divider} from '../../components';
 import {List} from '../../components/List';
 import {MarketRow} from '../../components/MarketRow';
+import {usePairs} from '../../hooks/usePairs';
 import {space} from '../../styles';
 import {showPair} from '../../utils/navigation';
-import {usePairs} from './usePairs';
-
-const NOTHING_HERE = {
-  favourites: {
-    icon: 'star-outline',
-    title: 'No favourites yet',
-    detail: 'Tap the star beside an asset to keep it here.',
-  },
-  gainers: {
-    icon: 'trending-up',
-    title: 'Nothing has risen in the last 24 hours',
-  },
-  losers: {
-    icon: 'trending-down',
-    title: 'Nothing has fallen in the last 24 hours',
-  },
-};
-
-const nothingFound = search => ({
-  icon: 'magnify',
-  title: `Nothing here matches “${search}”`,
-  detail: 'Try a name such as Bitcoin, or a symbol such as BTC.',
-});
-
-const renderRow = ({item}) => (
-  <MarketRow pair={item} onPress={showPair} starred />
-);
+import {NoPairs} from './NoPairs';
 
 /** The `header` scrolls away with the rows, which matters when text is large. */
-export function MarketList({header, ...choice}) {
-  const pairs = usePairs(choice);
-  const search = choice.search.trim();
+export function MarketList({header, onClear, ...choice}) {
+  const {pairs, statistics} = usePairs(choice);
+  const {period} = choice;
+  const renderRow = useCallback(
+    ({item: pair}) => (
+      <MarketRow
+        starred
+        {...{pair, period}}
+        statistics={period && statistics?.[pair]}
+        onPress={showPair}
+      />
+    ),
+    [period, statistics],
+  );
   return (
     <List
       data={pairs}
@@ -43,11 +30,7 @@ export function MarketList({header, ...choice}) {
       renderItem={renderRow}
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={header}
-      ListEmptyComponent={
-        <Empty
-          {...(search ? nothingFound(search) : NOTHING_HERE[choice.filter])}
-        />
-      }
+      ListEmptyComponent={<NoPairs {...choice} onClear={onClear} />}
       contentContainerStyle={styles.rows}
       keyboardShouldPersistTaps="handled"
     />

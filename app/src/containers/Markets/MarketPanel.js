@@ -4,8 +4,8 @@ import {Row, Text} from '../../components';
 import {Freshness} from '../../components/Freshness';
 import {selectDisplayCurrency} from '../../store/session';
 import {space} from '../../styles';
+import {pairsIn} from '../../utils/listPairs';
 import {MarketList} from './MarketList';
-import {pairsIn} from './listPairs';
 
 /** The market list in the right-hand column of a wide window. */
 export default function MarketPanel({search, favouritesOnly}) {
@@ -21,7 +21,6 @@ export default function MarketPanel({search, favouritesOnly}) {
       <MarketList
         currency={currency}
         filter={favouritesOnly ? 'favourites' : 'all'}
-        sort="volume"
         search={search}
       />
     </View>

@@ -11,6 +11,7 @@ import {DETACHES_COVERED_SCREENS, Scene} from './Scene';
 import {Tab} from './Tab';
 import {TabBar} from './TabBar';
 import {useReducedMotion} from './useReducedMotion';
+import {VisitorFrame} from './VisitorFrame';
 
 const Root = createStackNavigator();
 
@@ -34,10 +35,14 @@ function UsersOnly({children}) {
 
 const userLayout = props => <UsersOnly>{screenLayout(props)}</UsersOnly>;
 
+const openLayout = props => (
+  <VisitorFrame name={props.route.name}>{screenLayout(props)}</VisitorFrame>
+);
+
 const screensOf = (
   Navigator,
   routes,
-  {layout = screenLayout, navigationKey} = {},
+  {layout = openLayout, navigationKey} = {},
 ) =>
   Object.entries(routes).map(([name, {title, component, stayOpen}]) => (
     <Navigator.Screen

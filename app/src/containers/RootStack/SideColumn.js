@@ -17,7 +17,10 @@ const Upcoming = onDemand(async () => ({
   default: (await import('../../components/Upcoming')).Upcoming,
 }));
 
-/** The right of a wide screen: the market list, which makes room for a trade, or on Home for what is upcoming. */
+/**
+ * The right of a wide screen: the market list, which makes room for a trade, or on Home
+ * for what is upcoming. Markets needs no second list.
+ */
 export function SideColumn() {
   const styles = useStyles();
   const routeName = useRouteName();
@@ -26,21 +29,24 @@ export function SideColumn() {
   const hasFavourites = useSelector(selectFavourites).length > 0;
   const [search, setSearch] = useState('');
   const isBesideHome = routeName === 'Home';
-  const favouritesOnly =
-    routeName === 'Markets' || (hasFavourites && (isTrading || isBesideHome));
+  const isBesideMarkets = routeName === 'Markets';
+  const favouritesOnly = hasFavourites && (isTrading || isBesideHome);
+  if (isBesideMarkets && !isTrading) return null;
   return (
     <View
       role="complementary"
       aria-label="Trade and prices"
       style={[styles.column, {paddingTop: top}]}>
-      <Row gap={space.xs} style={styles.header}>
-        <SearchField
-          onBar
-          value={search}
-          onChangeText={setSearch}
-          placeholder="Search markets"
-          style={styles.search}
-        />
+      <Row gap={space.xs} justify="flex-end" style={styles.header}>
+        {!isBesideMarkets && (
+          <SearchField
+            onBar
+            value={search}
+            onChangeText={setSearch}
+            placeholder="Search markets"
+            style={styles.search}
+          />
+        )}
         <Eye />
         <Bell />
       </Row>
@@ -51,14 +57,16 @@ export function SideColumn() {
           </Boundary>
         </View>
       )}
-      <View style={[styles.card, styles.markets]}>
-        <Boundary>
-          <MarketPanel
-            search={search}
-            favouritesOnly={search === '' && favouritesOnly}
-          />
-        </Boundary>
-      </View>
+      {!isBesideMarkets && (
+        <View style={[styles.card, styles.markets]}>
+          <Boundary>
+            <MarketPanel
+              search={search}
+              favouritesOnly={search === '' && favouritesOnly}
+            />
+          </Boundary>
+        </View>
+      )}
       {isBesideHome && !isTrading && (
         <ScrollView style={styles.upcoming}>
           <Boundary>

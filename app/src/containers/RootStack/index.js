@@ -55,10 +55,7 @@ export function RootStack() {
               {isWide && isSignedIn && <Rail />}
               <View style={styles.stage}>
                 <View
-                  style={[
-                    styles.columns,
-                    isWide && (isSignedIn ? styles.wide : styles.visitor),
-                  ]}>
+                  style={[styles.columns, isWide && isSignedIn && styles.wide]}>
                   <View style={styles.main}>
                     <Navigators isSignedIn={isSignedIn} />
                   </View>
@@ -83,6 +80,5 @@ const useStyles = makeStyles(({colors}) => ({
   stage: {flex: 1, alignItems: 'center'},
   columns: {flex: 1, width: '100%', flexDirection: 'row', gap: space.gutter},
   wide: {maxWidth: size.widestPage, paddingHorizontal: space.xl},
-  visitor: {maxWidth: size.visitorPage},
   main: {flex: 1},
 }));

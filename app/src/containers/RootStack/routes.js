@@ -62,6 +62,7 @@ export const PUBLIC = {
   Support: {...route('support', 'Support', () => import('../Support')), resumes: true},
   Legal: route('legal', 'Legal', () => import('../Legal')),
   LegalDocument: route('legal/:name', 'Legal', () => import('../LegalDocument')),
+  Fees: route('fees', 'Fees', () => import('../Fees')),
   ForgotPassword: route('forgot-password', 'Forgot password', () => import('../ForgotPassword')),
   ResetPassword: {...route('reset-password', 'Reset password', () => import('../ResetPassword')), stayOpen: true},
   UndoTwoStep: {...route('undo-second-factor', 'Two-step verification', () => import('../ResetPassword')), stayOpen: true},

@@ -1,75 +1,49 @@
-import {TRADABLE_ASSETS, pairOf} from '@exchange/core/assets';
-import {Fragment, useState} from 'react';
-import {View} from 'react-native';
-import {useDispatch, useSelector} from 'react-redux';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
 import {
   Button,
-  Divider,
+  Divided,
   HeaderButton,
   Logo,
-  Notice,
   Row,
   Screen,
   Stack,
   Text,
 } from '../../components';
 import {Freshness} from '../../components/Freshness';
-import {RiskNotice} from '../../components/Legal/RiskNotice';
 import {MarketRow} from '../../components/MarketRow';
-import {selectIsOffline, selectIsSandbox} from '../../store/connection';
-import {selectSignOutReason, trySandbox} from '../../store/session';
-import {makeStyles, space} from '../../styles';
+import {onDemand} from '../../components/onDemand';
+import {RiskWarning} from '../../components/RiskWarning';
+import {usePairs} from '../../hooks/usePairs';
+import {selectDisplayCurrency} from '../../store/session';
+import {MODEST_TEXT_SCALE, space, useIsWide, useTextScale} from '../../styles';
 import {goTo, showPair} from '../../utils/navigation';
+import {Costs, Farewell, HEADLINE, SandboxOffer, pitch} from './parts';
 
-const PAIRS = TRADABLE_ASSETS.map(({symbol}) => pairOf(symbol, 'EUR'));
+const Landing = onDemand(() => import('./Landing'));
 
 const showMarkets = () => goTo('VisitorMarkets');
 
-function SandboxOffer() {
-  const dispatch = useDispatch();
-  const isOffline = useSelector(selectIsOffline);
-  const [{isOpening, error}, setAttempt] = useState({});
-
-  function open() {
-    setAttempt({isOpening: true});
-    dispatch(trySandbox()).catch(failure => setAttempt({error: failure}));
-  }
-
-  return (
-    <>
-      <Button
-        kind="hero"
-        label="Try the sandbox"
-        onPress={open}
-        loading={isOpening}
-        disabled={isOffline}
-      />
-      <Text variant="small" color="onBarMuted" align="center">
-        A verified account with play money. All prices here are simulated.
-      </Text>
-      {error && <Notice tone="error">{error.message}</Notice>}
-    </>
-  );
+export default function Welcome() {
+  return useIsWide() ? <Landing /> : <PhoneWelcome />;
 }
 
-export default function Welcome() {
-  const styles = useStyles();
-  const isSandbox = useSelector(selectIsSandbox);
-  const isDeleted = useSelector(selectSignOutReason) === 'deleted';
+function PhoneWelcome() {
+  const currency = useSelector(selectDisplayCurrency);
+  // In large text a fixed warning would leave no room for the page.
+  const isWarningFixed = useTextScale() <= MODEST_TEXT_SCALE;
 
   const hero = (
     <Stack gap={space.s} style={styles.hero}>
-      {isDeleted && (
-        <Notice tone="success" title="Your account has been deleted" />
-      )}
-      <Text variant="total" color="onBar" style={styles.headline}>
-        Buy, sell and hold crypto in one place
+      {!isWarningFixed && <RiskWarning />}
+      <Farewell />
+      <Text variant="headline" color="onBar">
+        {HEADLINE.join('\n')}
       </Text>
       <Text color="onBarMuted" style={styles.pitch}>
-        Twelve assets at live prices. Pay by card, Skrill or Neteller, in euros
-        or pounds.
+        {pitch()}
       </Text>
-      {isSandbox && <SandboxOffer />}
+      <SandboxOffer kind="hero" align="center" />
     </Stack>
   );
 
@@ -103,39 +77,40 @@ export default function Welcome() {
           />
         </>
       }
+      header={isWarningFixed && <RiskWarning />}
       hero={hero}
       footer={footer}>
-      <RiskNotice color="muted" />
-      <View>
-        <Row wrap>
-          <Text variant="section" heading>
-            Markets
-          </Text>
-          <Freshness heading pairs={PAIRS} />
-          <Text variant="small" color="muted" style={styles.legend}>
-            Last price · 24h
-          </Text>
-        </Row>
-        {PAIRS.map((pair, at) => (
-          <Fragment key={pair}>
-            {at > 0 && <Divider />}
-            <MarketRow pair={pair} onPress={showPair} />
-          </Fragment>
-        ))}
-      </View>
+      <Prices currency={currency} />
       <Button kind="tinted" label="See all markets" onPress={showMarkets} />
-      <Button
-        kind="text"
-        label="Company, terms and privacy"
-        onPress={() => goTo('Legal')}
-      />
+      <Costs currency={currency} variant="section" />
     </Screen>
   );
 }
 
-const useStyles = makeStyles(() => ({
-  hero: {paddingTop: space.m},
-  headline: {maxWidth: 340},
+function Prices({currency}) {
+  const {pairs} = usePairs({currency, filter: 'tradable'});
+  return (
+    <View>
+      <Row wrap>
+        <Text variant="section" heading>
+          Markets
+        </Text>
+        <Freshness heading pairs={pairs} />
+        <Text variant="small" color="muted" style={styles.legend}>
+          Last price · 24h
+        </Text>
+      </Row>
+      <Divided>
+        {pairs.map(pair => (
+          <MarketRow key={pair} pair={pair} onPress={showPair} />
+        ))}
+      </Divided>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {paddingTop: space.xs},
   pitch: {marginBottom: space.xs},
   legend: {marginLeft: 'auto'},
-}));
+});

@@ -1,0 +1,79 @@
+import {CURRENCIES} from '@exchange/core/assets';
+import {formatRounded} from '@exchange/core/format';
+import {MIN_ORDER_TOTAL} from '@exchange/core/limits';
+import {useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {Button, Notice, Row, Stack, Text} from '../../components';
+import {TradingCosts} from '../../components/TradingCosts';
+import {selectIsOffline, selectIsSandbox} from '../../store/connection';
+import {selectSignOutReason, trySandbox} from '../../store/session';
+import {space} from '../../styles';
+import {goTo} from '../../utils/navigation';
+
+export const HEADLINE = ['Buy and sell twelve coins.', 'See every cost first.'];
+
+export function pitch() {
+  const least = CURRENCIES.map(currency =>
+    formatRounded(MIN_ORDER_TOTAL, currency),
+  );
+  return `Buy now, at your price or on repeat, from ${least.join(' or ')}. Follow live prices and everything you hold in one place.`;
+}
+
+export const Farewell = () =>
+  useSelector(selectSignOutReason) === 'deleted' && (
+    <Notice tone="success" title="Your account has been deleted" />
+  );
+
+/** `children(button)` lays out the button, which only a sandbox has. */
+export function SandboxOffer({
+  kind,
+  align,
+  buttonStyle,
+  children = button => button,
+}) {
+  const dispatch = useDispatch();
+  const isSandbox = useSelector(selectIsSandbox);
+  const isOffline = useSelector(selectIsOffline);
+  const [{isOpening, error}, setAttempt] = useState({});
+  if (!isSandbox) return children(null);
+
+  function open() {
+    setAttempt({isOpening: true});
+    dispatch(trySandbox()).catch(failure => setAttempt({error: failure}));
+  }
+
+  return (
+    <Stack gap={space.s}>
+      {children(
+        <Button
+          kind={kind}
+          label="Try the sandbox"
+          onPress={open}
+          loading={isOpening}
+          disabled={isOffline}
+          style={buttonStyle}
+        />,
+      )}
+      <Text variant="small" color="onBarMuted" align={align}>
+        A verified account with play money. All prices here are simulated.
+      </Text>
+      {error && <Notice tone="error">{error.message}</Notice>}
+    </Stack>
+  );
+}
+
+export const Costs = ({currency, variant}) => (
+  <Stack gap={space.s}>
+    <Row justify="space-between" wrap>
+      <Text variant={variant} heading>
+        What it costs
+      </Text>
+      <Button kind="text" label="All fees" onPress={() => goTo('Fees')} />
+    </Row>
+    <TradingCosts currency={currency} />
+    <Text variant="label" weight="regular" color="muted">
+      Deposits and cash withdrawals are free. Withdrawing coins has a fixed fee,
+      shown before you confirm.
+    </Text>
+  </Stack>
+);
