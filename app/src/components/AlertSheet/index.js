@@ -1,35 +1,21 @@
-import {isMet} from '@exchange/core/alerts';
-import {CRYPTO_SYMBOLS, splitPair} from '@exchange/core/assets';
+import {ASSETS, splitPair} from '@exchange/core/assets';
 import {formatPrice} from '@exchange/core/format';
-import {
-  Button,
-  Chip,
-  FormField,
-  PickerField,
-  Row,
-  Segmented,
-  Sheet,
-  Stack,
-  Text,
-  assetOptions,
-} from '..';
-import {useAlertForm} from './useAlertForm';
-import {Freshness} from '../Freshness';
-import {SubmitButton} from '../SubmitButton';
+import {StyleSheet, View} from 'react-native';
+import {Button, Row, Segmented, Sheet, Stack, Text} from '..';
 import {useVisibleSelector} from '../../hooks/useVisibleSelector';
 import {selectIsLive, selectTicker} from '../../store/market';
 import {space} from '../../styles';
+import {Freshness} from '../Freshness';
+import {PairChoice} from '../PairChoice';
+import {SubmitButton} from '../SubmitButton';
+import {Options} from './Options';
+import {Summary} from './Summary';
+import {MoveTrigger, PriceTrigger} from './Trigger';
+import {useAlertForm} from './useAlertForm';
 
-const ASSET_OPTIONS = assetOptions(CRYPTO_SYMBOLS);
-const DIRECTIONS = [
-  {value: 'above', label: 'Above'},
-  {value: 'below', label: 'Below'},
-];
-const SHORTCUTS = [
-  {percent: -10, label: '−10%'},
-  {percent: -5, label: '−5%'},
-  {percent: 5, label: '+5%'},
-  {percent: 10, label: '+10%'},
+const KINDS = [
+  {value: 'price', label: 'Reaches a price'},
+  {value: 'move', label: 'Moves by %'},
 ];
 
 function saveLabel({id, active}) {
@@ -37,13 +23,14 @@ function saveLabel({id, active}) {
   return active ? 'Save alert' : 'Re-arm alert';
 }
 
-/** Edits `alert`, or makes a new one if it is only `{pair}`. Mounting opens it. */
+/** Edits `alert`, or without an `id` makes one from `{pair, price?, direction?}`. Mounting opens it. */
 export function AlertSheet({alert, onClose}) {
   const form = useAlertForm(alert, onClose);
-  const {asset, currency} = splitPair(form.pair);
+  const {pair, kind} = form.values;
   return (
     <Sheet
       visible
+      tall
       title={alert.id ? 'Edit alert' : 'New alert'}
       onClose={onClose}
       locked={form.isSubmitting || form.isDeleting}
@@ -61,58 +48,46 @@ export function AlertSheet({alert, onClose}) {
           )}
         </Stack>
       }>
-      <Stack gap={space.m}>
-        <PickerField
-          label="Asset"
-          options={ASSET_OPTIONS}
-          value={asset}
-          onChange={form.chooseAsset}
-          searchable
-        />
+      <Stack gap={space.s}>
+        <Row justify="space-between" wrap>
+          <PairChoice
+            assets={ASSETS}
+            {...splitPair(pair)}
+            onChange={form.choosePair}
+          />
+          <LastPrice pair={pair} />
+        </Row>
         <Segmented
-          label="Tell me when the price is"
-          options={DIRECTIONS}
-          value={form.direction}
-          onChange={form.chooseDirection}
+          label="Kind of alert"
+          options={KINDS}
+          value={kind}
+          onChange={form.choose('kind')}
         />
-        <FormField
-          {...form.field('price')}
-          label={`Price in ${currency}`}
-          problem={form.priceProblem}
-          inputMode="decimal"
-          autoComplete="off"
-        />
-        <AroundThePrice form={form} currency={currency} />
+        {kind === 'price' ? (
+          <PriceTrigger form={form} />
+        ) : (
+          <MoveTrigger form={form} />
+        )}
+        <Options form={form} />
+        <Summary terms={form.terms} />
       </Stack>
     </Sheet>
   );
 }
 
-/** The parts that follow the live price. */
-function AroundThePrice({form, currency}) {
-  const {pair, direction, price} = form;
+function LastPrice({pair}) {
   const last = useVisibleSelector(state => selectTicker(state, pair)?.last);
   const isLive = useVisibleSelector(state => selectIsLive(state, pair));
-  if (!last) return null;
   return (
-    <>
-      <Row justify="space-between" wrap>
-        {SHORTCUTS.map(({percent, label}) => (
-          <Chip
-            key={percent}
-            label={label}
-            onPress={() => form.chooseMove(last, percent)}
-          />
-        ))}
-      </Row>
-      <Text variant="small" color="muted">
-        {`${isLive ? 'The price is now' : 'The last price was'} ${formatPrice(last, currency)}.`}
-        {isLive &&
-          price &&
-          isMet({direction, price}, last) &&
-          ` That is already ${direction} yours, so the alert will fire straight away.`}
-      </Text>
-      <Freshness pairs={[pair]} />
-    </>
+    <View style={styles.price}>
+      {last && (
+        <Text weight="semibold">
+          {formatPrice(last, splitPair(pair).currency)}
+        </Text>
+      )}
+      <Freshness heading={isLive} pairs={[pair]} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({price: {alignItems: 'flex-end'}});

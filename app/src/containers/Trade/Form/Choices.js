@@ -4,7 +4,7 @@ import {useDispatch} from 'react-redux';
 import {Icon, Row, Segmented, Text, Touchable} from '../../../components';
 import {draftChanged} from '../../../store/trade';
 import {makeStyles, radius, size, space, useTextScale} from '../../../styles';
-import {PairChoice} from './PairChoice';
+import {PairChoice} from '../../../components/PairChoice';
 
 const SIDES = [
   {value: 'buy', label: 'Buy'},

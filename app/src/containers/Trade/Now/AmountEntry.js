@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {IconDisc, Text, Touchable} from '../../../components';
 import {radius, size} from '../../../styles';
 import {unitSymbol} from '../estimate';
-import {FigureInput} from '../Form/FigureInput';
+import {FigureInput} from '../../../components/FigureInput';
 
 /** The big figure, with the switch between cash and coins. */
 export function AmountEntry({form, ...input}) {

@@ -6,7 +6,7 @@ import {reviewOpened} from '../../../store/trade';
 import {formatUnhidden} from '../../../utils/amounts';
 import {Choices} from '../Form/Choices';
 import {Complaint, isMistake} from '../Form/Complaint';
-import {FigureInput} from '../Form/FigureInput';
+import {FigureInput} from '../../../components/FigureInput';
 import {FormLayout} from '../Form/FormLayout';
 import {QuickAmounts} from '../Form/QuickAmounts';
 import {amountField, usePad} from '../Form/usePad';

@@ -6,7 +6,7 @@ import {formatUnhidden} from '../../../utils/amounts';
 import {unitSymbol} from '../estimate';
 import {Complaint, isMistake} from '../Form/Complaint';
 import {FieldCard} from '../Form/FieldCard';
-import {FigureInput} from '../Form/FigureInput';
+import {FigureInput} from '../../../components/FigureInput';
 import {QuickAmounts} from '../Form/QuickAmounts';
 import {SetAsideNote} from '../Form/SetAsideNote';
 import {MarketPrice} from './MarketPrice';

@@ -9,7 +9,7 @@ import {
 } from '../../../utils/targets';
 import {Complaint, isMistake} from '../Form/Complaint';
 import {FieldCard} from '../Form/FieldCard';
-import {FigureInput} from '../Form/FigureInput';
+import {FigureInput} from '../../../components/FigureInput';
 import {MarketPrice} from './MarketPrice';
 import {TargetChart} from './TargetChart';
 import {suggestedText} from './useTargetDraft';

@@ -8,7 +8,7 @@ import {formatUnhidden} from '../../../utils/amounts';
 import {TARGET_LABELS, describeDistance} from '../../../utils/targets';
 import {Complaint, isMistake} from '../Form/Complaint';
 import {FieldCard} from '../Form/FieldCard';
-import {FigureInput} from '../Form/FigureInput';
+import {FigureInput} from '../../../components/FigureInput';
 import {CostNote, Profit} from '../Review/Profit';
 import {suggestedText} from './useTargetDraft';
 

@@ -12,14 +12,12 @@ import {
   Text,
   Touchable,
   assetOptions,
-} from '../../../components';
-import {Freshness} from '../../../components/Freshness';
-import {usePrint} from '../../../hooks/usePrint';
-import {selectTicker} from '../../../store/market';
-import {selectAvailable} from '../../../store/portfolio';
-import {makeStyles, radius, size, space} from '../../../styles';
-
-const ASSET_OPTIONS = assetOptions(TRADABLE_ASSETS.map(({symbol}) => symbol));
+} from '.';
+import {Freshness} from './Freshness';
+import {usePrint} from '../hooks/usePrint';
+import {selectTicker} from '../store/market';
+import {selectAvailable} from '../store/portfolio';
+import {makeStyles, radius, size, space} from '../styles';
 
 function Price({asset, currency}) {
   const pair = pairOf(asset, currency);
@@ -49,17 +47,20 @@ function Held({asset}) {
 /** The coin and the currency. With a `name`, such as "From", it chooses only the coin. */
 export const PairChoice = memo(function PairChoice({
   name,
+  assets = TRADABLE_ASSETS,
   asset,
   currency,
   onChange,
 }) {
   const styles = useStyles();
   const [isOpen, setOpen] = useState(false);
-  const options = ASSET_OPTIONS.map(option => ({
-    ...option,
-    detail: <Held asset={option.value} />,
-    right: <Price asset={option.value} currency={currency} />,
-  }));
+  const options = assetOptions(assets.map(({symbol}) => symbol)).map(
+    option => ({
+      ...option,
+      detail: <Held asset={option.value} />,
+      right: <Price asset={option.value} currency={currency} />,
+    }),
+  );
   const shown = name ? asset : `${asset} / ${currency}`;
   return (
     <>

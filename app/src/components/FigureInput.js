@@ -1,9 +1,9 @@
 import {FIAT} from '@exchange/core/assets';
 import {numberStyle} from '@exchange/core/numberStyle';
 import {StyleSheet, TextInput, View} from 'react-native';
-import {Text} from '../../../components';
-import {emsOf, useFittedSize} from '../../../components/Figure';
-import {size, space, type, useTheme} from '../../../styles';
+import {Text} from '.';
+import {emsOf, useFittedSize} from './Figure';
+import {size, space, type, useTheme} from '../styles';
 
 const UNIT_SCALE = 0.54;
 const ROOM_FOR_UNIT_EMS = 2.2;
@@ -34,6 +34,7 @@ export function FigureInput({
   const {isSignLast, gap} = numberStyle();
   const before = sign && !isSignLast && sign + gap;
   const after = !before && symbol && (sign ?? symbol);
+  const isWord = /\w/.test(symbol ?? '') && !sign;
   // With nothing after it, the field takes the rest of the line, to be easy to tap.
   const fillsLine = !centred && !after;
 
@@ -74,9 +75,9 @@ export function FigureInput({
         <Text
           {...figure}
           style={{
-            fontSize: centred && !sign ? fontSize * UNIT_SCALE : fontSize,
+            fontSize: centred && isWord ? fontSize * UNIT_SCALE : fontSize,
           }}>
-          {` ${after}`}
+          {sign || isWord ? ` ${after}` : after}
         </Text>
       )}
     </View>
