@@ -39,7 +39,7 @@ test('a chosen style replaces the device’s on open screens, and after a restar
   await openSignedIn({balances: {ADA: '1234.5'}});
   await screen.findAllByText(/1,234\.5 ADA/);
   await visit('Settings');
-  await tap('Numbers: As on this device');
+  await tap('Numbers: As on this device: €1,234.56');
   await tap(/1’234\.56/, 'radio');
   await visit('Home');
   await screen.findAllByText(/1’234\.5 ADA/);

@@ -1,3 +1,4 @@
+import {Decimal} from '@exchange/core/money';
 import {
   screen,
   userEvent,
@@ -29,7 +30,7 @@ const listedPairs = () =>
 async function openMarkets(options = {balances: {BTC: '0.1'}}) {
   const account = await openSignedIn(options);
   await tap('Markets', 'tab');
-  await screen.findByText('Name, A to Z');
+  await screen.findByText('Most traded');
   await screen.findByText('€60,000.00');
   return account;
 }
@@ -56,6 +57,24 @@ test('Markets searches, switches currency and keeps favourites on the account', 
   await waitFor(async () =>
     expect((await api.get('/me')).favourites).toEqual(['BTC']),
   );
+});
+
+test('Markets lists the most traded first, and gives each period’s change live', async () => {
+  await openMarkets();
+  const {items} = await server.api.get('/statistics');
+  const byVolume = [...items].sort((a, b) => b.cashVolume24h - a.cashVolume24h);
+  await waitFor(() =>
+    expect(listedPairs().slice(0, 5)).toEqual(
+      byVolume.slice(0, 5).map(({pair}) => pair),
+    ),
+  );
+
+  const {open7d} = byVolume.find(({pair}) => pair === 'BTC-EUR');
+  await holdPrices({'BTC-EUR': Decimal(open7d).times(3).toFixed()});
+  await screen.findByRole('button', {name: /^Bitcoin, \+[\d.]+% in 24 hours/});
+  await tap('7d', 'radio');
+  await tap('Gainers', 'radio');
+  await row('BTC-EUR').findByText('+200.00%');
 });
 
 test('a tick renders only the rows that moved, and none on a hidden screen', async () => {

@@ -34,7 +34,7 @@ const WAYS_TO_PAY = [
 ];
 
 /** The fee of each way to pay, with a buy of bitcoin priced as an order would be. */
-export function TradingCosts({currency}) {
+export function TradingCosts({currency, note}) {
   const pair = pairOf('BTC', currency);
   const price = useVisibleSelector(state => selectTicker(state, pair)?.last);
   const flexBasis = CARD_WIDTH * useTextScale();
@@ -58,18 +58,17 @@ export function TradingCosts({currency}) {
           </Card>
         ))}
       </Row>
-      {price && (
-        <Row wrap>
-          <Text
-            variant="label"
-            weight="regular"
-            color="muted"
-            style={styles.shrinks}>
-            {`At ${formatPrice(price, currency)} for one bitcoin.`}
-          </Text>
-          <Freshness pairs={[pair]} />
-        </Row>
-      )}
+      <Row wrap>
+        <Text
+          variant="label"
+          weight="regular"
+          color="muted"
+          style={styles.shrinks}>
+          {price && `At ${formatPrice(price, currency)} for one bitcoin. `}
+          {note}
+        </Text>
+        <Freshness pairs={[pair]} />
+      </Row>
     </Stack>
   );
 }

@@ -1,5 +1,5 @@
 import {splitPair} from '@exchange/core/assets';
-import {formatPercent, formatPrice} from '@exchange/core/format';
+import {formatPercent, formatRounded} from '@exchange/core/format';
 import {Decimal} from '@exchange/core/money';
 import {percentChange} from '@exchange/core/tickers';
 import {useController} from 'react-hook-form';
@@ -93,7 +93,7 @@ export function MoveTrigger({form}) {
         problem={form.moveProblem}
         hint={
           step
-            ? `About ${formatPrice(step, splitPair(pair).currency)} at today’s price`
+            ? `About ${formatRounded(step, splitPair(pair).currency)} at today’s price`
             : 'Type a percentage, or choose one'
         }
       />

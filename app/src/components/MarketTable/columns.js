@@ -11,7 +11,7 @@ import {
 
 const change = period => ({
   title: period,
-  width: 92,
+  width: 88,
   sorts: true,
   Cell: ChangeCell,
   props: {period},
@@ -35,7 +35,7 @@ const COLUMNS = {
   },
   name: {
     title: 'Asset',
-    width: 200,
+    width: 224,
     sorts: true,
     isWords: true,
     Cell: NameCell,
@@ -44,7 +44,7 @@ const COLUMNS = {
   '1h': change('1h'),
   '24h': change('24h'),
   '7d': change('7d'),
-  day: {...trend('Past day', '24h', 80), isUntitled: true},
+  day: {...trend('Past day', '24h', 76), isUntitled: true},
   week: trend('Past 7 days', '7d', 116),
   volume: {title: '24h volume', width: 112, sorts: true, Cell: VolumeCell},
   held: {title: 'Held', width: 128, sorts: true, Cell: HeldCell},

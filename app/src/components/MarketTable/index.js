@@ -151,7 +151,7 @@ const useStyles = makeStyles(({colors}) => ({
   wordsFirst: {flexDirection: 'row-reverse'},
   unseen: {width: 1, height: 1, overflow: 'hidden'},
   row: {
-    minHeight: size.header,
+    minHeight: size.target + space.xxs,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: space.s,

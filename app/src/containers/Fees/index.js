@@ -41,11 +41,10 @@ export default function Fees() {
       <Section
         title="Buying and selling"
         aside={<CurrencyChoice value={currency} onChange={setCurrency} />}>
-        <TradingCosts currency={currency} />
-        <Note>
-          Orders at a price and repeating buys are paid from your cash, and cost
-          the same as any other. You see the fee before you confirm.
-        </Note>
+        <TradingCosts
+          currency={currency}
+          note="Orders at a price and repeating buys are paid from your cash, and cost the same as any other."
+        />
       </Section>
       <Section title="Paying in and out">
         <View>

@@ -72,6 +72,7 @@ export function WideMarkets({choice, choose}) {
         label="Prices in"
         value={currency}
         onChange={next => choose({currency: next})}
+        style={styles.track}
       />
       {/* Above a trade, the side column has these. */}
       {isSignedIn && !isTrading && (
@@ -112,7 +113,8 @@ export function WideMarkets({choice, choose}) {
   );
 }
 
-const useStyles = makeStyles(() => ({
+const useStyles = makeStyles(({colors}) => ({
+  track: {backgroundColor: colors.hairline},
   actions: {maxWidth: '64%'},
   search: {width: SEARCH_WIDTH, flexShrink: 1},
   card: {

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {RiskWarning} from '../../components/RiskWarning';
+import {RiskBanner} from '../../components/RiskBanner';
 import {selectIsSignedIn} from '../../store/session';
 import {size, space, useIsWide} from '../../styles';
 
@@ -11,7 +11,7 @@ export function VisitorFrame({name, children}) {
   const width = {Welcome: styles.whole, VisitorMarkets: styles.table}[name];
   return (
     <>
-      {applies && width && <RiskWarning />}
+      {applies && width && <RiskBanner />}
       <View style={[styles.whole, applies && (width ?? styles.page)]}>
         {children}
       </View>

@@ -13,7 +13,7 @@ const numberSample = name =>
 const dateSample = name => formatDateTime(SAMPLE_MOMENT, DATE_STYLES[name]);
 
 const optionsOf = (styles, sampleOf, devicesStyle) => [
-  {value: null, label: 'As on this device', detail: sampleOf(devicesStyle)},
+  {value: null, label: `As on this device: ${sampleOf(devicesStyle)}`},
   ...Object.keys(styles).map(name => ({value: name, label: sampleOf(name)})),
 ];
 

@@ -9,7 +9,7 @@ import {StepLayout} from './StepLayout';
 import {useIsSettled} from './useIsSettled';
 import {useWayOut} from './useWayOut';
 
-export function RiskWarning() {
+export function RiskBanner() {
   const {country} = useSelector(selectUser);
   if (country !== 'GB') return null;
   return <RiskNotice weight="semibold" />;

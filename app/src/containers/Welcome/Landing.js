@@ -15,7 +15,7 @@ import {
 } from '../../styles';
 import {goTo} from '../../utils/navigation';
 import {LandingMarkets} from './LandingMarkets';
-import {Costs, Farewell, HEADLINE, SandboxOffer, pitch} from './parts';
+import {Costs, Farewell, Headline, SandboxOffer, pitch} from './parts';
 import {SiteBar} from './SiteBar';
 
 const WIDEST = 1296;
@@ -59,7 +59,7 @@ export default function Landing() {
             <View style={[styles.band, {left: bleed, width: windowWidth}]}>
               <Gradient color={colors.barEnd} />
             </View>
-            <Pitch variant={width === WIDEST ? 'amount' : 'total'} />
+            <Pitch />
           </View>
           {isStacked && markets}
           <Costs currency={currency} variant="headline" />
@@ -70,14 +70,12 @@ export default function Landing() {
   );
 }
 
-function Pitch({variant}) {
+function Pitch() {
   const styles = useStyles();
   return (
     <Stack gap={space.l}>
       <Farewell />
-      <Text variant={variant} color="onBar" heading level={1}>
-        {HEADLINE.join('\n')}
-      </Text>
+      <Headline variant="amount" heading level={1} />
       <Text variant="lead" color="onBarMuted" style={styles.pitch}>
         {pitch()}
       </Text>

@@ -13,12 +13,12 @@ import {
 import {Freshness} from '../../components/Freshness';
 import {MarketRow} from '../../components/MarketRow';
 import {onDemand} from '../../components/onDemand';
-import {RiskWarning} from '../../components/RiskWarning';
+import {RiskBanner} from '../../components/RiskBanner';
 import {usePairs} from '../../hooks/usePairs';
 import {selectDisplayCurrency} from '../../store/session';
 import {MODEST_TEXT_SCALE, space, useIsWide, useTextScale} from '../../styles';
 import {goTo, showPair} from '../../utils/navigation';
-import {Costs, Farewell, HEADLINE, SandboxOffer, pitch} from './parts';
+import {Costs, Farewell, Headline, SandboxOffer, pitch} from './parts';
 
 const Landing = onDemand(() => import('./Landing'));
 
@@ -35,11 +35,9 @@ function PhoneWelcome() {
 
   const hero = (
     <Stack gap={space.s} style={styles.hero}>
-      {!isWarningFixed && <RiskWarning />}
+      {!isWarningFixed && <RiskBanner />}
       <Farewell />
-      <Text variant="headline" color="onBar">
-        {HEADLINE.join('\n')}
-      </Text>
+      <Headline variant="headline" />
       <Text color="onBarMuted" style={styles.pitch}>
         {pitch()}
       </Text>
@@ -77,7 +75,7 @@ function PhoneWelcome() {
           />
         </>
       }
-      header={isWarningFixed && <RiskWarning />}
+      header={isWarningFixed && <RiskBanner />}
       hero={hero}
       footer={footer}>
       <Prices currency={currency} />

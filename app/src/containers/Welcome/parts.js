@@ -2,21 +2,21 @@ import {CURRENCIES} from '@exchange/core/assets';
 import {formatRounded} from '@exchange/core/format';
 import {MIN_ORDER_TOTAL} from '@exchange/core/limits';
 import {useState} from 'react';
+import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button, Notice, Row, Stack, Text} from '../../components';
+import {useFittedSize} from '../../components/Figure';
 import {TradingCosts} from '../../components/TradingCosts';
 import {selectIsOffline, selectIsSandbox} from '../../store/connection';
 import {selectSignOutReason, trySandbox} from '../../store/session';
 import {space} from '../../styles';
 import {goTo} from '../../utils/navigation';
 
-export const HEADLINE = ['Buy and sell twelve coins.', 'See every cost first.'];
-
 export function pitch() {
   const least = CURRENCIES.map(currency =>
     formatRounded(MIN_ORDER_TOTAL, currency),
   );
-  return `Buy now, at your price or on repeat, from ${least.join(' or ')}. Follow live prices and everything you hold in one place.`;
+  return `Buy now, at your price or on repeat, from ${least.join(' or ')}. Follow live prices and all you hold in one place.`;
 }
 
 export const Farewell = () =>
@@ -70,10 +70,28 @@ export const Costs = ({currency, variant}) => (
       </Text>
       <Button kind="text" label="All fees" onPress={() => goTo('Fees')} />
     </Row>
-    <TradingCosts currency={currency} />
-    <Text variant="label" weight="regular" color="muted">
-      Deposits and cash withdrawals are free. Withdrawing coins has a fixed fee,
-      shown before you confirm.
-    </Text>
+    <TradingCosts
+      currency={currency}
+      note="Deposits and cash withdrawals are free. Withdrawing coins has a fixed fee, shown before you confirm."
+    />
   </Stack>
 );
+
+const HEADLINE_EMS = 11.6;
+
+/** It shrinks to keep each sentence on one line. */
+export function Headline({variant, ...props}) {
+  const {fontSize, onLayout} = useFittedSize(HEADLINE_EMS, variant);
+  return (
+    <View onLayout={onLayout}>
+      <Text
+        variant={variant}
+        color="onBar"
+        allowFontScaling={false}
+        style={{fontSize, lineHeight: fontSize * 1.15}}
+        {...props}>
+        {'Buy and sell twelve coins.\nSee every cost first.'}
+      </Text>
+    </View>
+  );
+}

@@ -6,7 +6,7 @@ import {Notice, Text} from '../../../components';
 import {selectIsInBackground, selectIsOffline} from '../../../store/connection';
 import {confirmQuote} from '../../../store/trade';
 import {formatUnhidden} from '../../../utils/amounts';
-import {ConfirmLayout, RiskWarning} from '../ConfirmLayout';
+import {ConfirmLayout, RiskBanner} from '../ConfirmLayout';
 import {Breakdown, ConversionBreakdown} from './Breakdown';
 import {Countdown} from './Countdown';
 import {Headline} from './Headline';
@@ -65,7 +65,7 @@ export function Quote({trade, isPlacing, docked}) {
       ) : (
         <Breakdown quote={quote} />
       )}
-      <RiskWarning />
+      <RiskBanner />
       {side === 'buy' && <Payment {...{draft, quote, isPlacing, docked}} />}
       <Text variant="small" color="muted" align="center" style={styles.last}>
         {MARKET_ORDER}

@@ -1,6 +1,6 @@
 import {useDispatch} from 'react-redux';
 import {confirmReview} from '../../../store/trade';
-import {ConfirmLayout, RiskWarning} from '../ConfirmLayout';
+import {ConfirmLayout, RiskBanner} from '../ConfirmLayout';
 import {PlanTerms} from './PlanTerms';
 import {TargetTerms} from './TargetTerms';
 
@@ -20,7 +20,7 @@ export default function Review({trade, isPlacing, docked}) {
       label={draft.original ? 'Save changes' : label}
       onConfirm={() => dispatch(confirmReview())}>
       <Terms terms={terms} />
-      <RiskWarning />
+      <RiskBanner />
     </ConfirmLayout>
   );
 }

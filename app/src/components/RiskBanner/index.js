@@ -8,7 +8,7 @@ import {onDemand} from '../onDemand';
 const RiskSummary = onDemand(() => import('./RiskSummary'));
 
 /** The whole warning, which wraps and is never shortened. A tap anywhere on it opens the summary. */
-export function RiskWarning() {
+export function RiskBanner() {
   const styles = useStyles();
   const isWide = useIsWide();
   const [isOpen, setOpen] = useState(false);
