@@ -29,7 +29,7 @@ async function downloadData(page) {
 
 test('a visitor reads the risks, and who runs the exchange', async ({page}) => {
   await page.goto('/app/');
-  await press(page, 'Take 2 mins to learn more');
+  await page.getByRole('button', {name: /Take 2 mins to learn more$/}).click();
   await expect(sheet(page, 'The risks')).toContainText('lose everything');
   await close(page, 'The risks');
 

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {Sheet, Text, Touchable} from '..';
+import {Text, Touchable} from '..';
 import {size} from '../../styles';
-import {LegalText} from './LegalText';
+import {LegalSheet} from './LegalSheet';
 import {LEGAL_TITLES} from './titles';
 
 /** Opens a document over the form or order in hand, which stays as it is. */
@@ -18,13 +18,11 @@ export function LegalLink({name, version, label = LEGAL_TITLES.get(name)}) {
           {label}
         </Text>
       </Touchable>
-      <Sheet
-        tall
+      <LegalSheet
+        {...{name, version}}
         visible={isOpen}
-        title={LEGAL_TITLES.get(name)}
-        onClose={() => setIsOpen(false)}>
-        <LegalText name={name} version={version} />
-      </Sheet>
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

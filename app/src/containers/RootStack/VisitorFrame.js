@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {RiskBanner} from '../../components/RiskBanner';
+import {RiskBanner} from '../../components/Legal/RiskBanner';
 import {selectIsSignedIn} from '../../store/session';
 import {size, space, useIsWide} from '../../styles';
 

@@ -4,7 +4,12 @@ import {SandboxBadge} from '../../components/Screen/SandboxBadge';
 import {radius, size, space} from '../../styles';
 import {goTo} from '../../utils/navigation';
 
-const LINKS = {Markets: 'VisitorMarkets', Fees: 'Fees', Support: 'Support'};
+const LINKS = {
+  Markets: 'VisitorMarkets',
+  Fees: 'Fees',
+  Support: 'Support',
+  Legal: 'Legal',
+};
 
 export const SiteBar = () => (
   <Row gap={space.m} wrap style={styles.bar}>

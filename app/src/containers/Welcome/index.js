@@ -13,7 +13,7 @@ import {
 import {Freshness} from '../../components/Freshness';
 import {MarketRow} from '../../components/MarketRow';
 import {onDemand} from '../../components/onDemand';
-import {RiskBanner} from '../../components/RiskBanner';
+import {RiskBanner} from '../../components/Legal/RiskBanner';
 import {usePairs} from '../../hooks/usePairs';
 import {selectDisplayCurrency} from '../../store/session';
 import {MODEST_TEXT_SCALE, space, useIsWide, useTextScale} from '../../styles';
@@ -81,6 +81,11 @@ function PhoneWelcome() {
       <Prices currency={currency} />
       <Button kind="tinted" label="See all markets" onPress={showMarkets} />
       <Costs currency={currency} variant="section" />
+      <Button
+        kind="text"
+        label="Company, terms and privacy"
+        onPress={() => goTo('Legal')}
+      />
     </Screen>
   );
 }

@@ -3,9 +3,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {Icon, Row, Text, Touchable} from '..';
 import {makeStyles, radius, size, space, useIsWide} from '../../styles';
-import {onDemand} from '../onDemand';
-
-const RiskSummary = onDemand(() => import('./RiskSummary'));
+import {LegalSheet} from './LegalSheet';
 
 /** The whole warning, which wraps and is never shortened. A tap anywhere on it opens the summary. */
 export function RiskBanner() {
@@ -32,7 +30,11 @@ export function RiskBanner() {
           </Text>
         </Row>
       </Touchable>
-      {isOpen && <RiskSummary onClose={() => setOpen(false)} />}
+      <LegalSheet
+        name="risks"
+        visible={isOpen}
+        onClose={() => setOpen(false)}
+      />
     </View>
   );
 }
