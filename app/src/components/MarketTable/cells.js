@@ -9,7 +9,8 @@ import {useOpenTrade} from '../../hooks/useOpenTrade';
 import {usePrint} from '../../hooks/usePrint';
 import {useVisibleSelector} from '../../hooks/useVisibleSelector';
 import {selectIsCutOff, selectIsStale, selectTicker} from '../../store/market';
-import {selectBalance, selectValuation} from '../../store/portfolio';
+import {selectBalance} from '../../store/portfolio';
+import {selectValuation} from '../../store/valuation';
 import {makeStyles, radius, size, space} from '../../styles';
 import {changeOver, volumeOf} from '../../utils/listPairs';
 import {showPair} from '../../utils/navigation';
@@ -77,8 +78,9 @@ export function VolumeCell({pair, statistics}) {
 
 /** The same value as on Home. */
 function selectHeldValue(state, {asset, currency}) {
-  const {coins, gbpRate} = selectValuation(state);
+  const {coins, gbpRate, currency: valuedIn} = selectValuation(state);
   const coin = coins.find(held => held.asset === asset);
+  if (currency === valuedIn) return coin?.value;
   return coin && inCurrency(coin.valueEur, currency, gbpRate);
 }
 
