@@ -109,7 +109,9 @@ export function setUpActionLog(app, {log, db, clock, jobs}) {
           log.error({err}, 'The outcome of a staff action was not stored'),
         );
       if (!isRecorded(request) || !log.isLevelEnabled('warn')) return;
-      const subject = status < 400 ? detailsOf(request) : undefined;
+      // The server's log travels further, and a transaction leads to a customer's addresses.
+      const subject =
+        status < 400 ? {...detailsOf(request), txHash: undefined} : undefined;
       lines.info(
         {key: request.staff.name, action: route.url, subject, status},
         'Staff action',

@@ -16,7 +16,7 @@ import {
   signIn,
   signUp,
 } from '../../accounts/support.js';
-import {BITCOIN} from '../../custody/support.js';
+import {BITCOIN, newTxHash} from '../../custody/support.js';
 import {DETAILS, blankPhoto, formOf} from '../../identity/forms.js';
 import {connect} from '../../market/support.js';
 import {DEPOSIT, customerWithEverything} from './belongings.js';
@@ -108,6 +108,14 @@ export const describeLogs = () =>
         password: PASSWORD,
       });
       await confirmed(customer, payout);
+      const {address} = await api.get('/deposit-addresses/BTC');
+      await server.ops.post('/ops/transfers', {
+        asset: 'BTC',
+        amount: '1',
+        address,
+        txHash: newTxHash(),
+        status: 'confirmed',
+      });
       await server.ops.post(`/ops/withdrawals/${payout.id}/release`, {});
 
       await eventually(() =>
