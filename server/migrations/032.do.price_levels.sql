@@ -11,7 +11,6 @@ CREATE TABLE price_levels (
   -- Copied from the crossing that met it, before that is deleted.
   met_price numeric,
   met_at timestamptz,
-  was_tradable boolean,
   PRIMARY KEY (user_id, kind, id),
   CHECK (coalesce(above, below) IS NOT NULL)
 );
@@ -25,7 +24,6 @@ CREATE TABLE crossings (
   place integer NOT NULL,
   price numeric NOT NULL,
   time timestamptz NOT NULL,
-  was_tradable boolean NOT NULL,
   PRIMARY KEY (kind, pair, version, place)
 );
 

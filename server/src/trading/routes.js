@@ -43,14 +43,15 @@ export function addOrderRoutes(
     idempotent(targets.place),
   );
 
-  app.get('/orders', {schema: ORDER_LIST}, async ({user, query}) =>
-    pageOf(
+  app.get('/orders', {schema: ORDER_LIST}, async ({user, query}) => {
+    await targets.catchUp(user.id);
+    return pageOf(
       await (query.key
         ? targets.madeWith(user.id, query.key)
         : orders.list(user.id, query)),
       query.limit,
-    ),
-  );
+    );
+  });
 
   app.get('/trades', {schema: TRADE_LIST}, async ({user, query}) => ({
     items: await listTrades(db, user.id, query.asset),
@@ -62,7 +63,10 @@ export function addOrderRoutes(
     return order;
   }
 
-  app.get('/orders/:id', {schema: ONE_ORDER}, find);
+  app.get('/orders/:id', {schema: ONE_ORDER}, async request => {
+    await targets.catchUp(request.user.id);
+    return find(request);
+  });
 
   app.post('/orders/:id/cancel', {schema: CANCEL_ORDER}, async request => {
     const before = await find(request);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {beforeEach, describe, test} from 'node:test';
 import {HOUR_MS} from '@exchange/core/durations';
 import fc from 'fast-check';
+import {lockUser} from '../../src/accounts/users.js';
 import {postWithKey} from '../support/postWithKey.js';
 import {
   balanceIn,
@@ -188,6 +189,40 @@ export const describeTargets = current =>
         );
       });
     }
+
+    test('is filled by the first tick after a pause, however late the follow-up', async t => {
+      const {db} = current().parts;
+      const setPaused = paused => current().ops.post('/ops/trading', {paused});
+      t.after(() => setPaused(false));
+      const order = await place(DIP);
+      await setPaused(true);
+      // The embedded database has one connection, so nothing can be held back on it.
+      const withOwnerBusy = work =>
+        db.isShared
+          ? db.transaction(tx => lockUser(tx, account.user.id).then(work))
+          : work();
+      await withOwnerBusy(async () => {
+        await feed('59400');
+        await setPaused(false);
+        await feed('59450', '60000');
+      });
+      await followUp();
+      const {status, avgPrice} = await read(order);
+      assert.deepEqual([status, avgPrice], ['filled', '59450']);
+    });
+
+    test('reads as filled as soon as its tick is answered', async () => {
+      const first = await place(DIP);
+      const second = await place({...DIP, below: '59300'});
+      await feed('59500');
+      assert.equal(await statusOf(first), 'filled');
+      await feed('59300');
+      const {items} = await account.api.get('/orders?status=filled');
+      assert.deepEqual(
+        items.map(({id}) => id),
+        [second.id, first.id],
+      );
+    });
 
     test('stands in the way of deleting the account, and ends with a freeze', async () => {
       const order = await place(DIP);

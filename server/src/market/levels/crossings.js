@@ -56,9 +56,7 @@ export async function storeCrossings(tx, {kinds, version, ticks}) {
   );
   const crossed = watched
     .map(({kind, pair, within, readingOf, ...levels}) => {
-      const counts = tick =>
-        tick.pair === pair &&
-        (tick.isTradable || !kinds.get(kind).tradableOnly);
+      const counts = tick => tick.pair === pair && kinds.get(kind).counts(tick);
       const read = ticks
         .filter(counts)
         .map(tick => ({...tick, reading: readingOf(tick.price)}));
@@ -80,10 +78,10 @@ export async function storeCrossings(tx, {kinds, version, ticks}) {
     })),
   );
   await tx.query(
-    `INSERT INTO crossings (kind, pair, version, place, price, reading, time, was_tradable)
-     SELECT kind, pair, $1, place, price, reading, time, "isTradable"
+    `INSERT INTO crossings (kind, pair, version, place, price, reading, time)
+     SELECT kind, pair, $1, place, price, reading, time
      FROM json_to_recordset($2::text::json) AS given (kind text, pair text, place integer,
-          price numeric, reading numeric, time timestamptz, "isTradable" boolean)`,
+          price numeric, reading numeric, time timestamptz)`,
     [version, JSON.stringify(rows)],
   );
   return crossed.map(({kind, pair}) => ({kind, pair}));
@@ -104,7 +102,7 @@ const MARK_LEVELS = `
              WHERE user_id = found.user_id AND kind = $1 AND id = found.id
                AND met_at IS NULL AND since_version < $4
              FOR UPDATE) level)
-  UPDATE price_levels SET met_reading = $3, met_price = $5, met_at = $6, was_tradable = $7 FROM locked
+  UPDATE price_levels SET met_reading = $3, met_price = $5, met_at = $6 FROM locked
   WHERE price_levels.user_id = locked.user_id AND kind = $1 AND price_levels.id = locked.id
   RETURNING price_levels.user_id`;
 
@@ -114,19 +112,14 @@ const MARK_LEVELS = `
  */
 export async function markSome(tx, {kind, pair}) {
   const crossing = await tx.one(
-    `SELECT version, place, price, reading, time, was_tradable FROM crossings
+    `SELECT version, place, price, reading, time FROM crossings
      WHERE kind = $1 AND pair = $2 ORDER BY version, place LIMIT 1`,
     [kind, pair],
   );
   if (!crossing) return undefined;
-  const {version, place, price, reading, time, wasTradable} = crossing;
+  const {version, place, price, reading, time} = crossing;
   const values = [kind, pair, reading, version];
-  const marked = await tx.query(MARK_LEVELS, [
-    ...values,
-    price,
-    time,
-    wasTradable,
-  ]);
+  const marked = await tx.query(MARK_LEVELS, [...values, price, time]);
   await tx.query(
     `DELETE FROM crossings WHERE kind = $1 AND pair = $2 AND version = $4 AND place = $5
        AND NOT EXISTS ${metOn('above', '<=', 'ASC')} AND NOT EXISTS ${metOn('below', '>=', 'DESC')}`,

@@ -38,15 +38,15 @@ export function createLevels({clock, queue}) {
 
     /**
      * Declares a kind of level, and returns the means to place and take them. The queue calls
-     * `onMet(userIds, db)` for users who have met levels, which it must then take. With
-     * `tradableOnly`, ticks do not count while trading is paused or the pairs disagree.
+     * `onMet(userIds, db)` for users who have met levels, which it must then take. Only ticks
+     * that `counts` meet them. A tick `isTradable` unless trading is paused or the pairs disagree.
      * Only a kind `withMoves` may place levels `within` a window.
      */
     watchLevels(
       kind,
-      {onMet, tradableOnly = false, withMoves = false, concurrency},
+      {onMet, counts = () => true, withMoves = false, concurrency},
     ) {
-      kinds.set(kind, {tradableOnly, withMoves});
+      kinds.set(kind, {counts, withMoves});
       queue.handle(
         followUpOf(kind),
         async (tasks, db) => {

@@ -3,10 +3,9 @@ import {seriesOf} from './series.js';
 const MET_LEVELS = `
   SELECT user_id, id, trim_scale(coalesce(met_price, first.price)) AS price,
          coalesce(met_reading, first.reading) AS reading,
-         coalesce(met_at, first.time) AS time,
-         coalesce(level.was_tradable, first.was_tradable) AS was_tradable
+         coalesce(met_at, first.time) AS time
   FROM price_levels level LEFT JOIN LATERAL (
-    SELECT price, reading, time, was_tradable FROM crossings
+    SELECT price, reading, time FROM crossings
     WHERE level.met_at IS NULL AND kind = level.kind AND pair = level.pair
       AND version > level.since_version AND (reading >= level.above OR reading <= level.below)
     ORDER BY version, place LIMIT 1) first ON true
@@ -35,12 +34,20 @@ export const levelsOf = kind => ({
       [kind, userId, id],
     ),
 
+  /** Removes the level of each `{userId, id}`. */
+  removeEach: (tx, wanted) =>
+    tx.query(
+      `DELETE FROM price_levels USING unnest($2::uuid[], $3::uuid[]) AS wanted (owner, wanted_id)
+       WHERE kind = $1 AND user_id = ANY($2) AND (user_id, id) = (owner, wanted_id)`,
+      [kind, wanted.map(({userId}) => userId), wanted.map(({id}) => id)],
+    ),
+
   hasMet: async (db, userId) =>
     Boolean(await db.one(`${MET_LEVELS} LIMIT 1`, [kind, [userId]])),
 
   /**
    * Removes these users' met levels, and holds their others until `tx` ends. Resolves with
-   * `{userId, id, price, reading, time, wasTradable}` of the tick that met each, oldest first.
+   * `{userId, id, price, reading, time}` of the tick that met each, oldest first.
    */
   async takeMet(tx, userIds) {
     const held = await tx.query(
@@ -54,8 +61,8 @@ export const levelsOf = kind => ({
          DELETE FROM price_levels level USING met
          WHERE kind = $1 AND level.user_id = ANY($2::uuid[])
            AND (level.user_id, level.id) = (met.user_id, met.id)
-         RETURNING met.user_id, met.id, met.price, met.reading, met.time, met.was_tradable)
-       SELECT user_id, id, price, reading, time, was_tradable FROM taken ORDER BY time, id`,
+         RETURNING met.user_id, met.id, met.price, met.reading, met.time)
+       SELECT user_id, id, price, reading, time FROM taken ORDER BY time, id`,
       [kind, userIds],
     );
   },

@@ -20,15 +20,21 @@ const hasEndedBy = ({expiresAt}, time) =>
 
 /** The life of an open order: it holds its funds and waits for a price, until one thing ends it. */
 export function createEndings({queue, market, ledger, orders, fillAll}) {
-  const levels = market.watchLevels('order', {
-    concurrency: WORKERS,
-    onMet: (userIds, db) =>
-      db.transaction(async tx => fillMet(tx, await lockUsers(tx, userIds))),
-  });
+  const watch = (kind, counts) =>
+    market.watchLevels(kind, {
+      counts,
+      concurrency: WORKERS,
+      onMet: (userIds, db) =>
+        db.transaction(async tx => followUp(tx, await lockUsers(tx, userIds))),
+    });
+  const levels = watch('order', tick => tick.isTradable);
+  // A tick that cannot be traded at uses up a level of its own, so the order misses no later tick.
+  const haltedLevels = watch('halted order', tick => !tick.isTradable);
 
   async function begin(tx, order) {
     await ledger.hold(tx, holdOf(order));
     await levels.place(tx, order);
+    await haltedLevels.place(tx, order);
     if (!order.expiresAt) return;
     await queue.add(tx, EXPIRY, {
       key: order.id,
@@ -39,52 +45,67 @@ export function createEndings({queue, market, ledger, orders, fillAll}) {
 
   async function end(tx, order, status, failReason) {
     await levels.remove(tx, order.userId, order.id);
+    await haltedLevels.remove(tx, order.userId, order.id);
     if (order.expiresAt) await queue.cancel(tx, EXPIRY, order.id);
     await ledger.release(tx, holdOf(order));
     return orders.end(tx, order, status, failReason);
   }
 
-  /** It counts as unmet, and its owner hears of that only the first time. */
-  async function holdUp(tx, order) {
-    await levels.place(tx, order);
-    if (!order.heldUpAt) await orders.markHeldUp(tx, order);
+  async function tellOnce(tx, order) {
+    if (order.status === 'open' && !order.heldUpAt)
+      await orders.markHeldUp(tx, order);
   }
 
-  /** Fills each of these locked users' orders that a tick has met, at that tick's price. */
-  async function fillMet(tx, users) {
-    const met = await levels.takeMet(
-      tx,
-      users.map(({id}) => id),
-    );
-    if (met.length === 0) return;
+  /** It counts as unmet. */
+  async function holdUp(tx, order) {
+    await levels.place(tx, order);
+    await tellOnce(tx, order);
+  }
+
+  /** Fills each order at the price of the tick that met it. */
+  async function fillMet(tx, users, met) {
     const found = await orders.findEach(tx, met);
     const wanted = [];
-    for (const [nth, {price, time, wasTradable}] of met.entries()) {
+    for (const [nth, {price, time}] of met.entries()) {
       const open = found[nth];
       const order = {...open, ...figuresOf(priceAtTarget(open, price))};
       const user = users.find(({id}) => id === order.userId);
       if (hasEndedBy(open, time)) await end(tx, open, 'expired');
-      else if (!wasTradable) await holdUp(tx, open);
       else if (Decimal(order.amount).isZero())
         await end(tx, open, 'failed', BUYS_NOTHING);
       else wanted.push({order, user, hold: holdOf(open), open});
     }
 
     const results = await fillAll(tx, wanted);
-    const withEnds = [];
+    const filled = [];
     for (const [nth, {refusal}] of results.entries()) {
       const {open} = wanted[nth];
       if (refusal && isPassing(refusal)) await holdUp(tx, open);
       else if (refusal) await end(tx, open, 'failed', refusal.message);
-      else if (open.expiresAt) withEnds.push(open.id);
+      else filled.push(open);
     }
+    await haltedLevels.removeEach(tx, filled);
+    const withEnds = filled
+      .filter(({expiresAt}) => expiresAt)
+      .map(({id}) => id);
     if (withEnds.length > 0) await queue.cancel(tx, EXPIRY, withEnds);
+  }
+
+  /** Acts on whatever ticks have done to these locked users' orders. */
+  async function followUp(tx, users) {
+    const userIds = users.map(({id}) => id);
+    const met = await levels.takeMet(tx, userIds);
+    const halted = await haltedLevels.takeMet(tx, userIds);
+    if (met.length > 0) await fillMet(tx, users, met);
+    if (halted.length === 0) return;
+    for (const order of await orders.findEach(tx, halted))
+      await tellOnce(tx, order);
   }
 
   /** Locks the user and fills what has been met, so that the orders still open can be changed. */
   async function catchUp(tx, userId) {
     const user = await lockUser(tx, userId);
-    await fillMet(tx, [user]);
+    await followUp(tx, [user]);
     return user;
   }
 
@@ -96,5 +117,5 @@ export function createEndings({queue, market, ledger, orders, fillAll}) {
     }),
   );
 
-  return {begin, end, catchUp};
+  return {begin, end, catchUp, hasMet: levels.hasMet};
 }

@@ -123,6 +123,12 @@ export function createTargets({
         });
       }),
 
+    /** Someone who looks does not wait for their turn on the queue. */
+    async catchUp(userId) {
+      if (await endings.hasMet(db, userId))
+        await db.transaction(tx => endings.catchUp(tx, userId));
+    },
+
     async madeWith(userId, key) {
       const id = await keys.idMadeWith(db, userId, key);
       return id ? [await orders.find(db, userId, id)] : [];
