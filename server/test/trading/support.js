@@ -37,9 +37,11 @@ export const newsOf = async ({api}) =>
     .map(({title, body}) => [title, body])
     .reverse();
 
+/** Without the letters that `jump` causes by signing in. */
 export const subjectsMailedTo = async ({api, user}) =>
   (await api.get(`/sandbox/mail?to=${user.email}`)).items
     .map(({subject}) => subject)
+    .filter(subject => !subject.includes('new device'))
     .reverse();
 
 /** Moves the sandbox's clock, and signs the account in again. */
