@@ -9,6 +9,8 @@ import {isOfCoins} from './movements.js';
 
 // Fewer entries than this are quicker to fold again than to store.
 const FOLDED_BEFORE_STORING = 20;
+// Other customers' requests get a turn between batches.
+const BATCH_SIZE = 250;
 
 // Every time on every chart is a multiple of the shortest chart's step.
 const STEP = CHART_RANGES['1D'].interval;
@@ -58,7 +60,10 @@ export function createFigures({db, funding, movementsOf}) {
     return {
       version,
       figures: stored?.figures ?? noFigures(),
-      batches: movementsOf(db, userId, {afterId: stored?.lastEntryId}),
+      batches: movementsOf(db, userId, {
+        afterId: stored?.lastEntryId,
+        batchSize: BATCH_SIZE,
+      }),
     };
   }
 

@@ -101,6 +101,20 @@ export const describeGain = () =>
       assert.deepEqual([gain, paidIn], ['50.00', '850.00']);
     });
 
+    test('gains nothing from coins that came before they had a price', async t => {
+      const {market} = server.parts;
+      const unpriced = t.mock.method(market, 'lastPrice', () => undefined);
+      const account = await server.createUser({balances: {LTC: '2'}});
+      assert.equal((await performanceOf(account)).incomplete, true);
+      unpriced.mock.restore();
+
+      const {items} = await server.api.get('/candles?pair=LTC-EUR&interval=1d');
+      await holdPrices({'LTC-EUR': items.at(-1).open});
+      const {gain, paidIn, incomplete} = await performanceOf(account);
+      assert.deepEqual([gain, incomplete], ['0.00', false]);
+      assert.equal(paidIn, (await account.api.get('/portfolio')).total);
+    });
+
     test('is changed by no deposit or withdrawal, in either currency', async () => {
       const cash = fc
         .integer({min: 1000, max: 99_999})
