@@ -11,12 +11,11 @@ import {goTo} from '../../utils/navigation';
 /** By the ledger's type: the words for coins and for cash, and the history that has its detail. */
 const TYPES = {
   buy: {
-    icon: 'plus',
     words: 'Bought',
     forCash: 'Spent on coins',
     list: 'orders',
   },
-  sell: {icon: 'minus', words: 'Sold', forCash: 'From a sale', list: 'orders'},
+  sell: {words: 'Sold', forCash: 'From a sale', list: 'orders'},
   convert: {icon: 'swap-horizontal', words: 'Converted', list: 'orders'},
   sweep: {icon: 'broom', words: 'Small balance converted'},
   deposit: {icon: 'tray-arrow-down', words: 'Deposited', list: 'deposits'},
@@ -76,7 +75,7 @@ export const MovementRow = memo(function MovementRow({
   return (
     <View>
       <ListRow
-        left={<IconDisc name={icon} />}
+        left={<IconDisc name={icon ?? (isLoss ? 'minus' : 'plus')} />}
         {...{title, detail}}
         label={[title, change, detail, left].join(', ')}
         right={

@@ -8,9 +8,11 @@ import {onDemand} from '../../components/onDemand';
 import {Bell, Eye} from '../../components/Screen/HeaderButtons';
 import {selectFavourites} from '../../store/userChanges';
 import {selectIsTradeOpen} from '../../store/trade';
-import {makeStyles, radius, size, space} from '../../styles';
+import {makeStyles, radius, size, space, useTextScale} from '../../styles';
 import Trade from '../Trade';
 import {useRouteName} from './useRouteName';
+
+const MARKET_ROW_HEIGHT = 62;
 
 const MarketPanel = onDemand(() => import('../Markets/MarketPanel'), Loading);
 const Upcoming = onDemand(async () => ({
@@ -26,11 +28,17 @@ export function SideColumn() {
   const routeName = useRouteName();
   const {top} = useSafeAreaInsets();
   const isTrading = useSelector(selectIsTradeOpen);
-  const hasFavourites = useSelector(selectFavourites).length > 0;
+  const favouriteCount = useSelector(selectFavourites).length;
+  const textScale = useTextScale();
   const [search, setSearch] = useState('');
   const isBesideHome = routeName === 'Home';
   const isBesideMarkets = routeName === 'Markets';
-  const favouritesOnly = hasFavourites && (isTrading || isBesideHome);
+  const favouritesOnly =
+    search === '' && favouriteCount > 0 && (isTrading || isBesideHome);
+  // The list fills whatever it is given, so a short one is given no more than its rows.
+  const maxHeight = favouritesOnly
+    ? (size.header + favouriteCount * MARKET_ROW_HEIGHT) * textScale
+    : undefined;
   if (isBesideMarkets && !isTrading) return null;
   return (
     <View
@@ -58,12 +66,9 @@ export function SideColumn() {
         </View>
       )}
       {!isBesideMarkets && (
-        <View style={[styles.card, styles.markets]}>
+        <View style={[styles.card, styles.markets, {maxHeight}]}>
           <Boundary>
-            <MarketPanel
-              search={search}
-              favouritesOnly={search === '' && favouritesOnly}
-            />
+            <MarketPanel search={search} favouritesOnly={favouritesOnly} />
           </Boundary>
         </View>
       )}

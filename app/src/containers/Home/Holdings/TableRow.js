@@ -113,18 +113,13 @@ const CONTENTS = {
     ),
   day: ({dayPct}) => dayPct !== undefined && <ChangePill percent={dayPct} />,
   value: ({value}) => <Plain weight="bold">{value}</Plain>,
-  averageCost: ({averageCost, isEstimate}) => (
-    <>
-      <Plain>{averageCost}</Plain>
-      {isEstimate && <Note>Estimate</Note>}
-    </>
-  ),
-  return: ({profit, profitPct, direction}) =>
+  averageCost: ({averageCost}) => <Plain>{averageCost}</Plain>,
+  return: ({profit, profitPct, direction, isEstimate}) =>
     profit && (
       <>
         <ChangePill percent={direction} text={profit} />
         {typeof profitPct === 'number' && (
-          <Note>{formatPercent(profitPct)}</Note>
+          <Note>{`${isEstimate ? 'Est. ' : ''}${formatPercent(profitPct)}`}</Note>
         )}
       </>
     ),
