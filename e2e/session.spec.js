@@ -135,7 +135,14 @@ test('axe finds nothing on any screen', async ({page, server, signIn}) => {
     startAt: `${new Date().getFullYear() + 2}-01-01T09:00`,
     timeZone: 'Europe/London',
   });
-  const params = {planId, asset: 'BTC', pair: 'BTC-EUR', kind: 'deposits', id};
+  const params = {
+    planId,
+    name: 'terms',
+    asset: 'BTC',
+    pair: 'BTC-EUR',
+    kind: 'deposits',
+    id,
+  };
 
   async function check(paths) {
     await page.goto('/app/no-such-page');
