@@ -14,6 +14,12 @@ import {useVisibleSelector} from './useVisibleSelector';
 const REFRESH_MS = 30_000;
 const MOST_HEARD = 5;
 
+/** A refresh behind candles that are shown then draws nothing by itself. */
+const selectFromResult = ({currentData, isFetching, error}) => ({
+  stored: currentData,
+  error: currentData || isFetching ? undefined : error,
+});
+
 const firstHeard = (key, ticker, time) => ({
   key,
   ticker,
@@ -68,9 +74,13 @@ export function usePriceSeries(pair, range) {
   const isLive = useVisibleSelector(state => selectIsLive(state, pair));
   const query = useCandlesQuery(
     {pair, range},
-    {pollingInterval: isLive ? REFRESH_MS : 0, refetchOnMountOrArgChange: true},
+    {
+      pollingInterval: isLive ? REFRESH_MS : 0,
+      refetchOnMountOrArgChange: true,
+      selectFromResult,
+    },
   );
-  const {currentData: stored, refetch} = query;
+  const {stored, refetch} = query;
   const {ticker, closed, open, misses} = useHeard(pair, interval);
   useEffect(() => {
     if (misses > 0) refetch();

@@ -50,7 +50,7 @@ export const lightColors = {
   star: '#B87400',
   grid: '#EEF0F5',
   volume: '#CDD3DF',
-  veil: 'rgba(255, 255, 255, 0.85)',
+  veil: 'rgba(255, 255, 255, 0.75)',
 };
 
 export const darkColors = {
@@ -83,7 +83,7 @@ export const darkColors = {
   star: '#F7B83E',
   grid: '#1E273B',
   volume: '#3A4663',
-  veil: 'rgba(17, 23, 37, 0.85)',
+  veil: 'rgba(17, 23, 37, 0.75)',
 };
 
 const ASSET_COLORS = {

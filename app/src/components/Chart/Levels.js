@@ -2,11 +2,11 @@ import {formatPrice} from '@exchange/core/format';
 import {least} from 'd3-array';
 import {memo, useRef} from 'react';
 import {View} from 'react-native';
-import {Line} from 'react-native-svg';
+import Svg, {Path} from 'react-native-svg';
 import {makeStyles, radius, size, space, useTheme} from '../../styles';
 import {Slider} from './Slider';
 import {Handle} from './gestures';
-import {AtHeight, AxisTag, ChartText, Drawing, Pill, TAG_HEIGHT} from './parts';
+import {AtHeight, ChartText, Pill} from './parts';
 import {roundPrice, widthOfText} from './plot';
 
 const KEY_STEP_PIXELS = 4;
@@ -30,24 +30,13 @@ const KINDS = {
   stale: {fill: 'muted', color: 'page'},
 };
 
-/**
- * Lines across the plot, from `placeLevels`, each with its name and its price.
- * `points` are where the chart is drawn, as `{time, value}`, for the names to avoid.
- */
-export const Levels = ({plot, levels, points}) =>
-  levels.map(({id, kind, price, label, arrow, y, tagY, onMove}) => (
-    <Level
-      key={id}
-      {...{plot, points, kind, price, arrow, y, tagY}}
-      label={onMove ? undefined : label}
-    />
-  ));
+const nameOf = ({label, arrow}) => (arrow ? `${arrow} ${label}` : label);
 
-/** Of a few places along the height `y`, the one where `label` covers least. */
-function clearestLeft(plot, points, label, y) {
-  const width = widthOfText(label, plot.textScale) + space.s;
+/** Of a few places along its line, the one where a level's name covers least. */
+function clearestLeft(plot, points, level) {
+  const width = widthOfText(nameOf(level), plot.textScale) + space.s;
   const inTheWay = points
-    .filter(({value}) => Math.abs(plot.y(value) - y) < NAME_CLEARANCE)
+    .filter(({value}) => Math.abs(plot.y(value) - level.nameY) < NAME_CLEARANCE)
     .map(({time}) => plot.x(time));
   return least(
     NAME_PLACES.map(share => share * Math.max(plot.width - width, 0)),
@@ -55,47 +44,67 @@ function clearestLeft(plot, points, label, y) {
   );
 }
 
+/**
+ * Lines across the plot, from `placeLevels`, each with its name and its price.
+ * `points` are where the chart is drawn, as `{time, value}`, for the names to avoid.
+ */
+export const Levels = ({plot, levels, points}) =>
+  levels.map(level => (
+    <Level
+      key={level.id}
+      kind={level.kind}
+      width={plot.width}
+      axisWidth={plot.axisWidth}
+      y={level.arrow ? undefined : level.y}
+      tag={plot.tagOf(level.price)}
+      tagY={level.tagY}
+      {...(level.nameY !== undefined && {
+        name: nameOf(level),
+        nameX: clearestLeft(plot, points, level),
+        nameY: level.nameY,
+      })}
+    />
+  ));
+
+/** Its props are all plain values, so that most ticks and pans pass it by. */
 const Level = memo(function Level({
-  plot,
-  points,
   kind,
-  price,
-  label,
-  arrow,
+  width,
+  axisWidth,
   y,
+  tag,
   tagY,
+  name,
+  nameX,
+  nameY,
 }) {
   const styles = useStyles();
   const {colors} = useTheme();
   const {line, dashes, fill, color} = KINDS[kind];
-  const lift = arrow || tagY < TAG_HEIGHT ? 0 : TAG_HEIGHT / 2;
-  const nameY = tagY - lift * plot.textScale;
   return (
     <>
-      {line && !arrow && (
-        <Drawing plot={plot}>
-          <Line
-            x2={plot.width}
-            y1={y}
-            y2={y}
+      {line && y !== undefined && (
+        <Svg width={width} height={2} style={[styles.line, {top: y - 1}]}>
+          <Path
+            d={`M0 1h${width}`}
             stroke={colors[line]}
             strokeWidth={1.25}
             strokeDasharray={dashes}
           />
-        </Drawing>
+        </Svg>
       )}
-      {label && (
-        <AtHeight
-          y={nameY}
-          style={{left: clearestLeft(plot, points, label, nameY)}}>
+      {name && (
+        <AtHeight y={nameY} style={{left: nameX}}>
           <ChartText weight="semibold" color={line} style={styles.name}>
-            {arrow ? `${arrow} ${label}` : label}
+            {name}
           </ChartText>
         </AtHeight>
       )}
-      <AxisTag plot={plot} y={tagY} fill={fill} color={color}>
-        {plot.tagOf(price)}
-      </AxisTag>
+      <AtHeight y={tagY} style={{right: 0, width: axisWidth - space.xs}}>
+        <Pill fill={fill} color={color} style={styles.tag}>
+          {tag}
+        </Pill>
+      </AtHeight>
     </>
   );
 });
@@ -103,7 +112,7 @@ const Level = memo(function Level({
 /** The grip of a level that has `onMove(price)`, for a finger, a mouse or the arrow keys. */
 export function LevelGrip({plot, level, currency, onHold}) {
   const styles = useStyles();
-  const {label, arrow, price, y, onMove} = level;
+  const {label, price, y, onMove} = level;
   const grippedAt = useRef(y);
   const lowest = Math.min(plot.valueHeight, plot.y(0) - 1);
   const moveTo = height =>
@@ -125,7 +134,7 @@ export function LevelGrip({plot, level, currency, onHold}) {
           onStep={steps => moveTo(y - steps * KEY_STEP_PIXELS)}
           style={[styles.slider, {paddingRight: plot.axisWidth + space.s}]}>
           <Pill fill="card" color="text" style={styles.outlined}>
-            {arrow ? `${arrow} ${label}` : label}
+            {nameOf(level)}
           </Pill>
         </Slider>
       </Handle>
@@ -139,6 +148,8 @@ const useStyles = makeStyles(({colors}) => ({
     borderRadius: radius.tag,
     backgroundColor: colors.veil,
   },
+  line: {position: 'absolute', left: 0},
+  tag: {paddingHorizontal: 0},
   grip: {position: 'absolute', right: 0, marginTop: -size.target / 2},
   slider: {height: size.target, justifyContent: 'center'},
   outlined: {borderWidth: 1, borderColor: colors.text},

@@ -55,13 +55,6 @@ export function Pill({fill, color, style, children}) {
   );
 }
 
-/** A value on the axis. */
-export const AxisTag = ({plot, y, ...pill}) => (
-  <AtHeight y={y} style={{right: 0, width: plot.axisWidth - space.xs}}>
-    <Pill {...pill} style={styles.axisTag} />
-  </AtHeight>
-);
-
 export function Dot({x, y, color, hasHalo}) {
   const place = [{left: x, top: y}, fillOf(color)];
   return (
@@ -96,7 +89,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.s,
     borderRadius: radius.tag,
   },
-  axisTag: {paddingHorizontal: 0},
   dot: disc(DOT),
   halo: {...disc(HALO), opacity: 0.25},
 });

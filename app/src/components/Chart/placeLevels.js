@@ -1,6 +1,7 @@
 import {TAG_HEIGHT} from './parts';
 
 const MOST_PINNED = 2;
+const NAME_GAP_SHARE = 0.8;
 
 /**
  * Moves ascending heights `gap` apart, between 0 and `limit`. The one at `anchor`
@@ -28,9 +29,9 @@ const pinned = (outside, edgeY, arrow) =>
     .map(level => ({...level, arrow}));
 
 /**
- * Gives each level the height of its line (`y`) and of its tag (`tagY`). Those
- * outside the scale are pinned to its edge, with an `arrow`. Give the levels that
- * matter most first: tags make way for the first, and the last may not fit.
+ * Gives each level the height of its line (`y`), tag (`tagY`) and name (`nameY`).
+ * Those outside the scale are pinned to its edge, with an `arrow`. Give the levels
+ * that matter most first: tags make way for the first, and the last may not fit.
  */
 export function placeLevels(levels, plot) {
   const {valueHeight: limit} = plot;
@@ -57,11 +58,16 @@ export function placeLevels(levels, plot) {
     gap,
     limit,
   );
-  return shown
-    .map((level, index) => ({
-      ...level,
-      y: level.arrow ? tags[index] : level.y,
-      tagY: tags[index],
-    }))
-    .sort((a, b) => a.rank - b.rank);
+  const placed = shown.map((level, index) => ({
+    ...level,
+    y: level.arrow ? tags[index] : level.y,
+    tagY: tags[index],
+  }));
+  // A name sits on its line, so it makes way only for other names.
+  const named = placed.filter(({label, onMove}) => label && !onMove);
+  const heights = named.map(({y, arrow}) => (arrow ? y : y - gap / 2));
+  spread(heights, named.length - 1, gap * NAME_GAP_SHARE, limit).forEach(
+    (nameY, index) => (named[index].nameY = nameY),
+  );
+  return placed.sort((a, b) => a.rank - b.rank);
 }

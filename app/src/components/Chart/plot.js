@@ -8,7 +8,8 @@ import {MODEST_TEXT_SCALE, space} from '../../styles';
 export const CHARACTER_WIDTH = 6.2;
 const ROOM_FOR_A_TICK = 36;
 const TIME_AXIS_HEIGHT = 24;
-const SHOWN_DIGITS = 5;
+const TAG_DIGITS = 4;
+const DRAGGED_DIGITS = 5;
 const FLAT_SPREAD = 0.01;
 
 export const widthOfText = (text, textScale) =>
@@ -26,7 +27,7 @@ const placesOf = ({e: exponent}) => (exponent < 0 ? Math.max(2, -exponent) : 0);
 /** A dragged price, with no more digits than a hand can mean. */
 export function roundPrice(value) {
   const price = Decimal(String(value)).precision(
-    SHOWN_DIGITS,
+    DRAGGED_DIGITS,
     Decimal.ROUND_HALF_UP,
   );
   return (price.gte(10) ? price.decimalPlaces(2) : price).toFixed();
@@ -35,11 +36,8 @@ export function roundPrice(value) {
 function valueAxisOf([min, max], height, currency) {
   const count = Math.max(2, height / ROOM_FOR_A_TICK / Math.SQRT2);
   const places = placesOf(Decimal(String(tickStep(min, max, count))));
-  const lastDigit = Decimal(String(max)).shiftedBy(1 - SHOWN_DIGITS);
-  const tagPlaces = Math.max(
-    places,
-    Math.min(placesOf(lastDigit), places + 1 + Number(places === 0)),
-  );
+  const lastDigit = Decimal(String(max)).shiftedBy(1 - TAG_DIGITS);
+  const tagPlaces = Math.max(places, placesOf(lastDigit));
   return {
     marks: ticks(min, max, count)
       .filter(value => value >= 0)

@@ -9,7 +9,7 @@ import {
 } from 'd3-time';
 import {formatDay, formatMonth, formatTime} from '../../utils/dates';
 
-const ROOM_FOR_A_LABEL = 56;
+const ROOM_FOR_A_LABEL = 52;
 
 // d3's own `every` starts again each month, which puts the 31st beside the 1st.
 const evenly = interval => ({

@@ -43,6 +43,10 @@ const Heading = memo(function Heading({pair}) {
   );
 });
 
+const Age = memo(function Age({pair}) {
+  return <Freshness pairs={[pair]} />;
+});
+
 const Coin = memo(AssetIcon);
 
 /** The last price, and its change since `startPrice` began the range. */
@@ -60,7 +64,7 @@ export function PriceHeader({pair, last, startPrice, period}) {
           </Text>
         </>
       )}
-      <Freshness pairs={[pair]} />
+      <Age pair={pair} />
     </Row>
   );
   return (

@@ -32,5 +32,5 @@ export const Corner = memo(function Corner({pair, range, beforeMs, onReset}) {
 });
 
 const styles = StyleSheet.create({
-  corner: {position: 'absolute', top: -space.xs, left: 0, rowGap: 0},
+  corner: {position: 'absolute', bottom: space.xl, left: 0, rowGap: 0},
 });

@@ -12,7 +12,9 @@ import {countOf, figuresOf, timeOf} from './words';
 const ROOM_FOR_ONE_LINE = 780;
 const ROOM_FOR_A_CHARACTER = 32;
 
-const Words = props => <Text variant="small" numberOfLines={1} {...props} />;
+const Words = memo(function Words(props) {
+  return <Text variant="small" numberOfLines={1} {...props} />;
+});
 
 /**
  * One bar's figures and the user's `trades` in it. Its height never changes,
@@ -68,7 +70,7 @@ const Fact = memo(function Fact({name, text, layout}) {
   );
 });
 
-function Trades({trades, pair}) {
+const Trades = memo(function Trades({trades, pair}) {
   const styles = useStyles();
   const print = usePrint();
   const {asset} = splitPair(pair);
@@ -88,7 +90,7 @@ function Trades({trades, pair}) {
       </Words>
     </Row>
   );
-}
+});
 
 const useStyles = makeStyles(({colors}) => ({
   readout: {
@@ -104,5 +106,5 @@ const useStyles = makeStyles(({colors}) => ({
   shrinking: {flexShrink: 1},
   inline: {flexDirection: 'row', gap: space.xs},
   quarter: {width: '25%'},
-  half: {width: '50%'},
+  half: {minWidth: '50%', flexDirection: 'row', gap: space.xs},
 }));

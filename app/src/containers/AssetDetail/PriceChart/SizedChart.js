@@ -1,5 +1,5 @@
 import {splitPair} from '@exchange/core/assets';
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Frame} from '../../../components/Chart/Frame';
 import {LevelGrip} from '../../../components/Chart/Levels';
@@ -27,6 +27,16 @@ function firstIfNear({past, isComplete}, {startMs, endMs}) {
   return !isComplete && startMs - firstMs < endMs - startMs ? firstMs : null;
 }
 
+/** Each range starts whole. A `key` would do that too, but builds the chart anew. */
+function useView(range) {
+  const [view, setView] = useState(null);
+  const [viewed, setViewed] = useState(range);
+  if (viewed === range) return [view, setView];
+  setViewed(range);
+  setView(null);
+  return [null, setView];
+}
+
 export function SizedChart({
   pair,
   range,
@@ -41,7 +51,7 @@ export function SizedChart({
   onOpenTrades,
 }) {
   const {asset, currency} = splitPair(pair);
-  const [view, setView] = useState(null);
+  const [view, setView] = useView(range);
   const scene = useScene({series, view, kind, targets, size, currency});
   const {plot, barMs} = scene;
   const controls = useControls({scene, series, setView});
@@ -50,9 +60,13 @@ export function SizedChart({
     [priceLevel(series, isLive), ...targets, ...levels],
     plot,
   );
-  const tradesInBar = trades.slice(
-    byTime.left(trades, bar.time),
-    byTime.left(trades, bar.time + barMs),
+  const tradesInBar = useMemo(
+    () =>
+      trades.slice(
+        byTime.left(trades, bar.time),
+        byTime.left(trades, bar.time + barMs),
+      ),
+    [trades, bar.time, barMs],
   );
 
   return (

@@ -26,18 +26,13 @@ export function PriceChart({query, ...props}) {
       {!series && <NoChart isEmpty={series === null} query={query} />}
       {series && width === 0 && <Frame label={label} height={height} />}
       {series && width > 0 && (
-        <SizedChart
-          key={range}
-          label={label}
-          size={{width, height}}
-          {...props}
-        />
+        <SizedChart label={label} size={{width, height}} {...props} />
       )}
     </Stack>
   );
 }
 
-function NoChart({isEmpty, query: {error, isFetching, refetch}}) {
+function NoChart({isEmpty, query: {error, refetch}}) {
   if (isEmpty) {
     return (
       <Empty
@@ -47,7 +42,6 @@ function NoChart({isEmpty, query: {error, isFetching, refetch}}) {
       />
     );
   }
-  if (error && !isFetching)
-    return <ErrorState error={error} onRetry={refetch} />;
+  if (error) return <ErrorState error={error} onRetry={refetch} />;
   return <Loading />;
 }

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {startTransition, useState} from 'react';
 import {useStableCallback} from '../../../hooks/useStableCallback';
 import {byTime} from './bars';
 import {changeView, panned, zoomed} from './view';
@@ -19,7 +19,9 @@ export function useControls({scene, series, setView}) {
     firstMs: (series.past[0] ?? series.current).time,
     candleMs: series.spanMs,
   };
-  const move = change => setView(view => changeView(view, change, limits));
+  // As a transition, the drawing gives way to the next touch every few milliseconds.
+  const move = change =>
+    startTransition(() => setView(view => changeView(view, change, limits)));
 
   /** Past the edge, the candles come to the crosshair. */
   function step(count) {
