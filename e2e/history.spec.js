@@ -161,6 +161,7 @@ test.describe('in Berlin', () => {
   }) => {
     const order = await buy(await signIn(FUNDED), 'BTC-EUR', '0.01');
     await page.goto('/app/statement');
+    await page.getByRole('radio', {name: 'CSV'}).click();
     expect(await exportStatement(page)).toContain(order.id);
 
     await page.getByRole('radio', {name: 'Choose dates'}).click();

@@ -91,6 +91,7 @@ test.describe('a statement', () => {
       txHash: 'ab'.repeat(32),
     });
     await page.goto('/app/statement');
+    await page.getByRole('radio', {name: 'CSV'}).click();
     const started = page.waitForEvent('download');
     await button(page, 'Export CSV').click();
     const text = await readFile(await (await started).path(), 'utf8');
@@ -124,6 +125,7 @@ test.describe('a statement', () => {
     await page.clock.install();
     await signIn();
     await page.goto('/app/statement');
+    await page.getByRole('radio', {name: 'CSV'}).click();
     await trickleThenStall(page, {press: 'Export CSV', path: '/statement.csv'});
     await expect(page.getByText('The download stopped')).toBeVisible();
   });

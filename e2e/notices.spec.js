@@ -132,7 +132,7 @@ test('an export is reported only beside the dates that it covered', async ({
   await page.getByRole('radio', {name: 'Choose dates'}).click();
   await field(page, 'First day').fill('1/1/2020');
   await field(page, 'Last day').fill('1/1/2099');
-  await press(page, 'Export CSV');
+  await press(page, 'Export XLSX');
   await shows(page, /^Exported/);
   await field(page, 'First day').fill('1/1/2021');
   await expect(page.getByText(/^Exported/)).toHaveCount(0);

@@ -71,6 +71,7 @@ describe('identity photos', () => {
 test('a statement counts as exported only if it was shared, and is then deleted', async () => {
   await openSignedIn({balances: {EUR: '10.00'}});
   await visit('Statement');
+  await tap('CSV', 'radio');
   phone.shareSheet = 'dismiss';
   await tap('Export CSV');
   await waitFor(() => expect(phone.shareSheetsShown).toBe(1));

@@ -25,6 +25,7 @@ test('an order can be found, its reference copied and its statement shared', asy
   expect(phone.clipboard).toBe(order.id);
 
   await visit('Statement');
+  await tap('CSV', 'radio');
   await tap('Export CSV');
   await screen.findByText('Exported statement-all-time.csv');
   expect(phone.sharedFiles[0].text).toContain(order.id);

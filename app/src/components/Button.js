@@ -10,6 +10,7 @@ const KINDS = {
   primary: {fill: 'primary', ink: 'onPrimary'},
   tinted: {fill: 'tint', ink: 'link'},
   danger: {fill: 'lossTint', ink: 'loss'},
+  warning: {fill: 'warning', ink: 'warningTint'},
   text: {ink: 'link', disabled: {ink: 'disabled'}},
   hero: {fill: 'white', ink: 'brand', disabled: {ink: 'onBarMuted'}},
   heroTinted: {fill: 'barPill', ink: 'onBar', disabled: {ink: 'onBarMuted'}},

@@ -2,10 +2,12 @@ import {View} from 'react-native';
 import {makeStyles, radius} from '../styles';
 import {Text} from './Text';
 
-export function Tag({label}) {
+/** A warning, or with `quiet` a plain fact. */
+export function Tag({label, quiet}) {
+  const styles = useStyles();
   return (
-    <View style={useStyles().tag}>
-      <Text variant="caption" color="warning">
+    <View style={[styles.tag, quiet && styles.quiet]}>
+      <Text variant="caption" color={quiet ? 'muted' : 'warning'}>
         {label}
       </Text>
     </View>
@@ -19,4 +21,5 @@ const useStyles = makeStyles(({colors}) => ({
     borderRadius: radius.tag,
     backgroundColor: colors.warningTint,
   },
+  quiet: {backgroundColor: colors.well},
 }));

@@ -11,6 +11,8 @@ const initialState = {
   depositMethod: null,
   biometricLock: false,
   holdingsOrder: {by: 'value', isReversed: false, byHand: []},
+  // Null follows the user's country.
+  taxMethod: null,
 };
 
 export const preferencesSlice = defineSlice({
@@ -29,3 +31,5 @@ export const selectPreferences = state => state.preferences;
 export const selectHidesBalances = state => state.preferences.hideBalances;
 export const selectFormatsKey = ({preferences}) =>
   `${preferences.numberStyle} ${preferences.dateStyle}`;
+export const selectTaxMethod = state =>
+  state.preferences.taxMethod ?? undefined;

@@ -112,16 +112,18 @@ export const signUp = ({email, password, country, termsVersion}) =>
 export const signIn = ({email, password, code}) =>
   enter('/auth/login', {email, password, code});
 
-export const trySandbox = () => async dispatch => {
-  const user = await dispatch(
-    openOnDevice('/sandbox/users', {
-      password: TRIAL_PASSWORD,
-      balances: TRIAL_CASH,
-    }),
-  );
-  dispatch(trialOpened());
-  dispatch(begin(user));
-};
+export const trySandbox =
+  ({sample}) =>
+  async dispatch => {
+    const user = await dispatch(
+      openOnDevice('/sandbox/users', {
+        password: TRIAL_PASSWORD,
+        ...(sample ? {sample} : {balances: TRIAL_CASH}),
+      }),
+    );
+    dispatch(trialOpened());
+    dispatch(begin(user));
+  };
 
 export const refetchUser = () => refetched('user', 'user');
 

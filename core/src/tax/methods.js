@@ -32,10 +32,10 @@ export function taxYearOf(method, calendarDay) {
   return (ownMonth - month || ownDay - day) < 0 ? year - 1 : year;
 }
 
-/** What the coins of a disposal can be matched with. */
+/** The name of each thing that a disposal's coins can be matched with. */
 export const MATCH_RULES = {
-  sameDay: {name: 'Same day', meaning: 'Bought on the day of the sale'},
-  thirtyDays: {name: '30 days', meaning: 'Bought within 30 days after it'},
-  pool: {name: 'Pool', meaning: 'At the average cost of those held'},
-  oldest: {name: 'Oldest', meaning: 'The oldest held'},
+  sameDay: 'Same day',
+  thirtyDays: '30 days',
+  pool: 'Pool',
+  oldest: 'Oldest',
 };

@@ -72,6 +72,12 @@ export default function Account() {
           onPress={() => goTo('Statement')}
         />
         <Link
+          icon="calculator-variant-outline"
+          title="Tax report"
+          detail="Your gains for each tax year"
+          onPress={() => goTo('Tax')}
+        />
+        <Link
           icon="shield-lock-outline"
           title="Security"
           detail="Two-step verification, password and devices"

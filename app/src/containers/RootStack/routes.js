@@ -37,6 +37,7 @@ export const SIGNED_IN = {
   HistoryDetail: route('history/:kind/:id', 'Details', () => import('../HistoryDetail')),
   Plan: route('plans/:planId', 'Repeating buy', () => import('../Plan')),
   Statement: route('statement', 'Statement', () => import('../Statement')),
+  Tax: route('tax', 'Tax report', () => import('../Tax')),
   SmallBalances: route('small-balances', 'Small balances', () => import('../SmallBalances')),
   Deposit: route('deposit', 'Deposit', () => import('../Deposit')),
   Withdraw: route('withdraw', 'Withdraw', () => import('../Withdraw')),

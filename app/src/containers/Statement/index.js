@@ -1,55 +1,62 @@
+import {parseDay} from '@exchange/core/days';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
-import {shallowEqual} from 'react-redux';
-import {Chip, Notice, Row, Screen, Text} from '../../components';
+import {Chip, Notice, Row, Screen, Stack, Text} from '../../components';
 import {DayField} from '../../components/DayField';
 import {SubmitButton} from '../../components/SubmitButton';
 import {useServerForm} from '../../hooks/useServerForm';
+import {useToday} from '../../hooks/useToday';
 import {space} from '../../styles';
-import {longRequest} from '../../utils/api';
 import {formatCalendarDay} from '../../utils/dates';
-import {saveTextFile} from '../../utils/device/files';
-import {
-  PERIODS,
-  dayProblem,
-  daysOf,
-  lastDayProblem,
-  momentsOf,
-} from './periods';
+import {FORMATS, exportAs} from './formats';
+import {dayProblem, lastDayProblem, presetsOn} from './periods';
 
+const CHOOSE_DATES = {label: 'Choose dates'};
 const CHIP_GAPS = {columnGap: space.s, rowGap: 0};
 
-/** Saves the CSV, and says how that went, unless the user thought better of it. */
-async function exportStatement(days) {
-  const text = await longRequest({
-    url: '/statement.csv',
-    params: days && momentsOf(days),
-    stalledMessage:
-      'The download stopped. Try again, or choose a shorter period.',
-  });
-  if (!text.trim().includes('\n')) {
-    return {tone: 'info', title: 'Nothing moved in this period'};
-  }
-  const name = `statement-${days?.join('-to-') ?? 'all-time'}.csv`;
-  const isSaved = await saveTextFile({name, type: 'text/csv', text});
-  return isSaved && {tone: 'success', title: `Exported ${name}`};
-}
+const Options = ({title, options, chosen, onChoose, children}) => (
+  <Stack gap={space.s}>
+    <Text variant="section" heading>
+      {title}
+    </Text>
+    <Row wrap role="radiogroup" aria-label={title} style={CHIP_GAPS}>
+      {options.map(option => (
+        <Chip
+          key={option.label}
+          role="radio"
+          label={option.label}
+          aria-checked={option.label === chosen.label}
+          selected={option.label === chosen.label}
+          onPress={() => onChoose(option)}
+        />
+      ))}
+    </Row>
+    {children}
+  </Stack>
+);
 
 export default function Statement() {
-  const [period, setPeriod] = useState('all');
+  const presets = presetsOn(useToday());
+  const [period, setPeriod] = useState(presets[0]);
+  const [format, setFormat] = useState(FORMATS[0]);
   const [outcome, setOutcome] = useState();
+  const daysOf = ({first, last}) =>
+    period === CHOOSE_DATES ? [first, last].map(parseDay) : period.days;
+  const choiceOf = typed => `${format.label} ${daysOf(typed)}`;
   const form = useServerForm({first: '', last: ''}, async typed => {
     setOutcome(undefined);
-    const days = daysOf(period, typed);
-    setOutcome({days, notice: await exportStatement(days)});
+    setOutcome({
+      choice: choiceOf(typed),
+      notice: await exportAs(format, daysOf(typed)),
+    });
   });
-  const chosenDays = daysOf(period, useWatch({control: form.control}));
-  const notice = shallowEqual(outcome?.days, chosenDays) && outcome?.notice;
+  const choice = choiceOf(useWatch({control: form.control}));
+  const notice = outcome?.choice === choice && outcome.notice;
 
-  function choose(value) {
+  const choosing = set => option => {
     form.clearErrors();
-    setPeriod(value);
-  }
+    set(option);
+  };
 
   const footer = (
     <>
@@ -57,54 +64,48 @@ export default function Statement() {
       <SubmitButton
         form={form}
         icon="file-download-outline"
-        label="Export CSV"
+        label={format.action}
       />
     </>
   );
 
   return (
     <Screen title="Statement" footer={footer}>
-      <Text color="muted">
-        Every movement of your cash and coins, with its fee, its value in euros
-        and the balance after it. The file opens in any spreadsheet.
-      </Text>
-      <Text variant="section" heading>
-        Period
-      </Text>
-      <Row wrap role="radiogroup" aria-label="Period" style={CHIP_GAPS}>
-        {PERIODS.map(({value, label}) => (
-          <Chip
-            key={value}
-            role="radio"
-            label={label}
-            aria-checked={value === period}
-            selected={value === period}
-            onPress={() => choose(value)}
-          />
-        ))}
-      </Row>
-      {period === 'custom' ? (
-        <>
-          <DayField
-            {...form.field('first', {next: 'last'})}
-            label="First day"
-            problem={dayProblem}
-          />
-          <DayField
-            {...form.field('last')}
-            label="Last day"
-            problem={lastDayProblem}
-          />
-        </>
-      ) : (
-        <Text>
-          {daysOf(period)?.map(formatCalendarDay).join(' to ') ??
-            'Since you opened your account'}
+      <Options
+        title="Format"
+        options={FORMATS}
+        chosen={format}
+        onChoose={choosing(setFormat)}>
+        <Text color="muted">{format.detail}</Text>
+      </Options>
+      <Options
+        title="Period"
+        options={[...presets, CHOOSE_DATES]}
+        chosen={period}
+        onChoose={choosing(setPeriod)}>
+        {period === CHOOSE_DATES ? (
+          <>
+            <DayField
+              {...form.field('first', {next: 'last'})}
+              label="First day"
+              problem={dayProblem}
+            />
+            <DayField
+              {...form.field('last')}
+              label="Last day"
+              problem={lastDayProblem}
+            />
+          </>
+        ) : (
+          <Text>
+            {period.days?.map(formatCalendarDay).join(' to ') ??
+              'Since you opened your account'}
+          </Text>
+        )}
+        <Text variant="small" color="muted">
+          Days follow your time zone. Times in the file are UTC.
         </Text>
-      )}
-      <Text variant="small" color="muted">
-        Days follow your time zone. Times in the file are UTC.
-      </Text>
+      </Options>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import {parseDay} from '@exchange/core/days';
+import {TAX_METHODS, taxYearName, taxYearOf} from '@exchange/core/tax/methods';
 import {
   addDays,
   endOfMonth,
@@ -7,29 +8,37 @@ import {
   parseISO,
   startOfMonth,
   startOfYear,
+  subDays,
   subMonths,
   subYears,
 } from 'date-fns';
 
-export const PERIODS = [
-  {value: 'all', label: 'All time'},
-  {value: 'lastMonth', label: 'Last month'},
-  {value: 'thisYear', label: 'This year'},
-  {value: 'lastYear', label: 'Last year'},
-  {value: 'custom', label: 'Choose dates'},
-];
-
 const dayOf = moment => format(moment, 'yyyy-MM-dd');
 
-/** The first and last calendar day of a period; undefined for all time. */
-export function daysOf(period, typed, now = new Date()) {
-  if (period === 'custom') return [typed.first, typed.last].map(parseDay);
-  const [monthAgo, yearAgo] = [subMonths(now, 1), subYears(now, 1)];
-  return {
-    lastMonth: [startOfMonth(monthAgo), endOfMonth(monthAgo)],
-    thisYear: [startOfYear(now), now],
-    lastYear: [startOfYear(yearAgo), endOfYear(yearAgo)],
-  }[period]?.map(dayOf);
+function ukTaxYear(year) {
+  const {month, day} = TAX_METHODS.uk.yearStart;
+  const startOf = which => new Date(which, month - 1, day);
+  return [
+    `UK ${taxYearName('uk', year)}`,
+    startOf(year),
+    subDays(startOf(year + 1), 1),
+  ];
+}
+
+/** Each has a `label` and its first and last calendar `days`. All time has none. */
+export function presetsOn(today) {
+  const [monthAgo, yearAgo] = [subMonths(today, 1), subYears(today, 1)];
+  const taxYear = taxYearOf('uk', dayOf(today));
+  return [
+    {label: 'All time'},
+    ...[
+      ['Last month', startOfMonth(monthAgo), endOfMonth(monthAgo)],
+      ['This year', startOfYear(today), today],
+      ['Last year', startOfYear(yearAgo), endOfYear(yearAgo)],
+      ukTaxYear(taxYear),
+      ukTaxYear(taxYear - 1),
+    ].map(([label, ...ends]) => ({label, days: ends.map(dayOf)})),
+  ];
 }
 
 /** The days are the device's, and the last one counts in full. */

@@ -80,7 +80,7 @@ function Pitch() {
         {pitch()}
       </Text>
       <SandboxOffer kind="heroTinted" buttonStyle={styles.button}>
-        {sandboxButton => (
+        {sandboxButtons => (
           <Row gap={space.m} wrap>
             <Button
               kind="hero"
@@ -88,7 +88,7 @@ function Pitch() {
               onPress={() => goTo('SignUp')}
               style={styles.button}
             />
-            {sandboxButton}
+            {sandboxButtons}
           </Row>
         )}
       </SandboxOffer>

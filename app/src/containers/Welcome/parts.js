@@ -24,38 +24,54 @@ export const Farewell = () =>
     <Notice tone="success" title="Your account has been deleted" />
   );
 
-/** `children(button)` lays out the button, which only a sandbox has. */
+/** `children(buttons)` lays out the buttons, which only a sandbox has. */
 export function SandboxOffer({
   kind,
   align,
   buttonStyle,
-  children = button => button,
+  children = buttons => <Row wrap>{buttons}</Row>,
 }) {
   const dispatch = useDispatch();
   const isSandbox = useSelector(selectIsSandbox);
   const isOffline = useSelector(selectIsOffline);
-  const [{isOpening, error}, setAttempt] = useState({});
+  const [{opening, error}, setAttempt] = useState({});
   if (!isSandbox) return children(null);
 
-  function open() {
-    setAttempt({isOpening: true});
-    dispatch(trySandbox()).catch(failure => setAttempt({error: failure}));
+  function buttonFor(label, {sample, ...look}) {
+    function open() {
+      setAttempt({opening: label});
+      dispatch(trySandbox({sample})).catch(failure =>
+        setAttempt({error: failure}),
+      );
+    }
+    return (
+      <Button
+        {...look}
+        label={label}
+        onPress={open}
+        loading={opening === label}
+        paused={Boolean(opening) && opening !== label}
+        disabled={isOffline}
+        grow={!buttonStyle}
+        style={buttonStyle}
+      />
+    );
   }
 
   return (
     <Stack gap={space.s}>
       {children(
-        <Button
-          kind={kind}
-          label="Try the sandbox"
-          onPress={open}
-          loading={isOpening}
-          disabled={isOffline}
-          style={buttonStyle}
-        />,
+        <>
+          {buttonFor('Try the sandbox', {kind})}
+          {buttonFor('See a sample portfolio', {
+            kind: 'heroTinted',
+            sample: true,
+          })}
+        </>,
       )}
       <Text variant="small" color="onBarMuted" align={align}>
-        A verified account with play money. All prices here are simulated.
+        A verified account with play money, new or with a year behind it. All
+        prices here are simulated.
       </Text>
       {error && <Notice tone="error">{error.message}</Notice>}
     </Stack>

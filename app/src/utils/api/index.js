@@ -1,4 +1,5 @@
 export {ApiError, isRefusal, isUnanswered, plainError} from './ApiError';
+export {download} from './download';
 export {longRequest} from './longRequest';
 export {
   accessToken,

@@ -23,8 +23,8 @@ export const fileSystem = {
     },
   }),
   async mkdir() {},
-  async writeFile(path, text) {
-    phone.files.set(pathOf(path), Buffer.from(text));
+  async writeFile(path, content, encoding) {
+    phone.files.set(pathOf(path), Buffer.from(content, encoding));
   },
   readDir: async folder =>
     pathsUnder(folder).map(file => {

@@ -58,7 +58,7 @@ function writeDisposal(pages, disposal, {cash, dayOf}) {
   );
   for (const match of disposal.matches) {
     const words = [
-      `${MATCH_RULES[match.rule].name}: ${formatAmount(match.amount, asset)}`,
+      `${MATCH_RULES[match.rule]}: ${formatAmount(match.amount, asset)}`,
       match.acquiredOn && `acquired ${dayOf(match.acquiredOn, 'UTC')}`,
       match.isOverAYear && 'over a year',
     ];

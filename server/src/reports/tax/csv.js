@@ -20,7 +20,7 @@ const COLUMNS = [
 
 const wordsFor = ({rule, amount, cost, acquiredOn, isOverAYear}) =>
   [
-    `${MATCH_RULES[rule].name}: ${amount} for ${cost}`,
+    `${MATCH_RULES[rule]}: ${amount} for ${cost}`,
     acquiredOn && `on ${acquiredOn}`,
     isOverAYear && '(over a year)',
   ]

@@ -11,6 +11,7 @@ import {Breakdown, ConversionBreakdown} from './Breakdown';
 import {Countdown} from './Countdown';
 import {Headline} from './Headline';
 import {Payment} from './Payment';
+import {SaleGain} from './SaleGain';
 import {useQuoteClock} from './useQuoteClock';
 
 const MARKET_ORDER = 'This is a market order. Once filled it cannot be undone.';
@@ -65,6 +66,7 @@ export function Quote({trade, isPlacing, docked}) {
       ) : (
         <Breakdown quote={quote} />
       )}
+      {side === 'sell' && <SaleGain quote={quote} />}
       <RiskBanner />
       {side === 'buy' && <Payment {...{draft, quote, isPlacing, docked}} />}
       <Text variant="small" color="muted" align="center" style={styles.last}>
