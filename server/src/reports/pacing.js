@@ -4,18 +4,27 @@ import {overloaded} from '../platform/errors.js';
 /** So many rows take about as long as one trade. */
 export const BATCH_SIZE = 250;
 
-const REST_PER_WORK = 2;
+const SHARE_OF_TIME = 1 / 3;
 // A batch also lasts as long as its reader takes, which is no work.
-const LONGEST_REST_MS = 100;
+const LONGEST_WORK_MS = 50;
 
 /** Long work goes a batch at a time, and rests after each while any other request is being served. */
 export function createPacing(app) {
   const others = new Set();
+  let running = 0;
   // Ahead of Fastify's own listener, which may reach `exempt` at once.
   app.server.prependListener('request', (request, response) => {
     others.add(request);
     response.once('close', () => others.delete(request));
   });
+
+  /** However many run, together they keep to their share. */
+  function giveWay(workMs) {
+    if (others.size === 0) return setImmediate();
+    return sleep(
+      Math.min(workMs, LONGEST_WORK_MS) * (running / SHARE_OF_TIME - 1),
+    );
+  }
 
   return {
     /** An `onRequest` hook for the long requests, which need not give way to each other. */
@@ -23,15 +32,17 @@ export function createPacing(app) {
 
     /** The same batches, for as long as the client waits for them. */
     async *paced(request, batches) {
-      let startedAt = performance.now();
-      for await (const batch of batches) {
-        yield batch;
-        const restMs = (performance.now() - startedAt) * REST_PER_WORK;
-        await (others.size > 0
-          ? sleep(Math.min(restMs, LONGEST_REST_MS))
-          : setImmediate());
-        if (request.socket.destroyed) throw overloaded();
-        startedAt = performance.now();
+      running += 1;
+      try {
+        let startedAt = performance.now();
+        for await (const batch of batches) {
+          yield batch;
+          await giveWay(performance.now() - startedAt);
+          if (request.socket.destroyed) throw overloaded();
+          startedAt = performance.now();
+        }
+      } finally {
+        running -= 1;
       }
     },
   };

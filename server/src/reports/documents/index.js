@@ -20,5 +20,8 @@ export function renderDocument(kind, heading, batches) {
     batches.next().then(step => worker.postMessage(step), fail),
   );
   worker.on('error', fail);
-  return bytes.once('close', () => worker.terminate());
+  return bytes.once('close', () => {
+    worker.terminate();
+    batches.return();
+  });
 }
