@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {EventEmitter, once} from 'node:events';
 import {after, before, test} from 'node:test';
 import {HOUR_MS} from '@exchange/core/durations';
+import {eventually} from '../../../testing/eventually.js';
 import {prune} from '../../src/platform/database/prune.js';
 import {startServer} from '../support/server.js';
 
@@ -120,22 +121,64 @@ test('a slow kind holds up no other, and a task added again while it runs is run
   );
 });
 
-test('another server’s claim is respected, however the clock moves, until it lapses', async () => {
-  const seen = record('claimed');
+test('another server’s claim is respected and waited for, however the clock moves, until it lapses', async () => {
+  const free = gate();
+  const seen = record('claimed', ({key}) => key === 'b' && free.handler());
   await db.query(
     `INSERT INTO tasks (kind, key, due_at, attempts, claim, claimed_until)
      VALUES ('claimed', 'a', 'epoch', 1, gen_random_uuid(), now() + interval '10 minutes')`,
   );
-  await pass(HOUR_MS);
-  assert.equal(seen.length, 0);
+  const passing = pass(HOUR_MS);
+  await Promise.all([free.started(), queue.add(db, 'claimed', {key: 'b'})]);
+  free.open();
+  await eventually(async () =>
+    assert.equal((await countOf('claimed')).waiting, 1),
+  );
   await db.query(
     `UPDATE tasks SET claimed_until = now() - interval '1 second' WHERE kind = 'claimed'`,
   );
-  await queue.runDue();
+  await passing;
   assert.deepEqual(
-    seen.map(({attempt}) => attempt),
-    [2],
+    seen.map(({key, attempt}) => [key, attempt]),
+    [
+      ['b', 1],
+      ['a', 2],
+    ],
   );
+});
+
+test('ending a batch does not deadlock with a transaction that adds its tasks again', async t => {
+  if (!db.isShared) return t.skip('The embedded database has one connection');
+  const batch = gate();
+  const later = {againAtMs: clock.now() + HOUR_MS};
+  queue.handle(
+    'crossed',
+    tasks => batch.handler().then(() => tasks.map(() => later)),
+    {batchSize: 2},
+  );
+  const longestDueLast = [
+    {key: 'a', dueAtMs: 2},
+    {key: 'b', dueAtMs: 1},
+  ];
+  await Promise.all([
+    batch.started(),
+    queue.add(db, 'crossed', longestDueLast),
+  ]);
+  await db.transaction(async tx => {
+    await queue.add(tx, 'crossed', {key: 'a', dueAtMs: later.againAtMs});
+    batch.open();
+    await eventually(async () =>
+      assert.ok(
+        await db.one(
+          `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+        ),
+      ),
+    );
+    await tx.query(
+      `SELECT FROM tasks WHERE kind = 'crossed' AND key = 'b' FOR UPDATE NOWAIT`,
+    );
+    await queue.cancel(tx, 'crossed', ['a', 'b']);
+  });
 });
 
 test('pruning removes every matching row, past one batch', async () => {

@@ -1,7 +1,9 @@
+import {setTimeout as sleep} from 'node:timers/promises';
 import {createLane} from './lane.js';
 import {countTasks, deleteTasks, insertTasks, kindsDue} from './tasks.js';
 
 const POLL_EVERY_MS = 500;
+const AWAIT_OTHERS_MS = 20;
 
 const GIVEN_TASKS = `SELECT key, payload, "dueAt" AS due_at
   FROM jsonb_to_recordset($1::text::jsonb) AS task (key text, payload jsonb, "dueAt" timestamptz)`;
@@ -15,8 +17,11 @@ export function createQueue({db, clock, jobs, log}) {
   const now = () => new Date(clock.now());
   const workers = () => [...lanes.values()].flatMap(lane => [...lane.workers]);
 
+  const due = options =>
+    kindsDue(db.background, [...lanes.keys()], now(), options);
+
   async function poll() {
-    const kinds = await kindsDue(db.background, [...lanes.keys()], now());
+    const kinds = await due();
     for (const kind of kinds) lanes.get(kind).wake();
     return kinds.length > 0;
   }
@@ -68,10 +73,15 @@ export function createQueue({db, clock, jobs, log}) {
     /** Takes a key or a list of them. A handler may end its own task so, along with its work. */
     cancel: (tx, kind, keys) => deleteTasks(tx, kind, [keys].flat()),
 
-    /** Resolves once everything that is due has run. */
+    /** Resolves once everything that is due has run, on whichever server. */
     async runDue() {
-      do await drain();
-      while (jobs.isRunning() && ((await poll()) || workers().length > 0));
+      const isUnfinished = async () =>
+        (await due({evenClaimed: true})).length > 0 || workers().length > 0;
+      await drain();
+      while (jobs.isRunning() && (await isUnfinished())) {
+        if (!(await poll())) await sleep(AWAIT_OTHERS_MS);
+        await drain();
+      }
     },
 
     /** `{kind, waiting, due, failing}` for each kind that has tasks. */
