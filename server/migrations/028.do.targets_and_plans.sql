@@ -6,6 +6,9 @@ ALTER TABLE orders
   ADD held_up_at timestamptz,
   -- It outlives the plan.
   ADD plan_id uuid,
+  -- A run fails if the price has risen so far that its sum buys nothing.
+  DROP CONSTRAINT orders_amount_check,
+  ADD CONSTRAINT orders_amount_check CHECK (amount > 0 OR amount = 0 AND status = 'failed'),
   DROP CONSTRAINT orders_status_check,
   ADD CONSTRAINT orders_status_check
     CHECK (status IN ('open', 'awaiting_payment', 'filled', 'failed', 'cancelled', 'expired'));

@@ -11,7 +11,7 @@ import {
   fundsNeeded,
   orderProblem,
 } from '@exchange/core/limits';
-import {Decimal} from '@exchange/core/money';
+import {Decimal, roundFiat} from '@exchange/core/money';
 import {priceTrade} from '@exchange/core/pricing';
 import {v7 as newId} from 'uuid';
 import {invalid, notFound, unprocessable} from '../platform/errors.js';
@@ -85,7 +85,8 @@ export function createQuotes({
   async function create(user, body) {
     const request = withPair(body);
     assertWellFormed(request);
-    const {pair, side, payMethod, fiatAmount} = request;
+    const {pair, side, payMethod} = request;
+    const fiatAmount = request.fiatAmount && roundFiat(request.fiatAmount);
     const {asset, currency} = splitPair(pair);
     const userId = user.id;
     const available =

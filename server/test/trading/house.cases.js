@@ -152,7 +152,10 @@ export const describeHouse = (current, holdPrices) =>
 
       const hedge = {asset: 'BCH', side: 'buy', amount: '2', totalEur: '990'};
       const reference = randomUUID();
-      await times(3, () => ops().post('/ops/hedges', {...hedge, reference}));
+      const record = () =>
+        ops().post('/ops/hedges', {...hedge, amount: '2.0', reference});
+      for (const {amount, totalEur} of await times(3, record))
+        assert.deepEqual([amount, totalEur], ['2', '990.00']);
       await refused(
         ops().post('/ops/hedges', {...hedge, amount: '3', reference}),
         409,

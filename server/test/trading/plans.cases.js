@@ -128,6 +128,16 @@ export const describePlans = current =>
       await change(plan, {status: 'paused'});
     });
 
+    test('skips a run whose sum no longer buys anything', async () => {
+      const plan = await start({pair: 'ADA-EUR'});
+      await current().api.post('/sandbox/market', {
+        prices: {'ADA-EUR': '99000000'},
+      });
+      await pass(2 * HOUR_MS);
+      assert.deepEqual(await runsOf(plan), ['failed']);
+      await change(plan, {status: 'paused'});
+    });
+
     test('is paused by a freeze, and stands in the way of deleting the account', async () => {
       const plan = await start();
       const {password, user} = account;

@@ -140,6 +140,7 @@ export const describeTargets = current =>
         [{amount: '0.01'}, 400, 'invalid_request'],
         [{fiatAmount: '50.001'}, 400, 'invalid_request'],
         [{expiresAt: '2020-01-01T00:00:00Z'}, 400, 'invalid_request'],
+        [{expiresAt: '9999-12-31T23:59:59-01:00'}, 400, 'invalid_request'],
         [{below: '60000'}, 422, 'already_met'],
         [{above: '59999'}, 422, 'already_met'],
         [{fiatAmount: '9'}, 422, 'below_minimum'],

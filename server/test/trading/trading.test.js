@@ -64,8 +64,8 @@ describe('an order from a balance', () => {
           fiatAmount: '50',
         });
         assert.deepEqual(
-          [bought.status, bought.total],
-          ['filled', '50.00'],
+          [bought.status, bought.total, bought.fiatAmount],
+          ['filled', '50.00', '50.00'],
           pair,
         );
         assert.equal((await holdings(trader))[symbol], bought.amount, pair);

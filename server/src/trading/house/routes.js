@@ -1,3 +1,4 @@
+import {roundAmount, roundFiat} from '@exchange/core/money';
 import {SIDES} from '@exchange/core/pricing';
 import {
   DECIMAL,
@@ -71,7 +72,12 @@ export function addHouseRoutes(app, {db, clock, position}) {
     async ({body}, reply) => {
       assertAmount(body);
       assertAmount({asset: 'EUR', amount: body.totalEur}, 'totalEur');
-      const given = {...body, reference: body.reference.trim()};
+      const given = {
+        ...body,
+        amount: roundAmount(body.amount, body.asset),
+        totalEur: roundFiat(body.totalEur),
+        reference: body.reference.trim(),
+      };
       const {hedge, isNew} = await db.transaction(tx =>
         recordHedge(tx, given, new Date(clock.now())),
       );

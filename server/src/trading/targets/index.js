@@ -44,6 +44,9 @@ function termsOf(body, nowMs) {
   const expiresAt = body.expiresAt ? new Date(body.expiresAt) : null;
   if (expiresAt && !(expiresAt > nowMs))
     throw invalid('Choose an end that is still to come.', 'expiresAt');
+  // A zone west of UTC can carry the last day of 9999 past what the API can write.
+  if (expiresAt?.getUTCFullYear() > 9999)
+    throw invalid('Choose an earlier end, or none.', 'expiresAt');
   return {
     pair,
     side,
