@@ -26,6 +26,7 @@ function readTarget(name, text, {side, currency, pair, market}) {
   if (/^[0.,\s]*$/.test(text)) return {name, text};
   const {value: price, error} = parsePrice(text, currency);
   if (error) return {name, text, problem: {code: 'unreadable', message: error}};
+  // The amount has a card of its own, so only what is wrong with this price counts here.
   const probe = {pair, side, [name]: price, amount: '0', fiatAmount: '0'};
   const problem = market && targetProblem(probe, market);
   return {
