@@ -59,6 +59,8 @@ test('a dip is bought while the app is closed', async ({
   await shows(page, 'Buy 0.00859261 BTC');
   await shows(page, /At a price · €57,900.00/);
   await expect(page.getByRole('heading', {name: 'Upcoming'})).toBeHidden();
+  await button(page, 'Tax report').click();
+  await expect(page).toHaveURL(/\/app\/tax/);
 });
 
 for (const [end, price, total] of [

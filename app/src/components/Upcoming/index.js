@@ -10,11 +10,8 @@ import {PlanRow} from './PlanRow';
 
 const SHOWN_AT_FIRST = 5;
 
-/**
- * The open orders and repeating buys of one asset, or all; nothing if there are
- * none. `children` follow the list, and are left out with it.
- */
-export function Upcoming({asset, style, children}) {
+/** The open orders and repeating buys of one asset, or all; nothing if there are none. */
+export function Upcoming({asset, style}) {
   const print = usePrint();
   const orders = useOpenOrders(asset);
   const plans = usePlans(asset);
@@ -56,7 +53,6 @@ export function Upcoming({asset, style, children}) {
           )}
         </Section>
       )}
-      {rows.length > 0 && children}
       {cancelling && (
         <CancelOrder order={cancelling} onClose={() => setCancelling(null)} />
       )}

@@ -11,7 +11,6 @@ import {
 } from '../../components';
 import {HistoryRow} from '../../components/HistoryRow';
 import {List} from '../../components/List';
-import {Upcoming} from '../../components/Upcoming';
 import {useToday} from '../../hooks/useToday';
 import {selectIsOffline} from '../../store/connection';
 import {useHistoryInfiniteQuery} from '../../store/history';
@@ -19,6 +18,7 @@ import {space} from '../../styles';
 import {dayName} from '../../utils/dates';
 import {groupByDay} from './groupByDay';
 import {NoEntries} from './NoEntries';
+import {OrdersHeader} from './OrdersHeader';
 
 // Far enough ahead that the next page arrives before a fling does.
 const SCREENS_AHEAD = 2;
@@ -87,13 +87,7 @@ export function HistoryList({kind, asset, onShowAll}) {
         getItemType={typeOf}
         renderItem={renderRow}
         ListHeaderComponent={
-          kind === 'orders' ? (
-            <Upcoming asset={asset} style={styles.upcoming}>
-              <Text variant="section" heading style={styles.past}>
-                Past
-              </Text>
-            </Upcoming>
-          ) : null
+          kind === 'orders' ? <OrdersHeader asset={asset} /> : null
         }
         ListEmptyComponent={
           error || history.hasNextPage ? null : (
@@ -122,8 +116,6 @@ export function HistoryList({kind, asset, onShowAll}) {
 
 const styles = StyleSheet.create({
   list: {paddingHorizontal: space.l, paddingBottom: space.l},
-  upcoming: {marginTop: space.m, gap: 0},
-  past: {paddingTop: space.l},
   day: {
     paddingTop: space.m,
     paddingBottom: space.xs,
