@@ -1,10 +1,12 @@
 import {Decimal} from '@exchange/core/money';
 import {
+  act,
   screen,
   userEvent,
   waitFor,
   within,
 } from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 import {readRecords} from '../src/utils/storage/records';
 import {describeChart} from './prices/chartCases';
 import {openApp, openSignedIn, phone, reopenApp, server} from './support';
@@ -77,19 +79,43 @@ test('Markets lists the most traded first, and gives each period’s change live
   await row('BTC-EUR').findByText('+200.00%');
 });
 
-test('a tick renders only the rows that moved, and none on a hidden screen', async () => {
+/** Moves one price, and resolves with the prices that rendered. */
+async function renderedByATick() {
   const before = (await server.api.get('/tickers')).items;
-  await openMarkets();
   mockRendered.length = 0;
   await holdPrices({'BTC-EUR': '60100'});
-  await screen.findByText('€60,100.00');
+  await row('BTC-EUR').findByText('€60,100.00');
   // Every five minutes the 24 hours move on, and with them each row's change.
   const rendered = new Set(mockRendered);
   for (const [at, now] of (await server.api.get('/tickers')).items.entries()) {
     if (now.pair !== 'BTC-EUR' && now.open24h !== before[at].open24h)
       rendered.delete(now.last);
   }
-  expect([...rendered]).toEqual(['60100']);
+  return [...rendered];
+}
+
+test('on a tablet Markets is a table, in which a tick renders only its own row', async () => {
+  const window = Dimensions.get('window');
+  Dimensions.set({window: {...window, width: 1366}});
+  try {
+    await openSignedIn();
+    await visit('Markets');
+    await screen.findByText('24h volume');
+    await waitFor(() =>
+      expect(row('BTC-EUR').getAllByText(/%$/)).toHaveLength(3),
+    );
+    expect(await renderedByATick()).toEqual(['60100']);
+  } finally {
+    act(() => Dimensions.set({window}));
+  }
+});
+
+test('a tick renders only the rows that moved, and none on a hidden screen', async () => {
+  await openMarkets();
+  // The statistics, which a week's change waits for, render every row as they arrive.
+  await tap('7d', 'radio');
+  await row('BTC-EUR').findByText(/%$/);
+  expect(await renderedByATick()).toEqual(['60100']);
 
   await tap(/ETH \/ EUR/);
   await screen.findByText('24h high');

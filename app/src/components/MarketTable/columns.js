@@ -35,7 +35,7 @@ const COLUMNS = {
   },
   name: {
     title: 'Asset',
-    width: 224,
+    width: 184,
     sorts: true,
     isWords: true,
     Cell: NameCell,

@@ -14,7 +14,7 @@ import {fittingColumns} from './columns';
 
 const cellStyle = makeVariants((width, isWords, isFixed) => ({
   flexBasis: width,
-  flexGrow: isFixed ? 0 : isWords ? 3 : 1,
+  flexGrow: isFixed ? 0 : isWords ? 12 : 1,
   flexShrink: isWords ? 1 : 0,
   alignItems: isWords ? 'flex-start' : 'flex-end',
 }));

@@ -21,6 +21,7 @@ import {SiteBar} from './SiteBar';
 const WIDEST = 1296;
 const MARGIN = 32;
 const GAP = 48;
+const NARROWEST_TABLE = 520;
 const TABLE_SHARE = 0.52;
 
 /** Welcome in a wide window: the pitch and the costs, beside the live markets. */
@@ -36,7 +37,7 @@ export default function Landing() {
     <LandingMarkets
       currency={currency}
       onCurrency={setCurrency}
-      width={isStacked ? width : Math.round(width * TABLE_SHARE)}
+      width={isStacked ? width : Math.max(NARROWEST_TABLE, width * TABLE_SHARE)}
     />
   );
 
