@@ -36,7 +36,7 @@ export const FORMATS = [
   forTool(
     'bittytax',
     'BittyTax',
-    'Trades, deposits and withdrawals as BittyTax’s transaction records.',
+    'Trades, deposits and withdrawals as BittyTax’s transaction records. Values are in your display currency, and BittyTax reads them as pounds unless it is set otherwise.',
   ),
 ];
 
