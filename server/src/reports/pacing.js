@@ -7,23 +7,31 @@ export const BATCH_SIZE = 250;
 const SHARE_OF_TIME = 1 / 3;
 // A batch also lasts as long as its reader takes, which is no work.
 const LONGEST_WORK_MS = 50;
+// Work that has lasted this long rests between other requests too, so that few of them meet a batch.
+const LONG_RUN_MS = 2000;
+const QUIET_AFTER_MS = 500;
 
 /** Long work goes a batch at a time, and rests after each while any other request is being served. */
 export function createPacing(app) {
   const others = new Set();
+  let lastServedAt = -Infinity;
   let running = 0;
   // Ahead of Fastify's own listener, which may reach `exempt` at once.
   app.server.prependListener('request', (request, response) => {
     others.add(request);
-    response.once('close', () => others.delete(request));
+    response.once('close', () => {
+      if (others.delete(request)) lastServedAt = performance.now();
+    });
   });
 
   /** However many run, together they keep to their share. */
-  function giveWay(workMs) {
-    if (others.size === 0) return setImmediate();
-    return sleep(
-      Math.min(workMs, LONGEST_WORK_MS) * (running / SHARE_OF_TIME - 1),
-    );
+  function giveWay(runStartedAt, batchStartedAt) {
+    const now = performance.now();
+    const expectsOthers =
+      now - runStartedAt > LONG_RUN_MS && now - lastServedAt < QUIET_AFTER_MS;
+    if (others.size === 0 && !expectsOthers) return setImmediate();
+    const workMs = Math.min(now - batchStartedAt, LONGEST_WORK_MS);
+    return sleep(workMs * (running / SHARE_OF_TIME - 1));
   }
 
   return {
@@ -34,12 +42,13 @@ export function createPacing(app) {
     async *paced(request, batches) {
       running += 1;
       try {
-        let startedAt = performance.now();
+        const startedAt = performance.now();
+        let batchStartedAt = startedAt;
         for await (const batch of batches) {
           yield batch;
-          await giveWay(performance.now() - startedAt);
+          await giveWay(startedAt, batchStartedAt);
           if (request.socket.destroyed) throw overloaded();
-          startedAt = performance.now();
+          batchStartedAt = performance.now();
         }
       } finally {
         running -= 1;
