@@ -1,6 +1,7 @@
 // How numbers are written. The app chooses the user's style; the server never
 // chooses, so whatever it prints is in the plain one.
-export const NO_BREAK_SPACE = '\u00a0';
+
+const NO_BREAK_SPACE = '\u00a0';
 
 const style = (group, point, {isSignLast = false, gap = ''} = {}) => ({
   group,
