@@ -12,7 +12,8 @@ function labelHeight(plot, endY, label, values) {
   const behind = values.filter(({time}) => plot.x(time) >= from);
   const [top, bottom] = extent(behind, ({value}) => plot.y(value));
   const half = TAG_HEIGHT / 2;
-  const fits = y => y >= 0 && y + half <= plot.height;
+  const fits = y =>
+    y >= -space.xs && y + half <= plot.height && Math.abs(y - endY) > half - 1;
   const isClear = y => y - half >= bottom || y + half <= top;
   const heights = [endY + half, endY - half, bottom + half, top - half].filter(
     fits,

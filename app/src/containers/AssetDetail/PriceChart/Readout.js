@@ -10,24 +10,25 @@ import {SideBadge} from './SideBadge';
 import {countOf, figuresOf, timeOf} from './words';
 
 const ROOM_FOR_ONE_LINE = 780;
-const ROOM_FOR_A_CHARACTER = 32;
+const ROOM_FOR_FOUR = 320;
+const ROOM_FOR_FOUR_TINY = 420;
+const TINY_PRICE = 0.0001;
 
 const Words = memo(function Words(props) {
   return <Text variant="small" numberOfLines={1} {...props} />;
 });
 
 /**
- * One bar's figures and the user's `trades` in it. Its height never changes,
- * or the chart would jump under the finger.
+ * One bar's figures and the user's `trades` in it. The `last` price sets its
+ * layout, since a height that changed with the bar would move the chart.
  */
-export function Readout({bar, barMs, pair, trades, width}) {
+export function Readout({bar, barMs, pair, last, trades, width}) {
   const styles = useStyles();
   const room = width / useTextScale();
   const {Volume, ...prices} = figuresOf(bar, pair);
   const isLine = room >= ROOM_FOR_ONE_LINE;
-  // Sub-cent prices need more room than Bitcoin's.
-  const characters = prices.High.length < 11 ? 10 : 12;
-  const isPaired = room < characters * ROOM_FOR_A_CHARACTER;
+  const isPaired =
+    room < (last < TINY_PRICE ? ROOM_FOR_FOUR_TINY : ROOM_FOR_FOUR);
   const layout = (isLine && 'inline') || (isPaired ? 'half' : 'quarter');
   const figures = Object.entries(
     layout === 'quarter' ? prices : {...prices, Volume},

@@ -73,6 +73,7 @@ export function SizedChart({
     <>
       <Readout
         {...{bar, barMs, pair}}
+        last={series.current.close}
         trades={tradesInBar}
         width={size.width}
       />

@@ -10,7 +10,7 @@ const BAR_SPANS_MS = [
   ...[1, 2, 3, 4, 6, 8, 12].map(count => count * HOUR_MS),
   ...[1, 2, 3, 7, 14, 28, 56, 112].map(count => count * DAY_MS),
 ];
-const LEAST_BAR_WIDTH = {candles: 6.5, line: 1};
+const LEAST_BAR_WIDTH = {candles: 6.5, line: 0.6};
 /** Room for a marker above the high and below the low. */
 const HEADROOM = 0.14;
 const LEAST_HEADROOM = 0.04;
