@@ -112,7 +112,7 @@ test('a photo is cropped before upload, and staff’s decision arrives live', as
     reason: 'The selfie is too dark.',
   });
   await expect(
-    page.getByRole('main').getByText('The selfie is too dark.'),
+    page.getByRole('alert').getByText('The selfie is too dark.'),
   ).toBeVisible();
   await press(page, 'Try again');
   await expect(field(page, 'Legal name')).toHaveValue('Erik Specimen');

@@ -22,6 +22,7 @@ export function setUpPortfolio(
 ) {
   const {movementsOf, readPage} = createMovements({
     ledger,
+    market,
     funding,
   });
   const {figuresOf, totalsAt} = createFigures({db, funding, movementsOf});

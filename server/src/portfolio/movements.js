@@ -1,5 +1,5 @@
 import {isFiat} from '@exchange/core/assets';
-import {roundAmount, roundFiat} from '@exchange/core/money';
+import {fromEur, roundAmount, roundFiat} from '@exchange/core/money';
 import {pageOf} from '../platform/paging.js';
 
 const PAYMENTS_OUT = ['withdrawal', 'chargeback', 'remainder'];
@@ -46,10 +46,21 @@ function shownIn(currency, {value, fee, cost, costCurrency, ...movement}) {
   };
 }
 
-export function createMovements({ledger, funding}) {
+export function createMovements({ledger, market, funding}) {
+  /** What moved before the server had any ECB rate counts at the first that it got. */
+  async function addPounds(source, movements) {
+    const lacking = movements.filter(({value}) => value.EUR && !value.GBP);
+    if (lacking.length === 0) return;
+    const [rate] = await market.ratesAt([0], source);
+    if (!rate) return;
+    for (const sums of lacking.flatMap(({value, fee}) => [value, fee]))
+      sums.GBP = sums.EUR && fromEur(sums.EUR, 'GBP', rate).toFixed();
+  }
+
   /** A deposit whose cost was entered gains `cost`, `costCurrency` and `acquiredAt`. */
   async function withCosts(source, userId, entries) {
     const movements = entries.map(movementOf);
+    await addPounds(source, movements);
     const ids = movements
       .filter(each => each.kind === 'deposit' && isOfCoins(each))
       .map(({reference}) => reference);

@@ -204,3 +204,20 @@ describeCosts();
 describeGain();
 // Last, since it moves the clock.
 describeGainOverTime();
+
+test('coins that arrived before any ECB rate count in pounds at the first', async t => {
+  const {market} = server.parts;
+  await server.api.post('/sandbox/market', {
+    mode: 'silent',
+    prices: {'BTC-EUR': '60000'},
+  });
+  const noRate = t.mock.method(market, 'rate', () => undefined);
+  const {api} = await server.createUser({balances: {BTC: '1'}});
+  noRate.mock.restore();
+  const [firstRate] = await market.ratesAt([0]);
+  const [{costs}] = (await api.get('/portfolio')).balances;
+  assert.equal(
+    costs.GBP.averageCost,
+    Decimal(60_000).times(firstRate).toFixed(),
+  );
+});
