@@ -91,6 +91,8 @@ test('a dragged line becomes an alert, and moves the target of an order', async 
   await press(page, 'Buy at this price');
   const drafted = page.getByRole('slider', {name: /^New order/});
   expect(await priceOf(drafted)).toBe(chosen);
+  // The sheet takes the focus when it has loaded, and would take the key with it.
+  await expect(page.locator('input:focus')).toBeVisible();
   await drafted.press('PageDown');
   await expect.poll(() => priceOf(drafted)).toBeLessThan(chosen);
   const text = await drafted.getAttribute('aria-valuetext');
