@@ -1,5 +1,10 @@
 import {readFile} from 'node:fs/promises';
-import {expect, expectAccessible, test} from './support/index.js';
+import {
+  bypassServiceWorker,
+  expect,
+  expectAccessible,
+  test,
+} from './support/index.js';
 
 const PRICES = {'BTC-EUR': '60000', 'ETH-EUR': '3000', 'ADA-EUR': '0.5'};
 const FUNDED = {balances: {EUR: '5000.00'}};
@@ -146,6 +151,7 @@ test.describe('in Berlin', () => {
       ...item,
       createdAt: times[index],
     }));
+    await bypassServiceWorker(page);
     await page.route(`${server.url}/orders?*`, route =>
       route.fulfill({json: {items: backdated, nextCursor: null}}),
     );
