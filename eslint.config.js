@@ -27,7 +27,7 @@ const SERVER_LAYERS = [
     'alerts',
     'support',
   ],
-  ['accounts', 'market', 'payments', 'notifications', 'live'],
+  ['accounts', 'market', 'payments', 'notifications', 'live', 'legal'],
   ['ledger'],
   ['platform'],
 ];
