@@ -24,6 +24,8 @@ const TYPES = {
   remainder: {icon: 'broom', words: 'Given up'},
 };
 
+export const historyTabOf = movement => TYPES[movement?.type]?.list;
+
 function Cost({movement, onCost}) {
   const {reference, asset, amount, cost, costCurrency, acquiredAt} = movement;
   const print = usePrint();

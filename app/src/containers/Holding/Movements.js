@@ -13,7 +13,7 @@ import {useHistoryInfiniteQuery} from '../../store/history';
 import {useMovementsInfiniteQuery} from '../../store/movements';
 import {selectDisplayCurrency} from '../../store/session';
 import {goTo} from '../../utils/navigation';
-import {MovementRow} from './MovementRow';
+import {MovementRow, historyTabOf} from './MovementRow';
 
 /** The deposits on their way, and then every change to the amount held, newest first. */
 export function Movements({asset, onCost}) {
@@ -25,13 +25,20 @@ export function Movements({asset, onCost}) {
   ).filter(({item}) => item.status === 'pending');
   const pages = query.currentData?.pages ?? [];
   const isEmpty = pages[0]?.items.length === 0 && arriving.length === 0;
+  // History opens where the newest row is, since its other tabs may be empty.
+  const tab =
+    arriving.length > 0 ? 'deposits' : historyTabOf(pages[0]?.items[0]);
 
   return (
     <Section
       title="Activity"
       aside={
+        pages.length > 0 &&
         !isEmpty && (
-          <SeeAll what="activity" onPress={() => goTo('History', {asset})} />
+          <SeeAll
+            what="activity"
+            onPress={() => goTo('History', {asset, tab})}
+          />
         )
       }>
       {arriving.length > 0 && <ActivityRows entries={arriving} />}
