@@ -25,7 +25,7 @@ export function Hero() {
   const hasFunds = isLoaded && coins.length + cash.length > 0;
   const actions = (
     <Actions
-      canSell={!isLoaded || coins.some(({asset}) => assetOf(asset).tradable)}
+      canSell={isLoaded && coins.some(({asset}) => assetOf(asset).tradable)}
       canWithdraw={!isLoaded || hasFunds}
     />
   );

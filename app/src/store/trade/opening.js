@@ -8,10 +8,11 @@ import {checkOrder, selectSavedOrder} from './placing';
 import {answerMissed, selectTrade, tradeOpened} from './slice';
 import {selectLoneTarget} from './targets';
 
+/** Before the prices have arrived it is at least a coin that is held. */
 function largestHolding(state) {
   const worth = symbol =>
     Decimal(selectBalance(state, symbol)?.available ?? 0).times(
-      selectTicker(state, pairOf(symbol, 'EUR'))?.last ?? 0,
+      selectTicker(state, pairOf(symbol, 'EUR'))?.last ?? 1,
     );
   return TRADABLE_ASSETS.map(({symbol}) => symbol).reduce((largest, symbol) =>
     worth(symbol).gt(worth(largest)) ? symbol : largest,
