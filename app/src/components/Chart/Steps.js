@@ -1,4 +1,4 @@
-import {extent} from 'd3-array';
+import {extent, least} from 'd3-array';
 import {curveStepAfter, line} from 'd3-shape';
 import {Path} from 'react-native-svg';
 import {space, useTheme} from '../../styles';
@@ -18,7 +18,7 @@ function labelHeight(plot, endY, label, values) {
   const heights = [endY + half, endY - half, bottom + half, top - half].filter(
     fits,
   );
-  return heights.find(isClear) ?? heights[0];
+  return least(heights.filter(isClear), y => Math.abs(y - endY)) ?? heights[0];
 }
 
 /** A dashed, stepped line beside `values`, with its label at the end. */

@@ -1,10 +1,22 @@
 import {formatPrice} from '@exchange/core/format';
+import {range} from 'd3-array';
 import {memo} from 'react';
 import {View} from 'react-native';
 import {AtHeight, ChartText} from '../../../components/Chart/parts';
 import {makeStyles, radius} from '../../../styles';
 
 const LEAD = 14;
+const WIDEST = 140;
+const POINT_EVERY = 4;
+
+const isLeftOf = (plot, x) => x > plot.width / 2;
+
+/** Points along the words of an extreme at `x`, for other labels to keep clear of. */
+export const roomOfExtreme = (plot, x, value) =>
+  range(0, WIDEST * plot.textScale, POINT_EVERY).map(distance => ({
+    time: plot.x.invert(isLeftOf(plot, x) ? x - distance : x + distance),
+    value,
+  }));
 
 /**
  * Marks the highest or lowest price in sight. The line runs through closes, so
@@ -20,7 +32,7 @@ export const Extreme = memo(function Extreme({
 }) {
   const styles = useStyles();
   const y = plot.y(price);
-  const isOnLeft = x > plot.width / 2;
+  const isOnLeft = isLeftOf(plot, x);
   const side = isOnLeft
     ? {right: plot.width + plot.axisWidth - x + LEAD + 2}
     : {left: x + LEAD + 2};

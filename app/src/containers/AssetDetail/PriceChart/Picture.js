@@ -5,7 +5,7 @@ import {Levels} from '../../../components/Chart/Levels';
 import {AtHeight, ChartText, Dot, Layer} from '../../../components/Chart/parts';
 import {useTheme} from '../../../styles';
 import {Crosshair} from './Crosshair';
-import {Extreme} from './Extreme';
+import {Extreme, roomOfExtreme} from './Extreme';
 import {Series} from './Series';
 import {highestOf, lowestOf} from './bars';
 import {centreOf} from './shapes';
@@ -34,16 +34,23 @@ export function Picture({scene, kind, levels, pointed, currency, isLive}) {
       ),
     [bars],
   );
+  const xOf = bar => Math.min(Math.max(centreOf(plot, bar), 0), plot.width);
   const extreme = (name, bar, price) =>
     bar && (
       <Extreme
         {...{plot, name, price, currency}}
-        x={Math.min(Math.max(centreOf(plot, bar), 0), plot.width)}
+        x={xOf(bar)}
         closeY={kind === 'line' ? plot.y(bar.close) : undefined}
       />
     );
   const highest = highestOf([scene.highest, live].filter(Boolean));
   const lowest = lowestOf([scene.lowest, live].filter(Boolean));
+  const taken = highest
+    ? outline.concat(
+        roomOfExtreme(plot, xOf(highest), highest.high),
+        roomOfExtreme(plot, xOf(lowest), lowest.low),
+      )
+    : outline;
   return (
     <Layer>
       <Backdrop plot={plot} kind={kind} />
@@ -61,7 +68,7 @@ export function Picture({scene, kind, levels, pointed, currency, isLive}) {
           testID="live price"
         />
       )}
-      <Levels plot={plot} levels={levels} points={outline} />
+      <Levels plot={plot} levels={levels} points={taken} />
       {highest?.high !== lowest?.low && (
         <>
           {extreme('High', highest, highest.high)}
