@@ -193,7 +193,7 @@ test('play money and a conversion have rows, and See all keeps to the coin', asy
   );
   await expect(converted).toBeVisible();
   await page.goto('/app/holdings/EUR');
-  await expect(converted).toBeVisible();
+  await shows(page, 'Small balance converted');
 });
 
 test('History left open calls today yesterday after midnight', async ({

@@ -24,7 +24,7 @@ test('a visitor tries the sandbox, buys, sees it in a second tab and sells', asy
 }) => {
   await page.goto('/');
   await expect(page.getByText('Sandbox', {exact: true})).toBeVisible();
-  await expect(page.getByText('€60,000.00')).toBeVisible();
+  await expect(button(page, /Bitcoin €60,000.00/)).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Try the sandbox').click();
   await expect(page).toHaveURL(/\/app\/home$/);
