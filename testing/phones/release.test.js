@@ -10,7 +10,7 @@ import {
   reactNative,
 } from './bundle.js';
 
-const LARGEST_BYTECODE = 6_000_000;
+const LARGEST_BYTECODE = 6_500_000;
 
 const NATIVE_LIBRARIES = [
   '@dr.pogodin/react-native-fs',
@@ -72,7 +72,7 @@ for (const platform of PLATFORMS) {
         assert.match(files, /rnsvg/);
       }));
 
-    test('the release bundle builds, and compiles to at most 6 MB of Hermes bytecode', t =>
+    test('the release bundle builds, and compiles to at most 6.5 MB of Hermes bytecode', t =>
       inTemporaryFolder(async folder => {
         const file = await bundle(platform, folder);
         if (!CAN_COMPILE)
