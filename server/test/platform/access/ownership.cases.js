@@ -210,9 +210,9 @@ export const describeOwnership = () =>
       for (const {name} of routes.filter(route =>
         /^GET [^{]+$/.test(route.name),
       )) {
-        const reply = await call(`${name}?currency=EUR&format=koinly`, {
-          as: stranger,
-        });
+        const query =
+          name === 'GET /trades' ? 'asset=BTC' : 'currency=EUR&format=koinly';
+        const reply = await call(`${name}?${query}`, {as: stranger});
         assert.equal(reply.status, 200, name);
         assertHidesOwner(reply, name);
       }
