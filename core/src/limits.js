@@ -73,6 +73,7 @@ export function orderProblem({pair, payMethod, amount, total}, limits) {
 
 /** The market may move no further than the fee covers, so that waiting to confirm gains nothing. */
 export const isQuoteHonoured = (quoted, market) =>
+  quoted === market ||
   Decimal(market)
     .minus(quoted)
     .abs()

@@ -26,6 +26,13 @@ export const feeRate = (side, payMethod) =>
     .plus(paysProvider(side, payMethod) ? PAYMENT_FEE_RATE : 0)
     .toFixed();
 
+/** What the fee turns a price into. */
+const FACTORS = {
+  buy: Decimal(1).plus(feeRate('buy')),
+  sell: Decimal(1).minus(feeRate('sell')),
+  provider: Decimal(1).plus(feeRate('buy', 'card')),
+};
+
 /**
  * Prices a trade from either `amount` (crypto) or `fiatAmount`, which is what
  * leaves or reaches the user's cash. `value` is the trade before fees, and the
@@ -36,10 +43,8 @@ export const feeRate = (side, payMethod) =>
 export function priceTrade(terms) {
   const {pair, side, price, payMethod, amount, fiatAmount, available} = terms;
   const {asset} = splitPair(pair);
-  const rate = feeRate(side, payMethod);
-  const factor =
-    side === 'buy' ? Decimal(1).plus(rate) : Decimal(1).minus(rate);
-  const priceWithFee = factor.times(price);
+  const isByProvider = paysProvider(side, payMethod);
+  const priceWithFee = FACTORS[isByProvider ? 'provider' : side].times(price);
   const sellsAll =
     side === 'sell' &&
     fiatAmount &&
@@ -53,9 +58,11 @@ export function priceTrade(terms) {
   const value = roundFiat(exactValue);
   const total = roundFiat(priceWithFee.times(traded));
   const fee = roundFiat(Decimal(total).minus(value).abs());
-  const tradingFee = paysProvider(side, payMethod)
+  const tradingFee = isByProvider
     ? roundFiat(Decimal.min(exactValue.times(TRADING_FEE_RATE), fee))
     : fee;
-  const paymentFee = roundFiat(Decimal(fee).minus(tradingFee));
+  const paymentFee = isByProvider
+    ? roundFiat(Decimal(fee).minus(tradingFee))
+    : '0.00';
   return {amount: traded, price, value, fee, tradingFee, paymentFee, total};
 }

@@ -17,10 +17,10 @@ const withLetter = ({title, body}, asset) => ({
 const aboutOrder = wordsOf => order => {
   const {asset, currency} = splitPair(order.pair);
   const words = wordsOf({
-    ...order,
     asset,
     currency,
     coins: formatAmount(order.amount, asset),
+    ...order,
   });
   const wasUnattended = order.type === 'target' || order.type === 'plan';
   return wasUnattended ? withLetter(words, asset) : words;

@@ -1,7 +1,9 @@
-import {Decimal, fitsDecimals, negate} from '@exchange/core/money';
+import {fitsDecimals, negate} from '@exchange/core/money';
 
 const isCustomers = ({account}) =>
   account === 'available' || account === 'locked';
+
+const isZero = amount => /^-?0(\.0*)?$/.test(amount);
 
 function assertWholeUnits({asset, amount}) {
   if (!fitsDecimals(amount, asset)) {
@@ -28,7 +30,7 @@ function withFeeNoted(legs) {
  */
 export function sqlPosting({userId, type, reference, step = '', legs}, at) {
   legs.filter(isCustomers).forEach(assertWholeUnits);
-  const moving = legs.filter(({amount}) => !Decimal(amount).isZero());
+  const moving = legs.filter(({amount}) => !isZero(amount));
   return {userId, type, reference, step, at, legs: withFeeNoted(moving)};
 }
 

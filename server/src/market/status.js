@@ -1,10 +1,10 @@
 // What the market holds besides prices: the ECB rate and operations' switches and limits.
 import {DEFAULT_LIMITS} from '@exchange/core/assetLimits';
 
-export const limitsIn = ({limits}, asset) => ({
-  ...DEFAULT_LIMITS[asset],
-  ...limits[asset],
-});
+export const limitsIn = ({limits}, asset) =>
+  limits[asset]
+    ? Object.assign({}, DEFAULT_LIMITS[asset], limits[asset])
+    : DEFAULT_LIMITS[asset];
 
 export const isEnabledIn = ({paused, disabledAssets}, asset) =>
   !paused && !disabledAssets.includes(asset);

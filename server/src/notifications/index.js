@@ -25,7 +25,7 @@ export function setUpNotifications(
     facts,
     subjectId,
     read: false,
-    createdAt: new Date(clock.now()),
+    createdAt: new Date(clock.now()).toISOString(),
   });
 
   /** The letter as it goes to the user, if it does. One that is optional obeys their switches. */

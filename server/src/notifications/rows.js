@@ -11,11 +11,11 @@ export const isSwitchedOn = (user, name) =>
 export function notificationOf(event, user, words = describeEvent(event)) {
   const type = typeOfEvent(event);
   return {
-    ...event,
     type,
     title: words.title,
     body: words.body,
     push: isSwitchedOn(user, type),
+    ...event,
   };
 }
 

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {EventEmitter} from 'node:events';
+import {PRESENCE_EVERY_MS, createPresence} from './presence.js';
 
 const CHANNEL = 'exchange_events';
 const GATHER_MS = 10;
@@ -11,10 +12,11 @@ const RECONNECTED = Symbol('reconnected');
  * Carries events to this process at once, and to the others on the database
  * within a few milliseconds. Events can be lost, so `onReconnect` listeners reload.
  */
-export async function createBus({db, log}) {
+export async function createBus({db, jobs, log}) {
   const events = new EventEmitter();
   const origin = randomUUID();
   const unfinished = new Map();
+  const presence = createPresence();
   let waiting = [];
   let sending = Promise.resolve();
 
@@ -28,6 +30,7 @@ export async function createBus({db, log}) {
 
   function receive(payload) {
     const [sender, remaining, piece] = payload.split(' ');
+    presence.heard(sender === origin);
     if (sender === origin) return;
     const text = (unfinished.get(sender) ?? '') + piece;
     if (remaining !== '0') return void unfinished.set(sender, text);
@@ -61,17 +64,27 @@ export async function createBus({db, log}) {
     return sending;
   }
 
+  function sayPresent() {
+    waiting.push(['present']);
+    return flush();
+  }
+
   if (db.isShared) {
     await db.listen(CHANNEL, guarded(receive), () => {
       unfinished.clear();
+      // Another process may have started meanwhile.
+      presence.heard(false);
       events.emit(RECONNECTED);
     });
+    await sayPresent();
+    jobs.every('say present', PRESENCE_EVERY_MS, sayPresent);
   }
 
   return {
     publish(topic, message) {
       events.emit(topic, message);
-      if (db.isShared && waiting.push([topic, message]) === 1)
+      const hasCompany = db.isShared && !presence.isAlone();
+      if (hasCompany && waiting.push([topic, message]) === 1)
         setTimeout(flush, GATHER_MS);
     },
     subscribe: (topic, listener) => events.on(topic, guarded(listener)),

@@ -27,7 +27,7 @@ export async function openPlatform(settings) {
     await db.close();
     throw error;
   });
-  const bus = await createBus({db, log});
+  const bus = await createBus({db, jobs, log});
   const queue = createQueue({db, clock, jobs, log});
   pruneIdempotencyKeys({db, clock, jobs});
   const mail = createMail({db, clock, jobs, queue, secrets, settings, log});

@@ -10,7 +10,7 @@ import {tradePosting} from './tradePosting.js';
 import {inBothCurrencies} from './valuation.js';
 
 // A batch is written by one connection, so several small ones finish sooner.
-const LARGEST_BATCH = 8;
+const LARGEST_BATCH = 16;
 
 const REFUSALS = {
   short: () => unprocessable(INSUFFICIENT_BALANCE),
@@ -36,7 +36,7 @@ export function createFill({
     for (const asset of order.pair.split('-'))
       if (!isFiat(asset)) market.assertTradable(asset);
     const values = inBothCurrencies(order, market.rate());
-    const changes = changesBy({...order, ...values});
+    const changes = changesBy(order, values);
     // A small balance would otherwise keep its account from being deleted.
     if (!order.sweepId) await takeRoom(changes);
     return {values, changes};
@@ -46,12 +46,13 @@ export function createFill({
     const {values, changes} = await check(takeRoom, wanted);
     const {user, hold, isByStaff} = wanted;
     const order = {...wanted.order, ...values, status: 'filled'};
-    const now = new Date(clock.now());
+    const event = notifications.newEvent(user.id, eventOf(order));
+    const now = event.createdAt;
     const request = {
       order: rowOf(order),
       release: hold && sqlPosting(releasing(hold), now),
       posting: sqlPosting(tradePosting(order), now),
-      event: notifications.newEvent(user.id, eventOf(order)),
+      event,
       changes,
       isByStaff,
     };

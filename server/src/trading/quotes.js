@@ -23,7 +23,8 @@ const amountFieldOf = ({amount}) =>
   amount === undefined ? 'fiatAmount' : 'amount';
 
 /** A conversion is asked for by its coins, and is a sale from there on. */
-function withPair({from, to, ...request}) {
+function withPair(request) {
+  const {from, to} = request;
   if (!from && !to) return request;
   if (request.pair) throw invalid('Give a pair, or from and to.', 'pair');
   if (from === to) throw invalid('Choose two different coins.', 'to');
@@ -74,9 +75,17 @@ export function createQuotes({
   }
 
   function priceCash(request, available) {
-    const {pair, payMethod} = request;
+    const {pair, side, payMethod, amount, fiatAmount} = request;
     const price = market.freshPrice(pair);
-    const trade = priceTrade({...request, price, available});
+    const trade = priceTrade({
+      pair,
+      side,
+      payMethod,
+      amount,
+      fiatAmount,
+      price,
+      available,
+    });
     const limits = limitsFor(market, pair);
     return {trade, problem: orderProblem({pair, payMethod, ...trade}, limits)};
   }

@@ -6,7 +6,8 @@ export function tradePosting(order) {
   const {id, sweepId, userId, pair, side, payMethod, amount, total, fee} =
     order;
   const {asset, currency} = splitPair(pair);
-  const coins = side === 'buy' ? amount : negate(amount);
+  const [coins, houseCoins] =
+    side === 'buy' ? [amount, negate(amount)] : [negate(amount), amount];
   const cash = side === 'buy' ? negate(total) : total;
   const cashAccount = payMethod === 'balance' ? 'available' : 'provider';
   const isConvert = order.type === 'convert';
@@ -19,7 +20,7 @@ export function tradePosting(order) {
     step: sweepId ? asset : '',
     legs: [
       {account: 'available', asset, amount: coins, value, feeValue},
-      {account: 'house', asset, amount: negate(coins)},
+      {account: 'house', asset, amount: houseCoins},
       {
         account: cashAccount,
         asset: currency,

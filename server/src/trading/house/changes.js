@@ -5,7 +5,7 @@ import {Decimal, negate} from '@exchange/core/money';
  * What a customer's trade does to the house: for the coin, and for whatever other than euros
  * paid for it, `{asset, amount, cashEur, feesEur}`. `cashEur` leaves the fee out.
  */
-export function changesBy({pair, side, amount, total, totalEur, feeEur}) {
+export function changesBy({pair, side, amount, total}, {totalEur, feeEur}) {
   const {asset, currency} = splitPair(pair);
   const isBuy = side === 'buy';
   const [paid, paidEur] = isBuy

@@ -5,6 +5,7 @@ import {countFills, readPositions} from './books.js';
 
 export const POSITION_ASSETS = [...CRYPTO_SYMBOLS, 'GBP'];
 
+const ZERO = Decimal(0);
 const NONE = {amount: '0', cashEur: '0', feesEur: '0'};
 
 function houseLimit({asset, amount}) {
@@ -18,7 +19,7 @@ function houseLimit({asset, amount}) {
 
 function addTo(amounts, changes) {
   for (const {asset, amount} of changes)
-    amounts.set(asset, Decimal(amount).plus(amounts.get(asset) ?? 0));
+    amounts.set(asset, (amounts.get(asset) ?? ZERO).plus(amount));
   return amounts;
 }
 
@@ -38,14 +39,25 @@ export function createPosition({db, market}) {
     return asset === 'GBP' && rate ? toEur(amount, asset, rate.GBP) : null;
   }
 
+  const largestByAsset = new Map();
+
+  /** The amount that is worth the asset's limit. Every order asks, and it changes only with a tick. */
+  function largestOf(asset) {
+    const price = market.lastPrice(pairOf(asset, 'EUR')) ?? market.rate()?.GBP;
+    const {maxPosition} = market.limitsOf(asset);
+    const known = largestByAsset.get(asset);
+    if (known?.price === price && known?.maxPosition === maxPosition)
+      return known.amount;
+    const amount = Decimal(maxPosition).div(valueEurOf(asset, Decimal(1)) ?? 0);
+    largestByAsset.set(asset, {price, maxPosition, amount});
+    return amount;
+  }
+
   /** A change that brings a position nearer to zero always passes. */
   function passesLimit(held, taken, {asset, amount}) {
-    const before = Decimal(held.get(asset) ?? 0).plus(taken.get(asset) ?? 0);
+    const before = (held.get(asset) ?? ZERO).plus(taken.get(asset) ?? ZERO);
     const size = before.plus(amount).abs();
-    return (
-      size.gt(before.abs()) &&
-      valueEurOf(asset, size)?.gt(market.limitsOf(asset).maxPosition)
-    );
+    return size.gt(largestOf(asset)) && size.gt(before.abs());
   }
 
   /**
