@@ -5,8 +5,7 @@ import {firstRunAfterLocal, localTimeOfRun, wallClockMs} from './plans.js';
 
 export const isTimeZone = name => IANAZone.isValidZone(name);
 
-/** A time that occurs twice is its first, and one that the clocks skip is the end of the gap. */
-export function momentOf(localTime, timeZone) {
+function findMoment(localTime, timeZone) {
   // Luxon keeps a zone for each spelling that it is given.
   const zone = IANAZone.create(timeZone.toLowerCase());
   const offsetAt = ms => zone.offset(ms) * MINUTE_MS;
@@ -17,6 +16,18 @@ export function momentOf(localTime, timeZone) {
   let ms = wallMs - after;
   while (offsetAt(ms) !== after) ms += MINUTE_MS;
   return ms;
+}
+
+const MOST_REMEMBERED = 10_000;
+// Plans that fall due together mostly share their time and zone, and an offset is slow to find.
+const moments = new Map();
+
+/** A time that occurs twice is its first, and one that the clocks skip is the end of the gap. */
+export function momentOf(localTime, timeZone) {
+  const key = `${localTime} ${timeZone}`;
+  if (moments.size >= MOST_REMEMBERED) moments.clear();
+  if (!moments.has(key)) moments.set(key, findMoment(localTime, timeZone));
+  return moments.get(key);
 }
 
 /** When the first run of `{startAt, every, timeZone}` after `afterMs` is due. */

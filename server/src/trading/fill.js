@@ -1,3 +1,4 @@
+import {setImmediate} from 'node:timers/promises';
 import {isFiat} from '@exchange/core/assets';
 import {INSUFFICIENT_BALANCE} from '@exchange/core/limits';
 import {assertMayTrade} from '../accounts/users.js';
@@ -73,8 +74,12 @@ export function createFill({
   async function fillAll(source, wanted) {
     const takeRoom = position.roomIn(source);
     const tries = [];
-    for (const each of wanted)
+    for (const each of wanted) {
+      // A long list is background work, and lets customers' requests in between.
+      if (tries.length > 0 && tries.length % LARGEST_BATCH === 0)
+        await setImmediate();
       tries.push(await attempt(() => prepare(takeRoom, each)));
+    }
     const ready = tries.flatMap(({result}) => result ?? []);
     if (ready.length === 0) return tries;
 

@@ -11,7 +11,7 @@ import {inBothCurrencies, limitsFor} from '../valuation.js';
 import {findStored, savePlans} from './rows.js';
 
 const ATTEND = 'attend to plan';
-const WORKERS = {concurrency: 3, batchSize: 50};
+const WORKERS = {concurrency: 4, batchSize: 50};
 const RETRY_AFTER_MS = 3000;
 
 export const paused = (plan, pauseReason) => ({

@@ -5,7 +5,7 @@ import {isPassing} from '../fill.js';
 import {figuresOf} from '../orderRows.js';
 
 const EXPIRY = 'expire order';
-const WORKERS = 3;
+const WORKERS = 4;
 const BUYS_NOTHING = 'The price had risen too far for this sum to buy any.';
 
 const holdOf = order => ({
