@@ -56,7 +56,7 @@ function measureTraffic(app, registers) {
     registers,
   });
   app.addHook('preSerialization', (request, reply, body, done) => {
-    if (request.routeOptions.url === '/orders' && reply.statusCode === 201)
+    if (reply.statusCode === 201 && request.routeOptions.url === '/orders')
       orders.inc({status: body.status});
     done();
   });

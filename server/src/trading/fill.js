@@ -25,7 +25,6 @@ export const isPassing = ({code}) =>
 
 export function createFill({
   db,
-  clock,
   market,
   ledger,
   notifications,

@@ -40,7 +40,6 @@ export async function setUpTrading(
   const orders = createOrders({db, clock, notifications, payments, tellUser});
   const filling = createFill({
     db,
-    clock,
     market,
     ledger,
     notifications,
