@@ -1,3 +1,4 @@
+import {OutgoingMessage} from 'node:http';
 import {MINUTE_MS} from '@exchange/core/durations';
 import rateLimit from '@fastify/rate-limit';
 import helmet from 'helmet';
@@ -6,7 +7,6 @@ import {networkOf} from './network.js';
 
 const MOST_CALLERS_COUNTED = 100_000;
 
-// Helmet's Fastify plugin would read these options again for every request.
 const setSecurityHeaders = helmet({
   contentSecurityPolicy: {
     directives: {
@@ -20,10 +20,16 @@ const setSecurityHeaders = helmet({
   },
 });
 
-export const addSecurityHeaders = app =>
-  app.addHook('onRequest', (request, reply, done) =>
-    setSecurityHeaders(request.raw, reply.raw, done),
-  );
+/** Helmet's headers are the same for every request, so they are worked out once. */
+export function addSecurityHeaders(app) {
+  const sample = new OutgoingMessage();
+  setSecurityHeaders({}, sample, () => {});
+  const headers = sample.getHeaders();
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.headers(headers);
+    done();
+  });
+}
 
 /** Counts by user, or by address when signed out. Staff and the price feed are not counted. */
 export const addRateLimit = (app, {settings}) =>
