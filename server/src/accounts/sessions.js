@@ -1,8 +1,9 @@
-import {createHmac, randomUUID, timingSafeEqual} from 'node:crypto';
+import {createHmac, randomUUID} from 'node:crypto';
 import {DAY_MS} from '@exchange/core/durations';
 import {LRUCache} from 'lru-cache';
 import {batched} from '../platform/database/batched.js';
 import {prune} from '../platform/database/prune.js';
+import {isSameToken} from '../platform/isSameToken.js';
 import {USER_COLUMNS, findUser, userOf} from './users.js';
 
 const ACCESS_LIFETIME_S = 15 * 60;
@@ -32,12 +33,7 @@ export function createSessions({db, clock, bus, secrets, jwt, knownDevices}) {
   /** The `{id, generation}` of a token that this exchange issued. */
   function readRefreshToken(token) {
     const claim = REFRESH_TOKEN.exec(token)?.groups;
-    if (
-      !claim ||
-      !timingSafeEqual(Buffer.from(token), Buffer.from(refreshTokenOf(claim)))
-    ) {
-      return undefined;
-    }
+    if (!claim || !isSameToken(token, refreshTokenOf(claim))) return undefined;
     return {id: claim.id, generation: Number(claim.generation)};
   }
 

@@ -1,5 +1,6 @@
-import {createHmac, timingSafeEqual} from 'node:crypto';
+import {createHmac} from 'node:crypto';
 import {invalid} from '../platform/errors.js';
+import {isSameToken} from '../platform/isSameToken.js';
 import {NO_CONTENT, object, replies, text} from '../platform/schemas.js';
 
 const PATH = '/unsubscribe';
@@ -19,11 +20,8 @@ export function setUpUnsubscribing(app, {db, settings, secrets, accounts}) {
 
   function ownerOf(token) {
     const [userId] = token.split('.');
-    const given = Buffer.from(token);
-    const isSigned = keys
-      .map(key => Buffer.from(tokenOf(userId, key)))
-      .some(own => own.length === given.length && timingSafeEqual(own, given));
-    if (isSigned) return userId;
+    if (keys.some(key => isSameToken(token, tokenOf(userId, key))))
+      return userId;
     throw invalid(
       'This link is not complete. Open it again from the e-mail, or switch e-mails off in Settings.',
       'token',

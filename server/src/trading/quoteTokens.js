@@ -1,5 +1,6 @@
-import {createHmac, createSecretKey, timingSafeEqual} from 'node:crypto';
+import {createHmac, createSecretKey} from 'node:crypto';
 import {invalid} from '../platform/errors.js';
+import {isSameToken} from '../platform/isSameToken.js';
 
 /** A quote is not stored: it travels with a signature, which any server can check. */
 export function createQuoteTokens(keyBytes) {
@@ -12,9 +13,7 @@ export function createQuoteTokens(keyBytes) {
 
   function read(token) {
     const [payload] = token.split('.');
-    const given = Buffer.from(token);
-    const expected = Buffer.from(seal(payload));
-    if (given.length !== expected.length || !timingSafeEqual(given, expected)) {
+    if (!isSameToken(token, seal(payload))) {
       throw invalid('This quote is not valid. Get a new one.', 'quoteToken');
     }
     return JSON.parse(Buffer.from(payload, 'base64url'));

@@ -1,6 +1,7 @@
-import {createHmac, randomBytes, timingSafeEqual} from 'node:crypto';
+import {createHmac, randomBytes} from 'node:crypto';
 import {RECOVERY_CODE_LENGTH} from '@exchange/core/secondFactor';
 import {Secret, TOTP} from 'otpauth';
+import {isSameToken} from '../../platform/isSameToken.js';
 
 const RECOVERY_CODES = 10;
 const CROCKFORD = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -33,6 +34,4 @@ export const recoveryCodesOf = seed =>
 
 /** Its place among them, or -1. */
 export const placeOf = (seed, recoveryCode) =>
-  recoveryCodesOf(seed).findIndex(each =>
-    timingSafeEqual(Buffer.from(each), Buffer.from(recoveryCode)),
-  );
+  recoveryCodesOf(seed).findIndex(each => isSameToken(recoveryCode, each));
